@@ -1,0 +1,127 @@
+import js from "@eslint/js";
+import prettier from "eslint-config-prettier";
+import i18next from "eslint-plugin-i18next";
+import react from "eslint-plugin-react";
+import reactHooks from "eslint-plugin-react-hooks";
+import reactNative from "eslint-plugin-react-native";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import tseslint from "typescript-eslint";
+
+const TESTS = ["**/__tests__/**", "__mocks__/**", "e2e/**"];
+
+const BASE = ["theme", "i18n"];
+const PURE = ["core/geometry", "core/pose", "core/overlay"];
+const BELOW_FEATURES = [...BASE, "core", "components"];
+
+/** What each folder of `src/` may import, besides itself. */
+const MAY_IMPORT = {
+  theme: [],
+  i18n: [],
+  "core/geometry": [],
+  "core/pose": ["core/geometry"],
+  "core/overlay": ["core/geometry", "core/pose", "theme"],
+  "core/device": PURE,
+  "core/notices": [...BASE, "core/device"],
+  "core/records": [...BASE, ...PURE, "core/device", "core/notices"],
+  "core/sharing": [...BASE, "core"],
+  components: [...BASE, ...PURE, "core/device", "core/notices"],
+  "features/video": [...BELOW_FEATURES, "navigation/routes"],
+  "features/protractor": [...BELOW_FEATURES, "navigation/routes"],
+  "features/settings": [...BELOW_FEATURES, "navigation/routes"],
+  "features/measure": [
+    ...BELOW_FEATURES,
+    "navigation/routes",
+    "features/video",
+  ],
+  "features/history": [
+    ...BELOW_FEATURES,
+    "navigation/routes",
+    "features/video",
+  ],
+  navigation: [...BELOW_FEATURES, "features"],
+};
+
+function importRules(folder, allowed) {
+  const reachable = [folder, ...allowed].join("|");
+  const patterns = [
+    { regex: "^\\.\\./", message: "Import through @/ or @assets/." },
+    {
+      regex: `^@/(?!(${reachable})(/|$))`,
+      message: `Imports run downward: see MAY_IMPORT for ${folder}.`,
+    },
+  ];
+  const platform = {
+    name: "react-native",
+    importNames: ["Platform"],
+    message: "Platform code lives in core/device.",
+  };
+  const noReact = {
+    regex: "^react(-native)?$",
+    message: "Rules and maths import no React.",
+  };
+  const restrict = (files, options) => ({
+    files,
+    ignores: TESTS,
+    rules: { "no-restricted-imports": ["error", options] },
+  });
+  return [
+    restrict([`src/${folder}/**`], {
+      patterns,
+      paths: folder === "core/device" ? [] : [platform],
+    }),
+    restrict([`src/${folder}/${PURE.includes(folder) ? "" : "domain/"}**`], {
+      patterns: [...patterns, noReact],
+    }),
+  ];
+}
+
+export default defineConfig(
+  globalIgnores([
+    "android/",
+    "ios/",
+    "web-dist/",
+    "coverage/",
+    "test-results/",
+    "**/*.generated.*",
+  ]),
+  js.configs.recommended,
+  { languageOptions: { globals: globals.node } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [
+      tseslint.configs.recommendedTypeChecked,
+      react.configs.flat.recommended,
+      react.configs.flat["jsx-runtime"],
+      reactHooks.configs.flat.recommended,
+    ],
+    plugins: { "react-native": reactNative },
+    languageOptions: { parserOptions: { project: "./tsconfig.json" } },
+    settings: { react: { version: "19.2" } },
+    rules: {
+      "react/prop-types": "off",
+      "react-native/no-unused-styles": "error",
+      "react-native/no-color-literals": "error",
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ["src/**/*.tsx"],
+    ignores: TESTS,
+    extends: [i18next.configs["flat/recommended"]],
+  },
+  Object.entries(MAY_IMPORT).flatMap(([folder, allowed]) =>
+    importRules(folder, allowed),
+  ),
+  {
+    files: [...TESTS, "jest.setup.js", "playwright.config.ts"],
+    extends: [tseslint.configs.disableTypeChecked],
+    languageOptions: { globals: { ...globals.jest, ...globals.browser } },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  prettier,
+);

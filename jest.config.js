@@ -1,0 +1,27 @@
+// Jest resolves the `.native` files, so every test runs the phone's code.
+// The native libraries under it are faked in `__mocks__/`.
+const PUBLISHED_UNCOMPILED = [
+  "@?react-native[^/]*",
+  "@react-navigation",
+  "@shopify/react-native-skia",
+  "lucide-react-native",
+  "react-error-boundary",
+  "uuid",
+];
+
+module.exports = {
+  preset: "@react-native/jest-preset",
+  resolver: "react-native-worklets/jest/resolver.js",
+  roots: ["src", "scripts", "__mocks__"].map((dir) => `<rootDir>/${dir}`),
+  testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
+  testTimeout: 60_000,
+  setupFilesAfterEnv: ["<rootDir>/jest.setup.js"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  transform: {
+    "\\.(m?js|tsx?)$": "babel-jest",
+    "\\.(ttf|tflite)$": "<rootDir>/__mocks__/asset-transformer.js",
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${PUBLISHED_UNCOMPILED.join("|")})/)`,
+  ],
+};
