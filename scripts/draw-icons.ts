@@ -1,7 +1,7 @@
 /** Draws the app icon, two legs and the arc between them, for every platform. */
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 const GROUND = "#0E7490";
 const LEGS = "#FFFFFF";
@@ -43,7 +43,7 @@ function write(file: string, content: string | Buffer): void {
   writeFileSync(target, content);
 }
 
-function picture(size: number, cornerRadius: number): sharp.Sharp {
+function picture(size: number, cornerRadius: number): Sharp {
   const edge = (CANVAS - SHOWN) / 2;
   const paths = STROKES.map(
     ({ data, colour, width }) =>
