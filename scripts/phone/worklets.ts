@@ -70,12 +70,20 @@ function functionsIn(
   });
 }
 
-function useFault(
+/** `a.b.c`, for a message. */
+function spell(node: types.Node): string {
+  if (node.type === "Identifier") return node.name;
+  if (!("object" in node)) return "…";
+  const key = keyName(node);
+  return spell(node.object) + (key === null ? "[…]" : `.${key}`);
+}
+
+function faultAt(
   finder: ValueFinder,
   factory: Factory,
   reference: NodePath,
 ): string | null {
-  const name = reference.toString();
+  const name = spell(reference.node);
   const worklet = reference.findParent(
     (above) => above.isFunction() && above.getFunctionParent() === factory,
   );
@@ -106,7 +114,7 @@ function useFault(
     return !isFactory(fn.getFunctionParent()) && !madeOnSameThread;
   });
   return plain
-    ? `reaches a function that is not a worklet through ${use.toString()}`
+    ? `reaches a function that is not a worklet through ${spell(use.node)}`
     : null;
 }
 
@@ -129,7 +137,7 @@ function faultsOf(finder: ValueFinder, factory: Factory): string[] {
         ? [`captures ${name} before it is defined`]
         : referencePaths
             .filter((reference) => runsIn(factory, reference))
-            .flatMap((reference) => useFault(finder, factory, reference) ?? []),
+            .flatMap((reference) => faultAt(finder, factory, reference) ?? []),
     );
 }
 

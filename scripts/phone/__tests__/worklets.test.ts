@@ -66,7 +66,7 @@ test.each([
   [
     "a table",
     `const kit = { a: safe, b: plain }; ${worklet("kit[x]();")}`,
-    "kit[x]",
+    "kit[…]",
   ],
   [
     "an array",
