@@ -8,7 +8,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import tseslint from "typescript-eslint";
 
-const TESTS = ["**/__tests__/**", "__mocks__/**", "e2e/**"];
+const TESTS = ["**/__tests__/**", "__mocks__/**", "e2e/**", "bench/**"];
 
 const BASE = ["theme", "i18n"];
 const PURE = ["core/geometry", "core/pose", "core/overlay"];

@@ -2,6 +2,7 @@
 // The native libraries under it are faked in `__mocks__/`.
 const PUBLISHED_UNCOMPILED = [
   "@?react-native[^/]*",
+  "@bacons",
   "@react-navigation",
   "@shopify/react-native-skia",
   "lucide-react-native",
@@ -16,7 +17,12 @@ module.exports = {
   testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
   testTimeout: 60_000,
   setupFilesAfterEnv: ["<rootDir>/jest.setup.js"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // The ready-built file spares Babel a megabyte of source.
+    "^mediabunny$":
+      "<rootDir>/node_modules/mediabunny/dist/bundles/mediabunny.cjs",
+  },
   transform: {
     "\\.(m?js|tsx?)$": "babel-jest",
     "\\.(ttf|tflite)$": "<rootDir>/__mocks__/asset-transformer.js",

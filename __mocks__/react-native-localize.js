@@ -1,0 +1,7 @@
+const { phone } = require("@/testing/phone/fake-phone");
+
+exports.getLocales = () =>
+  phone.languages.map((languageTag) => ({
+    languageTag,
+    languageCode: languageTag.split("-")[0],
+  }));

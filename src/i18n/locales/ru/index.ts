@@ -1,0 +1,21 @@
+import common from "./common.json";
+import exporting from "./export.json";
+import history from "./history.json";
+import measure from "./measure.json";
+import protractor from "./protractor.json";
+import session from "./session.json";
+import settings from "./settings.json";
+import sharing from "./sharing.json";
+import video from "./video.json";
+
+export const ru = {
+  common,
+  export: exporting,
+  history,
+  measure,
+  protractor,
+  session,
+  settings,
+  sharing,
+  video,
+};
