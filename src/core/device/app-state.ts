@@ -1,0 +1,25 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+function subscribe(onChange: () => void) {
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
+
+/**
+ * iOS's `inactive` (a system prompt, Control Centre) still counts as in front.
+ * Android reports `background` for a system prompt too.
+ */
+export function useAppInFront(): boolean {
+  return useSyncExternalStore(
+    subscribe,
+    () => AppState.currentState !== "background",
+  );
+}
+
+/** Calls back each time the app becomes active again. Returns the way to stop. */
+export function onAppReturn(listener: () => void): () => void {
+  return subscribe(() => {
+    if (AppState.currentState === "active") listener();
+  });
+}

@@ -1,0 +1,72 @@
+import * as fs from "@dr.pogodin/react-native-fs";
+import { fromByteArray, toByteArray } from "base64-js";
+import type { FileStore } from "./index";
+import { absolutePath, DATA_ROOT, fileUrl, writablePath } from "./paths.native";
+
+const exists = (path: string) => fs.exists(absolutePath(path));
+
+/** iOS refuses to copy or move onto an existing file. */
+async function vacantPath(path: string): Promise<string> {
+  await files.remove(path);
+  return writablePath(path);
+}
+
+export const files: FileStore = {
+  prepare: () => fs.mkdir(DATA_ROOT, { NSURLIsExcludedFromBackupKey: true }),
+
+  async size(path) {
+    return (await exists(path))
+      ? (await fs.stat(absolutePath(path))).size
+      : null;
+  },
+
+  async read(path, range) {
+    const file = absolutePath(path);
+    return toByteArray(
+      await (range
+        ? fs.read(file, range.end - range.start, range.start, "base64")
+        : fs.readFile(file, "base64")),
+    );
+  },
+
+  async write(path, bytes) {
+    await fs.writeFile(
+      await writablePath(path),
+      fromByteArray(bytes),
+      "base64",
+    );
+  },
+
+  async append(path, bytes) {
+    const file = await writablePath(path);
+    await fs.appendFile(file, fromByteArray(bytes), "base64");
+  },
+
+  async writeAt(path, position, bytes) {
+    const file = await writablePath(path);
+    await fs.write(file, fromByteArray(bytes), position, "base64");
+  },
+
+  async copy(from, to) {
+    await fs.copyFile(absolutePath(from), await vacantPath(to));
+  },
+
+  async move(from, to) {
+    await fs.moveFile(absolutePath(from), await vacantPath(to));
+  },
+
+  async remove(path) {
+    if (await exists(path)) await fs.unlink(absolutePath(path));
+  },
+
+  async list(folder) {
+    return (await exists(folder)) ? fs.readdir(absolutePath(folder)) : [];
+  },
+
+  freeBytes: async () => (await fs.getFSInfo()).freeSpace,
+
+  async openUri(path) {
+    if (!(await exists(path))) throw new Error(`No file at ${path}`);
+    return { uri: fileUrl(path), release: () => {} };
+  },
+};

@@ -1,0 +1,30 @@
+import { Platform } from "react-native";
+import {
+  check,
+  openSettings,
+  PERMISSIONS,
+  request,
+  type PermissionStatus,
+} from "react-native-permissions";
+import type { Access, Permissions, Sensor } from "./index";
+
+function permissionFor(sensor: Sensor) {
+  const { IOS, ANDROID } = PERMISSIONS;
+  return Platform.OS === "ios"
+    ? { camera: IOS.CAMERA, microphone: IOS.MICROPHONE }[sensor]
+    : { camera: ANDROID.CAMERA, microphone: ANDROID.RECORD_AUDIO }[sensor];
+}
+
+const ACCESS: Record<PermissionStatus, Access> = {
+  granted: "granted",
+  limited: "granted",
+  denied: "denied",
+  blocked: "blocked",
+  unavailable: "blocked",
+};
+
+export const permissions: Permissions = {
+  check: async (sensor) => ACCESS[await check(permissionFor(sensor))],
+  request: async (sensor) => ACCESS[await request(permissionFor(sensor))],
+  openSettings: () => openSettings("application"),
+};

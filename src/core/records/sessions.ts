@@ -1,0 +1,32 @@
+import * as v from "valibot";
+import { MODES } from "@/core/pose/live-sample";
+import { idField, numberField, timestampField } from "./fields";
+import { recordList } from "./record-list";
+
+export const NOTE_LIMIT = 200;
+
+export const VIDEO_VERSIONS = ["original", "withAngle", "bestMoment"] as const;
+export type VideoVersion = (typeof VIDEO_VERSIONS)[number];
+
+export const sessionSchema = v.object({
+  id: idField,
+  startedAt: timestampField,
+  durationSec: numberField(0),
+  mode: v.picklist(MODES),
+  bestAngleDeg: numberField(0, 180),
+  bestAtSec: numberField(0),
+  thumbnailPath: v.string(),
+  videoPath: v.nullable(v.string()),
+  note: v.string(),
+  confidence: numberField(0, 1),
+  /** Those already in the gallery, so that saving one again asks first. */
+  savedVersions: v.optional(v.array(v.picklist(VIDEO_VERSIONS)), () => []),
+});
+
+export type Session = Readonly<v.InferOutput<typeof sessionSchema>>;
+
+export const sessions = recordList<Session>("sessions", sessionSchema);
+
+/** A best under 5° does not make a session. */
+export const holdsAngle = (session: Session): boolean =>
+  session.bestAngleDeg >= 5;
