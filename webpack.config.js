@@ -27,6 +27,7 @@ module.exports = (env, { mode }) => ({
     extensions: [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".js"],
     alias: {
       "react-native$": "react-native-web",
+      "react-native/Libraries/Image/AssetRegistry": false,
       "@": here("src"),
       "@assets": here("assets"),
     },
@@ -69,6 +70,7 @@ module.exports = (env, { mode }) => ({
         "node_modules/canvaskit-wasm/bin/full/canvaskit.wasm",
         { from: "node_modules/@litertjs/core/wasm", to: "litert" },
         { from: "assets/fonts", to: "fonts" },
+        "web/icon.png",
       ].map((pattern) => ({
         ...(typeof pattern === "string" ? { from: pattern } : pattern),
         info: { minimized: true },

@@ -1,0 +1,78 @@
+import type { LucideIcon } from "lucide-react-native";
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { colors, radii, sizes, space } from "@/theme/tokens";
+import { AppText } from "./app-text";
+import { Touchable } from "./touchable";
+
+const LOOKS = {
+  filled: { fill: colors.action, line: colors.action, ink: colors.onAction },
+  outlined: { fill: colors.card, line: colors.outline, ink: colors.action },
+  danger: { fill: colors.card, line: colors.danger, ink: colors.danger },
+  link: { fill: colors.clear, line: colors.clear, ink: colors.action },
+  room: { fill: colors.roomControl, line: colors.clear, ink: colors.onRoom },
+};
+
+interface ButtonProps {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly look?: keyof typeof LOOKS;
+  readonly icon?: LucideIcon;
+  /** Shows a spinner and ignores presses. */
+  readonly busy?: boolean;
+  readonly disabled?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  look = "filled",
+  icon: Icon,
+  busy = false,
+  disabled = false,
+  style,
+}: ButtonProps) {
+  const { fill, line, ink } = LOOKS[look];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { backgroundColor: fill, borderColor: line },
+        style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator color={ink} />
+      ) : (
+        Icon && <Icon color={ink} size={20} />
+      )}
+      <AppText variant="button" color={ink} centered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radii.button,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radii, space } from "@/theme/tokens";
+import { AppText } from "./app-text";
+import { Touchable } from "./touchable";
+
+const LOOKS = {
+  page: {
+    chosen: { fill: colors.action, line: colors.action, ink: colors.onAction },
+    other: { fill: colors.card, line: colors.outline, ink: colors.secondText },
+  },
+  room: {
+    chosen: { fill: colors.bright, line: colors.bright, ink: colors.room },
+    other: { fill: colors.roomControl, line: colors.clear, ink: colors.onRoom },
+  },
+};
+
+interface ChipsProps<T> {
+  /** Names the group for screen readers. */
+  readonly label: string;
+  readonly options: readonly T[];
+  readonly labelOf: (option: T) => string;
+  readonly value: T;
+  readonly onChange: (option: T) => void;
+  readonly look?: keyof typeof LOOKS;
+  readonly disabled?: boolean;
+}
+
+/** One choice of a few. The chips share the width, and wrap when they must. */
+export function Chips<T extends string | number>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+  look = "page",
+  disabled = false,
+}: ChipsProps<T>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const chosen = option === value;
+        const { fill, line, ink } = LOOKS[look][chosen ? "chosen" : "other"];
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={chosen}
+            disabled={disabled && !chosen}
+            onPress={() => chosen || onChange(option)}
+            style={[styles.chip, { backgroundColor: fill, borderColor: line }]}
+          >
+            <AppText variant="label" color={ink} centered>
+              {labelOf(option)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  chip: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingHorizontal: space.md,
+    borderRadius: radii.round,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,122 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, sizes, space } from "@/theme/tokens";
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+
+interface PageProps {
+  readonly title: string;
+  /** Given on a pushed screen. Without it, the page is a tab with a large title. */
+  readonly onBack?: () => void;
+  /** Off for a child that scrolls or fills by itself; give a list `pageContent`. */
+  readonly scrolls?: boolean;
+  /** The main actions, in a white bar at the bottom. */
+  readonly actions?: ReactNode;
+  readonly children: ReactNode;
+}
+
+export function Page({
+  title,
+  onBack,
+  scrolls = true,
+  actions,
+  children,
+}: PageProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  // Under a tab, the tab bar keeps clear of the home bar.
+  const bottom = { paddingBottom: onBack ? insets.bottom : 0 };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.header, sides, { paddingTop: insets.top }]}>
+        {onBack ? (
+          <View style={styles.pushedHeader}>
+            <IconButton
+              label={t("goBack")}
+              icon={ChevronLeft}
+              onPress={onBack}
+            />
+            <AppText variant="heading" centered style={styles.pushedTitle}>
+              {title}
+            </AppText>
+          </View>
+        ) : (
+          <AppText variant="title" style={styles.tabTitle}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.body, sides, !actions && bottom]}>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={pageContent}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {actions ? (
+        <View style={[styles.bar, sides, bottom]}>
+          <View style={styles.barContent}>{actions}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const column = {
+  width: "100%",
+  maxWidth: sizes.column,
+  alignSelf: "center",
+} as const;
+
+export const pageContent = {
+  ...column,
+  flexGrow: 1,
+  gap: space.md,
+  padding: space.lg,
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  header: {
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  tabTitle: {
+    ...column,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  pushedHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: space.xs,
+  },
+  pushedTitle: { flex: 1, marginRight: sizes.touch },
+  body: { flex: 1 },
+  bar: {
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  barContent: {
+    ...column,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+});

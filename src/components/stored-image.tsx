@@ -1,0 +1,57 @@
+import ImageOff from "lucide-react-native/icons/image-off";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { colors, radii, sizes } from "@/theme/tokens";
+import { useFileUri } from "./use-file-uri";
+
+interface StoredImageProps {
+  /** Phones cache pictures by address, so a changed picture needs a new path. */
+  readonly path: string;
+  /** Leave out where the picture only accompanies a row's text. */
+  readonly label?: string;
+  readonly fit: "cover" | "contain";
+  /** Gives the box its size. */
+  readonly style: StyleProp<ViewStyle>;
+}
+
+export function StoredImage({ path, label, fit, style }: StoredImageProps) {
+  const { t } = useTranslation();
+  const file = useFileUri(path);
+  const [damagedPath, setDamagedPath] = useState<string>();
+  const missing = file.kind === "missing" || damagedPath === path;
+  return (
+    <View
+      accessible={label !== undefined}
+      role={label ? "img" : undefined}
+      aria-label={label && (missing ? t("pictureMissing") : label)}
+      style={[styles.box, style]}
+    >
+      {missing && <ImageOff color={colors.quietText} size={sizes.icon} />}
+      {!missing && file.kind === "open" && (
+        <Image
+          source={{ uri: file.uri }}
+          resizeMode={fit}
+          onError={() => setDamagedPath(path)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radii.field,
+    backgroundColor: colors.field,
+  },
+});

@@ -1,0 +1,26 @@
+import { useEffect, useState } from "react";
+import { files } from "@/core/device/files";
+
+export type FileUri =
+  | { readonly kind: "opening" | "missing" }
+  | { readonly kind: "open"; readonly uri: string };
+
+/** A stored file's address, for as long as the component shows it. */
+export function useFileUri(path: string): FileUri {
+  const [known, setKnown] = useState<{ path: string; file: FileUri }>();
+
+  useEffect(() => {
+    let wanted = true;
+    const show = (file: FileUri) => wanted && setKnown({ path, file });
+    const opening = files.openUri(path).catch(() => null);
+    void opening.then((opened) =>
+      show(opened ? { kind: "open", uri: opened.uri } : { kind: "missing" }),
+    );
+    return () => {
+      wanted = false;
+      void opening.then((opened) => opened?.release());
+    };
+  }, [path]);
+
+  return known?.path === path ? known.file : { kind: "opening" };
+}

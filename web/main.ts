@@ -1,0 +1,49 @@
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+import { AppRegistry, type RootTag } from "react-native";
+import { i18n } from "@/i18n/i18n";
+import { fonts } from "@/theme/tokens";
+import app from "../app.json";
+
+const root = document.getElementById("root") as HTMLElement;
+
+function say(text: string): void {
+  root.replaceChildren(
+    Object.assign(document.createElement("p"), { textContent: text }),
+  );
+}
+
+/** Two tabs would write over each other's records, so a second one waits. */
+function waitForOtherTabs(): Promise<void> {
+  const hint = setTimeout(() => say(i18n.t("otherTab")), 500);
+  return new Promise((resolve) => {
+    void navigator.locks.request("app", () => {
+      clearTimeout(hint);
+      resolve();
+      return new Promise(() => {});
+    });
+  });
+}
+
+async function loadFont(family: string): Promise<void> {
+  const face = new FontFace(family, `url(fonts/${family}.ttf)`);
+  document.fonts.add(await face.load());
+}
+
+async function start(): Promise<void> {
+  document.documentElement.lang = i18n.language;
+  await Promise.all([
+    waitForOtherTabs(),
+    LoadSkiaWeb({ locateFile: (file) => file }),
+    ...Object.values(fonts).map(loadFont),
+  ]);
+  // Skia's modules read CanvasKit as they load, so the app is imported last.
+  const { App } = await import("../App");
+  root.replaceChildren();
+  AppRegistry.registerComponent(app.name, () => App);
+  AppRegistry.runApplication(app.name, { rootTag: root as unknown as RootTag });
+}
+
+start().catch((error: unknown) => {
+  say(i18n.t("crash.title"));
+  throw error;
+});
