@@ -2,10 +2,7 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import sharp, { type Sharp } from "sharp";
-
-const GROUND = "#0E7490";
-const LEGS = "#FFFFFF";
-const ARC = "#67E8F9";
+import { colors } from "@/theme/tokens";
 
 /** Android's canvas. Launchers show the middle 72 and may mask all but a circle of 66. */
 const CANVAS = 108;
@@ -27,12 +24,12 @@ function fromHip(degrees: number, distance: number): string {
 const STROKES = [
   {
     data: `M${fromHip(0, ARC_RADIUS)} A${ARC_RADIUS},${ARC_RADIUS} 0 0 0 ${fromHip(RAISED_DEG, ARC_RADIUS)}`,
-    colour: ARC,
+    colour: colors.arc,
     width: 3.5,
   },
   {
     data: `M${fromHip(0, LEG_LENGTH)} L${fromHip(0, 0)} L${fromHip(RAISED_DEG, LEG_LENGTH + 6)}`,
-    colour: LEGS,
+    colour: colors.onAction,
     width: 6,
   },
 ];
@@ -51,7 +48,7 @@ function picture(size: number, cornerRadius: number): Sharp {
   );
   return sharp(
     Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${edge} ${edge} ${SHOWN} ${SHOWN}">
-      <rect x="${edge}" y="${edge}" width="${SHOWN}" height="${SHOWN}" rx="${cornerRadius}" fill="${GROUND}"/>
+      <rect x="${edge}" y="${edge}" width="${SHOWN}" height="${SHOWN}" rx="${cornerRadius}" fill="${colors.action}"/>
       <g fill="none" stroke-linecap="round" stroke-linejoin="round">${paths.join("")}</g>
     </svg>`),
   );

@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { XMLParser } from "fast-xml-parser";
+import { colors } from "@/theme/tokens";
 
 const ROOT = path.resolve(__dirname, "../..");
 const MAIN = "android/app/src/main";
@@ -127,4 +128,12 @@ test("the activity starts the component that the app registers", () => {
   );
   const { string } = xml(`${MAIN}/res/values/strings.xml`).resources;
   expect(string["#text"]).toBe(displayName);
+});
+
+test("the launch screen and icon have the theme's colours", () => {
+  const { color } = xml(`${MAIN}/res/values/colors.xml`).resources;
+  expect(color).toEqual([
+    { name: "page", "#text": colors.page },
+    { name: "accent", "#text": colors.action },
+  ]);
 });

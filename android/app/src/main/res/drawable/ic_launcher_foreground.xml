@@ -6,7 +6,7 @@
     android:viewportHeight="108">
     <path
         android:pathData="M40.00,63.00 A15,15 0 0 0 53.24,40.96"
-        android:strokeColor="#67E8F9"
+        android:strokeColor="#FDE047"
         android:strokeLineCap="round"
         android:strokeLineJoin="round"
         android:strokeWidth="3.5" />
