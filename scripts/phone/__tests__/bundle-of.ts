@@ -36,9 +36,9 @@ export function bundleOf(files) {
     );
     return [
       "__d(function (global, _$$_REQUIRE, _$$_IMPORT_DEFAULT, _$$_IMPORT_ALL, module, exports, _dependencyMap) {",
-      code.replace(/^/gm, "  "),
+      code && `\n${code.replace(/^/gm, "  ")}\n`,
       `},${id},[${dependencies}]);`,
-    ].join("\n");
+    ].join("");
   });
   return readBundle(
     ["var __DEV__=false;", ...wrapped, "__r(0);"].join("\n"),
