@@ -14,7 +14,7 @@ export interface BundledFile {
 
 export type Bundle = readonly BundledFile[];
 
-const FOOTER = /\},(\d+),(\[[\w,]*\])\);$/m;
+const FOOTER = /\},(\d+),(\[\S*\])\);$/m;
 
 function parseBody(code: string): NodePath<types.FunctionExpression> {
   const ast = parseSync(code, { configFile: false, babelrc: false });
