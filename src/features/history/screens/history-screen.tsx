@@ -1,7 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import ListFilter from "lucide-react-native/icons/list-filter";
 import { useTranslation } from "react-i18next";
-import { Page } from "@/components/page";
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+} from "react-native";
+import { Button } from "@/components/button";
+import { Message } from "@/components/message";
+import { Page, pageContent } from "@/components/page";
+import type { Session } from "@/core/records/sessions";
+import { FilterChips } from "@/features/history/components/filter-chips";
+import { ProgressCard } from "@/features/history/components/progress-card";
+import { SessionRow } from "@/features/history/components/session-row";
+import { NO_FILTER } from "@/features/history/domain/history-filter";
+import { useHistory } from "@/features/history/hooks/use-history";
+import { space } from "@/theme/tokens";
+
+const renderRow = ({ item }: ListRenderItemInfo<Session>) => (
+  <View style={styles.row}>
+    <SessionRow session={item} />
+  </View>
+);
 
 export function HistoryScreen() {
-  const { t } = useTranslation();
-  return <Page title={t("tabs.History")}>{null}</Page>;
+  const { t } = useTranslation(["history", "common"]);
+  const navigation = useNavigation();
+  const { isEmpty, shown, today, filter, setFilter } = useHistory();
+
+  if (isEmpty) {
+    return (
+      <Page title={t("common:tabs.History")}>
+        <Message icon={ChartLine} title={t("empty.title")}>
+          <Button
+            label={t("empty.action")}
+            onPress={() => navigation.navigate("Tabs", { screen: "Measure" })}
+          />
+        </Message>
+      </Page>
+    );
+  }
+
+  return (
+    <Page title={t("common:tabs.History")} scrolls={false}>
+      <FlatList
+        data={shown}
+        renderItem={renderRow}
+        initialNumToRender={6}
+        windowSize={7}
+        contentContainerStyle={[pageContent, styles.list]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <FilterChips filter={filter} onChange={setFilter} />
+            {shown.length > 0 && (
+              <ProgressCard
+                sessions={shown}
+                range={filter.range}
+                today={today}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <Message icon={ListFilter} title={t("noMatch.title")}>
+            <Button
+              label={t("noMatch.action")}
+              look="outlined"
+              onPress={() => setFilter(NO_FILTER)}
+            />
+          </Message>
+        }
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The list sizes its off-screen stretches from its rows, and knows no `gap`.
+  list: { gap: 0 },
+  header: { gap: space.md },
+  row: { paddingTop: space.md },
+});

@@ -1,0 +1,36 @@
+import type { Shape } from "@/core/overlay/shapes";
+import type { ChartLayout } from "@/features/history/domain/chart-layout";
+import { colors } from "@/theme/tokens";
+
+const TICK_LENGTH = 5;
+
+export function chartShapes(layout: ChartLayout): Shape[] {
+  const { left, right, angleTicks, dayTicks, dots, line, peak } = layout;
+  const floor = angleTicks[0].y;
+  const rule = { kind: "line", width: 1, color: colors.outline } as const;
+  const dot = layout.crowded
+    ? { radius: 1.25, color: colors.bright }
+    : { radius: dots.length > 31 ? 2 : 3.5, color: colors.accent };
+  return [
+    ...angleTicks.map(({ y }) => ({
+      ...rule,
+      from: { x: left, y },
+      to: { x: right, y },
+    })),
+    ...dayTicks.map(({ x }) => ({
+      ...rule,
+      from: { x, y: floor },
+      to: { x, y: floor + TICK_LENGTH },
+    })),
+    ...dots.map((center): Shape => ({ kind: "dot", center, ...dot })),
+    ...line.slice(1).map((to, index): Shape => ({
+      kind: "line",
+      from: line[index],
+      to,
+      width: 2,
+      color: colors.accent,
+    })),
+    { kind: "dot", center: peak, radius: 7.5, color: colors.card },
+    { kind: "dot", center: peak, radius: 5.5, color: colors.text },
+  ];
+}

@@ -1,0 +1,115 @@
+import type { Point, Size } from "@/core/geometry/point";
+import { peakOf, type DailyBest } from "./daily-bests";
+import { daysBetween, shiftDay, type Day } from "./days";
+import type { DaySpan } from "./history-filter";
+
+/** Room round the plot, for the axis labels and for a dot on its edge. */
+export const PLOT_INSET = { left: 44, right: 10, top: 10, bottom: 28 };
+
+const ANGLE_STEPS = [10, 20, 30, 45];
+const MOST_ANGLE_STEPS = 4;
+/** Above this many days, a line through each one would be a scribble. */
+const MOST_JOINED_DAYS = 90;
+const CROWDED_LINE_POINTS = 30;
+
+export interface ChartLayout {
+  readonly left: number;
+  readonly right: number;
+  readonly angleTicks: readonly { angleDeg: number; y: number }[];
+  readonly dayTicks: readonly { day: Day; x: number }[];
+  /** One for each day. */
+  readonly dots: readonly Point[];
+  readonly peak: Point;
+  /** Through every dot, or when `crowded` through each stretch's highest. */
+  readonly line: readonly Point[];
+  readonly crowded: boolean;
+}
+
+/** The chosen range, grown to hold every day. Without one, just those days. */
+export function chartSpan(
+  bests: readonly DailyBest[],
+  range: DaySpan | null,
+): DaySpan {
+  const last = bests[bests.length - 1].day;
+  return {
+    first: range?.first ?? bests[0].day,
+    last: range && range.last > last ? range.last : last,
+  };
+}
+
+/** Round angles, from just under the lowest best to just over the highest. */
+function angleAxis(bests: readonly DailyBest[]): number[] {
+  const angles = bests.map(({ angleDeg }) => angleDeg);
+  const low = Math.max(0, Math.min(...angles) - 1);
+  const high = Math.min(180, Math.max(...angles) + 1);
+  const axes = ANGLE_STEPS.map((step) => {
+    const first = Math.floor(low / step);
+    const length = Math.ceil(high / step) - first + 1;
+    return Array.from({ length }, (_, index) => (first + index) * step);
+  });
+  return axes.filter(({ length }) => length <= MOST_ANGLE_STEPS + 1)[0];
+}
+
+/** Evenly spaced days, counted back from the last, with `gaps` gaps at most. */
+function dayAxis({ first, last }: DaySpan, gaps: number): Day[] {
+  const days = daysBetween(first, last);
+  const wholeGaps = Math.max(1, Math.floor(gaps));
+  const step = Math.max(
+    1,
+    Math.ceil(days / gaps),
+    Math.floor(days / wholeGaps),
+  );
+  return Array.from({ length: Math.floor(days / step) + 1 }, (_, index) =>
+    shiftDay(last, -index * step),
+  ).reverse();
+}
+
+function highestOfStretches(dots: readonly Point[]): Point[] {
+  const stretch = Math.ceil(dots.length / CROWDED_LINE_POINTS);
+  return Array.from({ length: Math.ceil(dots.length / stretch) }, (_, index) =>
+    dots
+      .slice(index * stretch, (index + 1) * stretch)
+      .reduce((top, dot) => (dot.y < top.y ? dot : top)),
+  );
+}
+
+/** Places at least one day's best on a time axis, where rest days take room. */
+export function layOutChart(
+  bests: readonly DailyBest[],
+  span: DaySpan,
+  size: Size,
+  dayLabelWidth: number,
+): ChartLayout {
+  const { left, top } = PLOT_INSET;
+  const width = size.width - left - PLOT_INSET.right;
+  const height = size.height - top - PLOT_INSET.bottom;
+
+  const days = daysBetween(span.first, span.last);
+  const xOf = (day: Day) =>
+    left + width * (days === 0 ? 0.5 : daysBetween(span.first, day) / days);
+
+  const angles = angleAxis(bests);
+  const highest = angles[angles.length - 1];
+  const yOf = (angleDeg: number) =>
+    top + (height * (highest - angleDeg)) / (highest - angles[0]);
+
+  const place = ({ day, angleDeg }: DailyBest) => ({
+    x: xOf(day),
+    y: yOf(angleDeg),
+  });
+  const dots = bests.map(place);
+  const crowded = dots.length > MOST_JOINED_DAYS;
+  return {
+    left,
+    right: left + width,
+    angleTicks: angles.map((angleDeg) => ({ angleDeg, y: yOf(angleDeg) })),
+    dayTicks: dayAxis(span, width / dayLabelWidth).map((day) => ({
+      day,
+      x: xOf(day),
+    })),
+    dots,
+    peak: place(peakOf(bests)),
+    line: crowded ? highestOfStretches(dots) : dots,
+    crowded,
+  };
+}

@@ -1,0 +1,23 @@
+import type { Session } from "@/core/records/sessions";
+import { dayOf, type Day } from "./days";
+
+export interface DailyBest {
+  readonly day: Day;
+  readonly angleDeg: number;
+}
+
+/** Oldest first. A day without a session has no entry. */
+export function dailyBests(sessions: readonly Session[]): DailyBest[] {
+  const bests = new Map<Day, number>();
+  for (const { startedAt, bestAngleDeg } of sessions) {
+    const day = dayOf(startedAt);
+    bests.set(day, Math.max(bests.get(day) ?? 0, bestAngleDeg));
+  }
+  return [...bests]
+    .map(([day, angleDeg]) => ({ day, angleDeg }))
+    .sort((a, b) => (a.day < b.day ? -1 : 1));
+}
+
+/** The first day that reached the highest angle, of at least one day. */
+export const peakOf = (bests: readonly DailyBest[]): DailyBest =>
+  bests.reduce((peak, next) => (next.angleDeg > peak.angleDeg ? next : peak));

@@ -1,0 +1,50 @@
+import { MODES } from "@/core/pose/live-sample";
+import type { Session } from "@/core/records/sessions";
+import { dayOf, shiftDay, type Day } from "./days";
+
+export const MODE_FILTERS = ["all", ...MODES] as const;
+
+/** A number of days, of which today is the last. */
+export const RANGES = [30, 90, "all"] as const;
+
+export interface HistoryFilter {
+  readonly mode: (typeof MODE_FILTERS)[number];
+  readonly range: (typeof RANGES)[number];
+}
+
+export const NO_FILTER: HistoryFilter = { mode: "all", range: "all" };
+
+export interface DaySpan {
+  readonly first: Day;
+  readonly last: Day;
+}
+
+export function spanOfRange(
+  range: HistoryFilter["range"],
+  today: Day,
+): DaySpan | null {
+  if (range === "all") return null;
+  return { first: shiftDay(today, 1 - range), last: today };
+}
+
+/**
+ * Newest first. A range has no end, because a session can be dated after
+ * today: one from just past midnight, or from before a flight west.
+ */
+export function filterSessions(
+  all: readonly Session[],
+  { mode, range }: HistoryFilter,
+  today: Day,
+): Session[] {
+  const firstDay = spanOfRange(range, today)?.first ?? "";
+  return (
+    all
+      .filter((session) => mode === "all" || session.mode === mode)
+      .filter((session) => dayOf(session.startedAt) >= firstDay)
+      .map((session) => ({ session, at: Date.parse(session.startedAt) }))
+      // Of two that started in the same second, the later added comes first.
+      .reverse()
+      .sort((a, b) => b.at - a.at)
+      .map(({ session }) => session)
+  );
+}
