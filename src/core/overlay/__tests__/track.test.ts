@@ -1,0 +1,137 @@
+import fc from "fast-check";
+import { parseTrack } from "../track";
+import { encodeRecord, RECORD_BYTES } from "../track-format";
+
+const size = { width: 720, height: 1280 };
+const leg = (x, end = "ankle") => ({
+  hip: { x, y: 600 },
+  knee: { x, y: 800 },
+  ankle: { x, y: 1000 },
+  end,
+});
+const view = (legs, angleDeg = 40) => ({ size, legs, angleDeg });
+const frame = (atMs, shown) => encodeRecord({ atMs, isBest: false }, shown);
+const best = (atMs, angleDeg) =>
+  encodeRecord({ atMs, isBest: true }, view([leg(1), leg(2)], angleDeg));
+const trackOf = (...records) => parseTrack(Buffer.concat(records));
+
+const coordinate = fc.integer({ min: -8000, max: 20_000 }).map((n) => n / 4);
+const point = fc.record({ x: coordinate, y: coordinate });
+const anyLeg = fc.record({
+  hip: point,
+  knee: point,
+  ankle: point,
+  end: fc.constantFrom("ankle", "knee"),
+});
+const anyViews = fc.array(
+  fc.record({
+    size: fc.constantFrom(size, { width: 1920, height: 1080 }),
+    legs: fc.option(fc.tuple(anyLeg, anyLeg)),
+    angleDeg: fc.option(fc.nat(1800).map((tenths) => tenths / 10)),
+  }),
+  { minLength: 1 },
+);
+/** A second apart, so that no frame's lines reach its neighbour's time. */
+const stored = (views) =>
+  Buffer.concat(views.map((shown, index) => frame(index * 1000, shown)));
+
+test("every frame comes back at its own time", () => {
+  fc.assert(
+    fc.property(anyViews, (views) => {
+      const track = parseTrack(stored(views));
+      expect(views.map((_, second) => track.at(second).view)).toEqual(views);
+    }),
+  );
+});
+
+test("damage costs only the frames that it touches, and invents none", () => {
+  fc.assert(
+    fc.property(
+      anyViews,
+      fc.nat(),
+      fc.nat(100),
+      fc.uint8Array({ maxLength: 100 }),
+      (views, anywhere, lost, junk) => {
+        const bytes = stored(views);
+        const from = anywhere % bytes.length;
+        const track = parseTrack(
+          Buffer.concat([
+            bytes.subarray(0, from),
+            junk,
+            bytes.subarray(from + lost),
+          ]),
+        );
+        views.forEach((shown, second) => {
+          const start = second * RECORD_BYTES;
+          const spared = start + RECORD_BYTES <= from || start >= from + lost;
+          const found = track?.at(second).view;
+          if (spared || found?.legs) expect(found).toEqual(shown);
+        });
+      },
+    ),
+  );
+});
+
+test("a track of the first format stays readable", () => {
+  const bytes = Buffer.from(
+    "010b039d000005dc02d0050004b0096004b00c8004b00fa00641096006410c8006410fa0142993f0",
+    "hex",
+  );
+  expect(parseTrack(bytes).at(1.5)).toEqual({
+    view: view([leg(300), leg(400.25, "knee")], 92.5),
+    bestDeg: 92.5,
+  });
+});
+
+test.each([
+  ["in order", [leg(140), leg(480)]],
+  ["with left and right swapped", [leg(480), leg(140)]],
+])("lines move smoothly to legs that come %s", (_, next) => {
+  const track = trackOf(
+    frame(0, view([leg(100), leg(400)], 40)),
+    frame(100, view(next, 60)),
+  );
+  expect(track.at(0.025).view).toEqual(view([leg(110), leg(420)], 40));
+  const later = track.at(0.075).view;
+  expect(later.legs).toEqual(expect.arrayContaining([leg(130), leg(460)]));
+  expect(later.angleDeg).toBe(60);
+});
+
+test("lines are grey where the live view was, and sure ones stay put", () => {
+  const sure = view([leg(100), leg(400)]);
+  const grey = view([leg(0), leg(700)], null);
+  const track = trackOf(frame(0, sure), frame(100, grey));
+  expect(track.at(0.04).view).toEqual(sure);
+  expect(track.at(0.06).view).toEqual(grey);
+});
+
+test("a sure ankle does not drift towards an unsure one", () => {
+  const track = trackOf(
+    frame(0, view([leg(100), leg(400)])),
+    frame(100, view([leg(100), leg(440, "knee")])),
+  );
+  expect(track.at(0.025).view.legs[1]).toMatchObject({
+    knee: { x: 410 },
+    ankle: { x: 400 },
+  });
+});
+
+test("no lines are made up far from any frame", () => {
+  const shown = view([leg(100), leg(400)]);
+  const track = trackOf(frame(1000, shown), frame(3000, shown));
+  for (const seconds of [0, 2, 4]) {
+    expect(track.at(seconds).view).toEqual(view(null, null));
+  }
+  expect(track.at(1.2).view).toEqual(shown);
+});
+
+test("the best so far starts at its own frame and never falls", () => {
+  const track = trackOf(best(1000, 50), best(2100, 70), best(2000, 71));
+  expect([0.5, 1, 1.8, 2, 9].map((at) => track.at(at).bestDeg)).toEqual([
+    null,
+    50,
+    50,
+    71,
+    71,
+  ]);
+});
