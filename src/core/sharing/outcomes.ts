@@ -1,0 +1,53 @@
+import type { GalleryAnswer } from "@/core/device/gallery";
+import { openSystemSettings, type Notice } from "@/core/notices/notify";
+import { formatDate } from "@/i18n/format";
+import { i18n } from "@/i18n/i18n";
+import { formatOf, type OutgoingFile } from "./outgoing-file";
+import type { Obstacle } from "./share-copies";
+
+export type SaveOutcome =
+  Obstacle | { readonly kind: GalleryAnswer | "saveFailed" };
+
+export const reachedGallery = ({ kind }: SaveOutcome) =>
+  kind === "saved" || kind === "downloading";
+
+/** Only these can be put right in the app's system settings. */
+export const wasRefused = ({ kind }: SaveOutcome) =>
+  kind === "denied" || kind === "blocked";
+
+/** What the dancer is told of a save, or of what stood in the way of a share. */
+export function noticeOf(outcome: SaveOutcome, file: OutgoingFile): Notice {
+  switch (outcome.kind) {
+    case "saved": {
+      // A gallery files a video under the date inside it, which may be far back.
+      const date = formatDate(file.takenAt);
+      const text =
+        formatOf(file).kind === "video"
+          ? i18n.t("sharing:videoSaved", { date })
+          : i18n.t("sharing:photoSaved");
+      return { tone: "good", text };
+    }
+    case "downloading":
+      return { tone: "good", text: i18n.t("sharing:downloading") };
+    case "unsure":
+      return { tone: "info", text: i18n.t("sharing:unsure") };
+    case "denied":
+    case "blocked":
+      return {
+        tone: "problem",
+        text: i18n.t(`sharing:${outcome.kind}`),
+        action: { label: i18n.t("openSettings"), run: openSystemSettings },
+      };
+    case "noSpace": {
+      const megabytes = Math.ceil(outcome.shortBytes / 1e6);
+      return {
+        tone: "problem",
+        text: i18n.t("sharing:noSpace", { megabytes }),
+      };
+    }
+    case "restricted":
+    case "missing":
+    case "saveFailed":
+      return { tone: "problem", text: i18n.t(`sharing:${outcome.kind}`) };
+  }
+}

@@ -1,0 +1,33 @@
+import { gallery } from "@/core/device/gallery";
+import { notify } from "@/core/notices/notify";
+import { usingFilesOf } from "@/core/records/record-files";
+import { noticeOf, type SaveOutcome } from "./outcomes";
+import { formatOf, type OutgoingFile } from "./outgoing-file";
+import { makeCopy, removeCopy } from "./share-copies";
+
+async function save(file: OutgoingFile): Promise<SaveOutcome> {
+  const access = await gallery.requestAccess();
+  if (access !== "granted") return { kind: access };
+
+  // One copy to carry the name, and the gallery's own.
+  const copy = await makeCopy(file, 2);
+  if (copy.kind !== "copied") return copy;
+
+  const kind = await gallery
+    .add(copy.path, formatOf(file).kind)
+    .catch(() => "saveFailed" as const);
+  if (kind !== "downloading") await removeCopy(copy);
+  return { kind };
+}
+
+/**
+ * Adds one item and says how it went, in a toast. It never rejects, and never
+ * tries twice, since a reported failure may have saved all the same.
+ */
+export async function saveToGallery(file: OutgoingFile): Promise<SaveOutcome> {
+  const outcome = await usingFilesOf(file.recordId, () => save(file)).catch(
+    (): SaveOutcome => ({ kind: "saveFailed" }),
+  );
+  notify(noticeOf(outcome, file));
+  return outcome;
+}

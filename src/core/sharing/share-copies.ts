@@ -1,0 +1,101 @@
+import { files } from "@/core/device/files";
+import { newId } from "@/core/records/fields";
+import { shareFolderOf } from "@/core/records/record-files";
+import { probeVideo } from "@/core/records/video-file";
+import { formatOf, outgoingName, type OutgoingFile } from "./outgoing-file";
+
+// What leaves the app is a copy, `share/RECORD/TIME-TAG/NAME`. It bears the name
+// that the receiver should see, lies where Android may share from, and outlives
+// its original. Its age is in its path, as iOS gives a copy the original's times.
+
+const COPY_LIFE_MS = 24 * 3600_000;
+/** Left free, so that records can still be written. */
+const RESERVE_BYTES = 20e6;
+
+export type Obstacle =
+  | { readonly kind: "missing" }
+  | { readonly kind: "noSpace"; readonly shortBytes: number };
+
+export interface Copy {
+  readonly kind: "copied";
+  readonly path: string;
+}
+
+/** A clock that was set back must not keep a copy for ever. */
+const isFresh = (folder: string) =>
+  Math.abs(Date.now() - parseInt(folder, 10)) < COPY_LIFE_MS;
+
+/** Removes the copies that are a day old. */
+export async function sweepShareCopies(): Promise<void> {
+  for (const id of await files.list("share")) {
+    const owner = shareFolderOf(id);
+    const folders = await files.list(owner);
+    const stale = folders.some(isFresh)
+      ? folders.filter((name) => !isFresh(name)).map((old) => `${owner}/${old}`)
+      : [owner];
+    await Promise.allSettled(stale.map((path) => files.remove(path)));
+  }
+}
+
+/** Null when the file is missing, empty, or a video that does not open. */
+async function usableBytes(file: OutgoingFile): Promise<number | null> {
+  if (formatOf(file).kind === "photo") return files.size(file.path);
+  const probe = await probeVideo(file.path);
+  if (probe.kind === "unknown") throw new Error(`Cannot read ${file.path}`);
+  return probe.kind === "playable" ? probe.bytes : null;
+}
+
+/** What cannot be removed now is left to the sweep. */
+export async function removeCopy({ path }: Copy): Promise<void> {
+  await files.remove(path.slice(0, path.lastIndexOf("/"))).catch(() => {});
+}
+
+/** Makes one copy, if there is room for `roomFor` of them. A failure leaves none. */
+export async function makeCopy(
+  file: OutgoingFile,
+  roomFor: number,
+): Promise<Copy | Obstacle> {
+  const bytes = await usableBytes(file);
+  if (!bytes) return { kind: "missing" };
+
+  // An app that is never quit is never launched either.
+  await sweepShareCopies().catch(() => {});
+  const shortBytes =
+    bytes * roomFor + RESERVE_BYTES - (await files.freeBytes());
+  if (shortBytes > 0) return { kind: "noSpace", shortBytes };
+
+  const tag = newId().slice(0, 4);
+  const folder = `${shareFolderOf(file.recordId)}/${Date.now()}-${tag}`;
+  const copy: Copy = {
+    kind: "copied",
+    path: `${folder}/${outgoingName(file, tag)}`,
+  };
+  try {
+    await files.copy(file.path, copy.path);
+    return copy;
+  } catch (error) {
+    await removeCopy(copy);
+    throw error;
+  }
+}
+
+const REUSE_MS = 3600_000;
+const lastCopies = new Map<string, { copy: Copy; madeAt: number }>();
+
+/**
+ * Sending one video to three people takes the space of one copy. A photo is
+ * copied each time, as it may have been drawn again under the same path.
+ */
+export async function copyToShare(
+  file: OutgoingFile,
+): Promise<Copy | Obstacle> {
+  if (formatOf(file).kind === "photo") return makeCopy(file, 1);
+  const key = `${file.path} ${await files.size(file.path)}`;
+  const last = lastCopies.get(key);
+  const recent = last && Math.abs(Date.now() - last.madeAt) < REUSE_MS;
+  if (recent && (await files.size(last.copy.path))) return last.copy;
+
+  const copy = await makeCopy(file, 1);
+  if (copy.kind === "copied") lastCopies.set(key, { copy, madeAt: Date.now() });
+  return copy;
+}

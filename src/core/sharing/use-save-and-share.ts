@@ -1,0 +1,109 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { onAppReturn } from "@/core/device/app-state";
+import { gallery } from "@/core/device/gallery";
+import { confirm } from "@/core/notices/confirm";
+import { notify } from "@/core/notices/notify";
+import { i18n } from "@/i18n/i18n";
+import { reachedGallery, wasRefused } from "./outcomes";
+import type { OutgoingFile } from "./outgoing-file";
+import { saveToGallery } from "./save-to-gallery";
+import { shareFile } from "./share";
+
+interface Subject<Content extends string> {
+  /** Names what Save would save now. When it changes, Saved turns back to Save. */
+  readonly content: Content;
+  /**
+   * Makes or finds the file; null when the dancer cancelled. It names its own
+   * `content` if she took something else instead.
+   */
+  readonly prepare: () => Promise<
+    (OutgoingFile & { readonly content?: Content }) | null
+  >;
+  /** What reached the gallery before this screen opened. */
+  readonly savedBefore?: readonly Content[];
+  readonly onSaved?: (content: Content) => void;
+}
+
+type Action = "save" | "share";
+
+export interface SaveAndShare {
+  readonly busy: Action | null;
+  /** Whether the present content is in the gallery. */
+  readonly saved: boolean;
+  readonly save: () => void;
+  readonly share: () => void;
+}
+
+const askToSaveAgain = () =>
+  confirm({
+    title: i18n.t("sharing:again.title"),
+    body: i18n.t("sharing:again.body"),
+    confirmLabel: i18n.t("sharing:again.confirm"),
+  });
+
+/** Drives a pair of Save and Share buttons. One runs at a time, and once. */
+export function useSaveAndShare<Content extends string>({
+  content,
+  prepare,
+  savedBefore = [],
+  onSaved,
+}: Subject<Content>): SaveAndShare {
+  const [busy, setBusy] = useState<Action | null>(null);
+  const [savedHere, setSavedHere] = useState<readonly Content[]>([]);
+  // A second tap can come before the buttons have been drawn as busy.
+  const running = useRef(false);
+  const refused = useRef<Content>(null);
+
+  const isSaved = (which: Content) =>
+    savedBefore.includes(which) || savedHere.includes(which);
+  const maySave = async (which: Content) => !isSaved(which) || askToSaveAgain();
+
+  async function save() {
+    refused.current = null;
+    if (!(await maySave(content))) return;
+    const file = await prepare();
+    if (!file) return;
+    const actual = file.content ?? content;
+    if (actual !== content && !(await maySave(actual))) return;
+
+    const outcome = await saveToGallery(file);
+    if (wasRefused(outcome)) refused.current = content;
+    if (!reachedGallery(outcome)) return;
+    setSavedHere((earlier) => [...earlier, actual]);
+    onSaved?.(actual);
+  }
+
+  async function share() {
+    const file = await prepare();
+    if (file) await shareFile(file);
+  }
+
+  function run(action: Action) {
+    if (running.current) return;
+    running.current = true;
+    setBusy(action);
+    void (action === "save" ? save() : share())
+      .catch(() =>
+        notify({ tone: "problem", text: i18n.t(`sharing:${action}Failed`) }),
+      )
+      .finally(() => {
+        running.current = false;
+        setBusy(null);
+      });
+  }
+
+  // Back from the settings with access given, the refused save goes ahead.
+  const resumeRefusedSave = useEffectEvent(async () => {
+    if (refused.current !== content) return;
+    const allowed = await gallery.hasAccess().catch(() => false);
+    if (allowed && refused.current === content) run("save");
+  });
+  useEffect(() => onAppReturn(() => void resumeRefusedSave()), []);
+
+  return {
+    busy,
+    saved: isSaved(content),
+    save: () => run("save"),
+    share: () => run("share"),
+  };
+}
