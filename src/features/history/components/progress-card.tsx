@@ -7,7 +7,7 @@ import { useAngleText } from "@/core/records/angle-text";
 import type { Session } from "@/core/records/sessions";
 import { chartSpan } from "@/features/history/domain/chart-layout";
 import { dailyBests, peakOf } from "@/features/history/domain/daily-bests";
-import { yearOf, type Day } from "@/features/history/domain/days";
+import { daysBetween, type Day } from "@/features/history/domain/days";
 import {
   spanOfRange,
   type HistoryFilter,
@@ -15,6 +15,8 @@ import {
 import { formatDate } from "@/i18n/format";
 import { colors, radii, space } from "@/theme/tokens";
 import { BestChart } from "./best-chart";
+
+const MOST_DAYS_WITHOUT_YEAR = 300;
 
 interface ProgressCardProps {
   /** At least one, all within the range. */
@@ -33,7 +35,7 @@ export function ProgressCard({ sessions, range, today }: ProgressCardProps) {
     [bests, range, today],
   );
   const peak = peakOf(bests);
-  const withYear = range === "all" && yearOf(span.first) !== yearOf(today);
+  const withYear = daysBetween(span.first, today) > MOST_DAYS_WITHOUT_YEAR;
   return (
     <Card>
       <View>

@@ -6,8 +6,6 @@ const DAY_MS = 86_400_000;
 /** The date where the timestamp was taken, wherever the phone is now. */
 export const dayOf = (localIso: string): Day => localIso.slice(0, 10);
 
-export const yearOf = (day: Day): string => day.slice(0, 4);
-
 // A bare date parses as midnight in UTC, which has no clock changes.
 
 export const daysBetween = (from: Day, to: Day): number =>
