@@ -1,0 +1,4 @@
+const { fakeCamera } = require("@/testing/phone/fake-camera");
+
+exports.activateKeepAwake = () => void (fakeCamera.screenAwake = true);
+exports.deactivateKeepAwake = () => void (fakeCamera.screenAwake = false);

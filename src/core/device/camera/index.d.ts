@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
+
+export type Facing = "front" | "back";
+
+export interface RecordingRequest {
+  /** Relative, and ending in the recorder's `extension`. */
+  readonly path: string;
+  /** The microphone must be allowed already. It is open only during the take. */
+  readonly withSound: boolean;
+  readonly maxSeconds: number;
+  readonly maxBytes: number;
+}
+
+/** Even after `failed` the file may be whole: only opening it tells. */
+export type RecordingEnd =
+  "stopped" | "timeLimit" | "sizeLimit" | "interrupted" | "failed";
+
+export interface Recording {
+  /** The `Date.now()` of the video's first frame, as nearly as it is known. */
+  readonly zeroMs: number;
+  /** Harmless when the recording has ended already. */
+  stop(): void;
+  /** Settles when the file is closed, and never rejects. */
+  readonly ended: Promise<RecordingEnd>;
+}
+
+export interface Recorder {
+  readonly extension: "mp4" | "mov";
+  /** Records H.264. Rejects when nothing could be started. */
+  start(request: RecordingRequest): Promise<Recording>;
+}
+
+export type CameraFault = "missing" | "busy" | "denied" | "failed";
+
+export type CameraState =
+  | { readonly kind: "off" }
+  /** Without a recorder, this device can measure but not record. */
+  | { readonly kind: "live"; readonly recorder: Recorder | null }
+  | { readonly kind: "unavailable"; readonly fault: CameraFault };
+
+export interface LiveCameraProps {
+  readonly facing: Facing;
+  readonly feed: PoseFeed;
+  /** Must keep its identity. */
+  readonly onState: (state: CameraState) => void;
+}
+
+/**
+ * Runs for as long as it is mounted; mount one camera at a time. It fills its
+ * parent, which should have the shape of the feed's frames.
+ */
+export function LiveCamera(props: LiveCameraProps): ReactNode;
+
+/** Whether the preview is a mirror image of the frames and the recording. */
+export function previewIsFlipped(facing: Facing): boolean;

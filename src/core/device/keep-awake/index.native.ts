@@ -1,0 +1,18 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from "@sayem314/react-native-keep-awake";
+import { useEffect } from "react";
+
+// The library is a plain switch, so the callers are counted here.
+let holders = 0;
+
+export function useKeepAwake(active: boolean): void {
+  useEffect(() => {
+    if (!active) return undefined;
+    if (holders++ === 0) activateKeepAwake();
+    return () => {
+      if (--holders === 0) deactivateKeepAwake();
+    };
+  }, [active]);
+}

@@ -1,0 +1,38 @@
+import type { Frame, InterruptionReason } from "react-native-vision-camera";
+import { phone } from "./fake-phone";
+
+export interface FakeSession {
+  readonly props: Record<string, unknown>;
+  /** Hands a frame to the frame worklet, as the camera's thread would. */
+  deliver(frame: Frame): void;
+  interrupt(reason: InterruptionReason): void;
+  resume(): void;
+  fail(): void;
+}
+
+export interface FakeRecording {
+  readonly path: string;
+  readonly codec: string;
+  readonly withSound: boolean;
+  readonly settings: { maxDuration?: number; maxFileSize?: number };
+  /** Ends it as the system would, without being asked. */
+  end(why: "duration" | "size" | "diskFull" | "cameraLost"): Promise<void>;
+}
+
+const initial = () => ({
+  /** The mounted camera. */
+  session: null as FakeSession | null,
+  recording: null as FakeRecording | null,
+  /** Beside the preview. Configuring more than this fails. */
+  maxOutputs: 3,
+  /** The length of the next video that is written. */
+  videoSeconds: 2,
+  /** The JPEG that the next photo gives. */
+  photo: new Uint8Array(0) as Uint8Array,
+  screenAwake: false,
+});
+
+/** The state of the VisionCamera and keep-awake fakes. */
+export const fakeCamera = initial();
+
+phone.onReset(() => Object.assign(fakeCamera, initial()));
