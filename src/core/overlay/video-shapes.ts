@@ -22,8 +22,7 @@ export function videoShapes(
   const figure = (text: string, y: number, size: number, color: string) => ({
     kind: "label" as const,
     text,
-    // A label is pushed inside its canvas, so this one hugs the left edge.
-    center: { x: 0, y: frame.y + y * unit },
+    center: { x: frame.x + 23 * unit, y: frame.y + y * unit },
     within: style.target,
     fontSize: size * unit,
     color,

@@ -1,0 +1,35 @@
+import { files } from "@/core/device/files";
+import { fileAt } from "@/core/device/files/opfs.web";
+import { burnIn } from "@/core/export/burn-in";
+import type { ExportInput } from "@/core/export/job";
+import { supervise } from "@/core/export/supervise";
+import type * as contract from "./index";
+
+const FILL = { width: "100%", height: "100%" };
+
+export const startExport: typeof contract.startExport = (
+  job,
+  paths,
+  onProgress,
+) => {
+  // Looking a file up costs several times more than reading a piece of it.
+  const opened: Partial<Record<ExportInput, Promise<File>>> = {};
+  const { io, end, ended } = supervise<Uint8Array>(
+    {
+      async read(name, start, until) {
+        const file = await (opened[name] ??= fileAt(paths[name]));
+        return new Uint8Array(await file.slice(start, until).arrayBuffer());
+      },
+      write: (position, bytes) => files.writeAt(paths.output, position, bytes),
+    },
+    onProgress,
+  );
+  const preview = document.createElement("canvas");
+  Object.assign(preview.style, FILL, { objectFit: "contain" });
+  void burnIn(job, io, preview).then(end);
+  return {
+    picture: <div style={FILL} ref={(box) => box?.replaceChildren(preview)} />,
+    stop: end,
+    ended,
+  };
+};
