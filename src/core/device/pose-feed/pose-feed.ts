@@ -1,6 +1,7 @@
 import type { HeldBest, LiveSample, Mode } from "@/core/pose/live-sample";
 
 export const STILL_LONG_SIDE = 480;
+export const STILL_QUALITY = 0.9;
 
 /** How the app listens to the pose pipeline, which runs off the main thread. */
 export interface PoseFeed {

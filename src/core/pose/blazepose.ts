@@ -1,0 +1,122 @@
+// Decodes BlazePose heavy, the second opinion.
+import { bearingDeg } from "@/core/geometry/angles";
+import { distance, midpoint } from "@/core/geometry/point";
+import { type Body, buildLegs, hipsOf, keypoint, reachOf } from "./body";
+import { type Crop, toFrame } from "./crop";
+import type { Keypoint } from "./pose-frame";
+
+export const BLAZEPOSE_SIDE = 256;
+
+/** Landmarks (x, y, z and two logits each), presence, and heatmap logits. */
+export type BlazePoseOutputs = readonly Float32Array[];
+
+/** Each is the left landmark, and the right one follows it. */
+export const LANDMARK = {
+  ear: 7,
+  shoulder: 11,
+  hip: 23,
+  knee: 25,
+  ankle: 27,
+  heel: 29,
+  toe: 31,
+};
+const BODY_CENTRE = 33;
+const BODY_TOP = 34;
+const LANDMARKS = 39;
+const GRID = 64;
+const WINDOW = 3;
+
+/**
+ * The landmark, moved to the middle of the heat around it. That heat tells a
+ * found joint from a guessed one far better than the model's visibility does.
+ */
+function refined(outputs: BlazePoseOutputs, index: number): Keypoint {
+  "worklet";
+  const x = outputs[0][index * 5] / BLAZEPOSE_SIDE;
+  const y = outputs[0][index * 5 + 1] / BLAZEPOSE_SIDE;
+  const column = Math.floor(x * GRID);
+  const row = Math.floor(y * GRID);
+  let sum = 0;
+  let sumX = 0;
+  let sumY = 0;
+  let score = 0;
+  for (
+    let v = Math.max(0, row - WINDOW);
+    v <= Math.min(GRID - 1, row + WINDOW);
+    v++
+  ) {
+    for (
+      let u = Math.max(0, column - WINDOW);
+      u <= Math.min(GRID - 1, column + WINDOW);
+      u++
+    ) {
+      const heat =
+        1 / (1 + Math.exp(-outputs[2][(v * GRID + u) * LANDMARKS + index]));
+      sum += heat;
+      sumX += heat * u;
+      sumY += heat * v;
+      score = Math.max(score, heat);
+    }
+  }
+  return score < 0.1
+    ? { x, y, score }
+    : { x: sumX / sum / GRID, y: sumY / sum / GRID, score };
+}
+
+export function decodeBlazePose(outputs: BlazePoseOutputs, crop: Crop): Body {
+  "worklet";
+  const presence = outputs[1][0];
+  const pointAt = (index: number) => {
+    const { x, y, score } = refined(outputs, index);
+    return keypoint(toFrame(crop, x, y), score);
+  };
+  return {
+    legs: buildLegs((side, joint) => {
+      const point = pointAt(LANDMARK[joint] + side);
+      // A skirt hides the hips, yet the model still places them well.
+      return keypoint(
+        point,
+        joint === "hip" ? presence : Math.min(presence, point.score),
+      );
+    }),
+    neck: keypoint(
+      midpoint(pointAt(LANDMARK.shoulder), pointAt(LANDMARK.shoulder + 1)),
+      presence,
+    ),
+  };
+}
+
+/** The model wants the hips in the middle and the torso upright. */
+export function uprightCrop(body: Body): Crop {
+  "worklet";
+  const hips = hipsOf(body.legs);
+  const turn = ((bearingDeg(hips, body.neck) + 90) * Math.PI) / 180;
+  return {
+    x: hips.x,
+    y: hips.y,
+    side: 2.6 * reachOf(body),
+    turn,
+    mirrored: false,
+  };
+}
+
+/** The crop that the model itself asks for next. */
+export function suggestedCrop(outputs: BlazePoseOutputs, crop: Crop): Crop {
+  "worklet";
+  const pointAt = (index: number) =>
+    toFrame(
+      crop,
+      outputs[0][index * 5] / BLAZEPOSE_SIDE,
+      outputs[0][index * 5 + 1] / BLAZEPOSE_SIDE,
+    );
+  const centre = pointAt(BODY_CENTRE);
+  const top = pointAt(BODY_TOP);
+  const turn = ((bearingDeg(centre, top) + 90) * Math.PI) / 180;
+  return {
+    x: centre.x,
+    y: centre.y,
+    side: 2.5 * distance(centre, top),
+    turn,
+    mirrored: false,
+  };
+}

@@ -1,0 +1,46 @@
+// Decides where MoveNet looks, and whether what it found is still the dancer.
+import { distance, type Size } from "@/core/geometry/point";
+import { type Body, hipsOf, reachOf } from "./body";
+import type { Crop } from "./crop";
+
+/** Room for a straight leg in any direction, so a rising leg never leaves the crop. */
+const CROP_PER_REACH = 2.5;
+
+/** The middle, the whole frame, then each end. */
+export function searchCrop({ width, height }: Size, attempt: number): Crop {
+  "worklet";
+  const short = Math.min(width, height);
+  const end = [0, 0, 1, -1][attempt % 4];
+  return {
+    x: width / 2 + (end * (width - short)) / 2,
+    y: height / 2 + (end * (height - short)) / 2,
+    side: attempt % 4 === 1 ? Math.max(width, height) : short,
+    turn: 0,
+    mirrored: false,
+  };
+}
+
+/** Grows at once and shrinks slowly. It stays put while it fits, as any move adds jitter. */
+export function cropAround(body: Body, size: Size, last: Crop | null): Crop {
+  "worklet";
+  const hips = hipsOf(body.legs);
+  const long = Math.max(size.width, size.height);
+  const wanted = Math.min(
+    1.4 * long,
+    Math.max(0.15 * long, CROP_PER_REACH * reachOf(body)),
+  );
+  const fits =
+    last !== null &&
+    distance(last, hips) < 0.05 * last.side &&
+    wanted < 1.08 * last.side &&
+    wanted > 0.85 * last.side;
+  if (fits) return last;
+  const side = last ? Math.max(wanted, 0.9 * last.side) : wanted;
+  return { x: hips.x, y: hips.y, side, turn: 0, mirrored: false };
+}
+
+/** Nobody's hips travel this far from one frame to the next. */
+export function isElsewhere(crop: Crop, body: Body): boolean {
+  "worklet";
+  return distance(crop, hipsOf(body.legs)) > 0.25 * crop.side;
+}

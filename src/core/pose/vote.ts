@@ -1,0 +1,72 @@
+// Looks that agree on where the legs point add up; those that differ count against.
+import type { Size } from "@/core/geometry/point";
+import { buildLegs, gapDeg, type Legs, pairedWith, surenessOf } from "./body";
+import { isInside } from "./crop";
+import { MIN_SCORE } from "./leg-angle";
+
+export interface Ballot {
+  readonly legs: Legs;
+  readonly weight: number;
+}
+
+export interface Verdict {
+  /** The mean of the winning looks, with calibrated scores. */
+  readonly legs: Legs;
+  readonly winners: readonly Ballot[];
+}
+
+const AGREE_DEG = 12;
+const DISSENT = 0.5;
+
+/** The support at which a joint scores 0.5. A knee misleads when the leg is bent. */
+const TRUSTED = { hip: 0.3, knee: 0.7, ankle: 0.33 };
+
+function calibrated(support: number, trusted: number): number {
+  "worklet";
+  return support < trusted
+    ? (MIN_SCORE * Math.max(0, support)) / trusted
+    : MIN_SCORE + ((1 - MIN_SCORE) * (support - trusted)) / (1 - trusted);
+}
+
+function strengthOf(ballots: readonly Ballot[]): number {
+  "worklet";
+  return ballots.reduce(
+    (sum, { legs, weight }) => sum + weight * surenessOf(legs),
+    0,
+  );
+}
+
+export function vote(ballots: readonly Ballot[], size: Size): Verdict {
+  "worklet";
+  const camps = ballots.map(({ legs }) =>
+    ballots.filter(
+      (other) => gapDeg(legs, pairedWith(legs, other.legs)) < AGREE_DEG,
+    ),
+  );
+  const winners = camps.reduce((a, b) =>
+    strengthOf(b) > strengthOf(a) ? b : a,
+  );
+  const against = DISSENT * (strengthOf(ballots) - strengthOf(winners));
+  const turnout = ballots.reduce((sum, { weight }) => sum + weight, 0);
+  const paired = winners.map(({ legs }) => pairedWith(winners[0].legs, legs));
+  const legs = buildLegs((side, joint) => {
+    let support = 0;
+    let x = 0;
+    let y = 0;
+    for (let i = 0; i < winners.length; i++) {
+      const point = paired[i][side][joint];
+      const share = winners[i].weight * point.score + 1e-6;
+      support += share;
+      x += share * point.x;
+      y += share * point.y;
+    }
+    x /= support;
+    y /= support;
+    const score = calibrated(
+      Math.min(1, (support - against) / turnout),
+      TRUSTED[joint],
+    );
+    return { x, y, score: isInside(size, { x, y }) ? score : 0 };
+  });
+  return { legs, winners };
+}
