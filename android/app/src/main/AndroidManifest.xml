@@ -46,12 +46,6 @@
             </intent-filter>
         </activity>
 
-        <!-- The vendors' drivers for the pose model's GPU delegate. -->
-        <uses-native-library android:name="libOpenCL.so" android:required="false" />
-        <uses-native-library android:name="libOpenCL-pixel.so" android:required="false" />
-        <uses-native-library android:name="libGLES_mali.so" android:required="false" />
-        <uses-native-library android:name="libPVROCL.so" android:required="false" />
-
         <!-- The WebView that exports video loads only the app's own page, and reports nothing to Google. -->
         <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
         <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
