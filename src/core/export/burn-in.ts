@@ -108,7 +108,11 @@ async function convert(
     },
   });
   // A conversion that has dropped the sound or the picture still calls itself valid.
-  if (conversion.discardedTracks.some(({ reason }) => reason !== "discarded_by_user")) {
+  if (
+    conversion.discardedTracks.some(
+      ({ reason }) => reason !== "discarded_by_user",
+    )
+  ) {
     return failure("unsupported");
   }
   await conversion.execute();

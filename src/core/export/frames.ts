@@ -31,7 +31,7 @@ export function framePainter(job: ExportJob, track: OverlayTrack, size: Size) {
     const bestDeg = reached ? best.angleDeg : moment.bestDeg;
     frame.draw(context, 0, 0, target.width, target.height);
     paintOnCanvas(context, videoShapes({ ...moment, bestDeg }, style));
-  }
+  };
 
   return { canvas, paint };
 }

@@ -20,7 +20,7 @@ const host = wrap<ExportHost>(link.endpoint);
 const io: ExportIo<Uint8Array> = {
   async read(file, start, end) {
     const bytes = new Uint8Array(end - start);
-    for (let at = start; at < end; ) {
+    for (let at = start; at < end;) {
       const until = Math.min(at + READ_PIECE_BYTES, end);
       const piece = toByteArray(await host.read(file, at, until));
       if (piece.length === 0) throw new Error("The file ended early");

@@ -58,7 +58,9 @@ export function supervise<Data>(
       return written;
     },
     progress: (share) =>
-      Promise.resolve().then(noteSignOfLife).then(() => onProgress(share)),
+      Promise.resolve()
+        .then(noteSignOfLife)
+        .then(() => onProgress(share)),
   };
   return { io, end, ended };
 }

@@ -37,7 +37,10 @@ function paintLabel(context: Context, label: Label): void {
 }
 
 /** The exporter's back end, since Skia does not run inside a WebView. */
-export function paintOnCanvas(context: Context, shapes: readonly Shape[]): void {
+export function paintOnCanvas(
+  context: Context,
+  shapes: readonly Shape[],
+): void {
   for (const shape of shapes) {
     context.beginPath();
     switch (shape.kind) {

@@ -33,7 +33,11 @@ export function ExportSheet({ step, onCancel }: ExportSheetProps) {
           {step.choices.map((choice, index) => (
             <Button
               key={choice}
-              label={choice === "retry" ? t("common:tryAgain") : t(`instead.${choice}`)}
+              label={
+                choice === "retry"
+                  ? t("common:tryAgain")
+                  : t(`instead.${choice}`)
+              }
               look={index === 0 ? "filled" : "outlined"}
               onPress={() => step.choose(choice)}
             />

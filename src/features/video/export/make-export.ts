@@ -22,7 +22,8 @@ import { i18n } from "@/i18n/i18n";
 
 export type DrawnVersion = Exclude<VideoVersion, "original">;
 
-export type Made = { readonly kind: "ready"; readonly path: string } | ExportStop;
+export type Made =
+  { readonly kind: "ready"; readonly path: string } | ExportStop;
 
 type RunExport = (job: ExportJob, paths: ExportPaths) => Promise<ExportOutcome>;
 
