@@ -1,0 +1,75 @@
+import { Platform } from "react-native";
+import type {
+  RecorderSettings,
+  RecordingFinishedReason,
+} from "react-native-vision-camera";
+import { fakeVideoBytes } from "@/testing/video-bytes";
+import { fakeCamera, type FakeRecording } from "./fake-camera";
+import { disk } from "./fake-disk";
+import { phone } from "./fake-phone";
+
+type Why = Parameters<FakeRecording["end"]>[0] | "stop";
+
+/** How each system reports an ending: a reason, or null for an error. */
+const REPORTS: Record<Why, Record<string, RecordingFinishedReason | null>> = {
+  stop: { ios: "stopped", android: "stopped" },
+  duration: { ios: "max-duration-reached", android: "max-duration-reached" },
+  size: { ios: "max-file-size-reached", android: "max-file-size-reached" },
+  diskFull: { ios: null, android: null },
+  cameraLost: { ios: null, android: "stopped" },
+};
+
+/** Follows HybridVideoRecorder.kt, HybridVideoRecorder.swift and VideoDelegate.swift. */
+export function fakeRecorder(
+  settings: RecorderSettings,
+  output: { readonly codec: string; readonly withSound: boolean },
+) {
+  const path = settings.filePath ?? "/tmp/recording";
+  const ios = Platform.OS === "ios";
+  disk.makeFolder(path.slice(0, path.lastIndexOf("/")));
+  let end: ((why: Why) => Promise<void>) | null = null;
+
+  return {
+    async startRecording(
+      onFinished: (path: string, reason: RecordingFinishedReason) => void,
+      onError: (error: Error) => void,
+    ): Promise<void> {
+      const video = await fakeVideoBytes({
+        seconds: fakeCamera.videoSeconds,
+        sound: output.withSound,
+        container: ios ? "mov" : "mp4",
+      });
+      phone.step("recorder.start");
+      // An iPhone writes fragments that play after a kill. Android writes its
+      // index last, so until then the file does not open.
+      disk.put(path, Buffer.from(ios ? video : video.subarray(0, 40)));
+
+      end = async (why) => {
+        end = null;
+        fakeCamera.recording = null;
+        // The file is closed some time after `stopRecording` has answered.
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        let reason = REPORTS[why][Platform.OS];
+        try {
+          phone.step("recorder.close");
+          if (why === "diskFull")
+            disk.put(path, Buffer.from(video.subarray(0, 40)));
+          else disk.put(path, Buffer.from(video));
+        } catch {
+          reason = null;
+        }
+        if (reason) onFinished(path, reason);
+        else onError(new Error(`Recording error: ${why}`));
+      };
+      const { codec, withSound } = output;
+      fakeCamera.recording = { path, settings, codec, withSound, end };
+    },
+
+    stopRecording(): Promise<void> {
+      if (!end && !ios)
+        return Promise.reject(new Error("Not currently recording!"));
+      void end?.("stop");
+      return Promise.resolve();
+    },
+  };
+}
