@@ -3,6 +3,7 @@
 const PUBLISHED_UNCOMPILED = [
   "@?react-native[^/]*",
   "@bacons",
+  "@litertjs",
   "@react-navigation",
   "@shopify/react-native-skia",
   "lucide-react-native",
