@@ -1,7 +1,107 @@
+import Trash2 from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { Button } from "@/components/button";
 import { Page } from "@/components/page";
+import { TextField } from "@/components/text-field";
+import { confirm } from "@/core/notices/confirm";
+import { changeSession, deleteSession } from "@/core/records/session-actions";
+import { NOTE_LIMIT, type Session } from "@/core/records/sessions";
+import { BestFrame } from "@/features/history/components/best-frame";
+import { ResultCard } from "@/features/history/components/result-card";
+import { SessionLayout } from "@/features/history/components/session-layout";
+import { useKeyboardShown } from "@/features/history/hooks/use-keyboard-shown";
+import { useShownSession } from "@/features/history/hooks/use-shown-session";
+import { SessionPlayer } from "@/features/video/components/session-player";
+import { SharingBar } from "@/features/video/components/sharing-bar";
+import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
+import type { StackScreenProps } from "@/navigation/routes";
 
-export function DetailScreen() {
-  const { t } = useTranslation();
-  return <Page title={t("tabs.History")}>{null}</Page>;
+interface DetailProps {
+  readonly session: Session;
+  readonly onBack: () => void;
+}
+
+function Detail({ session, onBack }: DetailProps) {
+  const { t } = useTranslation(["common", "session"]);
+  const sharing = useSessionSharing(session);
+  const { path, durationSec, track } = sharing.video;
+  // With the keyboard up, a small phone has room for little but the note.
+  const typing = useKeyboardShown();
+
+  async function askToDelete() {
+    const confirmed = await confirm({
+      title: t("session:delete.title"),
+      body: t("session:delete.body"),
+      confirmLabel: t("delete"),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    onBack();
+    await deleteSession(session);
+  }
+
+  function picture(height: number) {
+    const poster = <BestFrame session={session} height={height} />;
+    return path === null ? (
+      poster
+    ) : (
+      <SessionPlayer
+        path={path}
+        durationSec={durationSec}
+        bestAtSec={session.bestAtSec}
+        track={track}
+        poster={poster}
+        suspended={sharing.busy !== null}
+      />
+    );
+  }
+
+  return (
+    <Page
+      title={t("session:detailTitle")}
+      onBack={onBack}
+      actions={!typing && <SharingBar sharing={sharing} />}
+    >
+      <SessionLayout picture={(height) => !typing && picture(height)}>
+        {!typing && <ResultCard session={session} />}
+        <TextField
+          label={t("session:note.label")}
+          placeholder={t("session:note.placeholder")}
+          value={session.note}
+          onChange={(note) => changeSession(session.id, { note })}
+          limit={NOTE_LIMIT}
+          multiline
+        />
+        {typing ? (
+          <Button label={t("done")} onPress={() => Keyboard.dismiss()} />
+        ) : (
+          <Button
+            label={t("delete")}
+            icon={Trash2}
+            look="danger"
+            disabled={sharing.busy !== null}
+            onPress={() => void askToDelete()}
+          />
+        )}
+      </SessionLayout>
+      {sharing.sheet}
+    </Page>
+  );
+}
+
+export function DetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<"SessionDetail">) {
+  const session = useShownSession(route.params.sessionId);
+  return (
+    session && (
+      <Detail
+        key={session.id}
+        session={session}
+        onBack={() => navigation.goBack()}
+      />
+    )
+  );
 }

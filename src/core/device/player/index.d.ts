@@ -1,0 +1,21 @@
+import type { ReactNode, Ref } from "react";
+
+export interface Seekable {
+  /** To that very frame, not the nearest key frame. Call after `onReady`. */
+  seek(seconds: number): void;
+}
+
+export interface VideoSurfaceProps {
+  readonly ref: Ref<Seekable>;
+  readonly uri: string;
+  readonly playing: boolean;
+  readonly onReady: () => void;
+  /** The time of the frame on show, about once a frame. */
+  readonly onTime: (seconds: number) => void;
+  /** It stopped by itself: at the end, or because the system paused it. */
+  readonly onHalt: (reason: "ended" | "interrupted") => void;
+  readonly onError: () => void;
+}
+
+/** The whole picture, centred in its parent, with no controls of its own. */
+export const VideoSurface: (props: VideoSurfaceProps) => ReactNode;

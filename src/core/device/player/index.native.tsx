@@ -1,0 +1,42 @@
+import { useImperativeHandle, useMemo, useRef } from "react";
+import { StyleSheet } from "react-native";
+import Video, { type VideoRef } from "react-native-video";
+import type * as contract from "./index";
+
+const FRAME_MS = 33;
+
+export const VideoSurface: typeof contract.VideoSurface = ({
+  ref,
+  uri,
+  playing,
+  onReady,
+  onTime,
+  onHalt,
+  onError,
+}) => {
+  const video = useRef<VideoRef>(null);
+  const source = useMemo(() => ({ uri }), [uri]);
+  useImperativeHandle(ref, () => ({
+    seek: (seconds) => video.current?.seek(seconds, 0),
+  }));
+  return (
+    <Video
+      ref={video}
+      source={source}
+      paused={!playing}
+      resizeMode="contain"
+      // Left to manage iOS's audio session, it can silence the next recording.
+      disableAudioSessionManagement
+      progressUpdateInterval={FRAME_MS}
+      onLoad={onReady}
+      onProgress={({ currentTime }) => onTime(currentTime)}
+      onEnd={() => onHalt("ended")}
+      onAudioBecomingNoisy={() => onHalt("interrupted")}
+      onAudioFocusChanged={({ hasAudioFocus }) => {
+        if (!hasAudioFocus) onHalt("interrupted");
+      }}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+};

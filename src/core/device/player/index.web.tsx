@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
+import type * as contract from "./index";
+
+export const VideoSurface: typeof contract.VideoSurface = ({
+  ref,
+  uri,
+  playing,
+  onReady,
+  onTime,
+  onHalt,
+  onError,
+}) => {
+  const video = useRef<HTMLVideoElement>(null);
+  useImperativeHandle(ref, () => ({
+    seek(seconds) {
+      if (video.current) video.current.currentTime = seconds;
+    },
+  }));
+
+  const refused = useEffectEvent((error: Error) => {
+    // An abort only means that a pause came before the start.
+    if (error.name !== "AbortError") onHalt("interrupted");
+  });
+  useEffect(() => {
+    if (playing) video.current?.play().catch(refused);
+    else video.current?.pause();
+  }, [playing]);
+
+  const frameShown = useEffectEvent(onTime);
+  useEffect(() => {
+    const element = video.current;
+    if (!element) return undefined;
+    const onFrame: VideoFrameRequestCallback = (_, { mediaTime }) => {
+      frameShown(mediaTime);
+      request = element.requestVideoFrameCallback(onFrame);
+    };
+    let request = element.requestVideoFrameCallback(onFrame);
+    return () => element.cancelVideoFrameCallback(request);
+  }, []);
+
+  return (
+    <video
+      ref={video}
+      src={uri}
+      playsInline
+      onLoadedData={onReady}
+      onPause={({ currentTarget: { paused, ended } }) => {
+        if (playing && paused) onHalt(ended ? "ended" : "interrupted");
+      }}
+      onError={onError}
+      style={FILL}
+    />
+  );
+};
+
+const FILL = { position: "absolute", width: "100%", height: "100%" } as const;

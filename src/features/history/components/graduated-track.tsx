@@ -1,0 +1,65 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/app-text";
+import { colors, radii, space } from "@/theme/tokens";
+
+const FULL_DEG = 180;
+const MARKS = [0, 45, 90, 135, FULL_DEG];
+const MARK_WIDTH = 32;
+
+/** A slim graduated track from closed legs to a flat split. */
+export function GraduatedTrack({ degrees }: { readonly degrees: number }) {
+  const share = `${(100 * degrees) / FULL_DEG}%` as const;
+  return (
+    <View aria-hidden style={styles.scale}>
+      <View style={styles.track}>
+        <View style={[styles.reached, { width: share }]} />
+        <View style={[styles.needle, { left: share }]} />
+      </View>
+      <View style={styles.marks}>
+        {MARKS.map((mark) => (
+          <View key={mark} style={styles.mark}>
+            <View style={styles.tick} />
+            <AppText
+              variant="caption"
+              color={colors.quietText}
+              maxFontSizeMultiplier={1.2}
+            >
+              {mark}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { paddingHorizontal: space.sm, paddingTop: space.xs },
+  track: {
+    height: 8,
+    justifyContent: "center",
+    borderRadius: radii.round,
+    backgroundColor: colors.field,
+  },
+  reached: {
+    height: "100%",
+    borderRadius: radii.round,
+    backgroundColor: colors.bright,
+  },
+  needle: {
+    position: "absolute",
+    width: 4,
+    height: 18,
+    marginLeft: -2,
+    borderRadius: radii.round,
+    backgroundColor: colors.action,
+  },
+  marks: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    marginHorizontal: -MARK_WIDTH / 2,
+    marginTop: 2,
+  },
+  mark: { width: MARK_WIDTH, alignItems: "center" },
+  tick: { width: 1, height: 4, backgroundColor: colors.quietText },
+});

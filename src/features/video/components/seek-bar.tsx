@@ -1,0 +1,104 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { useSize } from "@/components/use-size";
+import { formatClock } from "@/i18n/format";
+import { colors, radii, sizes } from "@/theme/tokens";
+
+interface SeekBarProps {
+  readonly atSec: number;
+  readonly durationSec: number;
+  readonly bestAtSec: number;
+  readonly onSeek: (seconds: number) => void;
+}
+
+const KNOB = 16;
+const STEP_SEC = 2;
+const STEPS = [{ name: "increment" }, { name: "decrement" }];
+
+/** The video's time line, with a mark at the best moment. Tap or drag to seek. */
+export function SeekBar({
+  atSec,
+  durationSec,
+  bestAtSec,
+  onSeek,
+}: SeekBarProps) {
+  const { t } = useTranslation("video");
+  const [size, onLayout] = useSize();
+  const length = Math.max(1, (size?.width ?? 0) - KNOB);
+  const placeOf = (seconds: number) =>
+    length * Math.min(1, seconds / (durationSec || 1));
+
+  // `locationX` is true only while the finger is over the bar.
+  const leftEdge = useRef(0);
+  function follow({ nativeEvent }: GestureResponderEvent) {
+    const along = nativeEvent.pageX - leftEdge.current - KNOB / 2;
+    onSeek((along / length) * durationSec);
+  }
+  function grab(event: GestureResponderEvent) {
+    leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    follow(event);
+    // On Android this keeps the page from scrolling under the drag.
+    return true;
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={t("player.position")}
+      aria-valuemin={0}
+      aria-valuemax={Math.floor(durationSec)}
+      aria-valuenow={Math.floor(atSec)}
+      aria-valuetext={formatClock(atSec)}
+      accessibilityActions={STEPS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onSeek(atSec + (actionName === "increment" ? STEP_SEC : -STEP_SEC))
+      }
+      onLayout={onLayout}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={grab}
+      onResponderMove={follow}
+      style={styles.bar}
+    >
+      <View pointerEvents="none" style={styles.rail}>
+        <View style={[styles.played, { width: placeOf(atSec) }]} />
+        <View style={[styles.best, { left: placeOf(bestAtSec) }]} />
+        <View style={[styles.knob, { left: placeOf(atSec) }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, height: sizes.touch, justifyContent: "center" },
+  rail: {
+    height: 4,
+    justifyContent: "center",
+    marginHorizontal: KNOB / 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.secondText,
+  },
+  played: {
+    height: "100%",
+    borderRadius: radii.round,
+    backgroundColor: colors.bright,
+  },
+  best: {
+    position: "absolute",
+    width: 4,
+    height: 22,
+    marginLeft: -2,
+    borderRadius: radii.round,
+    backgroundColor: colors.arc,
+  },
+  knob: {
+    position: "absolute",
+    width: KNOB,
+    height: KNOB,
+    marginLeft: -KNOB / 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.onRoom,
+  },
+});
