@@ -99,8 +99,8 @@ export function legShapes(view: LegView, style: LegStyle): Shape[] {
     color: colors.arc,
   }));
   return [
-    ...bones,
     ...withEdges([...angleMark(sweep, 0.9 * unit), ...rays], 0.2 * unit),
+    ...bones,
     {
       kind: "label",
       text: style.angleText(view.angleDeg),

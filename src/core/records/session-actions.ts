@@ -35,11 +35,19 @@ export function addToHistory(take: Take): boolean {
   return sessions.put(sessions.find(take.id) ?? session);
 }
 
-/** Moves a take to History, or drops it with its files if it held no angle. */
-export async function settleTake(take: Take): Promise<void> {
-  if (!holdsAngle(take)) await discardTake(take);
-  // If History cannot be written, the take stays for the next launch to retry.
-  else if (addToHistory(take)) takes.remove(take.id);
+/**
+ * Moves a take to History, or drops it with its files if it held no angle. If
+ * History cannot be written, the take stays for the next launch to try again.
+ * True once it is safe in History.
+ */
+export async function settleTake(take: Take): Promise<boolean> {
+  if (!holdsAngle(take)) {
+    await discardTake(take);
+    return false;
+  }
+  const saved = addToHistory(take);
+  if (saved) takes.remove(take.id);
+  return saved;
 }
 
 export async function discardTake(take: Take): Promise<void> {

@@ -20,7 +20,10 @@ export const sessionSchema = v.object({
   note: v.string(),
   confidence: numberField(0, 1),
   /** Those already in the gallery, so that saving one again asks first. */
-  savedVersions: v.optional(v.array(v.picklist(VIDEO_VERSIONS)), () => []),
+  savedVersions: v.optional(
+    v.array(v.picklist([...VIDEO_VERSIONS, "picture"])),
+    () => [],
+  ),
 });
 
 export type Session = Readonly<v.InferOutput<typeof sessionSchema>>;

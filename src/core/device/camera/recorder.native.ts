@@ -1,0 +1,64 @@
+import type {
+  CameraVideoOutput,
+  RecordingFinishedReason,
+  Recorder as NativeRecorder,
+} from "react-native-vision-camera";
+import { absolutePath } from "@/core/device/files/paths.native";
+import type { Recording, RecordingEnd, RecordingRequest } from "./index";
+
+export interface PhoneRecording extends Recording {
+  /** Stops it because something else took the camera or the microphone. */
+  interrupt(): void;
+}
+
+const ENDS: Record<RecordingFinishedReason, RecordingEnd> = {
+  // Android reports a lost camera as an ordinary stop; ours is noted beforehand.
+  stopped: "interrupted",
+  "max-duration-reached": "timeLimit",
+  "max-file-size-reached": "sizeLimit",
+};
+
+// On Android, collecting a recorder ends its take.
+const running = new Set<NativeRecorder>();
+
+/** `output` must be attached to a running camera. */
+export async function recordFrom(
+  output: CameraVideoOutput,
+  request: RecordingRequest,
+): Promise<PhoneRecording> {
+  // An iPhone would write HEVC, which some receivers cannot play.
+  await output.setOutputSettings({ codec: "h264" });
+  const recorder = await output.createRecorder({
+    filePath: absolutePath(request.path),
+    maxDuration: request.maxSeconds,
+    maxFileSize: request.maxBytes,
+  });
+
+  let asked: RecordingEnd | undefined;
+  let finish: (end: RecordingEnd) => void = () => {};
+  const ended = new Promise<RecordingEnd>((resolve) => (finish = resolve));
+  // Android can finish a take without ever answering that it started.
+  await Promise.race([
+    ended,
+    recorder.startRecording(
+      (_path, reason) => finish(asked ?? ENDS[reason]),
+      // iOS calls every interruption an error, though the file is often whole.
+      () => finish(asked ?? "failed"),
+    ),
+  ]);
+  running.add(recorder);
+  void ended.then(() => running.delete(recorder));
+
+  function stop(reason: RecordingEnd): void {
+    asked ??= reason;
+    // Android rejects when a limit has stopped it already.
+    recorder.stopRecording().catch(() => {});
+  }
+
+  return {
+    zeroMs: Date.now(),
+    ended,
+    stop: () => stop("stopped"),
+    interrupt: () => stop("interrupted"),
+  };
+}
