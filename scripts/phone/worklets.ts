@@ -151,6 +151,15 @@ export function checkWorklets(bundle: Bundle): {
   let count = 0;
   for (const file of bundle.filter(({ ours }) => ours)) {
     file.body().traverse({
+      // Unlike Reanimated's callbacks, this one is not made a worklet for us.
+      CallExpression(call) {
+        if (calleeName(call.node) !== "useFrameOutput") return;
+        const options = finder.of(call.get("arguments")[0]);
+        const handlers = functionsIn(finder, finder.member(options, "onFrame"));
+        if (handlers.some((fn) => !isFactory(fn.getFunctionParent()))) {
+          faults.add(`${file.name}: the camera's onFrame is not a worklet`);
+        }
+      },
       FunctionExpression(factory) {
         if (!isFactory(factory)) return;
         count += 1;
