@@ -65,9 +65,9 @@ async function convert(
 ): Promise<ExportOutcome> {
   const track = parseTrack(await io.read("track", 0, job.trackBytes));
   if (!track) return failure("noTrack");
-  const video = (await input.canRead()) && (await input.getPrimaryVideoTrack());
+  const video = await input.getPrimaryVideoTrack().catch(() => null);
   if (!video) return failure("noVideo");
-  // The lines need a canvas off screen, which came with the codecs on iOS.
+  // Asked before any drawing: an iOS without codecs has no OffscreenCanvas either.
   if (!(await video.canDecode())) return failure("unsupported");
   const span = await spanOf(job, video);
   if (!span) return failure("noMoment");

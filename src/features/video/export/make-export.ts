@@ -106,7 +106,8 @@ async function reuseOrWrite(
   try {
     return await writeChecked(job, { video, track, output }, path, run);
   } finally {
-    await files.remove(output);
+    // What cannot be removed now goes at the next launch.
+    await files.remove(output).catch(() => {});
   }
 }
 
