@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
@@ -26,7 +26,11 @@ interface ProgressCardProps {
 }
 
 /** The chart, with a key that gives its highest point in figures. */
-export function ProgressCard({ sessions, range, today }: ProgressCardProps) {
+export const ProgressCard = memo(function ProgressCard({
+  sessions,
+  range,
+  today,
+}: ProgressCardProps) {
   const { t } = useTranslation("history");
   const angleText = useAngleText();
   const bests = useMemo(() => dailyBests(sessions), [sessions]);
@@ -57,7 +61,7 @@ export function ProgressCard({ sessions, range, today }: ProgressCardProps) {
       <BestChart bests={bests} span={span} withYear={withYear} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   key: {

@@ -9,14 +9,24 @@ import {
   NO_FILTER,
 } from "@/features/history/domain/history-filter";
 
-/** Read at each render, on coming back to the tab and on the app's return. */
-function useToday(): Day {
-  useIsFocused();
-  return useSyncExternalStore(onAppReturn, () => dayOf(localTimestamp()));
+/**
+ * The sessions as they were when the tab was last in view, so that a save on
+ * another screen does not wait for a sort and a chart that nobody sees.
+ */
+function useSessionsInView() {
+  const focused = useIsFocused();
+  const stored = sessions.useAll();
+  const [seen, setSeen] = useState(stored);
+  if (seen !== stored && (focused || stored.length === 0)) setSeen(stored);
+  return seen;
 }
 
+/** Read at each render, and when the app comes back to the front. */
+const useToday = (): Day =>
+  useSyncExternalStore(onAppReturn, () => dayOf(localTimestamp()));
+
 export function useHistory() {
-  const all = sessions.useAll();
+  const all = useSessionsInView();
   const today = useToday();
   const [filter, setFilter] = useState(NO_FILTER);
   const isEmpty = all.length === 0;
