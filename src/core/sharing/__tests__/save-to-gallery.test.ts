@@ -10,6 +10,9 @@ import { storedFile, watchNotices } from "./outgoing";
 
 const notices = watchNotices();
 
+// The app comes back to the front a moment after a system prompt.
+afterEach(() => new Promise((resolve) => setTimeout(resolve, 0)));
+
 const PROMPTS = {
   ios: ["PHOTO_LIBRARY_ADD_ONLY"],
   android9: ["WRITE_EXTERNAL_STORAGE"],

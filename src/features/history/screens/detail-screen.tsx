@@ -1,17 +1,21 @@
 import Trash2 from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { Button } from "@/components/button";
 import { Page } from "@/components/page";
 import { TextField } from "@/components/text-field";
 import { confirm } from "@/core/notices/confirm";
-import { changeSession, deleteSession } from "@/core/records/session-actions";
+import {
+  changeSession,
+  deleteSession,
+  useSession,
+} from "@/core/records/session-actions";
 import { NOTE_LIMIT, type Session } from "@/core/records/sessions";
 import { BestFrame } from "@/features/history/components/best-frame";
 import { ResultCard } from "@/features/history/components/result-card";
 import { SessionLayout } from "@/features/history/components/session-layout";
 import { useKeyboardShown } from "@/features/history/hooks/use-keyboard-shown";
-import { useShownSession } from "@/features/history/hooks/use-shown-session";
 import { SessionPlayer } from "@/features/video/components/session-player";
 import { SharingBar } from "@/features/video/components/sharing-bar";
 import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
@@ -28,6 +32,7 @@ function Detail({ session, onBack }: DetailProps) {
   const { path, durationSec, track } = sharing.video;
   // With the keyboard up, a small phone has room for little but the note.
   const typing = useKeyboardShown();
+  const [enlarged, setEnlarged] = useState(false);
 
   async function askToDelete() {
     const confirmed = await confirm({
@@ -53,6 +58,8 @@ function Detail({ session, onBack }: DetailProps) {
         track={track}
         poster={poster}
         suspended={sharing.busy !== null}
+        enlarged={enlarged}
+        onEnlarge={setEnlarged}
       />
     );
   }
@@ -61,9 +68,12 @@ function Detail({ session, onBack }: DetailProps) {
     <Page
       title={t("session:detailTitle")}
       onBack={onBack}
-      actions={!typing && <SharingBar sharing={sharing} />}
+      actions={!typing && !enlarged && <SharingBar sharing={sharing} />}
     >
-      <SessionLayout picture={(height) => !typing && picture(height)}>
+      <SessionLayout
+        enlarged={enlarged}
+        picture={(height) => !typing && picture(height)}
+      >
         {!typing && <ResultCard session={session} />}
         <TextField
           label={t("session:note.label")}
@@ -94,7 +104,7 @@ export function DetailScreen({
   route,
   navigation,
 }: StackScreenProps<"SessionDetail">) {
-  const session = useShownSession(route.params.sessionId);
+  const session = useSession(route.params.sessionId);
   return (
     session && (
       <Detail

@@ -1,14 +1,17 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/page";
-import { closeTake, keepsVideo } from "@/core/records/session-actions";
+import {
+  closeTake,
+  keepsVideo,
+  useSession,
+} from "@/core/records/session-actions";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { useSettings } from "@/core/records/settings";
 import { BestFrame } from "@/features/history/components/best-frame";
 import { ResultCard } from "@/features/history/components/result-card";
 import { SessionLayout } from "@/features/history/components/session-layout";
 import { VideoWarning } from "@/features/history/components/video-warning";
-import { useShownSession } from "@/features/history/hooks/use-shown-session";
 import { SharingBar } from "@/features/video/components/sharing-bar";
 import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
 import type { StackScreenProps } from "@/navigation/routes";
@@ -65,7 +68,7 @@ function Summary({ session, navigation }: SummaryProps) {
 }
 
 export function SummaryScreen({ route, navigation }: ScreenProps) {
-  const session = useShownSession(route.params.sessionId);
+  const session = useSession(route.params.sessionId);
   return (
     session && (
       <Summary key={session.id} session={session} navigation={navigation} />

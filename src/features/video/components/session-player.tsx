@@ -1,3 +1,5 @@
+import Maximize2 from "lucide-react-native/icons/maximize-2";
+import Minimize2 from "lucide-react-native/icons/minimize-2";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import Star from "lucide-react-native/icons/star";
@@ -24,6 +26,8 @@ interface SessionPlayerProps {
   readonly poster: ReactNode;
   /** Stops playback, such as while the video is being exported. */
   readonly suspended: boolean;
+  readonly enlarged: boolean;
+  readonly onEnlarge: (enlarged: boolean) => void;
 }
 
 export function SessionPlayer({
@@ -33,6 +37,8 @@ export function SessionPlayer({
   track,
   poster,
   suspended,
+  enlarged,
+  onEnlarge,
 }: SessionPlayerProps) {
   const { t } = useTranslation("video");
   const file = useFileUri(path);
@@ -50,6 +56,14 @@ export function SessionPlayer({
             )}
           </View>
         )}
+        <View style={styles.corner}>
+          <IconButton
+            label={t(enlarged ? "player.shrink" : "player.enlarge")}
+            icon={enlarged ? Minimize2 : Maximize2}
+            color={colors.onRoom}
+            onPress={() => onEnlarge(!enlarged)}
+          />
+        </View>
       </View>
       {stage === "failed" && (
         <AppText role="alert" color={colors.roomDanger} style={styles.failure}>
@@ -91,6 +105,13 @@ const styles = StyleSheet.create({
   },
   screen: { position: "absolute", width: "100%", height: "100%" },
   opaque: { backgroundColor: colors.viewfinder },
+  corner: {
+    position: "absolute",
+    top: space.xs,
+    right: space.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
   failure: { padding: space.md },
   controls: {
     flexDirection: "row",

@@ -50,7 +50,7 @@ export function SharingBar({ sharing, onDone }: SharingBarProps) {
               busy={busy === "save"}
               disabled={busy === "share"}
               onPress={sharing.save}
-              style={onDone ? styles.wideButton : styles.button}
+              style={[styles.button, onDone ? styles.ownRow : styles.halfRow]}
             />
             <Button
               label={t("share")}
@@ -80,6 +80,7 @@ export function SharingBar({ sharing, onDone }: SharingBarProps) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   button: { flexGrow: 1, maxWidth: "100%" },
-  // A row to itself on an upright phone, so that Done never moves under a thumb.
-  wideButton: { flexGrow: 1, minWidth: 288, maxWidth: "100%" },
+  // Save's width ignores its label, so that no button moves when it says Saved.
+  ownRow: { flexBasis: 288 },
+  halfRow: { flexBasis: 160 },
 });

@@ -51,9 +51,8 @@ export function useSessionSharing(session: Session): SessionSharing {
     content,
     prepare: () => fileOf(content),
     savedBefore: session.savedVersions,
-    onSaved(version) {
-      if (version === "picture") return;
-      const savedVersions = [...new Set([...session.savedVersions, version])];
+    onSaved(saved) {
+      const savedVersions = [...new Set([...session.savedVersions, saved])];
       changeSession(session.id, { savedVersions });
     },
   });
