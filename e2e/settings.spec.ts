@@ -91,6 +91,7 @@ test("check 11: a French device shows French, a German one English", async ({
     );
     expect(shown.filter((text) => englishOnly.includes(text))).toEqual([]);
   }
+  await expectFrench("Accès à la caméra");
   for (const tab of ["Rapporteur", "Réglages", "Historique"]) {
     await openTab(page, tab);
     await expectFrench(tab);

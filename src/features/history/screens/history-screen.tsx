@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import ChartLine from "lucide-react-native/icons/chart-line";
+import ChartIcon from "lucide-react-native/icons/chart-line";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useTranslation } from "react-i18next";
 import {
@@ -33,7 +33,7 @@ export function HistoryScreen() {
   if (isEmpty) {
     return (
       <Page title={t("common:tabs.History")}>
-        <Message icon={ChartLine} title={t("empty.title")}>
+        <Message icon={ChartIcon} title={t("empty.title")}>
           <Button
             label={t("empty.action")}
             onPress={() => navigation.navigate("Tabs", { screen: "Measure" })}
