@@ -5,6 +5,8 @@ const { Image, Platform } = require("react-native");
 const { disk } = require("@/testing/phone/fake-disk");
 const { phone } = require("@/testing/phone/fake-phone");
 
+const { nativeObject } = require("@/testing/phone/worklet-runtime");
+
 /** As in a release build: a file in the iOS bundle, a resource name on Android. */
 Image.resolveAssetSource = (asset) => {
   if (typeof asset !== "string") return asset;
@@ -41,9 +43,7 @@ exports.loadTensorflowModel = async ({ url }, delegates) => {
     return outputs.map((output) => output.buffer);
   }
 
-  return {
-    // A hybrid object is shared with a worklet, not copied.
-    __proto__: { __type: "HybridObject<TfliteModel>" },
+  return nativeObject({
     delegates,
     inputs: [{ name: "input", dataType: dtype, shape }],
     runSync(buffers) {
@@ -57,5 +57,5 @@ exports.loadTensorflowModel = async ({ url }, delegates) => {
       busy = false;
       return invoke();
     },
-  };
+  });
 };

@@ -10,15 +10,14 @@ export const BLAZEPOSE_SIDE = 256;
 /** Landmarks (x, y, z and two logits each), presence, and heatmap logits. */
 export type BlazePoseOutputs = readonly Float32Array[];
 
-/** Each is the left landmark, and the right one follows it. */
+/** Of a pair, the left landmark is listed, and the right one follows it. */
 export const LANDMARK = {
+  nose: 0,
   ear: 7,
   shoulder: 11,
   hip: 23,
   knee: 25,
   ankle: 27,
-  heel: 29,
-  toe: 31,
 };
 const BODY_CENTRE = 33;
 const BODY_TOP = 34;

@@ -1,4 +1,4 @@
-import { bearingDeg } from "@/core/geometry/angles";
+import { bearingDeg, turnDeg } from "@/core/geometry/angles";
 import { distance, midpoint, type Point } from "@/core/geometry/point";
 import type { Keypoint } from "./pose-frame";
 
@@ -40,7 +40,7 @@ export function hipsOf(legs: Legs): Point {
   return midpoint(legs[0].hip, legs[1].hip);
 }
 
-export function torsoOf(body: Body): number {
+function torsoOf(body: Body): number {
   "worklet";
   return distance(hipsOf(body.legs), body.neck);
 }
@@ -50,21 +50,38 @@ export function reachOf(body: Body): number {
   "worklet";
   const hips = hipsOf(body.legs);
   const lengthOf = ({ knee, ankle }: LegPoints) =>
-    Math.min(knee.score, ankle.score) > 0.2
-      ? distance(hips, knee) + distance(knee, ankle)
-      : 0;
-  return Math.max(
-    1.5 * torsoOf(body),
-    lengthOf(body.legs[0]),
-    lengthOf(body.legs[1]),
-    1,
-  );
+    distance(hips, knee) + distance(knee, ankle);
+  const spanOf = ({ ankle }: LegPoints) =>
+    ankle.score > 0.2 ? distance(hips, ankle) : 0;
+  const [a, b] = body.legs;
+  // A knee found on the other leg makes one length far too long.
+  const length = Math.min(lengthOf(a), lengthOf(b));
+  return Math.max(1.6 * torsoOf(body), length, spanOf(a), spanOf(b), 1);
 }
 
 /** The ankle, or a clear knee when the ankle is hidden. */
 export function tipOf({ knee, ankle }: LegPoints): Keypoint {
   "worklet";
   return ankle.score < 0.15 && knee.score > 0.5 ? knee : ankle;
+}
+
+export function spreadDeg(legs: Legs): number {
+  "worklet";
+  return Math.abs(turnDeg(hipsOf(legs), tipOf(legs[0]), tipOf(legs[1])));
+}
+
+/** Below this clarity, a body may be a shadow or a chair. */
+export const CLEAR = 0.45;
+
+/** The mean score of all the joints. */
+export function clarityOf({ legs, neck }: Body): number {
+  "worklet";
+  return (
+    legs.reduce(
+      (sum, { hip, knee, ankle }) => sum + hip.score + knee.score + ankle.score,
+      neck.score,
+    ) / 7
+  );
 }
 
 /** The weakest score among the joints that give the angle. */

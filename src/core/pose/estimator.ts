@@ -1,23 +1,32 @@
 // MoveNet follows the dancer in every frame. When she settles, BlazePose gives
 // second opinions from another thread, and a vote turns the looks into a pose.
-import { BLAZEPOSE_SIDE, uprightCrop } from "./blazepose";
+// A frame takes two steps, `cropsFor` and `poseFrom`, with MoveNet run between
+// them, so that it may run synchronously or not.
 import {
   type Body,
+  CLEAR,
+  clarityOf,
   gapDeg,
   type Legs,
-  pairedWith,
   reachOf,
+  spreadDeg,
   surenessOf,
 } from "./body";
 import { type Crop, type Pixels, sampleCrop } from "./crop";
+import { cropAround, isElsewhere, searchCrop } from "./framing";
+import { MIN_SCORE } from "./leg-angle";
 import { decodeMoveNet, MOVENET_SIDE, type MoveNetMaps } from "./movenet";
 import {
-  follow,
-  type FollowedOpinion,
-  type Opinion,
-  type Question,
-  startFollowing,
-} from "./opinion";
+  type Adviser,
+  backingFor,
+  consult,
+  createPanel,
+  currentBodies,
+  dismiss,
+  type Panel,
+  surestBody,
+  updatePanel,
+} from "./panel";
 import {
   continues,
   type FrameInfo,
@@ -25,203 +34,182 @@ import {
   type PoseEstimator,
   type PoseFrame,
 } from "./pose-frame";
+import { createLookout, isCheckDue, type Lookout, takesOver } from "./rival";
 import { smoothed } from "./smoothing";
-import { cropAround, isElsewhere, searchCrop } from "./tracker";
 import { vote } from "./vote";
 
 export type CameraFrame = FrameInfo & Pixels;
 
-/** The way to BlazePose. Every question gets its answer in a later frame. */
-export interface Adviser {
-  ask(question: Question): void;
-  /** The latest answer, which may be one that was returned before. */
-  answer(): Opinion | null;
-}
-
+/** The person being followed. */
 interface Track {
-  readonly sinceMs: number;
+  readonly lookout: Lookout;
   crop: Crop;
-  opinions: FollowedOpinion[];
+  body: Body;
+  /** The last pose given out. Null until a close look has seen her. */
   legs: Legs | null;
-  asked: number;
+  confirmed: boolean;
+  seenAtMs: number;
+  /** A track that never gives a sure pose may be on a chair. */
+  sureAtMs: number;
 }
 
 export interface Estimation {
-  readonly adviser: Adviser;
+  readonly panel: Panel;
   readonly input: Int32Array;
   lastFrame: FrameInfo | null;
   track: Track | null;
   person: number;
   searches: number;
-  askedAtMs: number;
-  waiting: boolean;
 }
 
+/** BlazePose heavy is the better model, and counts double. */
 const OPINION_WEIGHT = 2;
-const MAX_OPINIONS = 3;
-const REFRESH_MS = 1000;
-const OPINION_LIFE_MS = 4000;
-const SETTLED_DEG_PER_SEC = 25;
-const SAME_POSE_DEG = 6;
-const SURE = 0.4;
+const UNSEEN_LIMIT_MS = 300;
+const UNSURE_LIMIT_MS = 2000;
+const MOVING_DEG_PER_MS = 0.025;
+const DANCING_DEG = 60;
 
 export function createEstimation(adviser: Adviser): Estimation {
   "worklet";
   return {
-    adviser,
+    panel: createPanel(adviser),
     input: new Int32Array(MOVENET_SIDE * MOVENET_SIDE),
     lastFrame: null,
     track: null,
     person: 0,
     searches: 0,
-    askedAtMs: -Infinity,
-    waiting: false,
   };
 }
 
-/** Step one: fills `state.input` for MoveNet, and returns the crop that it shows. */
-export function beginFrame(state: Estimation, frame: CameraFrame): Crop {
+function startTrack(state: Estimation, body: Body | null, frame: FrameInfo) {
+  "worklet";
+  dismiss(state.panel);
+  state.person++;
+  state.track = body && {
+    lookout: createLookout(frame.timestampMs),
+    crop: cropAround(body, frame, null),
+    body,
+    legs: null,
+    confirmed: false,
+    seenAtMs: frame.timestampMs,
+    sureAtMs: frame.timestampMs,
+  };
+}
+
+/** Where MoveNet is to look: nearly always in one place. */
+export function cropsFor(state: Estimation, frame: FrameInfo): Crop[] {
   "worklet";
   if (!continues(state.lastFrame, frame)) {
     state.track = null;
     state.searches = 0;
   }
-  const crop = state.track
-    ? state.track.crop
-    : searchCrop(frame, state.searches++);
-  sampleCrop(frame, crop, state.input);
-  return crop;
+  state.lastFrame = infoOf(frame);
+  const { track } = state;
+  if (!track) return [searchCrop(frame, state.searches++)];
+  return isCheckDue(track.lookout, track.body, frame)
+    ? [track.crop, searchCrop(frame, 0)]
+    : [track.crop];
 }
 
-function updateOpinions(
+/** MoveNet's input for a crop, valid until the next call. */
+export function inputFor(
+  state: Estimation,
+  frame: Pixels,
+  crop: Crop,
+): Int32Array {
+  "worklet";
+  sampleCrop(frame, crop, state.input);
+  return state.input;
+}
+
+/** The vote on her pose, smoothed, with a question to BlazePose if it is time. */
+function settle(
   state: Estimation,
   track: Track,
   frame: CameraFrame,
   seen: Body | null,
-) {
+): PoseFrame {
   "worklet";
-  const answer = state.waiting ? state.adviser.answer() : null;
-  if (answer && answer.askedAtMs === state.askedAtMs) {
-    state.waiting = false;
-    if (answer.askedAtMs >= track.sinceMs)
-      track.opinions.push(startFollowing(answer));
-  }
-  track.opinions = track.opinions
-    .slice(-MAX_OPINIONS)
-    .map((followed) => follow(followed, frame))
-    .filter(
-      ({ opinion, shifts, body }) =>
-        frame.timestampMs - opinion.askedAtMs < OPINION_LIFE_MS &&
-        (shifts !== null ||
-          (seen !== null &&
-            gapDeg(seen.legs, pairedWith(seen.legs, body.legs)) <
-              SAME_POSE_DEG)),
-    );
-}
-
-/** Step two: the frame's pose, from MoveNet's output for that crop. */
-export function finishFrame(
-  state: Estimation,
-  frame: CameraFrame,
-  crop: Crop,
-  maps: MoveNetMaps,
-): PoseFrame | null {
-  "worklet";
+  const { panel, person } = state;
   const { timestampMs } = frame;
-  const elapsedMs = state.lastFrame
-    ? timestampMs - state.lastFrame.timestampMs
-    : 0;
-  state.lastFrame = infoOf(frame);
-  let seen = decodeMoveNet(maps, crop);
-  if (state.track) updateOpinions(state, state.track, frame, seen);
-  const pinned = state.track
-    ? state.track.opinions.filter((o) => o.shifts !== null)
-    : [];
-  const anchor = pinned.filter((o) => surenessOf(o.body.legs) > SURE).pop();
-  if (state.track && seen && isElsewhere(crop, seen)) {
-    if (anchor) seen = null;
-    else state.track = null;
-  }
-  const body = anchor ? anchor.body : seen;
-  if (!body) {
-    if (state.track) state.searches = 0;
-    state.track = null;
-    return null;
-  }
-  const isNew = !state.track;
-  if (!state.track) {
-    state.person++;
-    state.track = {
-      sinceMs: timestampMs,
-      crop: cropAround(body, frame, null),
-      opinions: [],
-      legs: null,
-      asked: 0,
-    };
-  }
-  const { track } = state;
-  track.crop = cropAround(body, frame, track.crop);
-  const ballots = pinned.map((o) => ({
-    legs: o.body.legs,
+  const elapsedMs = timestampMs - track.seenAtMs;
+  const ballots = currentBodies(panel).map(({ legs }) => ({
+    legs,
     weight: OPINION_WEIGHT,
   }));
   if (seen) ballots.push({ legs: seen.legs, weight: 1 });
-  const verdict = vote(
-    isNew && seen ? [{ legs: seen.legs, weight: 1 }] : ballots,
-    frame,
-  );
+  const voted = vote(ballots, frame);
+  const { confirmed, direction } = backingFor(panel, voted);
+  // The first sure opinion is taken at once, as the hold that it confirms may end soon.
+  const easeMs = confirmed && !track.confirmed ? Infinity : elapsedMs;
   const last = track.legs;
   const legs = last
-    ? smoothed(last, verdict.legs, reachOf(body), elapsedMs)
-    : verdict.legs;
-  track.legs = legs;
-  const backers = track.opinions.filter(
-    (o) =>
-      surenessOf(o.body.legs) > SURE &&
-      gapDeg(legs, pairedWith(legs, o.body.legs)) < SAME_POSE_DEG,
-  );
-  const moving =
+    ? smoothed(last, voted, reachOf(track.body), easeMs)
+    : voted;
+  const isSure = surenessOf(legs) >= MIN_SCORE;
+  const isMoving =
+    isSure &&
     last !== null &&
-    surenessOf(legs) > 0.5 &&
-    gapDeg(last, legs) > (SETTLED_DEG_PER_SEC * elapsedMs) / 1000 + 1;
-  const wanted =
-    track.opinions.length < MAX_OPINIONS ||
-    timestampMs - state.askedAtMs > REFRESH_MS;
-  if (!state.waiting && !isNew && wanted && (!moving || track.asked === 0)) {
-    const base =
-      anchor && anchor.shifts
-        ? {
-            ...anchor.opinion.nextCrop,
-            x: anchor.opinion.nextCrop.x + anchor.shifts[0].x,
-            y: anchor.opinion.nextCrop.y + anchor.shifts[0].y,
-          }
-        : uprightCrop(body);
-    const look = { ...base, mirrored: track.asked++ % 2 === 1 };
-    const input = new Int32Array(BLAZEPOSE_SIDE * BLAZEPOSE_SIDE);
-    sampleCrop(frame, look, input);
-    state.waiting = true;
-    state.askedAtMs = timestampMs;
-    state.adviser.ask({
-      input,
-      crop: look,
-      size: { width: frame.width, height: frame.height },
-      askedAtMs: timestampMs,
-    });
+    gapDeg(last, legs) > 1 + MOVING_DEG_PER_MS * elapsedMs;
+  consult(panel, frame, track.body, isMoving);
+
+  track.legs = legs;
+  track.confirmed = confirmed;
+  track.seenAtMs = timestampMs;
+  if (isSure) {
+    track.sureAtMs = timestampMs;
+    state.searches = 0;
   }
-  return {
-    timestampMs,
-    keypoints: {
-      leftHip: legs[0].hip,
-      leftKnee: legs[0].knee,
-      leftAnkle: legs[0].ankle,
-      rightHip: legs[1].hip,
-      rightKnee: legs[1].knee,
-      rightAnkle: legs[1].ankle,
-    },
-    person: state.person,
-    confirmed: backers.length > 0,
-    direction: null,
+  if (confirmed && spreadDeg(legs) > DANCING_DEG)
+    track.lookout.dancedAtMs = timestampMs;
+  const keypoints = {
+    leftHip: legs[0].hip,
+    leftKnee: legs[0].knee,
+    leftAnkle: legs[0].ankle,
+    rightHip: legs[1].hip,
+    rightKnee: legs[1].knee,
+    rightAnkle: legs[1].ankle,
   };
+  return { timestampMs, keypoints, person, confirmed, direction };
+}
+
+/** The frame's pose, from what MoveNet found in each of `cropsFor`'s crops. */
+export function poseFrom(
+  state: Estimation,
+  frame: CameraFrame,
+  found: readonly (Body | null)[],
+): PoseFrame | null {
+  "worklet";
+  const { track, panel } = state;
+  // A search only places the crop: its own look is too coarse to read.
+  if (
+    !track ||
+    (found.length > 1 && takesOver(track.lookout, track.body, found[1], frame))
+  ) {
+    startTrack(state, found[found.length - 1], frame);
+    return null;
+  }
+  const seen = found[0] && !isElsewhere(track.crop, found[0]) ? found[0] : null;
+  updatePanel(panel, frame, seen);
+  const body = surestBody(panel) ?? seen;
+  const isLost =
+    !body &&
+    (!track.legs || frame.timestampMs - track.seenAtMs > UNSEEN_LIMIT_MS);
+  if (isLost || frame.timestampMs - track.sureAtMs > UNSURE_LIMIT_MS) {
+    startTrack(state, seen ? null : found[0], frame);
+    return null;
+  }
+  if (!body) {
+    // MoveNet loses a penché or a tutu that BlazePose can still read.
+    consult(panel, frame, track.body, false);
+    return null;
+  }
+  // A vague sighting would drag the crop off her.
+  if (clarityOf(body) >= Math.min(CLEAR, clarityOf(track.body))) {
+    track.body = body;
+    track.crop = cropAround(body, frame, track.crop);
+  }
+  return settle(state, track, frame, seen);
 }
 
 /** Both steps in one, where MoveNet runs synchronously: on a phone and in Node. */
@@ -233,8 +221,10 @@ export function createEstimator(
   const state = createEstimation(adviser);
   return {
     estimate(frame) {
-      const crop = beginFrame(state, frame);
-      return finishFrame(state, frame, crop, runMoveNet(state.input));
+      const found = cropsFor(state, frame).map((crop) =>
+        decodeMoveNet(runMoveNet(inputFor(state, frame, crop)), crop),
+      );
+      return poseFrom(state, frame, found);
     },
   };
 }

@@ -29,4 +29,6 @@ export interface LiveSample extends LegView {
 export interface HeldBest extends LiveSample {
   readonly angleDeg: number;
   readonly confidence: number;
+  /** Null unless this hold was clearly an extension in one direction. */
+  readonly direction: Mode | null;
 }

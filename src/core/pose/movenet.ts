@@ -181,7 +181,7 @@ export function decodeMoveNet(maps: MoveNetMaps, crop: Crop): Body | null {
     b.knee,
     b.ankle,
   ].filter((joint) => joint.score > 0.2);
-  if (seen.length < 4 || Math.max(a.hip.score, b.hip.score) < 0.25) return null;
+  if (seen.length < 4) return null;
   const legs =
     a.ankle.score >= b.ankle.score
       ? [a, recovered(maps, a, b)]

@@ -27,7 +27,7 @@ export interface Opinion {
 
 export interface FollowedOpinion {
   readonly opinion: Opinion;
-  /** How far each patch has moved; null once one is lost. */
+  /** How far each patch has moved. Empty before the first search; null once one is lost. */
   readonly shifts: readonly Point[] | null;
   /** Where the opinion's joints are by now. */
   readonly body: Body;
@@ -66,8 +66,7 @@ export function formOpinion(
 
 export function startFollowing(opinion: Opinion): FollowedOpinion {
   "worklet";
-  const shifts = opinion.patches.map(() => ({ x: 0, y: 0 }));
-  return { opinion, shifts, body: opinion.body };
+  return { opinion, shifts: [], body: opinion.body };
 }
 
 export function follow(
@@ -79,7 +78,11 @@ export function follow(
   const { opinion } = followed;
   const shifts: Point[] = [];
   for (let i = 0; i < opinion.patches.length; i++) {
-    const shift = findPatch(frame, opinion.patches[i], followed.shifts[i]);
+    const shift = findPatch(
+      frame,
+      opinion.patches[i],
+      followed.shifts[i] ?? null,
+    );
     if (!shift) return { opinion, shifts: null, body: followed.body };
     shifts.push(shift);
   }

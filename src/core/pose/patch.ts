@@ -97,17 +97,18 @@ function mismatch(
   return sum;
 }
 
-/** How far the patch has moved, searching around `last`. Null if it is gone. */
+/** How far the patch has moved, or null if it is gone. The first search is the widest. */
 export function findPatch(
   frame: Pixels,
   { samples, spacing, contrast }: Patch,
-  last: Point,
+  last: Point | null,
 ): Point | null {
   "worklet";
-  let { x, y } = last;
+  let x = last ? last.x : 0;
+  let y = last ? last.y : 0;
   let least = mismatch(frame, samples, x, y, Infinity);
   for (
-    let radius = 2, step = spacing;
+    let radius = last ? 2 : 5, step = spacing;
     step > spacing / 5;
     radius = 1, step /= 2
   ) {

@@ -25,7 +25,6 @@ export interface Outcome<Still> {
 }
 
 interface Counted<Still> extends HeldBest {
-  readonly direction: Mode | null;
   /** Null for a frame too low to become the best. */
   readonly still: Still | null;
 }
@@ -78,11 +77,12 @@ function judgeHold<Still>(
   const { size, legs, angleDeg, timestampMs, confidence, still } = median;
   const isBest = angleDeg > keeper.bestDeg && still !== null;
   if (isBest) keeper.bestDeg = angleDeg;
-  const isClear = keeper.recent.every((f) => f.direction === median.direction);
-  const direction = isClear && !keeper.directionSent ? median.direction : null;
-  if (direction) keeper.directionSent = true;
-  const held = { size, legs, angleDeg, timestampMs, confidence };
-  return { best: isBest ? { held, still } : null, direction };
+  // Only a second opinion tells the direction, and the latest frame has the most.
+  const { direction } = keeper.recent[HOLD_FRAMES - 1];
+  const news = keeper.directionSent ? null : direction;
+  if (news) keeper.directionSent = true;
+  const held = { size, legs, angleDeg, timestampMs, confidence, direction };
+  return { best: isBest ? { held, still } : null, direction: news };
 }
 
 /** A new `round` starts the hold and the best from nothing. */

@@ -1,7 +1,7 @@
 import { distance } from "@/core/geometry/point";
 import { buildLegs, type Legs, pairedWith } from "./body";
 
-const SETTLE_MS = 400;
+const SETTLE_MS = 250;
 
 /** A joint that moves this share of her reach is moving, and is not held back. */
 const MOVEMENT = 0.07;

@@ -4,15 +4,9 @@ import { buildLegs, gapDeg, type Legs, pairedWith, surenessOf } from "./body";
 import { isInside } from "./crop";
 import { MIN_SCORE } from "./leg-angle";
 
-export interface Ballot {
+interface Ballot {
   readonly legs: Legs;
   readonly weight: number;
-}
-
-export interface Verdict {
-  /** The mean of the winning looks, with calibrated scores. */
-  readonly legs: Legs;
-  readonly winners: readonly Ballot[];
 }
 
 const AGREE_DEG = 12;
@@ -36,7 +30,8 @@ function strengthOf(ballots: readonly Ballot[]): number {
   );
 }
 
-export function vote(ballots: readonly Ballot[], size: Size): Verdict {
+/** The mean of the winning looks, with calibrated scores. */
+export function vote(ballots: readonly Ballot[], size: Size): Legs {
   "worklet";
   const camps = ballots.map(({ legs }) =>
     ballots.filter(
@@ -49,7 +44,7 @@ export function vote(ballots: readonly Ballot[], size: Size): Verdict {
   const against = DISSENT * (strengthOf(ballots) - strengthOf(winners));
   const turnout = ballots.reduce((sum, { weight }) => sum + weight, 0);
   const paired = winners.map(({ legs }) => pairedWith(winners[0].legs, legs));
-  const legs = buildLegs((side, joint) => {
+  return buildLegs((side, joint) => {
     let support = 0;
     let x = 0;
     let y = 0;
@@ -68,5 +63,4 @@ export function vote(ballots: readonly Ballot[], size: Size): Verdict {
     );
     return { x, y, score: isInside(size, { x, y }) ? score : 0 };
   });
-  return { legs, winners };
 }

@@ -13,12 +13,9 @@ import {
   scheduleOnRN,
   type Synchronizable,
 } from "react-native-worklets";
-import {
-  type Adviser,
-  type CameraFrame,
-  createEstimator,
-} from "@/core/pose/estimator";
+import { type CameraFrame, createEstimator } from "@/core/pose/estimator";
 import type { Opinion, Question } from "@/core/pose/opinion";
+import type { Adviser } from "@/core/pose/panel";
 import { mirrored, type PoseEstimator } from "@/core/pose/pose-frame";
 import {
   createScorekeeper,

@@ -3,11 +3,13 @@ import moveNet from "@assets/models/movenet-lightning.tflite";
 import { expose } from "comlink";
 import { withLongSide } from "@/core/geometry/fit";
 import {
-  beginFrame,
   type CameraFrame,
   createEstimation,
-  finishFrame,
+  cropsFor,
+  inputFor,
+  poseFrom,
 } from "@/core/pose/estimator";
+import { decodeMoveNet } from "@/core/pose/movenet";
 import type { Opinion, Question } from "@/core/pose/opinion";
 import { createScorekeeper, scoreFrame } from "@/core/pose/scorekeeper";
 import { loadModel } from "./model.web";
@@ -92,13 +94,13 @@ async function analyse(
   const { post, estimation, keeper } = run;
   Object.assign(post, { question: null, opinion: job.opinion });
   const frame = readFrame(job);
-  const crop = beginFrame(estimation, frame);
-  const pose = finishFrame(
-    estimation,
-    frame,
-    crop,
-    await runMoveNet(estimation.input),
-  );
+  const found = [];
+  for (const crop of cropsFor(estimation, frame)) {
+    found.push(
+      decodeMoveNet(await runMoveNet(inputFor(estimation, frame, crop)), crop),
+    );
+  }
+  const pose = poseFrom(estimation, frame, found);
   const { question } = post;
   const { best, ...outcome } = scoreFrame(keeper, job.round, frame, pose, {
     take: takeStill,

@@ -1,4 +1,4 @@
-// Decides where MoveNet looks, and whether what it found is still the dancer.
+// Where MoveNet looks: the search for a dancer, and the crop that follows her.
 import { distance, type Size } from "@/core/geometry/point";
 import { type Body, hipsOf, reachOf } from "./body";
 import type { Crop } from "./crop";

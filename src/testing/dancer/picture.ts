@@ -1,0 +1,19 @@
+import { createCanvas } from "@napi-rs/canvas";
+import type { Size } from "@/core/geometry/point";
+import type { Picture } from "@/testing/node-pipeline";
+import type { Brush } from "./brush";
+import { drawScene } from "./draw-dancer";
+import type { DancerPose } from "./skeleton";
+
+/** The pixels of whatever `draw` draws, in Node. */
+export function pictureOf(size: Size, draw: (brush: Brush) => void): Picture {
+  const { width, height } = size;
+  const brush = createCanvas(width, height).getContext("2d");
+  draw(brush);
+  return { rgba: brush.getImageData(0, 0, width, height).data, width, height };
+}
+
+/** The dancer in her studio, or the empty studio. */
+export function dancerPicture(size: Size, pose: DancerPose | null): Picture {
+  return pictureOf(size, (brush) => drawScene(brush, size, pose));
+}

@@ -1,0 +1,114 @@
+// Camera frames as VisionCamera 5 delivers them, with physical rotation on.
+import { createCanvas } from "@napi-rs/canvas";
+import { Platform } from "react-native";
+import type { Frame } from "react-native-vision-camera";
+import type { Picture } from "@/testing/node-pipeline";
+import { phone } from "./fake-phone";
+
+const ROW_PADDING = 64;
+
+/** Frames and images that have not been disposed. One leaked frame stalls a camera. */
+export const undisposed = new Set<object>();
+phone.onReset(() => undisposed.clear());
+
+function canvasOf({ rgba, width, height }: Picture) {
+  const canvas = createCanvas(width, height);
+  const pixels = canvas.getContext("2d").createImageData(width, height);
+  pixels.data.set(rgba);
+  canvas.getContext("2d").putImageData(pixels, 0, 0);
+  return canvas;
+}
+
+/** A react-native-nitro-image. It draws nothing until it is encoded. */
+class FakeImage {
+  constructor(
+    private readonly picture: Picture,
+    private readonly mirrored: boolean,
+    readonly width = picture.width,
+    readonly height = picture.height,
+  ) {
+    undisposed.add(this);
+  }
+
+  private check() {
+    if (!undisposed.has(this)) throw new Error("The bitmap has been recycled");
+  }
+
+  resize(width: number, height: number) {
+    this.check();
+    const same = width === this.width && height === this.height;
+    return same && Platform.OS === "android"
+      ? this
+      : new FakeImage(this.picture, this.mirrored, width, height);
+  }
+
+  toEncodedImageData(_format: "jpg", quality: number) {
+    this.check();
+    const { width, height } = this;
+    const canvas = createCanvas(width, height);
+    const brush = canvas.getContext("2d");
+    if (this.mirrored) brush.setTransform(-1, 0, 0, 1, width, 0);
+    brush.drawImage(canvasOf(this.picture), 0, 0, width, height);
+    const { buffer } = new Uint8Array(canvas.toBuffer("image/jpeg", quality));
+    return { buffer, width, height, imageFormat: "jpg" };
+  }
+
+  dispose() {
+    undisposed.delete(this);
+  }
+}
+
+function paddedRows(
+  { rgba, width, height }: Picture,
+  ios: boolean,
+  mirrored: boolean,
+) {
+  const source = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);
+  const stride = width + ROW_PADDING / 4;
+  const words = new Int32Array(stride * height).fill(-1);
+  for (let y = 0; y < height; y++) {
+    const row = words.subarray(y * stride, y * stride + width);
+    row.set(source.subarray(y * width, (y + 1) * width));
+    if (ios && mirrored) row.reverse();
+    for (let x = 0; ios && x < width; x++) {
+      const word = row[x];
+      row[x] =
+        (word & 0xff00ff00) | ((word >> 16) & 0xff) | ((word & 0xff) << 16);
+    }
+  }
+  return words;
+}
+
+/**
+ * What the camera makes of a scene on the current fake phone. For the front
+ * camera, iOS mirrors its BGRA pixels, and Android only flags its RGBA ones.
+ */
+export function fakeFrame(scene: Picture, { mirrored = false } = {}): Frame {
+  const ios = Platform.OS === "ios";
+  const words = paddedRows(scene, ios, mirrored);
+  const bytesPerRow = scene.width * 4 + ROW_PADDING;
+  const whileValid =
+    <T>(get: () => T) =>
+    () => {
+      if (!undisposed.has(frame))
+        throw new Error("The Frame has been disposed");
+      return get();
+    };
+  const plane = { bytesPerRow, getPixelBuffer: whileValid(() => words.buffer) };
+  const frame: object = {
+    width: scene.width,
+    height: scene.height,
+    bytesPerRow,
+    pixelFormat: ios ? "rgb-bgra-8-bit" : "rgb-rgba-8-bit",
+    isMirrored: mirrored && !ios,
+    getPlanes: whileValid(() => (ios ? [] : [plane])),
+    getPixelBuffer: whileValid(() => (ios ? words.buffer : new ArrayBuffer(0))),
+    toFakeImage: whileValid(() => new FakeImage(scene, mirrored)),
+    dispose() {
+      words.fill(0);
+      undisposed.delete(frame);
+    },
+  };
+  undisposed.add(frame);
+  return frame as Frame;
+}
