@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { STORE_LINK } from "@/features/settings/domain/store-link";
 import { aSession } from "@/testing/records";
 import { button, expect, openTab, test } from "./support/app";
+import { dancerVideo } from "./support/dancer-video";
 import { storedPaths, storedRecords } from "./support/storage";
 
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
@@ -36,6 +37,28 @@ test("choices take effect, and are there after a restart", async ({
   await expect(toggle(page, "Keep session videos")).not.toBeChecked();
   await expect(toggle(page, "Show skeleton")).not.toBeChecked();
   await expect(radio(page, "0 (92°)")).toBeChecked();
+});
+
+test("the default mode is the mode of the next session", async ({
+  openApp,
+}) => {
+  const steps = [
+    { kind: "rise", seconds: 0, toDeg: 90 },
+    { kind: "hold", seconds: 1 },
+  ];
+  const video = dancerVideo({ direction: "side", facing: "right", steps });
+  const page = await openApp({ camera: video.path });
+  await openTab(page, "Settings");
+  await radio(page, "Front").click();
+  await openTab(page, "Measure");
+  await expect(radio(page, "Front")).toBeChecked();
+  await expect(page.getByRole("img", { name: /^Best angle \d/ })).toBeVisible({
+    timeout: 90_000,
+  });
+  await openTab(page, "History");
+  await expect(page.getByRole("button", { name: /°/ }).first()).toContainText(
+    "Front",
+  );
 });
 
 test("Delete all data asks twice, then leaves no record or file", async ({
