@@ -6,6 +6,7 @@ const PUBLISHED_UNCOMPILED = [
   "@litertjs",
   "@react-navigation",
   "@shopify/react-native-skia",
+  "exifreader",
   "lucide-react-native",
   "react-error-boundary",
   "uuid",

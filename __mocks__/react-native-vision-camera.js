@@ -58,8 +58,10 @@ exports.usePhotoOutput = ({ targetResolution, containerFormat } = {}) =>
   useMemo(
     () => ({
       options: { targetResolution, containerFormat },
-      async capturePhotoToFile() {
+      async capturePhotoToFile(_settings, callbacks) {
         connected(this);
+        await null;
+        callbacks.onWillCapturePhoto?.();
         phone.step("camera.photo");
         const filePath = "/caches/VisionCamera_photo.jpg";
         disk.put(filePath, Buffer.from(fakeCamera.photo));

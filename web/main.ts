@@ -4,6 +4,10 @@ import { i18n } from "@/i18n/i18n";
 import { fonts } from "@/theme/tokens";
 import app from "../app.json";
 
+// Safari lacks this symbol. mediabunny would add it as it loads, after Skia's
+// classes had been declared without it, and then none of them could be disposed.
+(Symbol as { dispose?: symbol }).dispose ??= Symbol("Symbol.dispose");
+
 const root = document.getElementById("root") as HTMLElement;
 
 function say(text: string): void {

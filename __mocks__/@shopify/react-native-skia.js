@@ -1,4 +1,5 @@
 // Real Skia, through CanvasKit, so that what the app draws off screen is real.
+Symbol.dispose ??= Symbol("Symbol.dispose");
 const { readFileSync } = require("node:fs");
 const { View } = require("react-native");
 const {

@@ -35,6 +35,13 @@ function PictureView({ draw, size }: DrawingProps & { readonly size: Size }) {
     undisposed.clear();
     undisposed.add(picture);
   }, [picture, undisposed]);
+  useEffect(
+    () => () => {
+      undisposed.forEach((last) => last.dispose());
+      undisposed.clear();
+    },
+    [undisposed],
+  );
 
   return <SkiaPictureView picture={picture} style={size} />;
 }

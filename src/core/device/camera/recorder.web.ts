@@ -6,7 +6,7 @@ import type {
   RecordingRequest,
 } from "./index";
 import { stopTracks } from "./use-camera-stream.web";
-import { VIDEO_BITS_PER_SECOND } from "./video-format";
+import { VIDEO_BITS_PER_SECOND, VIDEO_FPS } from "./video-format";
 
 /** A chunk is stored this often, so a reload loses about this much. */
 const CHUNK_MS = 1000;
@@ -64,7 +64,8 @@ function record(
   };
   recorder.onerror = () => stop("failed");
   recorder.start(CHUNK_MS);
-  const zeroMs = Date.now();
+  // On average, the first frame arrives half a frame from now.
+  const zeroMs = Date.now() + 500 / VIDEO_FPS;
   const limit = setTimeout(() => stop("timeLimit"), request.maxSeconds * 1000);
 
   const ended = new Promise<RecordingEnd>((resolve) => {

@@ -87,6 +87,7 @@ export async function finishRecording(
 export async function recoverTakes(): Promise<void> {
   const at = (stage: Take["stage"]) =>
     takes.all().filter((take) => take.stage === stage);
+  for (const take of at("review").filter(holdsAngle)) addToHistory(take);
   for (const take of at("recording")) {
     await finishRecording(take, { reason: "recovered", soundExpected: false });
   }

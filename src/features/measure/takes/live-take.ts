@@ -44,6 +44,7 @@ export class LiveTake {
   offer(best: HeldBest, still: Uint8Array): boolean {
     const next = withBest(this.record, best, this.zeroMs);
     if (next.bestAngleDeg <= this.record.bestAngleDeg) return false;
+    this.bestDirection = best.direction;
     this.change(next);
     this.thumbnail.replace(best, still);
     return true;

@@ -1,0 +1,130 @@
+import { execFileSync } from "node:child_process";
+import { button, expect, openTab, test } from "./support/app";
+import { expectBestNear, holding, startRecording } from "./support/measuring";
+import { storedPaths, storedRecords } from "./support/storage";
+
+/** Saves the video, and returns what ffprobe makes of the download. */
+async function savedVideo(page) {
+  const download = page.waitForEvent("download");
+  await button(page, "Save video to gallery").click();
+  const path = await (await download).path();
+  const options = [
+    "-v",
+    "error",
+    "-show_streams",
+    "-show_format",
+    "-of",
+    "json",
+  ];
+  const { streams, format } = JSON.parse(
+    execFileSync("ffprobe", [...options, path]),
+  );
+  const ofType = (type) =>
+    streams.find(({ codec_type }) => codec_type === type);
+  return {
+    picture: ofType("video"),
+    sound: ofType("audio"),
+    seconds: Number(format.duration),
+  };
+}
+
+const summary = (page) =>
+  page.getByRole("heading", { name: "Session summary" });
+
+/** Notes when the timer comes and when Stop is pressed, free of the driver's delays. */
+function timeTheTake() {
+  new MutationObserver(() => {
+    if (document.querySelector("[role=timer]")) window.takeBegan ??= Date.now();
+  }).observe(document, { subtree: true, childList: true });
+  addEventListener("click", () => (window.lastClick = Date.now()), true);
+}
+
+test("checks 5 and 6: a 20 s take, made offline, is one session and an upright H.264 file with sound", async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    camera: holding(110).path,
+    initScript: timeTheTake,
+  });
+  await expectBestNear(page, 110);
+  await page.context().setOffline(true);
+  await openTab(page, "Settings");
+  await openTab(page, "Measure");
+  await expectBestNear(page, 110);
+  await startRecording(page);
+  await expect(page.getByRole("radio", { name: "Back" })).toBeDisabled();
+  await expect(page.getByRole("timer")).toHaveText(/0:2\d/, {
+    timeout: 40_000,
+  });
+  await expectBestNear(page, 110);
+  await button(page, "Stop").click();
+  const takeSeconds = await page.evaluate(
+    () => (window.lastClick - window.takeBegan) / 1000,
+  );
+
+  await expect(summary(page)).toBeVisible();
+  // The first is from leaving for Settings.
+  const [, session, ...others] = await storedRecords(page, "sessions");
+  expect(others).toEqual([]);
+  const angle = `${session.bestAngleDeg.toFixed(1)}°`;
+  await expect(page.getByTestId("session-angle")).toHaveText(angle);
+  await expect(
+    page.getByRole("img", { name: "Picture of your best angle" }),
+  ).toBeVisible();
+
+  const { picture, sound, seconds } = await savedVideo(page);
+  expect(picture).toMatchObject({
+    codec_name: "h264",
+    width: 720,
+    height: 1280,
+  });
+  expect(picture.side_data_list).toBeUndefined();
+  expect(sound.codec_name).toMatch(/aac|opus/);
+  expect(Math.abs(seconds - takeSeconds)).toBeLessThan(0.5);
+
+  await button(page, "Done").click();
+  await expect(page.getByRole("button", { name: angle }).first()).toBeVisible();
+  expect(await storedRecords(page, "takes")).toEqual([]);
+});
+
+test("a reload in the middle of a take recovers it, silent if the microphone was refused", async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    camera: holding(90).path,
+    microphone: "denied",
+  });
+  await startRecording(page);
+  await expectBestNear(page, 90);
+  await expect(page.getByRole("timer")).toHaveText(/0:0[5-9]|0:[1-5]\d/);
+  await page.reload();
+
+  await expect(summary(page)).toBeVisible();
+  const { picture, sound, seconds } = await savedVideo(page);
+  expect([picture.codec_name, sound]).toEqual(["h264", undefined]);
+  expect(seconds).toBeGreaterThan(3);
+  await button(page, "Done").click();
+  const sessions = await storedRecords(page, "sessions");
+  expect(sessions).toHaveLength(1);
+  expect(Math.abs(sessions[0].bestAngleDeg - 90)).toBeLessThanOrEqual(4);
+});
+
+test("a disk that fills during a take keeps what was written", async ({
+  openApp,
+}) => {
+  const page = await openApp({ camera: holding(90).path });
+  await startRecording(page);
+  await expectBestNear(page, 90);
+  await expect(page.getByRole("timer")).toHaveText(/0:0[3-9]|0:[1-5]\d/);
+  const browser = await page.context().newCDPSession(page);
+  const origin = new URL(page.url()).origin;
+  await browser.send("Storage.overrideQuotaForOrigin", {
+    origin,
+    quotaSize: 1,
+  });
+
+  await expect(summary(page)).toBeVisible();
+  const [session] = await storedRecords(page, "sessions");
+  expect(await storedPaths(page)).toContain(session.videoPath);
+  expect(session.durationSec).toBeGreaterThanOrEqual(1);
+});

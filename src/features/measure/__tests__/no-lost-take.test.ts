@@ -1,0 +1,206 @@
+import fc from "fast-check";
+import { recordFrom } from "@/core/device/camera/recorder.native";
+import { until } from "@/core/device/waiting";
+import { closeTake, deleteSession } from "@/core/records/session-actions";
+import { sessions } from "@/core/records/sessions";
+import { settings } from "@/core/records/settings";
+import { takes } from "@/core/records/takes";
+import { probeVideo } from "@/core/records/video-file";
+import { saveToGallery } from "@/core/sharing/save-to-gallery";
+import { shareFile } from "@/core/sharing/share";
+import { launch } from "@/navigation/launch";
+import { disk } from "@/testing/phone/fake-disk";
+import { fakeGallery } from "@/testing/phone/fake-gallery";
+import { fakePermissions } from "@/testing/phone/fake-permissions";
+import { phone, PHONE_MODELS } from "@/testing/phone/fake-phone";
+import { fakeRecorder } from "@/testing/phone/fake-recorder";
+import { blankStill } from "@/testing/phone/scripted-output";
+import { useMeasure } from "../store/measure-store";
+import * as measuring from "../store/measuring";
+
+const WARM_UP_DEG = 120;
+const pause = () => new Promise((resolve) => setTimeout(resolve, 2));
+
+const videoOutput = {
+  setOutputSettings: async () => {},
+  createRecorder: async (wanted) =>
+    fakeRecorder(wanted, { codec: "h264", withSound: true }),
+};
+
+/** Measures, records, saves, shares, closes Summary and deletes, noting what she is owed. */
+async function practise({ model, keepVideos, deletes }, owed) {
+  const hold = async (angleDeg) => {
+    const faultsBefore = owed.faults;
+    const size = { width: 720, height: 1280 };
+    const best = {
+      angleDeg,
+      size,
+      legs: null,
+      confidence: 0.9,
+      direction: null,
+    };
+    measuring.onBest({ ...best, timestampMs: Date.now() }, blankStill());
+    // A best whose own write failed was reported as unsaved.
+    const confirmed = !phone.dead && owed.faults === faultsBefore;
+    await pause();
+    return confirmed;
+  };
+
+  measuring.setPresence(true, true);
+  const extension = model === "ios" ? "mov" : "mp4";
+  const recorder = {
+    extension,
+    start: (request) => recordFrom(videoOutput, request),
+  };
+  measuring.onCameraState({ kind: "live", recorder });
+  owed.warmUp = await hold(WARM_UP_DEG);
+
+  const recorded = measuring.record();
+  const phase = await until(
+    useMeasure,
+    (now) => (now.phase.kind === "starting" ? null : now.phase),
+    5000,
+  );
+  if (phase.kind === "recording") {
+    for (const degrees of [60, 95])
+      if (await hold(degrees)) owed.bestDeg = degrees;
+    measuring.stopRecording("stopped");
+  }
+  await recorded;
+  measuring.setPresence(false, true);
+  await pause();
+
+  const take = takes.all().find(({ stage }) => stage === "review");
+  if (!take) return;
+  if (take.videoPath) {
+    const file = {
+      recordId: take.id,
+      path: take.videoPath,
+      takenAt: take.startedAt,
+      nameParts: [],
+    };
+    owed.savedToGallery = (await saveToGallery(file)).kind === "saved";
+    await shareFile(file);
+  }
+  if (!phone.dead && !keepVideos) owed.video = false;
+  await closeTake(take.id);
+  if (!deletes || phone.dead) return;
+  Object.assign(owed, { video: false, bestDeg: null });
+  await deleteSession(sessions.find(take.id));
+}
+
+/** Runs it with `faults` (step number to fault), relaunches, and checks. Returns the steps taken. */
+async function survive(plan, faults) {
+  phone.reset();
+  phone.become(plan.model);
+  for (const name of [
+    "MICROPHONE",
+    "RECORD_AUDIO",
+    "WRITE_EXTERNAL_STORAGE",
+    "PHOTO_LIBRARY_ADD_ONLY",
+  ]) {
+    fakePermissions.status.set(name, "granted");
+  }
+  await launch();
+  settings.change({ keepVideos: plan.keepVideos });
+
+  const owed = {
+    faults: 0,
+    warmUp: false,
+    bestDeg: null,
+    video: false,
+    savedToGallery: false,
+  };
+  let steps = 0;
+  phone.faultAt = (step) => {
+    const fault = faults[steps++];
+    if (fault) owed.faults++;
+    else if (step === "recorder.close") owed.video = true;
+    return fault;
+  };
+  await practise(plan, owed);
+  const practiceSteps = steps;
+  // The faults that are left strike during recovery.
+  while (phone.dead) {
+    phone.dead = false;
+    await launch().catch(() => {});
+  }
+  phone.revive();
+  await launch();
+
+  const angles = sessions.all().map(({ bestAngleDeg }) => bestAngleDeg);
+  const filmed = angles.filter((degrees) => degrees !== WARM_UP_DEG);
+  expect(filmed.length).toBeLessThanOrEqual(1);
+  expect(angles.length - filmed.length).toBeLessThanOrEqual(1);
+  if (owed.warmUp) expect(angles).toContain(WARM_UP_DEG);
+  if (owed.bestDeg) expect(filmed[0]).toBeGreaterThanOrEqual(owed.bestDeg);
+  if (owed.video) {
+    const { videoPath } = [...sessions.all(), ...takes.all()].find(
+      (kept) => kept.videoPath,
+    );
+    expect((await probeVideo(videoPath)).kind).toBe("playable");
+  }
+  expect(fakeGallery.items.length).toBeLessThanOrEqual(1);
+  if (owed.savedToGallery) expect(fakeGallery.items).toHaveLength(1);
+
+  for (const { id } of takes.all()) await closeTake(id);
+  const twoDaysOn = jest
+    .spyOn(Date, "now")
+    .mockReturnValue(Date.now() + 48 * 3600_000);
+  await launch();
+  twoDaysOn.mockRestore();
+  const owned = sessions
+    .all()
+    .flatMap(({ id, thumbnailPath, videoPath }) => [
+      thumbnailPath,
+      ...(videoPath ? [videoPath, `videos/${id}.track`] : []),
+    ]);
+  expect(disk.appPaths().filter((path) => !owned.includes(path))).toEqual([]);
+  expect(takes.all()).toEqual([]);
+  return practiceSteps;
+}
+
+test.each([
+  { model: "ios", keepVideos: true, deletes: true },
+  { model: "android14", keepVideos: false, deletes: false },
+])(
+  "a failure or a kill at each single step loses nothing: %j",
+  async (plan) => {
+    const steps = await survive(plan, {});
+    expect(steps).toBeGreaterThan(60);
+    for (let step = 0; step < steps; step++) {
+      for (const fault of ["fail", "kill"])
+        await survive(plan, { [step]: fault });
+    }
+  },
+  180_000,
+);
+
+test("nor do several, on any phone, also during recovery", async () => {
+  const plans = fc.record({
+    model: fc.constantFrom(...PHONE_MODELS),
+    keepVideos: fc.boolean(),
+    deletes: fc.boolean(),
+  });
+  // Each fault follows the one before closely, where they can compound.
+  const bursts = fc.tuple(
+    fc.nat(90),
+    fc.array(
+      fc.tuple(
+        fc.integer({ min: 1, max: 12 }),
+        fc.constantFrom("fail", "kill"),
+      ),
+      { minLength: 2, maxLength: 3 },
+    ),
+  );
+  await fc.assert(
+    fc.asyncProperty(plans, bursts, async (plan, [first, burst]) => {
+      let step = first - 1;
+      await survive(
+        plan,
+        Object.fromEntries(burst.map(([gap, fault]) => [(step += gap), fault])),
+      );
+    }),
+    { numRuns: 150 },
+  );
+}, 180_000);

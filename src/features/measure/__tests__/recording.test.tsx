@@ -1,0 +1,199 @@
+import { act, screen } from "@testing-library/react-native";
+import { sessions } from "@/core/records/sessions";
+import { settings } from "@/core/records/settings";
+import { takes } from "@/core/records/takes";
+import { probeVideo } from "@/core/records/video-file";
+import { fakeCamera } from "@/testing/phone/fake-camera";
+import { disk } from "@/testing/phone/fake-disk";
+import { fakePermissions } from "@/testing/phone/fake-permissions";
+import { phone, PHONE_MODELS } from "@/testing/phone/fake-phone";
+import { mountApp, settle, tap } from "@/testing/phone/mount-app";
+import {
+  history,
+  hold,
+  openStudio,
+  said,
+  shownBest,
+  startTake,
+  summary,
+} from "./studio";
+
+jest.mock("@/core/device/pose-feed/frame-output.native", () =>
+  require("@/testing/phone/scripted-output"),
+);
+
+const microphoneIsOpen = () =>
+  fakeCamera.session.props.outputs.some((output) => output.withSound);
+const onlyVideo = () => probeVideo(sessions.all()[0].videoPath);
+
+async function takeWith(degrees) {
+  await openStudio();
+  await startTake();
+  await hold(degrees);
+}
+
+describe.each(PHONE_MODELS)("on %s", (model) => {
+  const ios = model === "ios";
+  const microphone = ios ? "MICROPHONE" : "RECORD_AUDIO";
+  beforeEach(() => phone.become(model));
+
+  test("check 5: a take is H.264 with sound, and adds one session", async () => {
+    await openStudio();
+    await hold(12);
+    expect([fakePermissions.prompts, microphoneIsOpen()]).toEqual([[], false]);
+    await startTake();
+    expect(fakePermissions.prompts).toEqual([microphone]);
+    expect(shownBest()).toBe("–");
+    expect(screen.getByRole("radio", { name: "Front" })).toBeDisabled();
+    expect(fakeCamera.session.props.allowBackgroundAudioPlayback).toBe(true);
+    expect(fakeCamera.recording).toMatchObject({
+      codec: "h264",
+      path: expect.stringMatching(
+        ios ? /^\/documents\/.*\.mov$/ : /^\/documents\/.*\.mp4$/,
+      ),
+      settings: { maxDuration: 600 },
+    });
+
+    await hold(101);
+    await tap("Stop");
+    await hold(12);
+    await summary();
+    await tap("Done");
+    expect(history()).toEqual(["side 101"]);
+    expect(sessions.all()[0].durationSec).toBe(2);
+    expect(await onlyVideo()).toMatchObject({
+      kind: "playable",
+      hasSound: true,
+    });
+    expect([takes.all(), said()]).toEqual([[], []]);
+    expect(disk.appPaths()).toHaveLength(3);
+  });
+
+  test("a refused microphone gives a silent video", async () => {
+    fakePermissions.answers.set(microphone, "refuse");
+    await takeWith(90);
+    await tap("Stop");
+    await summary();
+    expect(await onlyVideo()).toMatchObject({
+      kind: "playable",
+      hasSound: false,
+    });
+  });
+
+  test.each([
+    ["the background", () => phone.setAppState("background"), /interrupted/],
+    [
+      "a call",
+      () =>
+        fakeCamera.session.interrupt("audio-device-in-use-by-another-client"),
+      /interrupted/,
+    ],
+    ["a lost camera", () => fakeCamera.session.fail(), /interrupted/],
+    ["ten minutes", () => fakeCamera.recording.end("duration"), /10-minute/],
+    ["the size limit", () => fakeCamera.recording.end("size"), /almost full/],
+  ])("%s ends the take and keeps it", async (_name, happen, message) => {
+    await takeWith(90);
+    act(() => void happen());
+    await summary();
+    expect(history()).toEqual(["side 90"]);
+    expect((await onlyVideo()).kind).toBe("playable");
+    expect(said()).toEqual([expect.stringMatching(message)]);
+  });
+
+  test("a failed write keeps the session without its video", async () => {
+    await takeWith(90);
+    act(() => void fakeCamera.recording.end("diskFull"));
+    await summary();
+    expect(sessions.all()).toMatchObject([
+      { bestAngleDeg: 90, videoPath: null },
+    ]);
+    expect(said()).toEqual([expect.stringMatching(/could not be written/)]);
+    expect(disk.appPaths()).toEqual([sessions.all()[0].thumbnailPath]);
+  });
+
+  test("after a kill the take gets its Summary, with the video if that opens", async () => {
+    await takeWith(90);
+    act(() => settings.change({ keepVideos: false }));
+    phone.dead = true;
+    screen.unmount();
+    await settle(100);
+    phone.revive();
+    await mountApp();
+    await summary();
+    expect(history()).toEqual(["side 90"]);
+    expect(sessions.all()[0].videoPath !== null).toBe(ios);
+    await tap("Done");
+    expect(disk.appPaths()).toEqual([sessions.all()[0].thumbnailPath]);
+  });
+});
+
+test.each([
+  [103, ["side 100"]],
+  [103.1, ["side 103.1", "side 100"]],
+])(
+  "a best of %s° before a take of 100° gives %j",
+  async (earlier, expected) => {
+    await openStudio();
+    await hold(earlier);
+    await startTake();
+    await hold(100);
+    await tap("Stop");
+    await summary();
+    expect(history()).toEqual(expected);
+  },
+);
+
+test("leaving the screen stops the take and opens its Summary", async () => {
+  await takeWith(90);
+  await tap("History", "tab");
+  await summary();
+  expect((await onlyVideo()).kind).toBe("playable");
+});
+
+test("a take without a held angle offers its video, then leaves nothing", async () => {
+  await takeWith(null);
+  await tap("Stop");
+  await summary();
+  expect(
+    screen.getByRole("button", { name: "Save video to gallery" }),
+  ).toBeEnabled();
+  await tap("Done");
+  expect([history(), disk.appPaths()]).toEqual([[], []]);
+});
+
+test("Record is disabled under 200 MB", async () => {
+  disk.capacity = 199e6;
+  await openStudio();
+  expect(screen.getByText(/Less than 200 MB free/)).toBeTruthy();
+  expect(screen.getByRole("button", { name: "Record" })).toBeDisabled();
+});
+
+test("a take stops cleanly when something else fills the disk", async () => {
+  disk.capacity = 250e6;
+  await takeWith(90);
+  expect(fakeCamera.recording.settings.maxFileSize).toBe(150e6);
+  disk.capacity = 99e6;
+  await summary();
+  expect(said()).toEqual([expect.stringMatching(/almost full/)]);
+});
+
+test("a phone that cannot run three streams still measures", async () => {
+  fakeCamera.maxOutputs = 1;
+  await openStudio();
+  await hold(77);
+  expect(shownBest()).toBe("77.0°");
+  expect(screen.getByText(/can measure, but not record/)).toBeTruthy();
+  expect(screen.getByRole("button", { name: "Record" })).toBeDisabled();
+});
+
+test("a recording that cannot start says so, and keeps the best from before", async () => {
+  phone.faultAt = (step) => (step === "recorder.start" ? "fail" : undefined);
+  await openStudio();
+  await hold(90);
+  await tap("Record");
+  await hold(20);
+  await hold(20);
+  expect(said()).toEqual([expect.stringMatching(/could not start/)]);
+  expect([shownBest(), microphoneIsOpen()]).toEqual(["90.0°", false]);
+  expect(takes.all()).toMatchObject([{ stage: "pending" }]);
+});

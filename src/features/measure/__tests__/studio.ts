@@ -1,0 +1,45 @@
+import { act, screen } from "@testing-library/react-native";
+import Toast from "react-native-toast-message";
+import { sessions } from "@/core/records/sessions";
+import { fakePermissions } from "@/testing/phone/fake-permissions";
+import { mountApp, settle, tap } from "@/testing/phone/mount-app";
+import { perform } from "@/testing/phone/scripted-output";
+
+const toasts = jest.spyOn(Toast, "show");
+beforeEach(() => toasts.mockClear());
+
+export const said = () => toasts.mock.calls.map(([{ props }]) => props.text);
+
+export async function dance(script) {
+  act(() => perform(script));
+  await settle();
+}
+
+export const hold = (pose) => dance(Array(6).fill(pose));
+
+export async function openStudio() {
+  fakePermissions.status.set("CAMERA", "granted");
+  await mountApp();
+  await dance([null]);
+}
+
+export async function startTake() {
+  await dance([null]);
+  await tap("Record");
+  for (let tries = 0; tries < 100; tries++) {
+    if (screen.queryByRole("button", { name: "Stop" })) return;
+    await dance([null]);
+  }
+  throw new Error("The recording did not start");
+}
+
+export const shownBest = () =>
+  screen
+    .getByLabelText(/^Best angle/)
+    .props["aria-label"].replace("Best angle ", "");
+
+export const history = () =>
+  sessions.all().map(({ mode, bestAngleDeg }) => `${mode} ${bestAngleDeg}`);
+
+export const summary = () =>
+  screen.findByText("Session summary", {}, { timeout: 10_000 });
