@@ -11,6 +11,7 @@ const TIMELINE = developpe(92.5);
 const BEST_AT_SEC = 5.5;
 const SAMPLES_PER_SEC = 15;
 
+export const angleAt = (seconds) => poseAt(TIMELINE, seconds).angleDeg;
 export const dancer = () => dancerVideo(TIMELINE);
 
 /** Runs ffmpeg, unless an earlier run has left its output. */
@@ -42,7 +43,7 @@ function trackBytes(seconds) {
   const record = (atSec, isBest) => {
     const { standing, working } = jointsAt(atSec % loopSec);
     const legs = [standing, working].map((leg) => ({ ...leg, end: "ankle" }));
-    const { angleDeg } = poseAt(TIMELINE, atSec % loopSec);
+    const angleDeg = angleAt(atSec % loopSec);
     return encodeRecord(
       { atMs: atSec * 1000, isBest },
       { size, legs, angleDeg },
@@ -85,8 +86,12 @@ export function storedSession(change = {}) {
   };
 }
 
-export async function openDetail(page, angle = "92.5°") {
+export async function openDetail(page) {
   await openTab(page, "History");
-  await page.getByRole("button").filter({ hasText: angle }).click();
+  await page
+    .getByRole("radiogroup", { name: "Range" })
+    .getByText("All")
+    .click();
+  await page.getByRole("button").filter({ hasText: "92.5°" }).click();
   await page.getByRole("heading", { name: "Session", exact: true }).waitFor();
 }

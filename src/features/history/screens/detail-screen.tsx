@@ -32,7 +32,8 @@ function Detail({ session, onBack }: DetailProps) {
   const { path, durationSec, track } = sharing.video;
   // With the keyboard up, a small phone has room for little but the note.
   const typing = useKeyboardShown();
-  const [enlarged, setEnlarged] = useState(false);
+  const [wantsLarge, setWantsLarge] = useState(false);
+  const enlarged = wantsLarge && path !== null;
 
   async function askToDelete() {
     const confirmed = await confirm({
@@ -59,7 +60,7 @@ function Detail({ session, onBack }: DetailProps) {
         poster={poster}
         suspended={sharing.busy !== null}
         enlarged={enlarged}
-        onEnlarge={setEnlarged}
+        onEnlarge={setWantsLarge}
       />
     );
   }

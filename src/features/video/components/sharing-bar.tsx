@@ -50,7 +50,7 @@ export function SharingBar({ sharing, onDone }: SharingBarProps) {
               busy={busy === "save"}
               disabled={busy === "share"}
               onPress={sharing.save}
-              style={[styles.button, onDone ? styles.ownRow : styles.halfRow]}
+              style={[styles.button, onDone ? styles.ownRow : styles.sharedRow]}
             />
             <Button
               label={t("share")}
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1, maxWidth: "100%" },
   // Save's width ignores its label, so that no button moves when it says Saved.
   ownRow: { flexBasis: 288 },
-  halfRow: { flexBasis: 160 },
+  sharedRow: { flexBasis: 160, flexGrow: 12 },
 });

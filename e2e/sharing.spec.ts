@@ -1,0 +1,157 @@
+import { readFileSync } from "node:fs";
+import { formatISO } from "date-fns/formatISO";
+import { button, expect, test } from "./support/app";
+import { storedPaths, storedRecords } from "./support/storage";
+import { openDetail, storedSession } from "./support/stored-session";
+
+const SAVE = "Save video to gallery";
+const NAME = /^Ballet_2027-01-06_18-30-00_side_93deg_\w{4}\.mp4$/;
+
+/** A phone browser's share sheet, which opens only while a tap is fresh. */
+function fakeShareSheet() {
+  window.shared = [];
+  window.staleTaps = 0;
+  let isActive = false;
+  addEventListener("pointerdown", () => (isActive = window.staleTaps-- <= 0));
+  Object.defineProperty(navigator, "userActivation", {
+    get: () => ({ isActive }),
+  });
+  navigator.canShare = () => true;
+  navigator.share = async (data) => {
+    if (!isActive) throw new DOMException("No tap", "NotAllowedError");
+    window.shared.push(data);
+    if (window.refusal) throw new DOMException("No", window.refusal);
+  };
+}
+
+async function downloadAfter(page, tap) {
+  const [download] = await Promise.all([page.waitForEvent("download"), tap()]);
+  return download;
+}
+
+const holds = async (download, path) =>
+  readFileSync(await download.path()).equals(readFileSync(path));
+
+test("Save makes one whole, named download, and asks before another", async ({
+  openApp,
+}) => {
+  const { session, files, video } = storedSession();
+  const page = await openApp({ records: { sessions: [session] }, files });
+  const downloads = [];
+  page.on("download", (download) => downloads.push(download));
+  await openDetail(page);
+
+  const first = await downloadAfter(page, () =>
+    button(page, SAVE).evaluate((save) => [save.click(), save.click()]),
+  );
+  expect(first.suggestedFilename()).toMatch(NAME);
+  expect(await holds(first, video)).toBe(true);
+  await expect(button(page, "Saved")).toBeEnabled();
+
+  await page.reload();
+  await openDetail(page);
+  await button(page, "Saved").click();
+  await expect(page.getByText("Save another copy?")).toBeVisible();
+  expect(downloads).toHaveLength(1);
+  await downloadAfter(page, () => button(page, "Save again").click());
+});
+
+test("Share hands the sheet one file, and copes with a cancel, a stale tap and a refusal", async ({
+  openApp,
+}) => {
+  const { session, files, video } = storedSession();
+  const page = await openApp({
+    records: { sessions: [session] },
+    files,
+    initScript: fakeShareSheet,
+  });
+  const sheetsOpened = () => page.evaluate(() => window.shared.length);
+  const share = button(page, "Share").first();
+  await openDetail(page);
+
+  await page.evaluate(() => (window.refusal = "AbortError"));
+  await share.click();
+  await expect.poll(sheetsOpened).toBe(1);
+  await expect(share).toBeEnabled();
+  await expect(page.getByRole("alert")).toBeHidden();
+  expect(
+    await page.evaluate(() => {
+      const [{ files, ...rest }] = window.shared;
+      return [rest, ...files.map(({ name, type, size }) => [name, type, size])];
+    }),
+  ).toEqual([
+    {},
+    [expect.stringMatching(NAME), "video/mp4", readFileSync(video).length],
+  ]);
+
+  await page.evaluate(() => (window.staleTaps = 1));
+  await share.click();
+  await button(page.getByRole("alert"), "Share").click();
+  await expect.poll(sheetsOpened).toBe(2);
+
+  await page.evaluate(() => (window.refusal = "NotAllowedError"));
+  const download = await downloadAfter(page, () => share.click());
+  expect(await holds(download, video)).toBe(true);
+  await expect(page.getByRole("alert")).toContainText("went to your downloads");
+});
+
+test("with videos not kept, a reload keeps the take, and Done spares its download", async ({
+  openApp,
+}) => {
+  const { session, take, files, video } = storedSession();
+  const page = await openApp({
+    records: {
+      sessions: [session],
+      takes: [take],
+      settings: { keepVideos: false },
+    },
+    files,
+  });
+  const warning = page.getByText("The video is deleted when you leave");
+  await expect(warning).toBeVisible();
+  await page.reload();
+  await expect(warning).toBeVisible();
+
+  const download = await downloadAfter(page, () =>
+    button(page, "Share").click(),
+  );
+  await button(page, "Done").click();
+  await expect(page.getByRole("heading", { name: "History" })).toBeVisible();
+  await expect
+    .poll(() => storedPaths(page))
+    .toEqual([expect.stringMatching(/^share\//), "thumbs/take.jpg"]);
+  expect(await holds(download, video)).toBe(true);
+
+  await page.clock.setFixedTime(Date.now() + 25 * 3600_000);
+  await page.reload();
+  await expect.poll(() => storedPaths(page)).toEqual(["thumbs/take.jpg"]);
+});
+
+test("check 10: a deleted session leaves the list, the chart and the disk", async ({
+  openApp,
+}) => {
+  const startedAt = formatISO(new Date());
+  const gone = storedSession({ startedAt });
+  const kept = storedSession({ id: "kept", startedAt, bestAngleDeg: 70 });
+  const page = await openApp({
+    records: { sessions: [gone.session, kept.session] },
+    files: {
+      ...gone.files,
+      ...kept.files,
+      "exports/take/earlier.mp4": gone.video,
+    },
+  });
+  await openDetail(page);
+  await downloadAfter(page, () => button(page, "Share").click());
+  await button(page, "Delete").click();
+  await button(page.getByRole("dialog"), "Delete").click();
+
+  await expect(page.getByRole("img", { name: /^Chart/ })).toHaveAccessibleName(
+    /^Chart\. [^°]+: 70\.0°$/,
+  );
+  await expect(page.getByText("92.5°")).toHaveCount(0);
+  await expect
+    .poll(() => storedPaths(page))
+    .toEqual(Object.keys(kept.files).sort());
+  expect(await storedRecords(page, "sessions")).toEqual([kept.session]);
+});
