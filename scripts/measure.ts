@@ -18,7 +18,7 @@ async function main() {
   process.chdir(process.env.INIT_CWD ?? ".");
   const files = positionals.flatMap(filesIn);
   if (files.length === 0) throw new Error("No images or videos were found.");
-  await measureAll(files, jobs, (measurement) => {
+  await measureAll(files, { jobs, measurer: "app" }, (measurement) => {
     const { file, angleDeg, bestDeg, error } = measurement;
     if (error) {
       console.error(`${file}: ${error}`);

@@ -5,6 +5,8 @@ import path from "node:path";
 import { isMedia } from "./frames";
 import type { Measurement } from "./measure-file";
 
+export type Measurer = "app" | "peer";
+
 const TSCONFIG = path.join(__dirname, "../../tsconfig.json");
 
 /** Each process holds both models, about 300 MB. */
@@ -28,7 +30,7 @@ export function filesIn(target: string): string[] {
 /** Measures over several processes, and reports in the files' order. */
 export async function measureAll(
   files: readonly string[],
-  jobs: number,
+  { jobs, measurer }: { jobs: number; measurer: Measurer },
   report: (measurement: Measurement) => void,
 ): Promise<void> {
   const done: Measurement[] = [];
@@ -36,7 +38,7 @@ export async function measureAll(
   let reported = 0;
 
   async function work() {
-    const child = fork(path.join(__dirname, "measure-worker.ts"), {
+    const child = fork(path.join(__dirname, "measure-worker.ts"), [measurer], {
       env: { ...process.env, TSX_TSCONFIG_PATH: TSCONFIG },
     });
     const measure = (file: string) =>

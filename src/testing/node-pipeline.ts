@@ -40,7 +40,23 @@ export interface Picture extends Size {
   readonly rgba: Uint8Array | Uint8ClampedArray;
 }
 
-export type Pipeline = (picture: Picture, timestampMs: number) => Outcome<true>;
+export function cameraFrameOf(
+  { rgba, width, height }: Picture,
+  timestampMs: number,
+): CameraFrame {
+  const words = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);
+  return {
+    words,
+    width,
+    height,
+    stride: width,
+    bgra: false,
+    timestampMs,
+    source: "file",
+  };
+}
+
+type Pipeline = (picture: Picture, timestampMs: number) => Outcome<true>;
 
 /**
  * A cold pipeline. Second opinions come back after a fixed time on the frames'
@@ -60,18 +76,9 @@ export function startPipeline(
     answer: () =>
       opinion && nowMs - opinion.askedAtMs >= opinionDelayMs ? opinion : null,
   });
-  return ({ rgba, width, height }, timestampMs) => {
+  return (picture, timestampMs) => {
     nowMs = timestampMs;
-    const words = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);
-    const frame: CameraFrame = {
-      words,
-      width,
-      height,
-      stride: width,
-      bgra: false,
-      timestampMs,
-      source: "file",
-    };
+    const frame = cameraFrameOf(picture, timestampMs);
     return scoreFrame(keeper, 0, frame, estimator.estimate(frame), {
       take: () => true,
       release() {},

@@ -6,6 +6,7 @@ import type {
   JointName,
   PoseEstimator,
   PoseFrame,
+  SecondLook,
 } from "@/core/pose/pose-frame";
 import { jointsIn } from "./dancer/skeleton";
 
@@ -16,6 +17,7 @@ export interface ScriptedPose {
   readonly person?: number;
   readonly confirmed?: boolean;
   readonly direction?: Mode;
+  readonly secondLook?: SecondLook;
 }
 
 /** One entry a frame: an angle, a pose in detail, or null for an empty room. */
@@ -45,6 +47,7 @@ function poseFrameOf(pose: ScriptedPose, frame: FrameInfo): PoseFrame {
     person,
     confirmed,
     direction: direction ?? null,
+    secondLook: pose.secondLook ?? null,
   };
 }
 

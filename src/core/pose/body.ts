@@ -1,6 +1,6 @@
 import { bearingDeg, turnDeg } from "@/core/geometry/angles";
 import { distance, midpoint, type Point } from "@/core/geometry/point";
-import type { Keypoint } from "./pose-frame";
+import type { Keypoint, PoseFrame } from "./pose-frame";
 
 export interface LegPoints {
   readonly hip: Keypoint;
@@ -33,6 +33,18 @@ export function buildLegs(
     ankle: jointAt(side, "ankle"),
   });
   return [leg(0), leg(1)];
+}
+
+export function keypointsOf([left, right]: Legs): PoseFrame["keypoints"] {
+  "worklet";
+  return {
+    leftHip: left.hip,
+    leftKnee: left.knee,
+    leftAnkle: left.ankle,
+    rightHip: right.hip,
+    rightKnee: right.knee,
+    rightAnkle: right.ankle,
+  };
 }
 
 export function hipsOf(legs: Legs): Point {

@@ -7,6 +7,7 @@ import {
   CLEAR,
   clarityOf,
   gapDeg,
+  keypointsOf,
   type Legs,
   reachOf,
   spreadDeg,
@@ -162,15 +163,15 @@ function settle(
   }
   if (confirmed && spreadDeg(legs) > DANCING_DEG)
     track.lookout.dancedAtMs = timestampMs;
-  const keypoints = {
-    leftHip: legs[0].hip,
-    leftKnee: legs[0].knee,
-    leftAnkle: legs[0].ankle,
-    rightHip: legs[1].hip,
-    rightKnee: legs[1].knee,
-    rightAnkle: legs[1].ankle,
+  const keypoints = keypointsOf(legs);
+  return {
+    timestampMs,
+    keypoints,
+    person,
+    confirmed,
+    direction,
+    secondLook: panel.secondLook,
   };
-  return { timestampMs, keypoints, person, confirmed, direction };
 }
 
 /** The frame's pose, from what MoveNet found in each of `cropsFor`'s crops. */

@@ -1,6 +1,13 @@
 // The second opinions that hold for the current pose, and when to ask for another.
 import { BLAZEPOSE_SIDE, uprightCrop } from "./blazepose";
-import { type Body, gapDeg, type Legs, pairedWith, surenessOf } from "./body";
+import {
+  type Body,
+  gapDeg,
+  type Legs,
+  pairedWith,
+  spreadDeg,
+  surenessOf,
+} from "./body";
 import { type Crop, type Pixels, sampleCrop } from "./crop";
 import type { Mode } from "./live-sample";
 import {
@@ -10,7 +17,7 @@ import {
   type Question,
   startFollowing,
 } from "./opinion";
-import type { FrameInfo } from "./pose-frame";
+import { type FrameInfo, SAME_POSE_DEG, type SecondLook } from "./pose-frame";
 
 /** The way to BlazePose. Each question is answered during some later frame. */
 export interface Adviser {
@@ -23,6 +30,7 @@ export interface Panel {
   readonly adviser: Adviser;
   /** Oldest first. */
   opinions: FollowedOpinion[];
+  secondLook: SecondLook | null;
   /** Questions asked about the person now followed. */
   asked: number;
   askedAtMs: number;
@@ -32,7 +40,7 @@ export interface Panel {
 const SEATS = 3;
 const REFRESH_MS = 1000;
 const LIFE_MS = 4000;
-const SAME_POSE_DEG = 6;
+
 const SURE = 0.4;
 
 export function createPanel(adviser: Adviser): Panel {
@@ -40,6 +48,7 @@ export function createPanel(adviser: Adviser): Panel {
   return {
     adviser,
     opinions: [],
+    secondLook: null,
     asked: 0,
     askedAtMs: -Infinity,
     waiting: false,
@@ -50,7 +59,21 @@ export function createPanel(adviser: Adviser): Panel {
 export function dismiss(panel: Panel): void {
   "worklet";
   panel.opinions = [];
+  panel.secondLook = null;
   panel.asked = 0;
+}
+
+function seat(panel: Panel, opinion: Opinion) {
+  "worklet";
+  const { askedAtMs, body, direction } = opinion;
+  panel.opinions.push(startFollowing(opinion));
+  if (surenessOf(body.legs) > SURE) {
+    panel.secondLook = {
+      timestampMs: askedAtMs,
+      angleDeg: spreadDeg(body.legs),
+      direction,
+    };
+  }
 }
 
 function isSamePose(a: Legs, b: Legs): boolean {
@@ -71,7 +94,7 @@ export function updatePanel(
   const answer = panel.waiting ? panel.adviser.answer() : null;
   if (answer && answer.askedAtMs === panel.askedAtMs) {
     panel.waiting = false;
-    if (panel.asked > 0) panel.opinions.push(startFollowing(answer));
+    if (panel.asked > 0) seat(panel, answer);
   }
   panel.opinions = panel.opinions
     .slice(-SEATS)

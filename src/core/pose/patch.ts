@@ -7,9 +7,11 @@ import { type Crop, isInside, type Pixels, toCrop, toFrame } from "./crop";
 export interface Patch {
   /** Frame x, frame y and brightness of each sample. */
   readonly samples: readonly number[];
+  /** Those on the limb itself. The rest are background, which stays when it leaves. */
+  readonly core: readonly number[];
   /** How far apart the samples lie across the patch, in pixels. */
   readonly spacing: number;
-  /** The mean difference that the patch shows once its limb has gone. */
+  /** The summed difference that the core shows once its limb has gone. */
   readonly contrast: number;
 }
 
@@ -22,7 +24,7 @@ export interface Snapshot {
 
 const ALONG = 8;
 const ACROSS = 7;
-const MAX_MISMATCH = 0.6;
+const MAX_MISMATCH = 0.5;
 
 /** Samples a band from `from` to `to`. Green is brightness in any byte order. */
 export function cutPatch(
@@ -46,6 +48,7 @@ export function cutPatch(
   };
   const greenAt = (cell: number) => (input[cell] >> 8) & 0xff;
   const samples = [];
+  const core = [];
   let contrast = 0;
   for (let i = 0; i < ALONG * ACROSS; i++) {
     const along = Math.floor(i / ACROSS) / (ALONG - 1);
@@ -58,17 +61,15 @@ export function cutPatch(
     );
     if (!isInside(size, at)) continue;
     samples.push(at.x, at.y, greenAt(cell));
+    if (Math.abs(across) > 1) continue;
+    core.push(at.x, at.y, greenAt(cell));
     // What lies beside the limb is the best guess at what lies behind it.
     contrast += Math.min(
       Math.abs(greenAt(cell) - greenAt(cellAt(along, across - ACROSS))),
       Math.abs(greenAt(cell) - greenAt(cellAt(along, across + ACROSS))),
     );
   }
-  return {
-    samples,
-    spacing,
-    contrast: (3 * contrast) / Math.max(1, samples.length),
-  };
+  return { samples, core, spacing, contrast };
 }
 
 /** The summed difference at that shift; stops early once it passes `limit`. */
@@ -100,7 +101,7 @@ function mismatch(
 /** How far the patch has moved, or null if it is gone. The first search is the widest. */
 export function findPatch(
   frame: Pixels,
-  { samples, spacing, contrast }: Patch,
+  { samples, core, spacing, contrast }: Patch,
   last: Point | null,
 ): Point | null {
   "worklet";
@@ -132,7 +133,7 @@ export function findPatch(
       }
     }
   }
-  return least < (MAX_MISMATCH * contrast * samples.length) / 3
+  return mismatch(frame, core, x, y, Infinity) < MAX_MISMATCH * contrast
     ? { x, y }
     : null;
 }

@@ -8,6 +8,16 @@ export interface Keypoint extends Point {
 
 export type JointName = `${"left" | "right"}${"Hip" | "Knee" | "Ankle"}`;
 
+/** Two looks whose legs differ by less than this show the same pose. */
+export const SAME_POSE_DEG = 8;
+
+/** What the second model read in an earlier frame. */
+export interface SecondLook {
+  readonly timestampMs: number;
+  readonly angleDeg: number;
+  readonly direction: Mode | null;
+}
+
 export interface PoseFrame {
   readonly timestampMs: number;
   /** In the frame's pixels. Which leg is called left is arbitrary, but steady. */
@@ -18,6 +28,8 @@ export interface PoseFrame {
   readonly confirmed: boolean;
   /** Null unless the pose is clearly an extension in one direction. */
   readonly direction: Mode | null;
+  /** The latest one that was sure of this person's legs. */
+  readonly secondLook: SecondLook | null;
 }
 
 export interface FrameInfo extends Size {

@@ -7,6 +7,7 @@ import {
   type FrameInfo,
   infoOf,
   type PoseFrame,
+  SAME_POSE_DEG,
 } from "./pose-frame";
 
 /** A best is known only after its frame has gone, so pictures are taken early. */
@@ -24,7 +25,7 @@ export interface Outcome<Still> {
   readonly direction: Mode | null;
 }
 
-interface Counted<Still> extends HeldBest {
+interface Counted<Still> extends Omit<HeldBest, "direction"> {
   /** Null for a frame too low to become the best. */
   readonly still: Still | null;
 }
@@ -37,8 +38,16 @@ export interface Scorekeeper<Still> {
   subject: string;
   /** The latest frames that count towards a hold, oldest first. */
   recent: Counted<Still>[];
+  /** The highest hold that waits for its second opinion, which can come after she has lowered her leg. */
+  pending: Counted<Still> | null;
+  /** Every still that has been taken and not yet released. */
+  stills: Still[];
   directionSent: boolean;
 }
+
+/** How far from a hold, in time, a second look may be and still vouch for it. */
+const NEARBY_MS = 700;
+const PENDING_MS = 2500;
 
 export function createScorekeeper<Still>(): Scorekeeper<Still> {
   "worklet";
@@ -48,41 +57,95 @@ export function createScorekeeper<Still>(): Scorekeeper<Still> {
     lastFrame: null,
     subject: "",
     recent: [],
+    pending: null,
+    stills: [],
     directionSent: false,
   };
 }
 
-function keepLatest<Still>(
+/** Drops whatever this frame does not carry on from. */
+function forget<Still>(
   keeper: Scorekeeper<Still>,
-  count: number,
+  round: number,
+  frame: FrameInfo,
+  subject: string,
+) {
+  "worklet";
+  const isBreak = round !== keeper.round || !continues(keeper.lastFrame, frame);
+  if (round !== keeper.round) keeper.bestDeg = -1;
+  if (isBreak || subject !== keeper.subject) {
+    keeper.recent = [];
+    keeper.directionSent = false;
+  }
+  const { pending } = keeper;
+  if (
+    pending &&
+    (isBreak ||
+      pending.angleDeg <= keeper.bestDeg ||
+      frame.timestampMs - pending.timestampMs > PENDING_MS)
+  ) {
+    keeper.pending = null;
+  }
+  keeper.round = round;
+  keeper.subject = subject;
+  keeper.lastFrame = infoOf(frame);
+}
+
+function releaseUnused<Still>(
+  keeper: Scorekeeper<Still>,
   stills: Stills<Still>,
 ) {
   "worklet";
-  while (keeper.recent.length > count) {
-    const { still } = keeper.recent.shift()!;
-    if (still !== null) stills.release(still);
-  }
-  if (count === 0) keeper.directionSent = false;
+  keeper.stills = keeper.stills.filter((still) => {
+    const isUsed =
+      keeper.pending?.still === still ||
+      keeper.recent.some((frame) => frame.still === still);
+    if (!isUsed) stills.release(still);
+    return isUsed;
+  });
 }
 
-/** What the frame just added to `recent` brings about. */
-function judgeHold<Still>(
+function award<Still>(
   keeper: Scorekeeper<Still>,
-  confirmed: boolean,
-): Pick<Outcome<Still>, "best" | "direction"> {
+  median: Counted<Still>,
+  direction: Mode | null,
+): Outcome<Still>["best"] {
   "worklet";
+  const { size, legs, angleDeg, timestampMs, confidence, still } = median;
+  if (angleDeg <= keeper.bestDeg || still === null) return null;
+  keeper.bestDeg = angleDeg;
+  return {
+    held: { size, legs, angleDeg, timestampMs, confidence, direction },
+    still,
+  };
+}
+
+/** Awards the pending hold once a second look, taken at about that time, has read the same. */
+function awardPending<Still>(
+  keeper: Scorekeeper<Still>,
+  { secondLook }: PoseFrame,
+): Outcome<Still>["best"] {
+  "worklet";
+  const { pending } = keeper;
+  const agrees =
+    pending !== null &&
+    secondLook !== null &&
+    Math.abs(secondLook.timestampMs - pending.timestampMs) <= NEARBY_MS &&
+    Math.abs(secondLook.angleDeg - pending.angleDeg) < SAME_POSE_DEG;
+  return agrees ? award(keeper, pending, secondLook.direction) : null;
+}
+
+/** Adds a frame to the hold, and returns the median if the hold is complete. */
+function count<Still>(
+  keeper: Scorekeeper<Still>,
+  frame: Counted<Still>,
+): Counted<Still> | null {
+  "worklet";
+  if (frame.still !== null) keeper.stills.push(frame.still);
+  keeper.recent = keeper.recent.concat(frame).slice(-HOLD_FRAMES);
   const median = heldFrame(keeper.recent);
   if (!median) keeper.directionSent = false;
-  if (!median || !confirmed) return { best: null, direction: null };
-  const { size, legs, angleDeg, timestampMs, confidence, still } = median;
-  const isBest = angleDeg > keeper.bestDeg && still !== null;
-  if (isBest) keeper.bestDeg = angleDeg;
-  // Only a second opinion tells the direction, and the latest frame has the most.
-  const { direction } = keeper.recent[HOLD_FRAMES - 1];
-  const news = keeper.directionSent ? null : direction;
-  if (news) keeper.directionSent = true;
-  const held = { size, legs, angleDeg, timestampMs, confidence, direction };
-  return { best: isBest ? { held, still } : null, direction: news };
+  return median;
 }
 
 /** A new `round` starts the hold and the best from nothing. */
@@ -96,42 +159,50 @@ export function scoreFrame<Still>(
   "worklet";
   const { timestampMs } = frame;
   const size = { width: frame.width, height: frame.height };
-  const reading = pose && readLegs(pose.keypoints);
-  const legs = reading ? reading.legs : null;
-  const angleDeg = reading ? reading.angleDeg : null;
-  const sample = { timestampMs, size, legs, angleDeg };
-  const subject =
-    pose && legs && angleDeg !== null
-      ? `${pose.person} ${legs[0].end} ${legs[1].end}`
-      : "";
+  const { legs, angleDeg, confidence } = pose
+    ? readLegs(pose.keypoints)
+    : { legs: null, angleDeg: null, confidence: 0 };
+  const counts = pose !== null && legs !== null && angleDeg !== null;
+  forget(
+    keeper,
+    round,
+    frame,
+    counts ? `${pose.person} ${legs[0].end} ${legs[1].end}` : "",
+  );
 
-  if (round !== keeper.round) keeper.bestDeg = -1;
-  if (
-    round !== keeper.round ||
-    subject !== keeper.subject ||
-    !continues(keeper.lastFrame, frame)
-  ) {
-    keepLatest(keeper, 0, stills);
-  }
-  keeper.round = round;
-  keeper.subject = subject;
-  keeper.lastFrame = infoOf(frame);
-
+  let best = null;
+  let direction = null;
   const latest = keeper.recent[keeper.recent.length - 1];
-  const isDue = !latest || timestampMs - latest.timestampMs >= HOLD_STEP_MS;
-  if (!pose || !reading || angleDeg === null || !isDue) {
-    return { round, sample, best: null, direction: null };
+  if (counts && (!latest || timestampMs - latest.timestampMs >= HOLD_STEP_MS)) {
+    const still = angleDeg > keeper.bestDeg ? stills.take() : null;
+    const median = count(keeper, {
+      timestampMs,
+      size,
+      legs,
+      angleDeg,
+      confidence,
+      still,
+    });
+    if (median && pose.confirmed) {
+      // This hold has the better value of the two, with the second opinion in it.
+      if (
+        Math.abs(median.angleDeg - (keeper.pending?.angleDeg ?? 0)) <
+        SAME_POSE_DEG
+      )
+        keeper.pending = null;
+      best = award(keeper, median, pose.direction);
+      direction = keeper.directionSent ? null : pose.direction;
+      keeper.directionSent ||= direction !== null;
+    } else if (median && median.angleDeg >= (keeper.pending?.angleDeg ?? 0)) {
+      keeper.pending = median;
+    }
   }
-  keeper.recent.push({
-    timestampMs,
-    size,
-    legs,
-    angleDeg,
-    confidence: reading.confidence,
-    direction: pose.direction,
-    still: angleDeg > keeper.bestDeg ? stills.take() : null,
-  });
-  keepLatest(keeper, HOLD_FRAMES, stills);
-  const { best, direction } = judgeHold(keeper, pose.confirmed);
-  return { round, sample, best, direction };
+  if (pose && !best) best = awardPending(keeper, pose);
+  releaseUnused(keeper, stills);
+  return {
+    round,
+    sample: { timestampMs, size, legs, angleDeg },
+    best,
+    direction,
+  };
 }

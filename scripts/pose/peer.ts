@@ -1,0 +1,60 @@
+// The benchmark's peer: BlazePose heavy alone, as MediaPipe runs it.
+import {
+  BLAZEPOSE_SIDE,
+  decodeBlazePose,
+  LANDMARK,
+  suggestedCrop,
+  uprightCrop,
+} from "@/core/pose/blazepose";
+import { buildLegs, keypoint, keypointsOf } from "@/core/pose/body";
+import { sampleCrop } from "@/core/pose/crop";
+import {
+  createEstimation,
+  cropsFor,
+  inputFor,
+  poseFrom,
+} from "@/core/pose/estimator";
+import { readLegs } from "@/core/pose/leg-angle";
+import { decodeMoveNet } from "@/core/pose/movenet";
+import { cameraFrameOf, type Models } from "@/testing/node-pipeline";
+import { framesOf } from "./frames";
+import type { Measurement } from "./measure-file";
+
+const PASSES = 3;
+
+/** MoveNet stands in for MediaPipe's detector, which the npm package does not offer apart. */
+async function firstLook(models: Models, file: string) {
+  const state = createEstimation({ ask() {}, answer: () => null });
+  for await (const picture of framesOf(file)) {
+    const frame = cameraFrameOf(picture, picture.timestampMs);
+    const found = cropsFor(state, frame).map((crop) =>
+      decodeMoveNet(models.moveNet(inputFor(state, frame, crop)), crop),
+    );
+    if (poseFrom(state, frame, found))
+      return { frame, crop: uprightCrop(state.track!.body) };
+  }
+  return null;
+}
+
+/** It follows its own crop, and the spec's 0.5 rule acts on its visibility. */
+export async function measureWithPeer(
+  models: Models,
+  file: string,
+): Promise<Measurement> {
+  const look = await firstLook(models, file);
+  const input = new Int32Array(BLAZEPOSE_SIDE ** 2);
+  let angleDeg = null;
+  for (let pass = 0; look && pass < PASSES; pass++) {
+    sampleCrop(look.frame, look.crop, input);
+    const outputs = models.blazePose(input);
+    const { legs } = decodeBlazePose(outputs, look.crop);
+    const visible = buildLegs((side, joint) => {
+      const logit = outputs[0][(LANDMARK[joint] + side) * 5 + 3];
+      return keypoint(legs[side][joint], 1 / (1 + Math.exp(-logit)));
+    });
+    angleDeg =
+      outputs[1][0] < 0.5 ? null : readLegs(keypointsOf(visible)).angleDeg;
+    look.crop = suggestedCrop(outputs, look.crop);
+  }
+  return { file, angleDeg, bestDeg: angleDeg };
+}

@@ -1,0 +1,85 @@
+// The drawn dancer through the real models.
+import { distance } from "@/core/geometry/point";
+import { dancerPicture } from "@/testing/dancer/picture";
+import { jointsIn } from "@/testing/dancer/skeleton";
+import { loadModels, startPipeline } from "@/testing/node-pipeline";
+
+const PORTRAIT = { width: 720, height: 1280 };
+const LANDSCAPE = { width: 1280, height: 720 };
+
+let models;
+beforeAll(async () => (models = await loadModels()));
+
+function watch(picture, frames = 9) {
+  const pipeline = startPipeline(models);
+  return Array.from({ length: frames }, (_, i) => pipeline(picture, i * 67));
+}
+
+const cases = [45, 90, 110].flatMap((angleDeg) =>
+  [PORTRAIT, LANDSCAPE].flatMap((size) =>
+    ["left", "right"].map((facing) => ({ angleDeg, size, facing })),
+  ),
+);
+
+test.each(cases)(
+  "$angleDeg° to the $facing, $size.width wide, is read and held",
+  ({ size, ...stance }) => {
+    const pose = { ...stance, direction: "side" };
+    const outcomes = watch(dancerPicture(size, pose));
+    const { sample } = outcomes.at(-1);
+    const { best } = outcomes.findLast((outcome) => outcome.best);
+    expect(Math.abs(sample.angleDeg - pose.angleDeg)).toBeLessThanOrEqual(4);
+    expect(Math.abs(best.held.angleDeg - pose.angleDeg)).toBeLessThanOrEqual(4);
+    expect(best.held.direction).toBe("side");
+    for (const leg of Object.values(jointsIn(size, pose))) {
+      const off = sample.legs.map((found) =>
+        Math.max(
+          distance(found.knee, leg.knee),
+          distance(found.ankle, leg.ankle),
+        ),
+      );
+      expect(Math.min(...off)).toBeLessThan(30);
+    }
+  },
+);
+
+test.each([
+  ["front", "left", 90],
+  ["front", "right", 140],
+  ["back", "left", 170],
+  ["back", "right", 90],
+])(
+  "a %s extension facing %s at %d° is recognised",
+  (direction, facing, angleDeg) => {
+    const outcomes = watch(
+      dancerPicture(PORTRAIT, { direction, facing, angleDeg }),
+    );
+    expect(outcomes.flatMap((outcome) => outcome.direction ?? [])).toEqual([
+      direction,
+    ]);
+    expect(
+      Math.abs(outcomes.at(-1).sample.angleDeg - angleDeg),
+    ).toBeLessThanOrEqual(4);
+  },
+);
+
+test("a foot outside the frame falls back to the knee", () => {
+  const pose = {
+    angleDeg: 90,
+    direction: "side",
+    facing: "right",
+    across: 0.68,
+  };
+  const { sample } = watch(dancerPicture(PORTRAIT, pose)).at(-1);
+  expect(sample.legs.map((leg) => leg.end).sort()).toEqual(["ankle", "knee"]);
+  expect(Math.abs(sample.angleDeg - 90)).toBeLessThanOrEqual(8);
+});
+
+test.each([PORTRAIT, LANDSCAPE])(
+  "an empty room $width wide gives nothing",
+  (size) => {
+    for (const { sample, best } of watch(dancerPicture(size, null), 8)) {
+      expect([sample.legs, best]).toEqual([null, null]);
+    }
+  },
+);

@@ -1,0 +1,82 @@
+// Scenes that change, through the real models.
+import { drawDancer, drawScene } from "@/testing/dancer/draw-dancer";
+import { dancerPicture, pictureOf } from "@/testing/dancer/picture";
+import { loadModels, startPipeline } from "@/testing/node-pipeline";
+
+const SIZE = { width: 1280, height: 720 };
+const STEP_MS = 100;
+const side = (angleDeg, across = 0.5) => ({
+  angleDeg,
+  across,
+  direction: "side",
+  facing: "right",
+});
+
+let models;
+beforeAll(async () => (models = await loadModels()));
+
+/** Returns a function that shows a picture for so many frames. */
+function camera(opinionDelayMs?) {
+  const pipeline = startPipeline(models, opinionDelayMs);
+  let nowMs = 0;
+  return (picture, frames) =>
+    Array.from({ length: frames }, () => pipeline(picture, (nowMs += STEP_MS)));
+}
+
+const angles = (outcomes) => outcomes.map(({ sample }) => sample.angleDeg);
+const bests = (outcomes) =>
+  outcomes.flatMap(({ best }) => best?.held.angleDeg ?? []);
+const near = (deg) => expect.closeTo(deg, -1);
+
+/** The dancer, and behind her a second figure at 45°, `scale` times her size. */
+const withOther = (pose, across, scale) =>
+  pictureOf(SIZE, (brush) => {
+    drawScene(brush, SIZE, null);
+    brush.save();
+    brush.translate(across * SIZE.width, 400);
+    brush.scale(scale, scale);
+    brush.translate(-SIZE.width / 2, -400);
+    drawDancer(brush, SIZE, { ...side(45), facing: "left" });
+    brush.restore();
+    if (pose) drawDancer(brush, SIZE, pose);
+  });
+
+test.each([
+  ["a reflection", 0.3, 0.75],
+  ["a second person", 0.24, 1],
+])(
+  "beside %s, she is followed, and found again within a second",
+  (_name, across, scale) => {
+    const show = camera();
+    const both = withOther(side(100, 0.52), across, scale);
+    expect(angles(show(both, 8)).slice(1)).toEqual(Array(7).fill(near(100)));
+    expect(angles(show(withOther(null, across, scale), 12)).at(-1)).toEqual(
+      near(45),
+    );
+    expect(angles(show(both, 10)).at(-1)).toEqual(near(100));
+  },
+);
+
+test("off centre, she is not left for someone who walks through the middle", () => {
+  const show = camera();
+  const dancer = side(20, 0.72);
+  show(dancerPicture(SIZE, dancer), 5);
+  const passing = Array.from(
+    { length: 10 },
+    (_, i) => show(withOther(dancer, 0.56 - i * 0.025, 1), 1)[0],
+  );
+  expect(angles(passing)).toEqual(Array(10).fill(near(20)));
+});
+
+test("a second opinion lapses in the very frame in which she leaves its pose", () => {
+  const show = camera();
+  show(dancerPicture(SIZE, side(130)), 8);
+  expect(angles(show(dancerPicture(SIZE, side(60)), 1))).toEqual([near(60)]);
+  expect(angles(show(dancerPicture(SIZE, null), 1))).toEqual([null]);
+});
+
+test("on a slow phone, a hold that ends before its second opinion still counts", () => {
+  const show = camera(900);
+  expect(bests(show(dancerPicture(SIZE, side(90)), 7))).toEqual([]);
+  expect(bests(show(dancerPicture(SIZE, side(20)), 4))).toEqual([near(90)]);
+});

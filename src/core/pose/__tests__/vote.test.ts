@@ -1,0 +1,51 @@
+import { buildLegs, keypointsOf } from "../body";
+import { readLegs } from "../leg-angle";
+import { smoothed } from "../smoothing";
+import { vote } from "../vote";
+
+const SIZE = { width: 1000, height: 1000 };
+const LENGTHS = { hip: 0, knee: 150, ankle: 300 };
+
+function legs(angleDeg, score = 0.8, hipsX = 500) {
+  return buildLegs((side, joint) => {
+    const turn = (side * angleDeg * Math.PI) / 180;
+    return {
+      x: hipsX + LENGTHS[joint] * Math.sin(turn),
+      y: 500 + LENGTHS[joint] * Math.cos(turn),
+      score,
+    };
+  });
+}
+
+const angleOf = (found) => readLegs(keypointsOf(found)).angleDeg;
+const voteOn = (...looks) =>
+  vote(
+    looks.map(([found, weight]) => ({ legs: found, weight })),
+    SIZE,
+  );
+
+test("looks that agree are averaged, whichever leg each calls left", () => {
+  expect(angleOf(voteOn([legs(88), 1], [[...legs(92)].reverse(), 1]))).toBe(90);
+});
+
+test("a sure second opinion outvotes a look that lost the raised leg", () => {
+  expect(angleOf(voteOn([legs(170), 2], [legs(2, 0.6), 1]))).toBe(170);
+});
+
+test("evenly split or weak looks give no reading", () => {
+  expect(angleOf(voteOn([legs(170), 2], [legs(100), 2]))).toBeNull();
+  expect(angleOf(voteOn([legs(90, 0.25), 1]))).toBeNull();
+});
+
+test("an ankle outside the frame gives way to its knee", () => {
+  const reading = readLegs(keypointsOf(voteOn([legs(90, 0.8, 800), 1])));
+  expect(reading).toMatchObject({
+    angleDeg: 90,
+    legs: [{ end: "ankle" }, { end: "knee" }],
+  });
+});
+
+test("smoothing damps a shiver and does not hold back a moving leg", () => {
+  expect(angleOf(smoothed(legs(90), legs(91), 300, 33))).toBeLessThan(90.3);
+  expect(angleOf(smoothed(legs(90), legs(95), 300, 33))).toBe(95);
+});
