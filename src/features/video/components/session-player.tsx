@@ -30,6 +30,9 @@ interface SessionPlayerProps {
   readonly onEnlarge: (enlarged: boolean) => void;
 }
 
+/** To the nearest second, as a session's duration is. */
+const clock = (seconds: number) => formatClock(Math.round(seconds));
+
 export function SessionPlayer({
   path,
   durationSec,
@@ -84,7 +87,7 @@ export function SessionPlayer({
           onSeek={playback.seek}
         />
         <AppText variant="caption" color={colors.onRoomQuiet}>
-          {`${formatClock(atSec)} / ${formatClock(durationSec)}`}
+          {`${clock(atSec)} / ${clock(durationSec)}`}
         </AppText>
         <IconButton
           label={t("player.jumpToBest")}
