@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { act, render, screen, fireEvent } from "@testing-library/react-native";
 import { App } from "../../../App";
 
 /** Lets the fakes' timers and promises run. */
@@ -19,6 +19,7 @@ export async function mountApp(): Promise<void> {
 
 export async function tap(name: string | RegExp, role = "button") {
   const control = await screen.findByRole(role, { name }, { timeout: 10_000 });
-  await userEvent.press(control);
-  await settle();
+  fireEvent.press(control);
+  // Long enough for the tab view, which finishes a change on a timer.
+  await settle(50);
 }
