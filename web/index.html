@@ -29,6 +29,9 @@
       #root {
         display: flex;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
       #root > p {
         margin: auto;
         padding: 20px;

@@ -33,6 +33,7 @@ export function AppText({
   return (
     <Text
       role={isHeading ? "heading" : undefined}
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={variant === "figure" ? 1.2 : 2}
       style={[type, { color, textAlign: centered ? "center" : "auto" }, style]}
       {...rest}

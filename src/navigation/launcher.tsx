@@ -10,7 +10,7 @@ export function Launcher() {
   const [ready, setReady] = useState(false);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    launch().then(() => setReady(true), showBoundary);
+    launch(() => setReady(true)).catch(showBoundary);
   }, [showBoundary]);
   useEffect(() => onAppReturn(followDeviceLanguage), []);
   return ready ? <RootStack /> : null;

@@ -13,29 +13,38 @@ export async function openRecords(): Promise<void> {
   for (const store of [settings, ...LISTS]) store.load();
 }
 
-/**
- * Removes files that no record owns. Call at launch, before anything new is
- * written. After a failed read it removes none, as their owners may be unread.
- */
-export async function sweepStrayFiles(): Promise<void> {
-  await files.remove("scratch");
-  const folders = [...LASTING_FOLDERS, "exports"];
-  const listings = await Promise.all(folders.map((name) => files.list(name)));
+/** After a failed read nothing is removed, as a file's owner may be unread. */
+async function sweep(
+  folder: string,
+  owners: () => readonly { readonly id: string }[],
+): Promise<void> {
+  const names = await files.list(folder);
   if (!LISTS.every((list) => list.isWhole())) return;
+  const known = new Set(owners().map(({ id }) => id));
+  const strays = names.filter((name) => !known.has(ownerOf(name)));
+  await Promise.allSettled(
+    strays.map((name) => files.remove(`${folder}/${name}`)),
+  );
+}
 
-  const filmed = [...sessions.all(), ...takes.all()];
-  const idsOf = (records: readonly { id: string }[]) =>
-    new Set(records.map(({ id }) => id));
-  const owners = idsOf([...filmed, ...measurements.all()]);
-  const videoOwners = idsOf(filmed.filter(({ videoPath }) => videoPath));
+/** These files are written before their records, so no screen may be open yet. */
+export async function sweepUnsavedWork(): Promise<void> {
+  await Promise.allSettled([
+    files.remove("scratch"),
+    sweep("photos", measurements.all),
+    sweep("renders", measurements.all),
+  ]);
+}
 
-  const strays = folders.flatMap((folder, index) => {
-    const known = ["videos", "exports"].includes(folder) ? videoOwners : owners;
-    return listings[index]
-      .filter((name) => !known.has(ownerOf(name)))
-      .map((name) => `${folder}/${name}`);
-  });
-  await Promise.allSettled(strays.map((path) => files.remove(path)));
+/** Safe while the app is in use, as a take's record comes before its files. */
+export async function sweepSessionFiles(): Promise<void> {
+  const all = () => [...sessions.all(), ...takes.all()];
+  const filmed = () => all().filter(({ videoPath }) => videoPath);
+  await Promise.allSettled([
+    sweep("thumbs", all),
+    sweep("videos", filmed),
+    sweep("exports", filmed),
+  ]);
 }
 
 /** Every record, setting and file, exports and share copies too. Rejects on failure. */

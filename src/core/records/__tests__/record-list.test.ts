@@ -4,7 +4,12 @@ import { files } from "@/core/device/files";
 import { disk } from "@/testing/phone/fake-disk";
 import { phone } from "@/testing/phone/fake-phone";
 import { aSession } from "@/testing/records";
-import { eraseEverything, openRecords, sweepStrayFiles } from "../all-records";
+import {
+  eraseEverything,
+  openRecords,
+  sweepSessionFiles,
+  sweepUnsavedWork,
+} from "../all-records";
 import { sessions } from "../sessions";
 import { settings } from "../settings";
 
@@ -66,7 +71,7 @@ test("no stored text is ever written over, and no file is swept beside it", asyn
         await files.write("thumbs/unread.jpg", Uint8Array.of(1));
         sessions.put(aSession());
         await openRecords();
-        await sweepStrayFiles();
+        await Promise.all([sweepUnsavedWork(), sweepSessionFiles()]);
         expect([...disk.values.values()]).toContain(text);
         expect(sessions.all()).toHaveLength(1);
         expect(disk.appPaths()).toEqual(["thumbs/unread.jpg"]);
@@ -116,7 +121,7 @@ test("the sweep takes strays only, and erasing takes everything", async () => {
   ];
   for (const path of [...kept, ...strays])
     await files.write(path, Uint8Array.of(1));
-  await sweepStrayFiles();
+  await Promise.all([sweepUnsavedWork(), sweepSessionFiles()]);
   expect(disk.appPaths()).toEqual(kept);
   await eraseEverything();
   expect([disk.appPaths(), disk.values.size, sessions.all()]).toEqual([
