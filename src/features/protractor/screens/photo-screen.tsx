@@ -1,7 +1,48 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useTranslation } from "react-i18next";
-import { Page } from "@/components/page";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/app-text";
+import { CameraGate } from "@/components/camera-gate";
+import { CameraRoom } from "@/components/camera-room";
+import { IconButton } from "@/components/icon-button";
+import { PhotoViewfinder } from "@/features/protractor/components/photo-viewfinder";
+import type { StackScreenProps } from "@/navigation/routes";
+import { colors, sizes, space } from "@/theme/tokens";
 
-export function PhotoScreen() {
-  const { t } = useTranslation();
-  return <Page title={t("tabs.Protractor")}>{null}</Page>;
+export function PhotoScreen({ navigation }: StackScreenProps<"PhotoCapture">) {
+  const { t } = useTranslation(["protractor", "common"]);
+
+  function edit() {
+    // She may have gone back while the photo was being read.
+    if (navigation.isFocused()) navigation.replace("ProtractorEditor");
+  }
+
+  return (
+    <CameraRoom>
+      <View style={styles.header}>
+        <IconButton
+          label={t("common:goBack")}
+          icon={ChevronLeft}
+          color={colors.onRoom}
+          onPress={() => navigation.goBack()}
+        />
+        <AppText
+          variant="heading"
+          color={colors.onRoom}
+          centered
+          style={styles.title}
+        >
+          {t("takePhoto")}
+        </AppText>
+      </View>
+      <CameraGate>
+        <PhotoViewfinder onTaken={edit} />
+      </CameraGate>
+    </CameraRoom>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", padding: space.xs },
+  title: { flex: 1, marginRight: sizes.touch },
+});

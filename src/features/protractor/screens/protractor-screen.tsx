@@ -1,7 +1,74 @@
+import Camera from "lucide-react-native/icons/camera";
+import DraftingCompass from "lucide-react-native/icons/drafting-compass";
+import Images from "lucide-react-native/icons/images";
 import { useTranslation } from "react-i18next";
-import { Page } from "@/components/page";
+import { FlatList, StyleSheet, View } from "react-native";
+import { Button } from "@/components/button";
+import { Message } from "@/components/message";
+import { Page, pageContent } from "@/components/page";
+import { RecordRow } from "@/components/record-row";
+import { useAngleText } from "@/core/records/angle-text";
+import { useProtractor } from "@/features/protractor/hooks/use-protractor";
+import { formatDateAndTime } from "@/i18n/format";
+import { space } from "@/theme/tokens";
 
 export function ProtractorScreen() {
-  const { t } = useTranslation();
-  return <Page title={t("tabs.Protractor")}>{null}</Page>;
+  const { t } = useTranslation(["protractor", "common"]);
+  const angleText = useAngleText();
+  const { newestFirst, choosing, take, choose, reopen } = useProtractor();
+
+  return (
+    <Page title={t("common:tabs.Protractor")} scrolls={false}>
+      <FlatList
+        data={newestFirst}
+        initialNumToRender={6}
+        windowSize={5}
+        contentContainerStyle={[pageContent, styles.list]}
+        ListHeaderComponent={
+          <View style={styles.sources}>
+            <Button
+              label={t("takePhoto")}
+              icon={Camera}
+              onPress={take}
+              style={styles.source}
+            />
+            <Button
+              label={t("choosePhoto")}
+              look="outlined"
+              icon={Images}
+              busy={choosing}
+              onPress={choose}
+              style={styles.source}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <Message
+            icon={DraftingCompass}
+            title={t("empty.title")}
+            body={t("empty.body")}
+          />
+        }
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <RecordRow
+              imagePath={item.renderedPath}
+              angle={angleText(item.angleDeg)}
+              title={item.label}
+              date={formatDateAndTime(item.createdAt)}
+              onPress={() => reopen(item)}
+            />
+          </View>
+        )}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The list sizes its off-screen stretches from its rows, and knows no `gap`.
+  list: { gap: 0 },
+  sources: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  source: { flexGrow: 1, flexBasis: 240 },
+  row: { paddingTop: space.md },
+});

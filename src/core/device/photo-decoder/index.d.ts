@@ -1,0 +1,15 @@
+import type { Size } from "@/core/geometry/point";
+
+export interface UprightJpeg {
+  readonly jpeg: Uint8Array;
+  readonly size: Size;
+}
+
+/**
+ * The picture turned upright, at the size that `sizeFor` gives it, on white and
+ * without metadata. Null when this device cannot decode it.
+ */
+export function uprightJpeg(
+  bytes: Uint8Array,
+  sizeFor: (upright: Size) => Size,
+): Promise<UprightJpeg | null>;

@@ -1,0 +1,10 @@
+export type PickedPhoto =
+  | { readonly kind: "cancelled" }
+  | { readonly kind: "tooLarge" }
+  | { readonly kind: "picked"; readonly bytes: Uint8Array };
+
+/**
+ * The chosen file with its metadata, unless it is over `maxBytes`. The original
+ * is left alone, and no copy stays behind. Rejects when it cannot be read.
+ */
+export function pickPhoto(maxBytes: number): Promise<PickedPhoto>;

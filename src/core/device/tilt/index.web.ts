@@ -1,0 +1,37 @@
+import { useEffect, useRef } from "react";
+import { tiltFromGravity, type Vector } from "@/core/geometry/tilt";
+import type * as contract from "./index";
+
+interface SafariOrientation {
+  requestPermission?: () => Promise<PermissionState>;
+}
+
+export const askForTilt: typeof contract.askForTilt = async () => {
+  const events = window.DeviceOrientationEvent as SafariOrientation | undefined;
+  await events?.requestPermission?.().catch(() => {});
+};
+
+/** A machine without the sensor sends one event, of nulls. */
+function gravityOf({ beta, gamma }: DeviceOrientationEvent): Vector | null {
+  if (beta === null || gamma === null) return null;
+  const [raised, banked] = [beta, gamma].map((deg) => (deg * Math.PI) / 180);
+  return {
+    x: Math.cos(raised) * Math.sin(banked),
+    y: -Math.sin(raised),
+    z: -Math.cos(raised) * Math.cos(banked),
+  };
+}
+
+export const useTiltReader: typeof contract.useTiltReader = () => {
+  const gravity = useRef<Vector>(null);
+  useEffect(() => {
+    const listener = (event: DeviceOrientationEvent) => {
+      gravity.current = gravityOf(event);
+    };
+    window.addEventListener("deviceorientation", listener);
+    return () => window.removeEventListener("deviceorientation", listener);
+  }, []);
+  return () =>
+    gravity.current &&
+    tiltFromGravity(gravity.current, screen.orientation.angle);
+};

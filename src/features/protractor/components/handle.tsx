@@ -1,0 +1,126 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import { AppText } from "@/components/app-text";
+import { useArrowKeys } from "@/core/device/mouse-and-keys";
+import type { Point } from "@/core/geometry/point";
+import { colors, radii, sizes } from "@/theme/tokens";
+
+interface HandleProps {
+  readonly name: string;
+  /** A letter to know it by. */
+  readonly mark?: string;
+  /** Its middle, on the stage. */
+  readonly at: Point;
+  readonly onMove: (to: Point) => void;
+}
+
+const NUDGES = [
+  { name: "left", x: -4, y: 0 },
+  { name: "right", x: 4, y: 0 },
+  { name: "up", x: 0, y: -4 },
+  { name: "down", x: 0, y: 4 },
+] as const;
+
+/** A hollow ring, so that the point under it stays in sight. */
+export function Handle({ name, mark, at, onMove }: HandleProps) {
+  const { t } = useTranslation("protractor");
+  const nudge = (step: Point) => onMove({ x: at.x + step.x, y: at.y + step.y });
+  const keysRef = useArrowKeys(nudge);
+
+  // The handle keeps its offset from the finger, so it never jumps under it.
+  const grip = useRef<Point>(at);
+  const follow = (finger: { absoluteX: number; absoluteY: number }) =>
+    onMove({
+      x: finger.absoluteX + grip.current.x,
+      y: finger.absoluteY + grip.current.y,
+    });
+  const pan = usePanGesture({
+    testID: name,
+    disableReanimated: true,
+    minDistance: 0,
+    maxPointers: 1,
+    onBegin: ({ absoluteX, absoluteY }) => {
+      grip.current = { x: at.x - absoluteX, y: at.y - absoluteY };
+    },
+    onUpdate: follow,
+  });
+
+  function onAction({ nativeEvent }: AccessibilityActionEvent) {
+    const step = NUDGES.find((known) => known.name === nativeEvent.actionName);
+    if (step) nudge(step);
+  }
+
+  return (
+    <View
+      style={[
+        styles.place,
+        { left: at.x - sizes.touch / 2, top: at.y - sizes.touch / 2 },
+      ]}
+    >
+      <GestureDetector gesture={pan}>
+        <View
+          ref={keysRef}
+          accessible
+          role="button"
+          tabIndex={0}
+          aria-label={name}
+          accessibilityActions={NUDGES.map((step) => ({
+            name: step.name,
+            label: t(`nudge.${step.name}`),
+          }))}
+          onAccessibilityAction={onAction}
+          style={styles.target}
+        >
+          <View style={styles.edge}>
+            <View style={styles.ring} />
+          </View>
+          {mark ? (
+            <AppText
+              variant="label"
+              color={colors.onRoom}
+              allowFontScaling={false}
+              centered
+              style={styles.mark}
+            >
+              {mark}
+            </AppText>
+          ) : null}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: "absolute" },
+  target: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    cursor: "pointer",
+  },
+  edge: {
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.lineEdge,
+  },
+  ring: {
+    width: 28,
+    height: 28,
+    borderRadius: radii.round,
+    borderWidth: 3,
+    borderColor: colors.onRoom,
+  },
+  mark: {
+    position: "absolute",
+    top: -4,
+    right: -4,
+    width: 18,
+    overflow: "hidden",
+    borderRadius: 9,
+    backgroundColor: colors.pill,
+  },
+});

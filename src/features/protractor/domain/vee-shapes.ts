@@ -1,0 +1,91 @@
+import { bearingDeg } from "@/core/geometry/angles";
+import {
+  mapPoint,
+  type Homography,
+  type Quad,
+} from "@/core/geometry/homography";
+import { distance, type Point, type Size } from "@/core/geometry/point";
+import {
+  alongBisector,
+  angleMark,
+  withEdges,
+  type Shape,
+} from "@/core/overlay/shapes";
+import { colors } from "@/theme/tokens";
+import { clockwise } from "./floor-plane";
+import { VEE_POINTS, type Vee } from "./vee";
+
+/** The screen or the exported picture. */
+export interface Easel {
+  readonly size: Size;
+  readonly fromSpot: Homography;
+  /** Lines and text are sized in these. */
+  readonly unit: number;
+}
+
+export interface Reading {
+  readonly degrees: number;
+  readonly text: string;
+}
+
+/** Below this the number would cover the arms, so it stands behind the vertex. */
+const NARROW_DEG = 50;
+
+const stroke = (
+  from: Point,
+  to: Point,
+  unit: number,
+  color: string,
+): Shape => ({
+  kind: "line",
+  from,
+  to,
+  width: 0.6 * unit,
+  color,
+});
+
+export function veeShapes(
+  vee: Vee,
+  reading: Reading | null,
+  { size, fromSpot, unit }: Easel,
+): Shape[] {
+  const [center, a, b] = VEE_POINTS.map((key) => mapPoint(fromSpot, vee[key]));
+  const color = reading ? colors.legLine : colors.greyLine;
+  const arms = [a, b].map((end) => stroke(center, end, unit, color));
+  if (!reading) return withEdges(arms, 0.25 * unit);
+
+  const shortest = Math.min(distance(center, a), distance(center, b));
+  const sweep = {
+    center,
+    radius: Math.min(0.6 * shortest, 12 * unit),
+    startDeg: bearingDeg(center, a),
+    sweepDeg: vee.reflex ? reading.degrees : -reading.degrees,
+  };
+  const narrow = reading.degrees < NARROW_DEG;
+  return [
+    ...withEdges([...angleMark(sweep, 0.6 * unit), ...arms], 0.25 * unit),
+    {
+      kind: "label",
+      text: reading.text,
+      center: alongBisector(sweep, (narrow ? -16 : 23) * unit),
+      within: size,
+      fontSize: 5.5 * unit,
+      color: colors.onRoom,
+    },
+  ];
+}
+
+export function outlineShapes(
+  corners: Quad,
+  usable: boolean,
+  { fromSpot, unit }: Easel,
+): Shape[] {
+  const points = clockwise(corners).map((spot) => mapPoint(fromSpot, spot));
+  const color = usable ? colors.arc : colors.roomDanger;
+  return withEdges(
+    points.map((from, index) =>
+      stroke(from, points[(index + 1) % 4], unit, color),
+    ),
+    0.25 * unit,
+  );
+}

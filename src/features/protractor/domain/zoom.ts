@@ -1,0 +1,66 @@
+import { fitInside, type Placement } from "@/core/geometry/fit";
+import type { Point, Size } from "@/core/geometry/point";
+
+/** How a picture is shown, in terms that hold when the stage changes its size. */
+export interface Zoom {
+  /** 1 shows the whole picture. */
+  readonly factor: number;
+  /** The point of the picture in the middle of the stage, from 0 to 1. */
+  readonly middle: Point;
+}
+
+export interface Staging {
+  readonly picture: Size;
+  readonly stage: Size;
+}
+
+export const WHOLE: Zoom = { factor: 1, middle: { x: 0.5, y: 0.5 } };
+
+const MOST = 12;
+/** Room for a handle at the picture's edge. */
+const MARGIN = 12;
+
+export function placementOf(zoom: Zoom, staging: Staging): Placement {
+  "worklet";
+  const { picture, stage } = staging;
+  const room = {
+    width: Math.max(1, stage.width - 2 * MARGIN),
+    height: Math.max(1, stage.height - 2 * MARGIN),
+  };
+  const scale = fitInside(picture, room).scale * zoom.factor;
+  const width = picture.width * scale;
+  const height = picture.height * scale;
+  // The picture stays centred until it overflows, and then leaves no gap.
+  const start = (middle: number, length: number, visible: number) => {
+    const slack = Math.max(0, length - visible) / 2;
+    const shift = Math.max(-slack, Math.min((0.5 - middle) * length, slack));
+    return MARGIN + (visible - length) / 2 + shift;
+  };
+  return {
+    x: start(zoom.middle.x, width, room.width),
+    y: start(zoom.middle.y, height, room.height),
+    width,
+    height,
+    scale,
+  };
+}
+
+/** Enlarges about `from`, and carries what lay there to `to`. Both are on the stage. */
+export function rezoomed(
+  zoom: Zoom,
+  staging: Staging,
+  change: { readonly by: number; readonly from: Point; readonly to: Point },
+): Zoom {
+  "worklet";
+  const { x, y, width, height } = placementOf(zoom, staging);
+  const { by, from, to } = change;
+  const factor = Math.max(1, Math.min(zoom.factor * by, MOST));
+  const growth = factor / zoom.factor;
+  return {
+    factor,
+    middle: {
+      x: (from.x - x + (staging.stage.width / 2 - to.x) / growth) / width,
+      y: (from.y - y + (staging.stage.height / 2 - to.y) / growth) / height,
+    },
+  };
+}
