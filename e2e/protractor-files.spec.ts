@@ -1,0 +1,79 @@
+import sharp from "sharp";
+import { markSpots } from "@/testing/floor";
+import {
+  aScene,
+  findMarks,
+  floorPhoto,
+  HEIC_START,
+  storedTurned,
+} from "@/testing/floor-photos";
+import { button, expect, openTab, test } from "./support/app";
+import { choosePhoto, reading } from "./support/protractor";
+import { storedFile, storedPaths, storedRecords } from "./support/storage";
+
+const scene = aScene({ focal35Mm: 24 });
+
+/** Opens and saves a file, and checks the app's copy of it. */
+async function expectUprightCopy(page, file, size) {
+  await choosePhoto(page, file);
+  await expect(reading(page)).toHaveText("90.0°");
+  await button(page, "Save").click();
+  await expect(reading(page)).toBeHidden();
+
+  const saved = (await storedRecords(page, "measurements")).at(-1);
+  expect(saved.focal35Mm).toBe(24);
+  const copy = await storedFile(page, saved.sourcePath);
+  const { width, height, exif } = await sharp(copy).metadata();
+  expect({ width, height, exif }).toEqual(size);
+  const found = await findMarks(copy);
+  for (const [name, { x, y }] of Object.entries(markSpots(scene))) {
+    expect(Math.hypot(found[name].x - x, found[name].y - y)).toBeLessThan(0.002);
+  }
+}
+
+test("all eight orientations open upright and alike", async ({ openApp }) => {
+  const page = await openApp();
+  const photo = floorPhoto(scene);
+  for (let orientation = 1; orientation <= 8; orientation++) {
+    const file = await storedTurned(photo, orientation);
+    await expectUprightCopy(page, file, scene.camera.size);
+  }
+});
+
+test("PNG and WebP open, and 48 MP is scaled to 2048 px", async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  const photo = floorPhoto(scene);
+  for (const format of ["png", "webp"]) {
+    const file = await photo.clone().toFormat(format).toBuffer();
+    await expectUprightCopy(page, file, scene.camera.size);
+  }
+  const large = await photo.resize(6000, 8000).jpeg().toBuffer();
+  await expectUprightCopy(page, large, { width: 1536, height: 2048 });
+});
+
+test("a file that cannot be measured says why, and cancelling says nothing", async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await openTab(page, "Protractor");
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Choose from gallery").click();
+  await (await chooser).element().dispatchEvent("cancel");
+  await expect(button(page, "Choose from gallery")).toBeEnabled();
+  await expect(page.getByRole("alert")).toBeHidden();
+
+  const jpeg = await floorPhoto(scene).jpeg().toBuffer();
+  const garbled = Buffer.from("ffd8ffda0002" + "00".repeat(99) + "ffd9", "hex");
+  for (const [file, message] of [
+    [jpeg.subarray(0, jpeg.length / 2), "damaged or incomplete"],
+    [Buffer.from("Plié, relevé"), "This file is not a photo"],
+    [garbled, "damaged or incomplete"],
+    [HEIC_START, "HEIC photos cannot be opened here"],
+  ]) {
+    await choosePhoto(page, file);
+    await expect(page.getByText(message)).toBeVisible();
+  }
+  expect(await storedPaths(page)).toEqual([]);
+});
