@@ -27,7 +27,9 @@ async function expectUprightCopy(page, file, size) {
   expect({ width, height, exif }).toEqual(size);
   const found = await findMarks(copy);
   for (const [name, { x, y }] of Object.entries(markSpots(scene))) {
-    expect(Math.hypot(found[name].x - x, found[name].y - y)).toBeLessThan(0.002);
+    expect(Math.hypot(found[name].x - x, found[name].y - y)).toBeLessThan(
+      0.002,
+    );
   }
 }
 

@@ -183,7 +183,10 @@ test("fingers, a wheel and the arrow keys zoom the photo and move the handles", 
   expect(pinched / whole).toBeGreaterThan(1.3);
 
   const before = await at("Vertex");
-  await touch(page, [0, 20, 40, 60].map((dy) => [{ x, y: y - dy }]));
+  await touch(
+    page,
+    [0, 20, 40, 60].map((dy) => [{ x, y: y - dy }]),
+  );
   expect((await at("Vertex")).y).toBeLessThan(before.y - 15);
   await expect(reading(page)).toHaveText("90.0°");
 

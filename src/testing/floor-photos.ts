@@ -58,7 +58,9 @@ export async function findMarks(image: Uint8Array) {
     let [x, y, count] = [0, 0, 0];
     for (let at = 0; at < data.length; at += 3) {
       const off =
-        abs(data[at] - red) + abs(data[at + 1] - green) + abs(data[at + 2] - blue);
+        abs(data[at] - red) +
+        abs(data[at + 1] - green) +
+        abs(data[at + 2] - blue);
       if (off > 70) continue;
       x += ((at / 3) % info.width) + 0.5;
       y += floor(at / 3 / info.width) + 0.5;

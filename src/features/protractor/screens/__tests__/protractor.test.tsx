@@ -1,0 +1,254 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+import sharp from "sharp";
+import { QuestionSheet } from "@/components/question-sheet";
+import { useOpenQuestion } from "@/core/notices/confirm";
+import { notify } from "@/core/notices/notify";
+import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
+import { openRecords } from "@/core/records/all-records";
+import { measurements } from "@/core/records/measurements";
+import { aScene, floorPhoto, HEIC_START } from "@/testing/floor-photos";
+import { fakeCamera } from "@/testing/phone/fake-camera";
+import { disk } from "@/testing/phone/fake-disk";
+import { fakeGallery } from "@/testing/phone/fake-gallery";
+import { fakePermissions } from "@/testing/phone/fake-permissions";
+import { phone } from "@/testing/phone/fake-phone";
+import { fakePicker } from "@/testing/phone/fake-picker";
+import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
+import { fakeTilt } from "@/testing/phone/fake-tilt";
+import { EditorScreen } from "../editor-screen";
+import { PhotoScreen } from "../photo-screen";
+import { ProtractorScreen } from "../protractor-screen";
+
+jest.mock("@/core/notices/notify");
+
+const Stack = createNativeStackNavigator();
+const PATIENT = { timeout: 20_000 };
+
+let jpeg;
+beforeAll(async () => {
+  const scene = aScene({ focal35Mm: 24, size: { width: 300, height: 400 } });
+  jpeg = await floorPhoto(scene).jpeg().toBuffer();
+});
+
+beforeEach(async () => {
+  notify.mockClear();
+  await Promise.all([openRecords(), prepareSkiaPainter()]);
+  render(
+    <GestureHandlerRootView>
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={ProtractorScreen} />
+          <Stack.Screen name="PhotoCapture" component={PhotoScreen} />
+          <Stack.Screen name="ProtractorEditor" component={EditorScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+      <QuestionSheet />
+    </GestureHandlerRootView>,
+  );
+});
+
+const find = (name, role = "button") =>
+  screen.findByRole(role, { name, disabled: false }, PATIENT);
+async function press(name, role) {
+  const control = await find(name, role);
+  await act(async () => fireEvent.press(control));
+}
+const until = (check) => waitFor(check, PATIENT);
+const toldThat = (words) =>
+  until(() => expect(notify.mock.lastCall?.[0].text).toContain(words));
+const backAtList = () => find("Choose from gallery");
+
+async function editorOpens() {
+  const stage = await screen.findByTestId("stage", {}, PATIENT);
+  const layout = { width: 324, height: 424 };
+  await act(async () =>
+    fireEvent(stage, "layout", { nativeEvent: { layout } }),
+  );
+}
+
+async function choose(choice = { bytes: jpeg }) {
+  fakePicker.choice = choice;
+  await press("Choose from gallery");
+}
+
+async function shoot() {
+  fakePermissions.status.set("CAMERA", "granted");
+  fakeCamera.photo = jpeg;
+  await press("Take photo");
+  await screen.findByTestId("camera");
+  await press("Take photo");
+}
+
+async function saved() {
+  await press("Save");
+  await backAtList();
+  return measurements.all().at(-1);
+}
+
+test.each(["ios", "android14"])(
+  "on %s, a gallery photo is measured and saved, and leaves no other copy",
+  async (model) => {
+    phone.become(model);
+    await choose();
+    await editorOpens();
+    // The V opens with arms of 135 px, so this raises arm A by 45°.
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId("Arm A"), [
+        { absoluteX: 200, absoluteY: 300 },
+        { absoluteX: 200, absoluteY: 290 },
+        { absoluteX: 200, absoluteY: 165 },
+        { absoluteX: 200, absoluteY: 165 },
+      ]),
+    );
+    await press("Flip");
+    fireEvent.changeText(screen.getByLabelText("Label"), "🩰".repeat(61));
+
+    const record = await saved();
+    expect(record).toMatchObject({
+      angleDeg: 315,
+      reflex: true,
+      focal35Mm: 24,
+      topDownMethod: "none",
+      tiltPitchDeg: null,
+      label: "🩰".repeat(60),
+    });
+    expect(disk.appPaths()).toEqual([record.sourcePath, record.renderedPath]);
+  },
+);
+
+test("a screen reader can move a handle", async () => {
+  await choose();
+  await editorOpens();
+  fireEvent(await find("Arm A"), "accessibilityAction", {
+    nativeEvent: { actionName: "up" },
+  });
+  expect(screen.getByText("88.3°")).toBeTruthy();
+});
+
+test("HEIC opens as the picker's JPEG, and an original offered by path stays", async () => {
+  phone.become("android9");
+  await choose({ bytes: HEIC_START, asJpeg: jpeg, path: "/sdcard/a.jpg" });
+  await editorOpens();
+  expect(disk.appPaths()).toEqual(["/sdcard/a.jpg"]);
+});
+
+test("a cancelled picker is silent, and a failed one is not", async () => {
+  await choose("cancel");
+  await backAtList();
+  expect(notify).not.toHaveBeenCalled();
+  await choose("fail");
+  await toldThat("could not be read");
+  await choose({ bytes: new Uint8Array(100e6 + 1) });
+  await toldThat("under 120 megapixels and 100 MB");
+  expect(disk.appPaths()).toEqual([]);
+});
+
+test("a photo taken in the app keeps its tilt, and reopens straightened", async () => {
+  fakeTilt.hold({ pitchDeg: 40, rollDeg: -7 });
+  await shoot();
+  await editorOpens();
+  expect(fakeCamera.session).toBeNull();
+  await press("Top-down fix", "switch");
+
+  const record = await saved();
+  expect(record).toMatchObject({
+    topDown: true,
+    topDownMethod: "tilt",
+    tiltPitchDeg: expect.closeTo(40),
+    tiltRollDeg: expect.closeTo(-7),
+  });
+  expect(record.angleDeg).not.toBe(90);
+
+  await press(/°/);
+  await editorOpens();
+  expect(await saved()).toEqual({
+    ...record,
+    renderedPath: expect.not.stringContaining(record.renderedPath),
+  });
+  expect(disk.appPaths()).toHaveLength(2);
+});
+
+test("without a sensor the fix asks for corners, and leaving asks first", async () => {
+  await shoot();
+  await editorOpens();
+  await press("Top-down fix", "switch");
+  await find("Corner 4");
+  await press("Straighten");
+  await find("Move the corners");
+
+  await press("Go back");
+  await press("Cancel");
+  await press("Go back");
+  await press("Discard");
+  await backAtList();
+  expect(disk.appPaths()).toEqual([]);
+});
+
+test("a failed shot or camera is reported, and can be tried again", async () => {
+  phone.faultAt = (step) => (step === "camera.photo" ? "fail" : undefined);
+  await shoot();
+  await toldThat("could not be taken");
+  phone.revive();
+  act(() => fakeCamera.session.fail());
+  await press("Try again");
+  await press("Take photo");
+  await editorOpens();
+});
+
+test("a full disk keeps the editor open, and leaves no half of a save", async () => {
+  await choose();
+  await editorOpens();
+  phone.faultAt = (step) =>
+    /writeFile.*renders/.test(step) ? "fail" : undefined;
+  await press("Save");
+  await toldThat("Could not save");
+  expect([measurements.all(), disk.appPaths()]).toEqual([[], []]);
+  phone.revive();
+  expect((await saved()).angleDeg).toBe(90);
+});
+
+test("exports carry no location, and deleting removes every file", async () => {
+  await choose();
+  await editorOpens();
+  await saved();
+  await press(/90.0°/);
+  await editorOpens();
+  await press("Save to gallery");
+  await find("Saved");
+  await press("Share");
+  await until(() => expect(fakeShareSheet.offers).toHaveLength(1));
+  const shared = disk.files.get(fakeShareSheet.offers[0].file);
+  for (const bytes of [fakeGallery.items[0].bytes, shared]) {
+    const { width, exif, xmp } = await sharp(bytes).metadata();
+    expect({ width, exif, xmp }).toEqual({ width: 300 });
+  }
+
+  await press("Delete");
+  await act(async () => useOpenQuestion.getState().answer(true));
+  await screen.findByText("No measurements yet", {}, PATIENT);
+  await until(() => expect(disk.appPaths()).toEqual([]));
+});
+
+test("a measurement whose photo is gone can still be deleted", async () => {
+  await choose();
+  await editorOpens();
+  const { sourcePath } = await saved();
+  disk.files.delete(`/documents/data/${sourcePath}`);
+  await press(/90.0°/);
+  await press("Delete");
+  await until(() => expect(disk.appPaths()).toEqual([]));
+  expect(measurements.all()).toEqual([]);
+});
