@@ -45,6 +45,8 @@ export function Handle({ name, mark, at, onMove }: HandleProps) {
       grip.current = { x: at.x - absoluteX, y: at.y - absoluteY };
     },
     onUpdate: follow,
+    // A browser sends no update for the move that outruns the handle.
+    onDeactivate: (end) => end.canceled || follow(end),
   });
 
   function onAction({ nativeEvent }: AccessibilityActionEvent) {
@@ -60,33 +62,36 @@ export function Handle({ name, mark, at, onMove }: HandleProps) {
       ]}
     >
       <GestureDetector gesture={pan}>
-        <View
-          ref={keysRef}
-          accessible
-          role="button"
-          tabIndex={0}
-          aria-label={name}
-          accessibilityActions={NUDGES.map((step) => ({
-            name: step.name,
-            label: t(`nudge.${step.name}`),
-          }))}
-          onAccessibilityAction={onAction}
-          style={styles.target}
-        >
-          <View style={styles.edge}>
-            <View style={styles.ring} />
+        {/* In a browser, a gesture on the button itself would lose a fast mouse. */}
+        <View collapsable={false}>
+          <View
+            ref={keysRef}
+            accessible
+            role="button"
+            tabIndex={0}
+            aria-label={name}
+            accessibilityActions={NUDGES.map((step) => ({
+              name: step.name,
+              label: t(`nudge.${step.name}`),
+            }))}
+            onAccessibilityAction={onAction}
+            style={styles.target}
+          >
+            <View style={styles.edge}>
+              <View style={styles.ring} />
+            </View>
+            {mark ? (
+              <AppText
+                variant="label"
+                color={colors.onRoom}
+                allowFontScaling={false}
+                centered
+                style={styles.mark}
+              >
+                {mark}
+              </AppText>
+            ) : null}
           </View>
-          {mark ? (
-            <AppText
-              variant="label"
-              color={colors.onRoom}
-              allowFontScaling={false}
-              centered
-              style={styles.mark}
-            >
-              {mark}
-            </AppText>
-          ) : null}
         </View>
       </GestureDetector>
     </View>

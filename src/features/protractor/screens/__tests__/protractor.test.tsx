@@ -35,7 +35,7 @@ import { ProtractorScreen } from "../protractor-screen";
 jest.mock("@/core/notices/notify");
 
 const Stack = createNativeStackNavigator();
-const PATIENT = { timeout: 20_000 };
+const PATIENT = { timeout: 8_000 };
 
 let jpeg;
 beforeAll(async () => {
