@@ -17,6 +17,8 @@ import {
 } from "./support/protractor";
 import { storedPaths, storedRecords } from "./support/storage";
 
+const SHARP = { deviceScaleFactor: 2 };
+
 const jpegOf = (scene) => floorPhoto(scene).jpeg({ quality: 92 }).toBuffer();
 
 /** Where the floor's coloured marks are on the page, by looking at the photo. */
@@ -58,8 +60,6 @@ async function takePhoto(openApp, scene, info) {
   await editorOpens(page);
   return page;
 }
-
-const SHARP = { deviceScaleFactor: 2 };
 
 test("check 1: a fresh install has an empty Protractor list", async ({
   openApp,
@@ -152,13 +152,8 @@ test("check 9: a gallery photo is straightened by the corners of a 2:1 mat", asy
   await expect(button(page, "Straighten")).toBeDisabled();
 
   const marks = await marksOnScreen(page);
-  for (const [handle, mark] of [
-    [1, 1],
-    [2, 2],
-    [3, 3],
-    [4, 4],
-  ]) {
-    await dragHandle(page, `Corner ${handle}`, marks[`corner${mark}`]);
+  for (const number of [1, 2, 3, 4]) {
+    await dragHandle(page, `Corner ${number}`, marks[`corner${number}`]);
   }
   await button(page, "Straighten").click();
   await editorOpens(page);
@@ -178,7 +173,7 @@ test("fingers, a wheel and the arrow keys zoom the photo and move the handles", 
 
   const { x, y } = await middleOf(page.getByTestId("stage"));
   const fingers = (gap) => [-gap, gap].map((dx) => ({ x: x + dx, y }));
-  await touch(page, [30, 40, 50, 60, 70, 80].map(fingers));
+  await touch(page, [20, 30, 40, 50, 60].map(fingers));
   const pinched = await armLength();
   expect(pinched / whole).toBeGreaterThan(1.3);
 

@@ -31,7 +31,8 @@ export async function dragHandle(page, name, to) {
   const from = await middleOf(button(page, name));
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
-  await page.mouse.move(to.x, to.y, { steps: 3 });
+  await settled(page);
+  await page.mouse.move(to.x, to.y);
   await page.mouse.up();
   await settled(page);
 }

@@ -66,13 +66,6 @@ export function EditorPanel({ editor }: { readonly editor: Editor }) {
           style={styles.half}
         />
       </View>
-      {editor.remove && (
-        <Button
-          label={t("common:delete")}
-          look="danger"
-          onPress={editor.remove}
-        />
-      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
@@ -31,11 +31,15 @@ export function Handle({ name, mark, at, onMove }: HandleProps) {
 
   // The handle keeps its offset from the finger, so it never jumps under it.
   const grip = useRef<Point>(at);
-  const follow = (finger: { absoluteX: number; absoluteY: number }) =>
+  const [held, setHeld] = useState(false);
+
+  function follow(finger: { absoluteX: number; absoluteY: number }) {
     onMove({
       x: finger.absoluteX + grip.current.x,
       y: finger.absoluteY + grip.current.y,
     });
+  }
+
   const pan = usePanGesture({
     testID: name,
     disableReanimated: true,
@@ -43,10 +47,11 @@ export function Handle({ name, mark, at, onMove }: HandleProps) {
     maxPointers: 1,
     onBegin: ({ absoluteX, absoluteY }) => {
       grip.current = { x: at.x - absoluteX, y: at.y - absoluteY };
+      setHeld(true);
     },
+    onActivate: follow,
     onUpdate: follow,
-    // A browser sends no update for the move that outruns the handle.
-    onDeactivate: (end) => end.canceled || follow(end),
+    onFinalize: () => setHeld(false),
   });
 
   function onAction({ nativeEvent }: AccessibilityActionEvent) {
@@ -63,7 +68,7 @@ export function Handle({ name, mark, at, onMove }: HandleProps) {
     >
       <GestureDetector gesture={pan}>
         {/* In a browser, a gesture on the button itself would lose a fast mouse. */}
-        <View collapsable={false}>
+        <View collapsable={false} style={held && styles.held}>
           <View
             ref={keysRef}
             accessible
@@ -100,6 +105,8 @@ export function Handle({ name, mark, at, onMove }: HandleProps) {
 
 const styles = StyleSheet.create({
   place: { position: "absolute" },
+  // In a browser, each move across the view's edge is dropped, so it has none near.
+  held: { margin: -2000, padding: 2000 },
   target: {
     width: sizes.touch,
     height: sizes.touch,

@@ -11,7 +11,7 @@ import {
   scaling,
   shifting,
 } from "@/core/geometry/homography";
-import type { Point, Size } from "@/core/geometry/point";
+import { distance, type Point, type Size } from "@/core/geometry/point";
 import { paintWithSkia } from "@/core/overlay/paint-skia";
 import type { Shape } from "@/core/overlay/shapes";
 import { paintPhoto } from "@/features/protractor/data/paint-photo";
@@ -23,7 +23,7 @@ import {
 import type { Easel } from "@/features/protractor/domain/vee-shapes";
 import { usePhotoImage } from "@/features/protractor/hooks/use-photo-image";
 import { useZoom } from "@/features/protractor/hooks/use-zoom";
-import { colors } from "@/theme/tokens";
+import { colors, sizes } from "@/theme/tokens";
 import { Handle } from "./handle";
 
 export interface MovableSpot {
@@ -86,15 +86,21 @@ function SizedStage(props: StageProps & { readonly size: Size }) {
           <Drawing draw={drawShapes} />
         </View>
       </GestureDetector>
-      {spots.map((movable) => (
-        <Handle
-          key={movable.name}
-          name={movable.name}
-          mark={movable.mark}
-          at={mapPoint(fromSpot, movable.spot)}
-          onMove={(to) => move(movable, to)}
-        />
-      ))}
+      {spots.map((movable) => {
+        const at = mapPoint(fromSpot, movable.spot);
+        // One that was zoomed out of sight must not take the focus.
+        if (distance(at, within(at, size)) > sizes.touch / 2) return null;
+        const { name, mark } = movable;
+        return (
+          <Handle
+            key={name}
+            name={name}
+            mark={mark}
+            at={at}
+            onMove={(to) => move(movable, to)}
+          />
+        );
+      })}
     </View>
   );
 }

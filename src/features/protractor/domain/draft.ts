@@ -21,11 +21,12 @@ export interface Draft extends Vee {
   readonly label: string;
 }
 
+/** A true rectangle, so that corners left unmoved straighten nothing. */
 export const OPENING_CORNERS: Quad = [
   { x: 0.3, y: 0.3 },
   { x: 0.7, y: 0.3 },
-  { x: 0.75, y: 0.7 },
-  { x: 0.25, y: 0.7 },
+  { x: 0.7, y: 0.7 },
+  { x: 0.3, y: 0.7 },
 ];
 
 export function openingDraft(photo: Photo): Draft {

@@ -19,8 +19,11 @@ export interface Picture {
   readonly fromSpot: Homography;
 }
 
-/** The view from above ends where the floor is this many times as far as its nearest. */
-const DEPTH_RANGE = 4;
+/**
+ * Seen from above, the far floor would dwarf the feet. So the view ends at this
+ * many times the depth of the photo's middle, or of its nearest corner.
+ */
+const DEPTH_RANGE = { middle: 1.5, nearest: 4 };
 /** Absorbs rounding at a picture's edge. */
 const EDGE_PX = 0.01;
 
@@ -67,7 +70,10 @@ export function overheadPicture(
   const toFloor = inTurn(plainPicture(photo).fromSpot, floor);
   const nearnessOf = (spot: Point) => nearness(toFloor, spot);
   const least = Math.min(
-    Math.max(...PHOTO_CORNERS.map(nearnessOf)) / DEPTH_RANGE,
+    Math.max(
+      nearnessOf({ x: 0.5, y: 0.5 }) / DEPTH_RANGE.middle,
+      ...PHOTO_CORNERS.map((spot) => nearnessOf(spot) / DEPTH_RANGE.nearest),
+    ),
     ...keep.map((spot) => 0.8 * nearnessOf(spot)),
   );
   if (!(least > 0)) return null;

@@ -33,12 +33,22 @@ function Workbench({ subject, onBack }: WorkbenchProps) {
       onPress={editor.straighten}
     />
   ) : (
-    <Button
-      label={t("save")}
-      busy={editor.saving}
-      disabled={!editor.reading}
-      onPress={editor.save}
-    />
+    <View style={styles.actions}>
+      {editor.remove && (
+        <Button
+          label={t("common:delete")}
+          look="danger"
+          onPress={editor.remove}
+        />
+      )}
+      <Button
+        label={t("save")}
+        busy={editor.saving}
+        disabled={!editor.reading}
+        onPress={editor.save}
+        style={styles.save}
+      />
+    </View>
   );
 
   return (
@@ -87,5 +97,7 @@ const styles = StyleSheet.create({
   panel: { flex: 2 },
   sidePanel: { width: 320 },
   controls: { paddingVertical: space.md },
+  actions: { flexDirection: "row", gap: space.sm },
+  save: { flex: 1 },
   sideAction: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -52,7 +52,12 @@ test("a square needs no lens, and an unknown lens is taken as 26 mm", () => {
     const photo = { ...photoOf(scene), focal35Mm: null };
     return readingOf(vee, pictureFor(photo, fix));
   };
-  const ultraWide = aScene({ focal35Mm: 13, aspect: 1, turnDeg: 0 });
+  const ultraWide = aScene({
+    focal35Mm: 13,
+    aspect: 1,
+    turnDeg: 0,
+    tiltDeg: 55,
+  });
   expect(read(ultraWide, true)).toBe(60);
   expect(Math.abs(read(ultraWide, false) - 60)).toBeGreaterThan(2);
   expect(read(aScene(), false)).toBe(60);
