@@ -173,9 +173,12 @@ test("fingers, a wheel and the arrow keys zoom the photo and move the handles", 
 
   const { x, y } = await middleOf(page.getByTestId("stage"));
   const fingers = (gap) => [-gap, gap].map((dx) => ({ x: x + dx, y }));
-  await touch(page, [20, 30, 40, 50, 60].map(fingers));
+  await touch(page, [30, 40, 50, 60, 70, 80, 90].map(fingers));
   const pinched = await armLength();
   expect(pinched / whole).toBeGreaterThan(1.3);
+  // The middle of the photo, halfway between the arms' ends, stayed put.
+  const ends = [await at("Arm A"), await at("Arm B")];
+  expect(Math.abs((ends[0].y + ends[1].y) / 2 - y)).toBeLessThan(3);
 
   const before = await at("Vertex");
   await touch(
