@@ -1,16 +1,14 @@
 import {
-  Conversion,
+  canEncodeVideo,
+  CanvasSource,
   CustomSource,
   EncodedPacketSink,
   Input,
   MP4,
-  Mp4OutputFormat,
-  Output,
   QTFF,
   Quality,
-  StreamTarget,
+  VideoSampleSink,
   type InputVideoTrack,
-  type StreamTargetChunk,
 } from "mediabunny";
 import { parseTrack } from "@/core/overlay/track";
 import { framePainter, showPreview } from "./frames";
@@ -22,9 +20,10 @@ import {
   type ExportJob,
   type ExportOutcome,
 } from "./job";
+import { mp4Output, soundCopy } from "./mp4";
 import { bestMomentSpan, type Span } from "./span";
 
-const WRITE_PIECE_BYTES = 1 << 19;
+const QUALITY = new Quality({ bitrate: VIDEO_BITS_PER_SEC });
 const REPORT_EVERY_MS = 200;
 
 async function spanOf(
@@ -43,20 +42,6 @@ async function spanOf(
   return last && bestMomentSpan(job.best.atSec, last.timestamp + last.duration);
 }
 
-function mp4Output(io: ExportIo<Uint8Array>): Output {
-  const file = new WritableStream<StreamTargetChunk>({
-    write: ({ position, data }) => io.write(position, data),
-  });
-  return new Output({
-    // The index goes last, so that no more than a piece is ever in memory.
-    format: new Mp4OutputFormat({ fastStart: false }),
-    target: new StreamTarget(file, {
-      chunked: true,
-      chunkSize: WRITE_PIECE_BYTES,
-    }),
-  });
-}
-
 async function convert(
   job: ExportJob,
   io: ExportIo<Uint8Array>,
@@ -67,56 +52,61 @@ async function convert(
   if (!track) return failure("noTrack");
   const video = await input.getPrimaryVideoTrack().catch(() => null);
   if (!video) return failure("noVideo");
-  // Asked before any drawing: an iOS without codecs has no OffscreenCanvas either.
-  if (!(await video.canDecode())) return failure("unsupported");
+  // H.264 encoders refuse odd sizes.
+  const size = {
+    width: (await video.getDisplayWidth()) & ~1,
+    height: (await video.getDisplayHeight()) & ~1,
+  };
+  const able =
+    (await video.canDecode()) &&
+    (await canEncodeVideo("avc", { ...size, quality: QUALITY }));
+  if (!able) return failure("unsupported");
   const span = await spanOf(job, video);
   if (!span) return failure("noMoment");
 
-  const durationSec = span.end - span.start;
-  const painter = framePainter(job, track, {
-    width: await video.getDisplayWidth(),
-    height: await video.getDisplayHeight(),
+  const output = mp4Output(job, io);
+  const painter = framePainter(job, track, size);
+  const picture = new CanvasSource(painter.canvas, {
+    codec: "avc",
+    quality: QUALITY,
   });
-  let reportedMs = -Infinity;
-  const conversion = await Conversion.init({
-    input,
-    output: mp4Output(io),
-    tracks: "primary",
-    trim: span,
-    // Sound from before the start would put players that ignore edit lists out of step.
-    copy: { boundaryPolicy: "shrink" },
-    // In place of the original's tags, so that none of those is passed on.
-    tags: { creationTime: new Date(job.startedAt) },
-    showWarnings: false,
-    video: {
-      codec: "avc",
-      quality: new Quality({ bitrate: VIDEO_BITS_PER_SEC }),
-      keyFrameInterval: 2,
-      allowTransformationMetadata: false,
-      processedWidth: painter.canvas.width,
-      processedHeight: painter.canvas.height,
-      async process(frame) {
-        // Frame times restart at 0 after a trim.
-        painter.paint(frame, span.start + frame.timestamp);
-        if (performance.now() - reportedMs >= REPORT_EVERY_MS) {
-          showPreview(painter.canvas, preview);
-          await io.progress(frame.timestamp / durationSec);
-          reportedMs = performance.now();
-        }
-        return painter.canvas;
-      },
-    },
-  });
-  // A conversion that has dropped the sound or the picture still calls itself valid.
-  if (
-    conversion.discardedTracks.some(
-      ({ reason }) => reason !== "discarded_by_user",
-    )
-  ) {
+  output.addVideoTrack(picture);
+  const sound = await soundCopy(input, output, span);
+  const hasSound = sound.utilizedTracks.length > 0;
+  if (!hasSound && (await input.getPrimaryAudioTrack())) {
     return failure("unsupported");
   }
-  await conversion.execute();
-  const hasSound = conversion.utilizedTracks.some((t) => t.isAudioTrack());
+
+  const durationSec = span.end - span.start;
+  let reportedMs = -Infinity;
+  try {
+    await output.start();
+    // The library's own video conversion would draw a turned frame twice.
+    for await (const frame of new VideoSampleSink(video).samples(
+      span.start,
+      span.end,
+    )) {
+      const from = Math.max(frame.timestamp - span.start, 0);
+      const until = frame.timestamp + frame.duration - span.start;
+      try {
+        painter.paint(frame);
+      } finally {
+        frame.close();
+      }
+      await picture.add(from, Math.max(until - from, 0));
+      await sound.execute({ until });
+      if (performance.now() - reportedMs >= REPORT_EVERY_MS) {
+        showPreview(painter.canvas, preview);
+        await io.progress(from / durationSec);
+        reportedMs = performance.now();
+      }
+    }
+    await sound.execute();
+    await output.finalize();
+  } catch (error) {
+    await Promise.allSettled([sound.cancel(), output.cancel()]);
+    throw error;
+  }
   return { kind: "written", durationSec, hasSound };
 }
 

@@ -8,15 +8,17 @@ import type { ExportJob } from "./job";
 
 const PREVIEW_LONG_SIDE = 480;
 
-/** H.264 encoders refuse odd sizes. */
-const even = (length: number) => length - (length % 2);
-
-/** Draws each frame of a video with its overlay, always on the same canvas. */
-export function framePainter(job: ExportJob, track: OverlayTrack, size: Size) {
-  const target = { width: even(size.width), height: even(size.height) };
+/** Draws each frame of a video upright, with its overlay, always on the same canvas. */
+export function framePainter(
+  job: ExportJob,
+  track: OverlayTrack,
+  target: Size,
+) {
   const canvas = new OffscreenCanvas(target.width, target.height);
   const context = canvas.getContext("2d", { alpha: false });
   if (!context) throw new Error("No memory for the picture");
+  // A frame is turned but not scaled, so filtering would only cost time.
+  context.imageSmoothingEnabled = false;
   const { best, showSkeleton, bestLabel, angleTexts } = job;
   const style: VideoStyle = {
     target,
@@ -25,7 +27,8 @@ export function framePainter(job: ExportJob, track: OverlayTrack, size: Size) {
     angleText: (degrees) => angleTexts[Math.round(degrees * 10)],
   };
 
-  const paint = (frame: VideoSample, atSec: number): void => {
+  const paint = (frame: VideoSample): void => {
+    const atSec = frame.timestamp;
     const moment = track.at(atSec);
     const reached = best !== null && atSec >= best.atSec;
     const bestDeg = reached ? best.angleDeg : moment.bestDeg;

@@ -1,0 +1,97 @@
+import { readFileSync } from "node:fs";
+import { button, expect, test } from "./support/app";
+import { PORTRAIT, dancerVideo } from "./support/dancer-video";
+import { chooseVersion, downloadOf, openTake, tapSave } from "./support/export-app";
+import { CASES, expectBest, expectFaithfulExport, lagsIn } from "./support/export-cases";
+import { framesIn, probe } from "./support/export-frames";
+import { aTake, stampedCamera } from "./support/export-takes";
+import { storedFile, storedPaths, storedRecords } from "./support/storage";
+
+for (const { name, ...options } of CASES) {
+  test(`the app exports ${name}`, async ({ openApp }) => {
+    const take = aTake(options);
+    const page = await openTake(openApp, take, take.version);
+    expectFaithfulExport(await downloadOf(page), take);
+  });
+}
+
+test("a take recorded in the app has its lines on her legs", async ({ openApp }) => {
+  const timeline = {
+    direction: "side",
+    facing: "right",
+    steps: [
+      { kind: "rise", seconds: 2, toDeg: 115 },
+      { kind: "hold", seconds: 3 },
+      { kind: "lower", seconds: 2 },
+    ],
+  };
+  const page = await openApp({
+    camera: stampedCamera(timeline, PORTRAIT),
+    records: { settings: { firstRunDone: true } },
+  });
+  await expect(page.getByRole("img", { name: /^Leg angle \d/ })).toBeVisible();
+  await button(page, "Record").click();
+  await expect(page.getByRole("timer")).toContainText(/0:(0[89]|[1-5]\d)/);
+  await expect(page.getByRole("img", { name: /^Best angle 1\d\d/ })).toBeVisible();
+  await button(page, "Stop").click();
+  await chooseVersion(page, "withAngle");
+  const path = await downloadOf(page);
+  require("fs").writeFileSync("/tmp/export-real.mp4", await storedFile(page, (await storedRecords(page, "takes"))[0].videoPath));
+
+  expect(probe(path).audio).toBeDefined();
+  const frames = framesIn(path);
+  const lags = lagsIn(frames, dancerVideo(timeline, PORTRAIT));
+  console.log(lags.map(Math.round).join(), probe(path).video.start_time, probe(path).audio.start_time, probe(path).video.nb_frames);
+  const drawn = lags.filter(Number.isFinite);
+  expect(drawn.length).toBeGreaterThan(lags.length / 2);
+  const mean = drawn.reduce((sum, lag) => sum + lag) / drawn.length;
+  console.log(mean);
+  expect(Math.abs(mean)).toBeLessThan(100);
+  const [session] = await storedRecords(page, "sessions");
+  expectBest(frames.at(-1), session.bestAngleDeg);
+});
+
+async function expectOnlyTheTake(page, take) {
+  expect(await storedPaths(page)).toEqual(Object.keys(take.files).sort());
+  const video = await storedFile(page, take.session.videoPath);
+  expect(video.equals(readFileSync(take.video))).toBe(true);
+}
+
+async function startLongExport(openApp) {
+  const take = aTake({ ...CASES[0], seconds: 120 });
+  const page = await openTake(openApp, take, "withAngle");
+  await tapSave(page);
+  await expect(page.getByRole("progressbar", { name: "Progress" })).toHaveAttribute("aria-valuenow", /^([3-9]|\d\d)$/);
+  return { page, take };
+}
+
+test("Cancel leaves no partial file", async ({ openApp }) => {
+  const { page, take } = await startLongExport(openApp);
+  expect(await storedPaths(page)).toContainEqual(expect.stringMatching(/^scratch\//));
+  await button(page, "Cancel").click();
+  await expect(button(page, "Save video to gallery")).toBeEnabled();
+  await expectOnlyTheTake(page, take);
+});
+
+test("a disk that fills leaves no partial file", async ({ openApp }) => {
+  const { page, take } = await startLongExport(openApp);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Storage.overrideQuotaForOrigin", {
+    origin: new URL(page.url()).origin,
+    quotaSize: 1,
+  });
+  await expect(page.getByText("There is not enough free space")).toBeVisible();
+  await expectOnlyTheTake(page, take);
+});
+
+test("a browser without an encoder says so, and offers the original", async ({ openApp }) => {
+  const take = aTake(CASES[0]);
+  const page = await openTake(openApp, take, "withAngle", {
+    initScript: "delete VideoEncoder",
+  });
+  await tapSave(page);
+  await expect(page.getByText("This device cannot draw on this video")).toBeVisible();
+  await expect(button(page, "Use the best-frame picture")).toBeVisible();
+  const path = await downloadOf(page, () => button(page, "Use the original video").click());
+  expect(readFileSync(path).equals(readFileSync(take.video))).toBe(true);
+});
