@@ -1,8 +1,18 @@
 import { readFileSync } from "node:fs";
 import { button, expect, test } from "./support/app";
 import { PORTRAIT, dancerVideo } from "./support/dancer-video";
-import { chooseVersion, downloadOf, openTake, tapSave } from "./support/export-app";
-import { CASES, expectBest, expectFaithfulExport, lagsIn } from "./support/export-cases";
+import {
+  chooseVersion,
+  downloadOf,
+  openTake,
+  tapSave,
+} from "./support/export-app";
+import {
+  CASES,
+  expectBest,
+  expectFaithfulExport,
+  lagsIn,
+} from "./support/export-cases";
 import { framesIn, probe } from "./support/export-frames";
 import { aTake, stampedCamera } from "./support/export-takes";
 import { storedFile, storedPaths, storedRecords } from "./support/storage";
@@ -15,7 +25,9 @@ for (const { name, ...options } of CASES) {
   });
 }
 
-test("a take recorded in the app has its lines on her legs", async ({ openApp }) => {
+test("a take recorded in the app has its lines on her legs", async ({
+  openApp,
+}) => {
   const timeline = {
     direction: "side",
     facing: "right",
@@ -32,23 +44,37 @@ test("a take recorded in the app has its lines on her legs", async ({ openApp })
   await expect(page.getByRole("img", { name: /^Leg angle \d/ })).toBeVisible();
   await button(page, "Record").click();
   await expect(page.getByRole("timer")).toContainText(/0:(0[89]|[1-5]\d)/);
-  await expect(page.getByRole("img", { name: /^Best angle 1\d\d/ })).toBeVisible();
+  await expect(
+    page.getByRole("img", { name: /^Best angle 1\d\d/ }),
+  ).toBeVisible();
   await button(page, "Stop").click();
   await chooseVersion(page, "withAngle");
   const path = await downloadOf(page);
-  require("fs").writeFileSync("/tmp/export-real.mp4", await storedFile(page, (await storedRecords(page, "takes"))[0].videoPath));
 
   expect(probe(path).audio).toBeDefined();
   const frames = framesIn(path);
   const lags = lagsIn(frames, dancerVideo(timeline, PORTRAIT));
-  console.log(lags.map(Math.round).join(), probe(path).video.start_time, probe(path).audio.start_time, probe(path).video.nb_frames);
   const drawn = lags.filter(Number.isFinite);
   expect(drawn.length).toBeGreaterThan(lags.length / 2);
   const mean = drawn.reduce((sum, lag) => sum + lag) / drawn.length;
-  console.log(mean);
   expect(Math.abs(mean)).toBeLessThan(100);
   const [session] = await storedRecords(page, "sessions");
   expectBest(frames.at(-1), session.bestAngleDeg);
+});
+
+test("the app finds the best moment deep in a browser's long take", async ({
+  openApp,
+}) => {
+  const take = aTake({ ...CASES[0], noisy: true, seconds: 60, best: 52 });
+  const page = await openTake(openApp, take, "bestMoment");
+  // The take is one round of 6 s played ten times, and its stamps start anew each time.
+  const frames = framesIn(await downloadOf(page));
+  expect(frames.at(-1).atSec).toBeGreaterThan(5.7);
+  for (const { atSec, stampSec } of frames) {
+    const rounds = (49 + atSec - stampSec) / 6;
+    expect(6 * Math.abs(rounds - Math.round(rounds))).toBeLessThan(0.04);
+  }
+  expectBest(frames.at(-1), take.session.bestAngleDeg);
 });
 
 async function expectOnlyTheTake(page, take) {
@@ -61,13 +87,17 @@ async function startLongExport(openApp) {
   const take = aTake({ ...CASES[0], seconds: 120 });
   const page = await openTake(openApp, take, "withAngle");
   await tapSave(page);
-  await expect(page.getByRole("progressbar", { name: "Progress" })).toHaveAttribute("aria-valuenow", /^([3-9]|\d\d)$/);
+  await expect(
+    page.getByRole("progressbar", { name: "Progress" }),
+  ).toHaveAttribute("aria-valuenow", /^([3-9]|\d\d)$/);
   return { page, take };
 }
 
 test("Cancel leaves no partial file", async ({ openApp }) => {
   const { page, take } = await startLongExport(openApp);
-  expect(await storedPaths(page)).toContainEqual(expect.stringMatching(/^scratch\//));
+  expect(await storedPaths(page)).toContainEqual(
+    expect.stringMatching(/^scratch\//),
+  );
   await button(page, "Cancel").click();
   await expect(button(page, "Save video to gallery")).toBeEnabled();
   await expectOnlyTheTake(page, take);
@@ -84,14 +114,20 @@ test("a disk that fills leaves no partial file", async ({ openApp }) => {
   await expectOnlyTheTake(page, take);
 });
 
-test("a browser without an encoder says so, and offers the original", async ({ openApp }) => {
+test("a browser without an encoder says so, and offers the original", async ({
+  openApp,
+}) => {
   const take = aTake(CASES[0]);
   const page = await openTake(openApp, take, "withAngle", {
     initScript: "delete VideoEncoder",
   });
   await tapSave(page);
-  await expect(page.getByText("This device cannot draw on this video")).toBeVisible();
+  await expect(
+    page.getByText("This device cannot draw on this video"),
+  ).toBeVisible();
   await expect(button(page, "Use the best-frame picture")).toBeVisible();
-  const path = await downloadOf(page, () => button(page, "Use the original video").click());
+  const path = await downloadOf(page, () =>
+    button(page, "Use the original video").click(),
+  );
   expect(readFileSync(path).equals(readFileSync(take.video))).toBe(true);
 });

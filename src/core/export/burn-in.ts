@@ -1,13 +1,10 @@
 import {
   canEncodeVideo,
   CanvasSource,
-  CustomSource,
   EncodedPacketSink,
-  Input,
-  MP4,
-  QTFF,
   Quality,
   VideoSampleSink,
+  type Input,
   type InputVideoTrack,
 } from "mediabunny";
 import { parseTrack } from "@/core/overlay/track";
@@ -21,10 +18,13 @@ import {
   type ExportOutcome,
 } from "./job";
 import { mp4Output, soundCopy } from "./mp4";
+import { openVideo, skipTo, type VideoSource } from "./source";
 import { bestMomentSpan, type Span } from "./span";
 
 const QUALITY = new Quality({ bitrate: VIDEO_BITS_PER_SEC });
 const REPORT_EVERY_MS = 200;
+/** The clip may end at the best, and a fragment's sound may start after its picture. */
+const LOOK_BACK_SEC = BEST_MOMENT_SEC + 2;
 
 async function spanOf(
   job: ExportJob,
@@ -87,7 +87,8 @@ async function convert(
       span.end,
     )) {
       const from = Math.max(frame.timestamp - span.start, 0);
-      const until = frame.timestamp + frame.duration - span.start;
+      const until =
+        Math.min(frame.timestamp + frame.duration, span.end) - span.start;
       try {
         painter.paint(frame);
       } finally {
@@ -119,21 +120,21 @@ export async function burnIn(
   io: ExportIo<Uint8Array>,
   preview: HTMLCanvasElement,
 ): Promise<ExportOutcome> {
-  const input = new Input({
-    formats: [MP4, QTFF],
-    source: new CustomSource({
-      getSize: () => job.videoBytes,
-      read: (start, end) => io.read("video", start, end),
-      prefetchProfile: "fileSystem",
-      // If bytes read ahead are ever needed, they are asked for again.
-      handleUnhandledError: () => {},
-    }),
-  });
+  const whole: VideoSource = {
+    bytes: job.videoBytes,
+    read: (start, end) => io.read("video", start, end),
+  };
+  let input: Input | undefined;
   try {
+    input = openVideo(
+      job.part === "bestMoment" && job.best
+        ? await skipTo(job.best.atSec - LOOK_BACK_SEC, whole)
+        : whole,
+    );
     return await convert(job, io, input, preview);
   } catch {
     return failure("failed");
   } finally {
-    input.dispose();
+    input?.dispose();
   }
 }

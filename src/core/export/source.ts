@@ -1,0 +1,90 @@
+import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from "mediabunny";
+
+export interface VideoSource {
+  readonly bytes: number;
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
+/** A `moof` box's name, and the `mfhd` box that always opens it. */
+const FRAGMENT_MARK = "moof\0\0\0\x10mfhd";
+const HEAD_BYTES = 1 << 16;
+/** Two seconds of a take, which has a fragment every second. */
+const SEARCH_BYTES = 1 << 20;
+
+export function openVideo(source: VideoSource): Input {
+  return new Input({
+    formats: [MP4, QTFF],
+    source: new CustomSource({
+      getSize: () => source.bytes,
+      read: (start, end) => source.read(start, end),
+      prefetchProfile: "fileSystem",
+      // If bytes read ahead are ever needed, they are asked for again.
+      handleUnhandledError: () => {},
+    }),
+  });
+}
+
+async function fragmentIn(source: VideoSource, start: number, length: number) {
+  const piece = await source.read(
+    start,
+    Math.min(start + length, source.bytes),
+  );
+  const mark = new TextDecoder("latin1")
+    .decode(piece)
+    .indexOf(FRAGMENT_MARK, 4);
+  return mark < 0 ? null : start + mark - 4;
+}
+
+/** The same file, read as if the bytes from `from` to `to` were an empty box. */
+function blanked(source: VideoSource, from: number, to: number): VideoSource {
+  const header = new TextEncoder().encode("sizefree");
+  new DataView(header.buffer).setUint32(0, to - from);
+  return {
+    bytes: source.bytes,
+    async read(start, end) {
+      const piece = await source.read(start, end);
+      header.forEach((byte, index) => {
+        const at = from + index;
+        if (at >= start && at < end) piece[at - start] = byte;
+      });
+      return piece;
+    },
+  };
+}
+
+async function firstKeyFrameSec(source: VideoSource): Promise<number> {
+  const input = openVideo(source);
+  try {
+    const video = await input.getPrimaryVideoTrack();
+    const packets = video && new EncodedPacketSink(video);
+    const first = await packets?.getFirstKeyPacket({ metadataOnly: true });
+    return first?.timestamp ?? Infinity;
+  } finally {
+    input.dispose();
+  }
+}
+
+/**
+ * Hides the fragments that end well before `seconds`. A browser's take has no
+ * index, so its reader would walk through them all; this bisects the file
+ * instead. A phone's take has an index, and is returned as it is.
+ */
+export async function skipTo(
+  seconds: number,
+  whole: VideoSource,
+): Promise<VideoSource> {
+  const first = await fragmentIn(whole, 0, HEAD_BYTES);
+  if (first === null) return whole;
+  let [found, low, high] = [whole, first, whole.bytes];
+  while (seconds > 0 && high - low > 4 * SEARCH_BYTES) {
+    const middle = Math.floor((low + high) / 2);
+    const next = await fragmentIn(whole, middle, SEARCH_BYTES);
+    const rest = next === null ? null : blanked(whole, first, next);
+    const startSec = rest ? await firstKeyFrameSec(rest) : Infinity;
+    // Fragments that do not state their time all seem to start at 0.
+    if (rest && startSec > 0 && startSec <= seconds)
+      [found, low] = [rest, middle];
+    else high = middle;
+  }
+  return found;
+}
