@@ -3,7 +3,7 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { wrap } from "comlink";
 import boldFace from "@assets/fonts/SourceSans3-Bold.ttf";
-import { fonts } from "@/theme/tokens";
+import { colors, fonts } from "@/theme/tokens";
 import { PAGE_INBOX, textLink, type ExportHost } from "./bridge";
 import { burnIn } from "./burn-in";
 import { failure, type ExportIo } from "./job";
@@ -34,6 +34,7 @@ const io: ExportIo<Uint8Array> = {
 };
 
 async function run() {
+  document.body.style.background = colors.viewfinder;
   const face = new FontFace(fonts.bold, `url(${boldFace})`);
   document.fonts.add(await face.load());
   const preview = document.body.appendChild(document.createElement("canvas"));

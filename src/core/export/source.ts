@@ -6,7 +6,7 @@ export interface VideoSource {
 }
 
 /** A `moof` box's name, and the `mfhd` box that always opens it. */
-const FRAGMENT_MARK = "moof\0\0\0\x10mfhd";
+const FRAGMENT_MARK = new TextEncoder().encode("moof\0\0\0\x10mfhd");
 const HEAD_BYTES = 1 << 16;
 /** Two seconds of a take, which has a fragment every second. */
 const SEARCH_BYTES = 1 << 20;
@@ -29,10 +29,13 @@ async function fragmentIn(source: VideoSource, start: number, length: number) {
     start,
     Math.min(start + length, source.bytes),
   );
-  const mark = new TextDecoder("latin1")
-    .decode(piece)
-    .indexOf(FRAGMENT_MARK, 4);
-  return mark < 0 ? null : start + mark - 4;
+  const marksAt = (at: number) =>
+    FRAGMENT_MARK.every((byte, index) => piece[at + index] === byte);
+  // A box's size takes the four bytes before its name.
+  let at = 3;
+  do at = piece.indexOf(FRAGMENT_MARK[0], at + 1);
+  while (at >= 0 && !marksAt(at));
+  return at < 0 ? null : start + at - 4;
 }
 
 /** The same file, read as if the bytes from `from` to `to` were an empty box. */
@@ -52,13 +55,14 @@ function blanked(source: VideoSource, from: number, to: number): VideoSource {
   };
 }
 
+/** 0 when there is none, or when the fragments do not state their time. */
 async function firstKeyFrameSec(source: VideoSource): Promise<number> {
   const input = openVideo(source);
   try {
     const video = await input.getPrimaryVideoTrack();
     const packets = video && new EncodedPacketSink(video);
     const first = await packets?.getFirstKeyPacket({ metadataOnly: true });
-    return first?.timestamp ?? Infinity;
+    return first?.timestamp ?? 0;
   } finally {
     input.dispose();
   }
@@ -80,8 +84,7 @@ export async function skipTo(
     const middle = Math.floor((low + high) / 2);
     const next = await fragmentIn(whole, middle, SEARCH_BYTES);
     const rest = next === null ? null : blanked(whole, first, next);
-    const startSec = rest ? await firstKeyFrameSec(rest) : Infinity;
-    // Fragments that do not state their time all seem to start at 0.
+    const startSec = rest ? await firstKeyFrameSec(rest) : 0;
     if (rest && startSec > 0 && startSec <= seconds)
       [found, low] = [rest, middle];
     else high = middle;

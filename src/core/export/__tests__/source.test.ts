@@ -94,3 +94,10 @@ test("a phone's take is left as it is", async () => {
   const source = sourceOf(await fakeVideoBytes());
   expect(await skipTo(10, source)).toBe(source);
 });
+
+test("the end of a take is reached without knowing its length", async () => {
+  const source = sourceOf(take);
+  const input = openVideo(await skipTo(Infinity, source));
+  expect(await input.computeDuration()).toBe(SECONDS);
+  expect(source.reads).toBeLessThan(120);
+});
