@@ -7,9 +7,9 @@ export interface UprightJpeg {
 
 /**
  * The picture turned upright, at the size that `sizeFor` gives it, on white and
- * without metadata. Null when this device cannot decode it.
+ * without metadata. It is `refused` when `sizeFor` gives none.
  */
 export function uprightJpeg(
   bytes: Uint8Array,
-  sizeFor: (upright: Size) => Size,
-): Promise<UprightJpeg | null>;
+  sizeFor: (upright: Size) => Size | null,
+): Promise<UprightJpeg | "refused" | "undecodable">;

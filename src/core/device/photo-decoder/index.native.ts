@@ -10,9 +10,10 @@ export const uprightJpeg: typeof contract.uprightJpeg = async (
   // Decoding holds this thread, so let the screen show that it is busy first.
   await new Promise((resolve) => setTimeout(resolve));
   const image = decodeImage(bytes);
-  if (!image) return null;
+  if (!image) return "undecodable";
   try {
     const size = sizeFor({ width: image.width(), height: image.height() });
+    if (!size) return "refused";
     const jpeg = renderJpeg(size, (canvas) => {
       canvas.clear(Skia.Color("white"));
       canvas.scale(size.width / image.width(), size.height / image.height());

@@ -9,10 +9,10 @@ export const uprightJpeg: typeof contract.uprightJpeg = async (
 ) => {
   const file = new Blob([bytes as Uint8Array<ArrayBuffer>]);
   const bitmap = await createImageBitmap(file).catch(() => null);
-  if (!bitmap) return null;
+  if (!bitmap) return "undecodable";
   try {
     const size = sizeFor({ width: bitmap.width, height: bitmap.height });
-    return { jpeg: await jpegOf(bitmap, size), size };
+    return size ? { jpeg: await jpegOf(bitmap, size), size } : "refused";
   } finally {
     bitmap.close();
   }

@@ -52,8 +52,12 @@ async function factsOf(bytes: Uint8Array) {
   };
 }
 
-const workingSize = (size: Size) =>
-  withLongSide(size, Math.min(LONG_SIDE_PX, Math.max(size.width, size.height)));
+/** Checks the limit again, for the formats whose header `factsOf` cannot read. */
+function workingSize(size: Size): Size | null {
+  const { width, height } = size;
+  if ((width * height) / 1e6 > PHOTO_LIMITS.megapixels) return null;
+  return withLongSide(size, Math.min(LONG_SIDE_PX, Math.max(width, height)));
+}
 
 /** Makes the app's own copy of a picked or just taken photo, or says why not. */
 export async function importPhoto(
@@ -67,7 +71,10 @@ export async function importPhoto(
   if (isCutShort(bytes, format)) return { kind: "damaged" };
 
   const upright = await uprightJpeg(bytes, workingSize);
-  if (upright) return { kind: "photo", photo: { ...upright, focal35Mm, tilt } };
+  if (upright === "refused") return { kind: "tooLarge" };
+  if (upright !== "undecodable") {
+    return { kind: "photo", photo: { ...upright, focal35Mm, tilt } };
+  }
   return ALWAYS_READ.includes(format)
     ? { kind: "damaged" }
     : { kind: "unsupported", format };

@@ -12,7 +12,7 @@ import {
   HEIC_START,
   storedTurned,
 } from "@/testing/floor-photos";
-import { importPhoto } from "../import-photo";
+import { importPhoto, PHOTO_LIMITS } from "../import-photo";
 
 const scene = aScene({ focal35Mm: 24, size: { width: 480, height: 640 } });
 const floor = floorPhoto(scene);
@@ -91,6 +91,12 @@ test("a photo past the limit is refused from its header", async () => {
   png.writeUInt32BE(12_000, 16);
   png.writeUInt32BE(10_001, 20);
   expect(await kindOf(png)).toBe("tooLarge");
+});
+
+test("the limit also holds for a format whose header is not read", async () => {
+  const limit = jest.replaceProperty(PHOTO_LIMITS, "megapixels", 0.3);
+  expect(await kindOf(await encoded("webp"))).toBe("tooLarge");
+  limit.restore();
 });
 
 test("any bytes after a signature get an answer", () => {
