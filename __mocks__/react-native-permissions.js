@@ -9,6 +9,9 @@ const named = (system, names) =>
     names.map((name) => [name, `${system}.permission.${name}`]),
   );
 
+let returning;
+afterEach(() => clearTimeout(returning));
+
 function nameOf(permission) {
   const [system, , name] = permission.split(".");
   if (system !== Platform.OS) throw new Error(`No handler for ${permission}`);
@@ -47,7 +50,7 @@ exports.request = async (permission) => {
   const refusal = Platform.OS === "android" && !before ? "denied" : "blocked";
   status.set(name, answers.get(name) === "refuse" ? refusal : "granted");
   // The answer reaches the app before it is back in front.
-  setTimeout(() => phone.setAppState("active"), 0);
+  returning = setTimeout(() => phone.setAppState("active"), 0);
   return status.get(name);
 };
 
