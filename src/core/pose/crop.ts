@@ -28,8 +28,9 @@ export function toFrame(crop: Crop, across: number, down: number): Point {
 }
 
 /**
- * Copies the crop's nearest pixels into a square of RGBA words, black outside
- * the frame. Hermes interprets the inner loops, so they hold no bounds test.
+ * Copies the crop into a square of RGB words, black outside the frame. Each is
+ * the mean of two diagonal neighbours, as a dim room's noise misleads MoveNet.
+ * Hermes interprets the inner loop, so it holds no bounds test.
  */
 export function sampleCrop(frame: Pixels, crop: Crop, out: Int32Array): void {
   "worklet";
@@ -40,33 +41,25 @@ export function sampleCrop(frame: Pixels, crop: Crop, out: Int32Array): void {
   const downY = (Math.cos(crop.turn) * crop.side) / n;
   const stepX = crop.mirrored ? -downY : downY;
   const stepY = crop.mirrored ? downX : -downX;
+  const diagonal = stride + 1;
   out.fill(0);
   for (let row = 0; row < n; row++) {
-    let x = corner.x + row * downX;
-    let y = corner.y + row * downY;
+    let x = corner.x - 0.5 + row * downX;
+    let y = corner.y - 0.5 + row * downY;
     // The steps at which this row crosses each edge, kept a hair inside.
     const left = (1e-6 - x) / stepX;
-    const right = (width - 1e-6 - x) / stepX;
+    const right = (width - 1 - 1e-6 - x) / stepX;
     const top = (1e-6 - y) / stepY;
-    const bottom = (height - 1e-6 - y) / stepY;
-    const first = Math.ceil(
-      Math.max(0, Math.min(left, right), Math.min(top, bottom)),
-    );
-    const last = Math.floor(
-      Math.min(n - 1, Math.max(left, right), Math.max(top, bottom)),
-    );
+    const bottom = (height - 1 - 1e-6 - y) / stepY;
+    const first = Math.ceil(Math.max(0, Math.min(left, right), Math.min(top, bottom)));
+    const last = Math.floor(Math.min(n - 1, Math.max(left, right), Math.max(top, bottom)));
     const end = row * n + last;
     x += first * stepX;
     y += first * stepY;
-    if (bgra) {
-      for (let at = row * n + first; at <= end; at++, x += stepX, y += stepY) {
-        const word = words[(y | 0) * stride + (x | 0)];
-        out[at] = (word & 0xff00) | ((word >> 16) & 0xff) | (word << 16);
-      }
-    } else {
-      for (let at = row * n + first; at <= end; at++, x += stepX, y += stepY) {
-        out[at] = words[(y | 0) * stride + (x | 0)];
-      }
+    for (let at = row * n + first; at <= end; at++, x += stepX, y += stepY) {
+      const from = (y | 0) * stride + (x | 0);
+      const word = ((words[from] & 0xfefefe) + (words[from + diagonal] & 0xfefefe)) >> 1;
+      out[at] = bgra ? (word & 0xff00) | (word >> 16) | (word << 16) : word;
     }
   }
 }

@@ -14,7 +14,7 @@ import {
   surenessOf,
 } from "./body";
 import { type Crop, type Pixels, sampleCrop } from "./crop";
-import { cropAround, isElsewhere, searchCrop } from "./framing";
+import { cropAround, isElsewhere, isPlainlyPerson, searchCrop } from "./framing";
 import { MIN_SCORE } from "./leg-angle";
 import { decodeMoveNet, MOVENET_SIDE, type MoveNetMaps } from "./movenet";
 import {
@@ -22,10 +22,9 @@ import {
   backingFor,
   consult,
   createPanel,
-  currentBodies,
+  voters,
   dismiss,
-  type Panel,
-  surestBody,
+  type Panel, seesNobody, surestBody,
   updatePanel,
 } from "./panel";
 import {
@@ -37,7 +36,7 @@ import {
 } from "./pose-frame";
 import { createLookout, isCheckDue, type Lookout, takesOver } from "./rival";
 import { smoothed } from "./smoothing";
-import { vote } from "./vote";
+import { carriedOn, vote } from "./vote";
 
 export type CameraFrame = FrameInfo & Pixels;
 
@@ -49,7 +48,9 @@ interface Track {
   /** The last pose given out. Null until a close look has seen her. */
   legs: Legs | null;
   confirmed: boolean;
-  seenAtMs: number;
+/** MoveNet sees legs in furniture too, so nothing is shown before this. */
+isPerson: boolean;
+seenAtMs: number;
   /** A track that never gives a sure pose may be on a chair. */
   sureAtMs: number;
 }
@@ -68,6 +69,7 @@ const OPINION_WEIGHT = 2;
 const UNSEEN_LIMIT_MS = 300;
 const UNSURE_LIMIT_MS = 2000;
 const MOVING_DEG_PER_MS = 0.025;
+
 const DANCING_DEG = 60;
 
 export function createEstimation(adviser: Adviser): Estimation {
@@ -91,7 +93,7 @@ function startTrack(state: Estimation, body: Body | null, frame: FrameInfo) {
     crop: cropAround(body, frame, null),
     body,
     legs: null,
-    confirmed: false,
+    confirmed: false, isPerson: false,
     seenAtMs: frame.timestampMs,
     sureAtMs: frame.timestampMs,
   };
@@ -128,22 +130,21 @@ function settle(
   state: Estimation,
   track: Track,
   frame: CameraFrame,
-  seen: Body | null,
-): PoseFrame {
+  seen: Body | null): PoseFrame | null {
   "worklet";
   const { panel, person } = state;
   const { timestampMs } = frame;
   const elapsedMs = timestampMs - track.seenAtMs;
-  const ballots = currentBodies(panel).map(({ legs }) => ({
+  const ballots = voters(panel).map(({ legs }) => ({
     legs,
     weight: OPINION_WEIGHT,
   }));
-  if (seen) ballots.push({ legs: seen.legs, weight: 1 });
+  const last = track.legs;
+  if (seen) ballots.push({ legs: ballots.length === 0 && last ? carriedOn(last, seen.legs) : seen.legs, weight: 1 });
   const voted = vote(ballots, frame);
   const { confirmed, direction } = backingFor(panel, voted);
   // The first sure opinion is taken at once, as the hold that it confirms may end soon.
   const easeMs = confirmed && !track.confirmed ? Infinity : elapsedMs;
-  const last = track.legs;
   const legs = last
     ? smoothed(last, voted, reachOf(track.body), easeMs)
     : voted;
@@ -154,11 +155,12 @@ function settle(
     gapDeg(last, legs) > 1 + MOVING_DEG_PER_MS * elapsedMs;
   consult(panel, frame, track.body, isMoving);
 
-  track.legs = legs;
+track.legs = legs;
   track.confirmed = confirmed;
   track.seenAtMs = timestampMs;
-  if (isSure) {
-    track.sureAtMs = timestampMs;
+  track.isPerson ||= (isSure && panel.opinions.length > 0) || (seen !== null && isPlainlyPerson(seen, frame));
+  if (!track.isPerson) return null;
+  if (isSure) { track.sureAtMs = timestampMs;
     state.searches = 0;
   }
   if (confirmed && spreadDeg(legs) > DANCING_DEG)
@@ -193,15 +195,15 @@ export function poseFrom(
   const seen = found[0] && !isElsewhere(track.crop, found[0]) ? found[0] : null;
   updatePanel(panel, frame, seen);
   const body = surestBody(panel) ?? seen;
-  const isLost =
-    !body &&
-    (!track.legs || frame.timestampMs - track.seenAtMs > UNSEEN_LIMIT_MS);
-  if (isLost || frame.timestampMs - track.sureAtMs > UNSURE_LIMIT_MS) {
+  const isLost = !body && (!track.legs || frame.timestampMs - track.seenAtMs > UNSEEN_LIMIT_MS);
+  const isMistake = (!track.isPerson && seesNobody(panel)) || frame.timestampMs - track.sureAtMs > UNSURE_LIMIT_MS;
+  if (isLost || isMistake) {
     startTrack(state, seen ? null : found[0], frame);
     return null;
   }
   if (!body) {
-    // MoveNet loses a penché or a tutu that BlazePose can still read.
+    track.isPerson = false;
+// MoveNet loses a penché or a tutu that BlazePose can still read.
     consult(panel, frame, track.body, false);
     return null;
   }

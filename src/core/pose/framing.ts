@@ -1,6 +1,6 @@
 // Where MoveNet looks: the search for a dancer, and the crop that follows her.
 import { distance, type Size } from "@/core/geometry/point";
-import { type Body, hipsOf, reachOf } from "./body";
+import { type Body, clarityOf, hipsOf, reachOf } from "./body";
 import type { Crop } from "./crop";
 
 /** Room for a straight leg in any direction, so a rising leg never leaves the crop. */
@@ -37,6 +37,12 @@ export function cropAround(body: Body, size: Size, last: Crop | null): Crop {
   if (fits) return last;
   const side = last ? Math.max(wanted, 0.9 * last.side) : wanted;
   return { x: hips.x, y: hips.y, side, turn: 0, mirrored: false };
+}
+
+/** Clear and large enough to need no second opinion. A barre's bracket can be as clear. */
+export function isPlainlyPerson(body: Body, { width, height }: Size): boolean {
+  "worklet";
+  return clarityOf(body) >= 0.7 && reachOf(body) >= 0.08 * Math.max(width, height);
 }
 
 /** Nobody's hips travel this far from one frame to the next. */

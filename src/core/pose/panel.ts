@@ -63,6 +63,12 @@ export function dismiss(panel: Panel): void {
   panel.asked = 0;
 }
 
+/** BlazePose's neck carries its score for there being a person in the crop. */
+function isPerson(body: Body): boolean {
+  "worklet";
+  return body.neck.score > 0.5;
+}
+
 function seat(panel: Panel, opinion: Opinion) {
   "worklet";
   const { askedAtMs, body, direction } = opinion;
@@ -106,15 +112,31 @@ export function updatePanel(
     );
 }
 
-/** The opinions whose joints are known in this very frame. */
-export function currentBodies(panel: Panel): Body[] {
+function currentBodies(panel: Panel): Body[] {
   "worklet";
   return panel.opinions
     .filter(({ shifts }) => shifts !== null)
     .map(({ body }) => body);
 }
 
-/** The latest of those that is sure of both legs. */
+/**
+ * The opinions whose joints are known in this very frame. A look that found no
+ * person at all was badly framed if another look is sure, and has no vote then.
+ */
+export function voters(panel: Panel): Body[] {
+  "worklet";
+  const bodies = currentBodies(panel);
+  const isKnown = bodies.some(({ legs }) => surenessOf(legs) > SURE);
+  return isKnown ? bodies.filter(isPerson) : bodies;
+}
+
+/** Two looks, and nobody in either. */
+export function seesNobody(panel: Panel): boolean {
+  "worklet";
+  return panel.opinions.length >= 2 && !panel.opinions.some(({ body }) => isPerson(body));
+}
+
+/** The latest opinion that is sure of both legs in this frame. */
 export function surestBody(panel: Panel): Body | null {
   "worklet";
   return (
@@ -149,7 +171,7 @@ export function backingFor(
 function nextCrop(panel: Panel, body: Body): Crop {
   "worklet";
   const last = panel.opinions
-    .filter((o) => o.shifts !== null && o.body.neck.score > 0.5)
+    .filter((o) => o.shifts !== null && isPerson(o.body))
     .pop();
   const crop = last ? last.opinion.nextCrop : uprightCrop(body);
   const shift = last?.shifts ? last.shifts[0] : { x: 0, y: 0 };
@@ -173,7 +195,7 @@ export function consult(
 ): void {
   "worklet";
   const sinceMs = Math.abs(frame.timestampMs - panel.askedAtMs);
-  const isWanted = panel.opinions.length < SEATS || sinceMs > REFRESH_MS;
+  const isWanted = currentBodies(panel).length < SEATS || sinceMs > REFRESH_MS;
   if (panel.waiting || !isWanted || isMoving) return;
   const crop = nextCrop(panel, body);
   // Its own buffer, as it goes to another thread.

@@ -1,6 +1,6 @@
 // Looks that agree on where the legs point add up; those that differ count against.
 import type { Size } from "@/core/geometry/point";
-import { buildLegs, gapDeg, type Legs, pairedWith, surenessOf } from "./body";
+import { buildLegs, gapDeg, keypoint, type Legs, pairedWith, spreadDeg, surenessOf, tipOf } from "./body";
 import { isInside } from "./crop";
 import { MIN_SCORE } from "./leg-angle";
 
@@ -11,6 +11,9 @@ interface Ballot {
 
 const AGREE_DEG = 12;
 const DISSENT = 0.5;
+const CONTINUITY = 0.2;
+const STEP_DEG = 15;
+const SHUT_DEG = 5;
 
 /** The support at which a joint scores 0.5. A knee misleads when the leg is bent. */
 const TRUSTED = { hip: 0.3, knee: 0.7, ankle: 0.33 };
@@ -20,6 +23,23 @@ function calibrated(support: number, trusted: number): number {
   return support < trusted
     ? (MIN_SCORE * Math.max(0, support)) / trusted
     : MIN_SCORE + ((1 - MIN_SCORE) * (support - trusted)) / (1 - trusted);
+}
+
+/**
+ * While MoveNet is alone, the last frame is its check. A faint ankle is believed
+ * if it carries on from a sure pose. Legs that snap shut are not: that is how a
+ * lost leg looks.
+ */
+export function carriedOn(last: Legs, legs: Legs): Legs {
+  "worklet";
+  const follows = surenessOf(last) >= MIN_SCORE && gapDeg(last, pairedWith(last, legs)) < STEP_DEG;
+const isCollapse = !follows && spreadDeg(legs) < SHUT_DEG;
+return buildLegs((side, joint) => {
+    const point = legs[side][joint];
+    if (isCollapse) return keypoint(point, point.score / 4);
+const isHelped = follows && joint === "ankle" && tipOf(legs[side]) === point;
+    return isHelped ? keypoint(point, Math.min(1, point.score + CONTINUITY)) : point;
+  });
 }
 
 function strengthOf(ballots: readonly Ballot[]): number {

@@ -14,19 +14,19 @@ const SIZE = { width: 50, height: 30 };
 const STRIDE = 56;
 const N = 12;
 
-/** Red is x + 1, green is y + 1 and blue is 200; the rows' padding is white. */
+/** Red is 2x, green is 2y and blue is 200; the rows' padding is white. */
 function frame(bgra) {
   const words = Int32Array.from({ length: STRIDE * SIZE.height }, (_, i) => {
     const [x, y] = [i % STRIDE, Math.floor(i / STRIDE)];
-    const [first, third] = bgra ? [200, x + 1] : [x + 1, 200];
+    const [first, third] = bgra ? [200, 2 * x] : [2 * x, 200];
     return x >= SIZE.width
       ? -1
-      : first | ((y + 1) << 8) | (third << 16) | (255 << 24);
+      : first | ((2 * y) << 8) | (third << 16) | (255 << 24);
   });
   return { ...SIZE, words, stride: STRIDE, bgra };
 }
 
-test("each sample is the frame's pixel under it as RGB, or black outside the frame", () => {
+test("each sample is the RGB mean of the two pixels that meet nearest it, or black outside the frame", () => {
   fc.assert(
     fc.property(crops, fc.boolean(), (crop, bgra) => {
       const out = new Int32Array(N * N).fill(-1);
@@ -38,10 +38,10 @@ test("each sample is the frame's pixel under it as RGB, or black outside the fra
           (Math.floor(i / N) + 0.5) / N,
         );
         const onEdge = [x, y].some(
-          (value) => Math.abs(value - Math.round(value)) < 1e-4,
+          (value) => Math.abs(value - Math.floor(value) - 0.5) < 1e-4,
         );
-        const rgb = isInside(SIZE, { x, y })
-          ? Math.ceil(x) | (Math.ceil(y) << 8) | (200 << 16)
+        const [u, v] = [Math.round(x), Math.round(y)];
+const rgb = u > 0 && v > 0 && isInside(SIZE, { x: u, y: v }) ? (2 * u - 1) | ((2 * v - 1) << 8) | (200 << 16)
           : 0;
         return !onEdge && (word & 0xffffff) !== rgb;
       });
