@@ -30,8 +30,9 @@ async function firstLook(models: Models, file: string) {
     const found = cropsFor(state, frame).map((crop) =>
       decodeMoveNet(models.moveNet(inputFor(state, frame, crop)), crop),
     );
-    if (poseFrom(state, frame, found))
-      return { frame, crop: uprightCrop(state.track!.body) };
+    poseFrom(state, frame, found);
+    if (state.track?.legs)
+      return { frame, crop: uprightCrop(state.track.body) };
   }
   return null;
 }

@@ -64,7 +64,8 @@ function refined(outputs: BlazePoseOutputs, index: number): Keypoint {
 
 export function decodeBlazePose(outputs: BlazePoseOutputs, crop: Crop): Body {
   "worklet";
-  const presence = outputs[1][0];
+  // Its presence runs low for a tutu, and near 0 where there is nobody.
+  const presence = Math.min(1, 2 * outputs[1][0]);
   const pointAt = (index: number) => {
     const { x, y, score } = refined(outputs, index);
     return keypoint(toFrame(crop, x, y), score);

@@ -51,14 +51,19 @@ export function sampleCrop(frame: Pixels, crop: Crop, out: Int32Array): void {
     const right = (width - 1 - 1e-6 - x) / stepX;
     const top = (1e-6 - y) / stepY;
     const bottom = (height - 1 - 1e-6 - y) / stepY;
-    const first = Math.ceil(Math.max(0, Math.min(left, right), Math.min(top, bottom)));
-    const last = Math.floor(Math.min(n - 1, Math.max(left, right), Math.max(top, bottom)));
+    const first = Math.ceil(
+      Math.max(0, Math.min(left, right), Math.min(top, bottom)),
+    );
+    const last = Math.floor(
+      Math.min(n - 1, Math.max(left, right), Math.max(top, bottom)),
+    );
     const end = row * n + last;
     x += first * stepX;
     y += first * stepY;
     for (let at = row * n + first; at <= end; at++, x += stepX, y += stepY) {
       const from = (y | 0) * stride + (x | 0);
-      const word = ((words[from] & 0xfefefe) + (words[from + diagonal] & 0xfefefe)) >> 1;
+      const word =
+        ((words[from] & 0xfefefe) + (words[from + diagonal] & 0xfefefe)) >> 1;
       out[at] = bgra ? (word & 0xff00) | (word >> 16) | (word << 16) : word;
     }
   }

@@ -11,11 +11,11 @@ const MAX_STANDING_TILT_DEG = 15;
 // In torso lengths.
 const MIN_FACING_SHOULDERS = 0.45;
 const MAX_PROFILE_SHOULDERS = 0.42;
-const MIN_PROFILE_NOSE = 0.05;
+const MIN_PROFILE_NOSE = 0.02;
 const MIN_LEG_ASIDE = 0.4;
 
 /** How far the nose may lie from midway between the ears, in their distance. */
-const MAX_FACING_NOSE = 0.25;
+const MAX_FACING_NOSE = 0.33;
 
 /** Which leg is raised, if she stands upright on the other. */
 function workingSide(legs: Legs): number | null {

@@ -2,29 +2,15 @@
 // second opinions from another thread, and a vote turns the looks into a pose.
 // A frame takes two steps, `cropsFor` and `poseFrom`, with MoveNet run between
 // them, so that it may run synchronously or not.
-import {
-  type Body,
-  CLEAR,
-  clarityOf,
-  gapDeg,
-  keypointsOf,
-  type Legs,
-  reachOf,
-  spreadDeg,
-  surenessOf,
-} from "./body";
+import type { Body } from "./body";
 import { type Crop, type Pixels, sampleCrop } from "./crop";
-import { cropAround, isElsewhere, isPlainlyPerson, searchCrop } from "./framing";
-import { MIN_SCORE } from "./leg-angle";
+import { isElsewhere, searchCrop } from "./framing";
 import { decodeMoveNet, MOVENET_SIDE, type MoveNetMaps } from "./movenet";
 import {
   type Adviser,
-  backingFor,
-  consult,
   createPanel,
-  voters,
   dismiss,
-  type Panel, seesNobody, surestBody,
+  type Panel,
   updatePanel,
 } from "./panel";
 import {
@@ -34,43 +20,21 @@ import {
   type PoseEstimator,
   type PoseFrame,
 } from "./pose-frame";
-import { createLookout, isCheckDue, type Lookout, takesOver } from "./rival";
-import { smoothed } from "./smoothing";
-import { carriedOn, vote } from "./vote";
+import { isCheckDue, takesOver } from "./rival";
+import { advance, createTrack, isOver, type Track } from "./track";
 
 export type CameraFrame = FrameInfo & Pixels;
 
-/** The person being followed. */
-interface Track {
-  readonly lookout: Lookout;
-  crop: Crop;
-  body: Body;
-  /** The last pose given out. Null until a close look has seen her. */
-  legs: Legs | null;
-  confirmed: boolean;
-/** MoveNet sees legs in furniture too, so nothing is shown before this. */
-isPerson: boolean;
-seenAtMs: number;
-  /** A track that never gives a sure pose may be on a chair. */
-  sureAtMs: number;
-}
-
-export interface Estimation {
+interface Estimation {
   readonly panel: Panel;
   readonly input: Int32Array;
   lastFrame: FrameInfo | null;
   track: Track | null;
-  person: number;
+  /** How many people have been followed. */
+  people: number;
+  /** Searches since she was last read. Each looks somewhere else. */
   searches: number;
 }
-
-/** BlazePose heavy is the better model, and counts double. */
-const OPINION_WEIGHT = 2;
-const UNSEEN_LIMIT_MS = 300;
-const UNSURE_LIMIT_MS = 2000;
-const MOVING_DEG_PER_MS = 0.025;
-
-const DANCING_DEG = 60;
 
 export function createEstimation(adviser: Adviser): Estimation {
   "worklet";
@@ -79,7 +43,7 @@ export function createEstimation(adviser: Adviser): Estimation {
     input: new Int32Array(MOVENET_SIDE * MOVENET_SIDE),
     lastFrame: null,
     track: null,
-    person: 0,
+    people: 0,
     searches: 0,
   };
 }
@@ -87,16 +51,7 @@ export function createEstimation(adviser: Adviser): Estimation {
 function startTrack(state: Estimation, body: Body | null, frame: FrameInfo) {
   "worklet";
   dismiss(state.panel);
-  state.person++;
-  state.track = body && {
-    lookout: createLookout(frame.timestampMs),
-    crop: cropAround(body, frame, null),
-    body,
-    legs: null,
-    confirmed: false, isPerson: false,
-    seenAtMs: frame.timestampMs,
-    sureAtMs: frame.timestampMs,
-  };
+  state.track = body && createTrack(++state.people, body, frame);
 }
 
 /** Where MoveNet is to look: nearly always in one place. */
@@ -125,57 +80,6 @@ export function inputFor(
   return state.input;
 }
 
-/** The vote on her pose, smoothed, with a question to BlazePose if it is time. */
-function settle(
-  state: Estimation,
-  track: Track,
-  frame: CameraFrame,
-  seen: Body | null): PoseFrame | null {
-  "worklet";
-  const { panel, person } = state;
-  const { timestampMs } = frame;
-  const elapsedMs = timestampMs - track.seenAtMs;
-  const ballots = voters(panel).map(({ legs }) => ({
-    legs,
-    weight: OPINION_WEIGHT,
-  }));
-  const last = track.legs;
-  if (seen) ballots.push({ legs: ballots.length === 0 && last ? carriedOn(last, seen.legs) : seen.legs, weight: 1 });
-  const voted = vote(ballots, frame);
-  const { confirmed, direction } = backingFor(panel, voted);
-  // The first sure opinion is taken at once, as the hold that it confirms may end soon.
-  const easeMs = confirmed && !track.confirmed ? Infinity : elapsedMs;
-  const legs = last
-    ? smoothed(last, voted, reachOf(track.body), easeMs)
-    : voted;
-  const isSure = surenessOf(legs) >= MIN_SCORE;
-  const isMoving =
-    isSure &&
-    last !== null &&
-    gapDeg(last, legs) > 1 + MOVING_DEG_PER_MS * elapsedMs;
-  consult(panel, frame, track.body, isMoving);
-
-track.legs = legs;
-  track.confirmed = confirmed;
-  track.seenAtMs = timestampMs;
-  track.isPerson ||= (isSure && panel.opinions.length > 0) || (seen !== null && isPlainlyPerson(seen, frame));
-  if (!track.isPerson) return null;
-  if (isSure) { track.sureAtMs = timestampMs;
-    state.searches = 0;
-  }
-  if (confirmed && spreadDeg(legs) > DANCING_DEG)
-    track.lookout.dancedAtMs = timestampMs;
-  const keypoints = keypointsOf(legs);
-  return {
-    timestampMs,
-    keypoints,
-    person,
-    confirmed,
-    direction,
-    secondLook: panel.secondLook,
-  };
-}
-
 /** The frame's pose, from what MoveNet found in each of `cropsFor`'s crops. */
 export function poseFrom(
   state: Estimation,
@@ -194,25 +98,13 @@ export function poseFrom(
   }
   const seen = found[0] && !isElsewhere(track.crop, found[0]) ? found[0] : null;
   updatePanel(panel, frame, seen);
-  const body = surestBody(panel) ?? seen;
-  const isLost = !body && (!track.legs || frame.timestampMs - track.seenAtMs > UNSEEN_LIMIT_MS);
-  const isMistake = (!track.isPerson && seesNobody(panel)) || frame.timestampMs - track.sureAtMs > UNSURE_LIMIT_MS;
-  if (isLost || isMistake) {
+  if (isOver(track, panel, seen, frame.timestampMs)) {
     startTrack(state, seen ? null : found[0], frame);
     return null;
   }
-  if (!body) {
-    track.isPerson = false;
-// MoveNet loses a penché or a tutu that BlazePose can still read.
-    consult(panel, frame, track.body, false);
-    return null;
-  }
-  // A vague sighting would drag the crop off her.
-  if (clarityOf(body) >= Math.min(CLEAR, clarityOf(track.body))) {
-    track.body = body;
-    track.crop = cropAround(body, frame, track.crop);
-  }
-  return settle(state, track, frame, seen);
+  const pose = advance(track, panel, seen, frame);
+  if (pose && track.sureAtMs === frame.timestampMs) state.searches = 0;
+  return pose;
 }
 
 /** Both steps in one, where MoveNet runs synchronously: on a phone and in Node. */

@@ -42,7 +42,9 @@ export function cropAround(body: Body, size: Size, last: Crop | null): Crop {
 /** Clear and large enough to need no second opinion. A barre's bracket can be as clear. */
 export function isPlainlyPerson(body: Body, { width, height }: Size): boolean {
   "worklet";
-  return clarityOf(body) >= 0.7 && reachOf(body) >= 0.08 * Math.max(width, height);
+  return (
+    clarityOf(body) >= 0.7 && reachOf(body) >= 0.08 * Math.max(width, height)
+  );
 }
 
 /** Nobody's hips travel this far from one frame to the next. */

@@ -1,6 +1,12 @@
 // Decodes MoveNet Lightning's maps. Positions here are in cells of its grid.
 import { distance, midpoint, type Point } from "@/core/geometry/point";
-import { type Body, buildLegs, keypoint, type LegPoints } from "./body";
+import {
+  type Body,
+  buildLegs,
+  keypoint,
+  type LegPoints,
+  type Legs,
+} from "./body";
 import { type Crop, toFrame } from "./crop";
 import type { Keypoint } from "./pose-frame";
 
@@ -117,6 +123,15 @@ function peakOf(
   return peak;
 }
 
+/** The leg between a hip and an ankle, with the best knee near its middle. */
+function legTo(maps: MoveNetMaps, hip: Keypoint, ankle: Keypoint): LegPoints {
+  "worklet";
+  const halfway = midpoint(hip, ankle);
+  const limit = 0.35 * distance(hip, ankle);
+  const knee = peakOf(maps, KNEE, 0.04, (at) => distance(at, halfway) < limit);
+  return { hip, knee: knee ?? keypoint(halfway, 0), ankle };
+}
+
 /** In an arabesque both ankles often land on the standing foot. Looks again. */
 function recovered(
   maps: MoveNetMaps,
@@ -138,14 +153,23 @@ function recovered(
       distance(at, hips) < 1.35 * length,
   );
   if (!ankle) return other;
-  const halfway = midpoint(hips, ankle);
-  const knee = peakOf(
-    maps,
-    KNEE,
-    0.04,
-    (at) => distance(at, halfway) < 0.4 * length,
-  );
-  return { hip: other.hip, knee: knee ?? keypoint(halfway, 0), ankle };
+  return legTo(maps, other.hip, ankle);
+}
+
+/** Knees and ankles are found apart, so a knee can land on the wrong leg. */
+function untangled(maps: MoveNetMaps, a: LegPoints, b: LegPoints): Legs {
+  "worklet";
+  const shinOf = (leg: LegPoints) => distance(leg.knee, leg.ankle);
+  const crossed =
+    distance(a.knee, b.ankle) + distance(b.knee, a.ankle) <
+    shinOf(a) + shinOf(b);
+  const first = crossed ? { hip: a.hip, knee: b.knee, ankle: a.ankle } : a;
+  const second = crossed ? { hip: b.hip, knee: a.knee, ankle: b.ankle } : b;
+  const mended = (leg: LegPoints, other: LegPoints) =>
+    shinOf(leg) > 1.5 * Math.max(shinOf(other), distance(other.hip, other.knee))
+      ? legTo(maps, leg.hip, leg.ankle)
+      : leg;
+  return [mended(first, second), mended(second, first)];
 }
 
 /** The body nearest the middle of the crop, or null if there is none. */
@@ -184,8 +208,8 @@ export function decodeMoveNet(maps: MoveNetMaps, crop: Crop): Body | null {
   if (seen.length < 4) return null;
   const legs =
     a.ankle.score >= b.ankle.score
-      ? [a, recovered(maps, a, b)]
-      : [recovered(maps, b, a), b];
+      ? untangled(maps, a, recovered(maps, a, b))
+      : untangled(maps, recovered(maps, b, a), b);
   const place = ({ x, y, score }: Keypoint) =>
     keypoint(toFrame(crop, x / GRID, y / GRID), score);
   return {

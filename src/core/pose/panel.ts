@@ -133,7 +133,10 @@ export function voters(panel: Panel): Body[] {
 /** Two looks, and nobody in either. */
 export function seesNobody(panel: Panel): boolean {
   "worklet";
-  return panel.opinions.length >= 2 && !panel.opinions.some(({ body }) => isPerson(body));
+  return (
+    panel.opinions.length >= 2 &&
+    !panel.opinions.some(({ body }) => isPerson(body))
+  );
 }
 
 /** The latest opinion that is sure of both legs in this frame. */
@@ -186,17 +189,16 @@ function nextCrop(panel: Panel, body: Body): Crop {
   };
 }
 
-/** Asks while a seat is free, and once a second after that. A leg in flight is no best. */
+/** Asks while a seat is free, and once a second after that.  */
 export function consult(
   panel: Panel,
   frame: FrameInfo & Pixels,
   body: Body,
-  isMoving: boolean,
 ): void {
   "worklet";
   const sinceMs = Math.abs(frame.timestampMs - panel.askedAtMs);
   const isWanted = currentBodies(panel).length < SEATS || sinceMs > REFRESH_MS;
-  if (panel.waiting || !isWanted || isMoving) return;
+  if (panel.waiting || !isWanted) return;
   const crop = nextCrop(panel, body);
   // Its own buffer, as it goes to another thread.
   const input = new Int32Array(BLAZEPOSE_SIDE * BLAZEPOSE_SIDE);

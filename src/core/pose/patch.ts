@@ -86,14 +86,15 @@ function mismatch(
   let sum = 0;
   for (let i = 0; i < end && sum < limit; i += 3) {
     const x = samples[i] + dx - 0.5;
-const y = samples[i + 1] + dy - 0.5;
+    const y = samples[i + 1] + dy - 0.5;
     if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) {
       sum += 32;
     } else {
       // The same two pixels that `sampleCrop` would take.
-const at = (y | 0) * stride + (x | 0);
-const green = ((words[at] & 0xfe00) + (words[at + stride + 1] & 0xfe00)) >> 9;
-const step = green - samples[i + 2];
+      const at = (y | 0) * stride + (x | 0);
+      const green =
+        ((words[at] & 0xfe00) + (words[at + stride + 1] & 0xfe00)) >> 9;
+      const step = green - samples[i + 2];
       sum += step < 0 ? -step : step;
     }
   }

@@ -192,7 +192,7 @@ export function scoreFrame<Still>(
         keeper.pending = null;
       best = award(keeper, median, pose.direction);
       direction = keeper.directionSent ? null : pose.direction;
-      keeper.directionSent ||= direction !== null;
+      if (direction) keeper.directionSent = true;
     } else if (median && median.angleDeg >= (keeper.pending?.angleDeg ?? 0)) {
       keeper.pending = median;
     }

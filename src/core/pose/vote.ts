@@ -1,6 +1,15 @@
 // Looks that agree on where the legs point add up; those that differ count against.
 import type { Size } from "@/core/geometry/point";
-import { buildLegs, gapDeg, keypoint, type Legs, pairedWith, spreadDeg, surenessOf, tipOf } from "./body";
+import {
+  buildLegs,
+  gapDeg,
+  keypoint,
+  type Legs,
+  pairedWith,
+  spreadDeg,
+  surenessOf,
+  tipOf,
+} from "./body";
 import { isInside } from "./crop";
 import { MIN_SCORE } from "./leg-angle";
 
@@ -32,13 +41,18 @@ function calibrated(support: number, trusted: number): number {
  */
 export function carriedOn(last: Legs, legs: Legs): Legs {
   "worklet";
-  const follows = surenessOf(last) >= MIN_SCORE && gapDeg(last, pairedWith(last, legs)) < STEP_DEG;
-const isCollapse = !follows && spreadDeg(legs) < SHUT_DEG;
-return buildLegs((side, joint) => {
+  const follows =
+    surenessOf(last) >= MIN_SCORE &&
+    gapDeg(last, pairedWith(last, legs)) < STEP_DEG;
+  const isCollapse = !follows && spreadDeg(legs) < SHUT_DEG;
+  return buildLegs((side, joint) => {
     const point = legs[side][joint];
     if (isCollapse) return keypoint(point, point.score / 4);
-const isHelped = follows && joint === "ankle" && tipOf(legs[side]) === point;
-    return isHelped ? keypoint(point, Math.min(1, point.score + CONTINUITY)) : point;
+    const isHelped =
+      follows && joint === "ankle" && tipOf(legs[side]) === point;
+    return isHelped
+      ? keypoint(point, Math.min(1, point.score + CONTINUITY))
+      : point;
   });
 }
 

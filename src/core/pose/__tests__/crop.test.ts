@@ -41,8 +41,10 @@ test("each sample is the RGB mean of the two pixels that meet nearest it, or bla
           (value) => Math.abs(value - Math.floor(value) - 0.5) < 1e-4,
         );
         const [u, v] = [Math.round(x), Math.round(y)];
-const rgb = u > 0 && v > 0 && isInside(SIZE, { x: u, y: v }) ? (2 * u - 1) | ((2 * v - 1) << 8) | (200 << 16)
-          : 0;
+        const rgb =
+          u > 0 && v > 0 && isInside(SIZE, { x: u, y: v })
+            ? (2 * u - 1) | ((2 * v - 1) << 8) | (200 << 16)
+            : 0;
         return !onEdge && (word & 0xffffff) !== rgb;
       });
       expect(misplaced).toEqual([]);

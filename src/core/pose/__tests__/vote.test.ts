@@ -47,7 +47,12 @@ test("an ankle outside the frame gives way to its knee", () => {
 
 test("alone, MoveNet is believed about a faint ankle that carries on, and not about legs that snap shut", () => {
   const after = (last, found) => angleOf(voteOn([carriedOn(last, found), 1]));
-  const faint = (angleDeg) => legs(angleDeg).map((leg) => ({ ...leg, knee: { ...leg.knee, score: 0.2 }, ankle: { ...leg.ankle, score: 0.2 } }));
+  const faint = (angleDeg) =>
+    legs(angleDeg).map((leg) => ({
+      ...leg,
+      knee: { ...leg.knee, score: 0.2 },
+      ankle: { ...leg.ankle, score: 0.2 },
+    }));
   expect(after(legs(90), faint(95))).toBe(95);
   expect(after(legs(40), faint(95))).toBeNull();
   expect(after(legs(90), legs(1))).toBeNull();
