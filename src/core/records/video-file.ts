@@ -1,5 +1,6 @@
-import { CustomSource, Input, MP4, QTFF } from "mediabunny";
+import type { Input } from "mediabunny";
 import { files } from "@/core/device/files";
+import { openVideo, skipTo } from "@/core/export/source";
 
 export type VideoProbe =
   | {
@@ -26,16 +27,9 @@ export async function probeVideo(path: string): Promise<VideoProbe> {
   try {
     const bytes = await fromDisk(files.size(path));
     if (!bytes) return { kind: "broken" };
-    input = new Input({
-      formats: [MP4, QTFF],
-      source: new CustomSource({
-        getSize: () => bytes,
-        read: (start, end) => fromDisk(files.read(path, { start, end })),
-        prefetchProfile: "fileSystem",
-        // A failed read-ahead is already noted in `diskFailed`.
-        handleUnhandledError: () => {},
-      }),
-    });
+    const read = (start: number, end: number) =>
+      fromDisk(files.read(path, { start, end }));
+    input = openVideo(await skipTo(Infinity, { bytes, read }));
     const picture = await input.getPrimaryVideoTrack();
     const durationSec = (await picture?.computeDuration()) ?? 0;
     if (durationSec <= 0) return { kind: "broken" };

@@ -1,6 +1,6 @@
-import { Skia } from "@shopify/react-native-skia";
 import { files } from "@/core/device/files";
 import { notify } from "@/core/notices/notify";
+import { decodeImage } from "@/core/overlay/decode-image";
 import { legShapes } from "@/core/overlay/leg-shapes";
 import { paintWithSkia } from "@/core/overlay/paint-skia";
 import { renderJpeg } from "@/core/overlay/render-jpeg";
@@ -11,7 +11,7 @@ import { settings } from "@/core/records/settings";
 import { i18n } from "@/i18n/i18n";
 
 function drawThumbnail(best: HeldBest, still: Uint8Array): Uint8Array {
-  const frame = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(still));
+  const frame = decodeImage(still);
   if (!frame) throw new Error("The frame could not be decoded");
   try {
     const target = { width: frame.width(), height: frame.height() };
