@@ -1,10 +1,10 @@
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { AppText } from "@/components/app-text";
 import { useArrowKeys } from "@/core/device/mouse-and-keys";
 import type { Point } from "@/core/geometry/point";
+import { useGrip } from "@/features/protractor/hooks/use-grip";
 import { colors, radii, sizes } from "@/theme/tokens";
 
 interface HandleProps {
@@ -28,31 +28,8 @@ export function Handle({ name, mark, at, onMove }: HandleProps) {
   const { t } = useTranslation("protractor");
   const nudge = (step: Point) => onMove({ x: at.x + step.x, y: at.y + step.y });
   const keysRef = useArrowKeys(nudge);
-
-  // The handle keeps its offset from the finger, so it never jumps under it.
-  const grip = useRef<Point>(at);
-  const [held, setHeld] = useState(false);
-
-  function follow(finger: { absoluteX: number; absoluteY: number }) {
-    onMove({
-      x: finger.absoluteX + grip.current.x,
-      y: finger.absoluteY + grip.current.y,
-    });
-  }
-
-  const pan = usePanGesture({
-    testID: name,
-    disableReanimated: true,
-    minDistance: 0,
-    maxPointers: 1,
-    onBegin: ({ absoluteX, absoluteY }) => {
-      grip.current = { x: at.x - absoluteX, y: at.y - absoluteY };
-      setHeld(true);
-    },
-    onActivate: follow,
-    onUpdate: follow,
-    onFinalize: () => setHeld(false),
-  });
+  const { held, panConfig } = useGrip(name, at, onMove);
+  const pan = usePanGesture(panConfig);
 
   function onAction({ nativeEvent }: AccessibilityActionEvent) {
     const step = NUDGES.find((known) => known.name === nativeEvent.actionName);
