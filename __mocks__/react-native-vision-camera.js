@@ -1,6 +1,6 @@
 // Follows the hooks of VisionCamera 5 and the sessions under them.
 const { createElement, useEffect, useMemo, useRef } = require("react");
-const { Platform, View } = require("react-native");
+const { Dimensions, Platform, View } = require("react-native");
 const { fakeCamera } = require("@/testing/phone/fake-camera");
 const { disk } = require("@/testing/phone/fake-disk");
 const { fakePermissions } = require("@/testing/phone/fake-permissions");
@@ -91,6 +91,11 @@ function refusal(outputs) {
     : null;
 }
 
+function screenIsWide() {
+  const { width, height } = Dimensions.get("window");
+  return width > height;
+}
+
 exports.Camera = function Camera(props) {
   const latest = useRef(props);
   latest.current = props;
@@ -100,9 +105,14 @@ exports.Camera = function Camera(props) {
   useEffect(() => {
     if (fakeCamera.session)
       throw new Error("A second camera unbinds the first");
+    const wideAtStart = screenIsWide();
     fakeCamera.session = {
       get props() {
         return latest.current;
+      },
+      // iOS looks at the screen again only when the phone itself is turned.
+      get wide() {
+        return Platform.OS === "ios" ? wideAtStart : screenIsWide();
       },
       deliver(frame) {
         const output = latest.current.outputs.find(({ onFrame }) => onFrame);

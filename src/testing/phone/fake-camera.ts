@@ -3,6 +3,8 @@ import { phone } from "./fake-phone";
 
 export interface FakeSession {
   readonly props: Record<string, unknown>;
+  /** Whether its pictures are in landscape, while the phone is held still. */
+  readonly wide: boolean;
   /** Hands a frame to the frame worklet, as the camera's thread would. */
   deliver(frame: Frame): void;
   interrupt(reason: InterruptionReason): void;

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Camera, usePhotoOutput } from "react-native-vision-camera";
 import {
   readLooseFile,
@@ -14,7 +14,7 @@ const PHOTO = {
   containerFormat: "jpeg",
 } as const;
 
-export function PhotoCamera({ onState }: PhotoCameraProps) {
+function Session({ onState }: PhotoCameraProps) {
   const output = usePhotoOutput(PHOTO);
   const outputs = useMemo(() => [output], [output]);
 
@@ -54,4 +54,14 @@ export function PhotoCamera({ onState }: PhotoCameraProps) {
       onInterruptionEnded={ready}
     />
   );
+}
+
+/**
+ * On iOS the library notices a turned screen only when the phone itself turns.
+ * A screen that locks to portrait would leave the photo a quarter turn off the
+ * gravity reading, so the camera starts again.
+ */
+export function PhotoCamera(props: PhotoCameraProps) {
+  const { width, height } = useWindowDimensions();
+  return <Session key={width > height ? "wide" : "tall"} {...props} />;
 }
