@@ -25,7 +25,7 @@ const GLOBALS = words(`
 
 /** Globals that exist once their package is in the bundle. */
 const POLYFILLS = {
-  TextDecoder: "fast-text-encoding",
+  TextDecoder: "@bacons/text-decoder",
   crypto: "react-native-get-random-values",
 };
 
