@@ -1,9 +1,7 @@
 // Takes each camera frame through MoveNet and the rules, off the main thread.
 import moveNet from "@assets/models/movenet-lightning.tflite";
 import { expose } from "comlink";
-import { withLongSide } from "@/core/geometry/fit";
 import {
-  type CameraFrame,
   createEstimation,
   cropsFor,
   inputFor,
@@ -13,11 +11,11 @@ import { decodeMoveNet } from "@/core/pose/movenet";
 import type { Opinion, Question } from "@/core/pose/opinion";
 import { createScorekeeper, scoreFrame } from "@/core/pose/scorekeeper";
 import { loadModel } from "./model.web";
-import { STILL_LONG_SIDE, STILL_QUALITY } from "./pose-feed";
+import { copyOf, pixelsOf, stillOf } from "./pixels.web";
 import type { Report } from "./use-delivery";
 
 export interface Job {
-  readonly picture: ImageBitmap;
+  readonly picture: VideoFrame;
   readonly timestampMs: number;
   readonly source: string;
   /** Names the mounted hook. Another one starts with no best. */
@@ -27,8 +25,6 @@ export interface Job {
 }
 
 const loading = loadModel(moveNet);
-const canvas = new OffscreenCanvas(1, 1);
-const context = canvas.getContext("2d", { willReadFrequently: true })!;
 
 function createRun(owner: string) {
   const post = {
@@ -43,48 +39,11 @@ function createRun(owner: string) {
     owner,
     post,
     estimation,
-    keeper: createScorekeeper<OffscreenCanvas>(),
+    keeper: createScorekeeper<ImageData>(),
   };
 }
 
 let run = createRun("");
-
-function readFrame({ picture, timestampMs, source }: Job): CameraFrame {
-  const { width, height } = picture;
-  if (canvas.width !== width || canvas.height !== height)
-    Object.assign(canvas, { width, height });
-  context.drawImage(picture, 0, 0);
-  picture.close();
-  const words = new Int32Array(
-    context.getImageData(0, 0, width, height).data.buffer,
-  );
-  return {
-    words,
-    width,
-    height,
-    stride: width,
-    bgra: false,
-    timestampMs,
-    source,
-  };
-}
-
-function takeStill(): OffscreenCanvas {
-  const { width, height } = withLongSide(canvas, STILL_LONG_SIDE);
-  const still = new OffscreenCanvas(width, height);
-  const brush = still.getContext("2d", { willReadFrequently: true })!;
-  brush.imageSmoothingQuality = "medium";
-  brush.drawImage(canvas, 0, 0, width, height);
-  return still;
-}
-
-async function encode(still: OffscreenCanvas): Promise<ArrayBuffer> {
-  const jpeg = await still.convertToBlob({
-    type: "image/jpeg",
-    quality: STILL_QUALITY,
-  });
-  return jpeg.arrayBuffer();
-}
 
 async function analyse(
   job: Job,
@@ -93,7 +52,19 @@ async function analyse(
   if (run.owner !== job.owner) run = createRun(job.owner);
   const { post, estimation, keeper } = run;
   Object.assign(post, { question: null, opinion: job.opinion });
-  const frame = readFrame(job);
+  const { picture, timestampMs, source } = job;
+  const pixels = await pixelsOf(picture).finally(() => picture.close());
+  const { width, height } = pixels;
+  const words = new Int32Array(pixels.data.buffer);
+  const frame = {
+    words,
+    width,
+    height,
+    stride: width,
+    bgra: false,
+    timestampMs,
+    source,
+  };
   const found = [];
   for (const crop of cropsFor(estimation, frame)) {
     found.push(
@@ -103,10 +74,10 @@ async function analyse(
   const pose = poseFrom(estimation, frame, found);
   const { question } = post;
   const { best, ...outcome } = scoreFrame(keeper, job.round, frame, pose, {
-    take: takeStill,
-    release: (still) => (still.width = 0),
+    take: () => copyOf(pixels),
+    release() {},
   });
-  const encoded = best && { held: best.held, still: await encode(best.still) };
+  const encoded = best && { held: best.held, still: await stillOf(best.still) };
   return { report: { ...outcome, best: encoded }, question };
 }
 

@@ -3,6 +3,15 @@ import type { PoseFeed } from "./pose-feed";
 import { type Delivery, useDelivery } from "./use-delivery";
 import { poseWorkers } from "./workers.web";
 
+/** Null for a moment while a stream starts or changes. */
+function pictureOf(video: HTMLVideoElement): VideoFrame | null {
+  try {
+    return new VideoFrame(video);
+  } catch {
+    return null;
+  }
+}
+
 /** Analyses the newest frame whenever the last one is done, until `stopped`. */
 async function pump(
   video: HTMLVideoElement,
@@ -15,19 +24,21 @@ async function pump(
   const nextFrame = () =>
     new Promise((resolve) => video.requestVideoFrameCallback(resolve));
   let arrival = nextFrame();
-  while (!stopped.aborted) {
+  for (;;) {
     await arrival;
+    if (stopped.aborted) return;
     arrival = nextFrame();
-    const timestampMs = Date.now();
-    const round = delivery.round();
-    const source = `${mount} ${(video.srcObject as MediaStream | null)?.id}`;
-    // A video has no picture for a moment while its stream starts or changes.
-    const picture = await createImageBitmap(video).catch(() => null);
+    const picture = pictureOf(video);
     if (!picture) continue;
-    if (stopped.aborted) return picture.close();
-    delivery.deliver(
-      await analyse({ picture, timestampMs, source, owner, round }),
-    );
+    const report = await analyse({
+      picture,
+      owner,
+      timestampMs: Date.now(),
+      round: delivery.round(),
+      source: `${mount} ${(video.srcObject as MediaStream | null)?.id}`,
+    });
+    // In a later task, so that the worker has its next frame before the screen draws this one.
+    setTimeout(() => delivery.deliver(report));
   }
 }
 
