@@ -6,7 +6,8 @@ import { useLiveView } from "@/features/measure/store/live-view";
 import { colors, space } from "@/theme/tokens";
 
 const NO_ANGLE = "–";
-const HEIGHT = 100;
+/** iOS keeps a font's whole descent and cuts the top, so 96 pt figures need this much. */
+const HEIGHT = 106;
 
 function LiveReading() {
   const { t } = useTranslation("measure");
