@@ -49,7 +49,13 @@ export function Chips<T extends string | number>({
             onPress={() => chosen || onChange(option)}
             style={[styles.chip, { backgroundColor: fill, borderColor: line }]}
           >
-            <AppText variant="label" color={ink} centered>
+            <AppText
+              variant="label"
+              color={ink}
+              centered
+              // Beside the camera, a second row would shrink the picture.
+              maxFontSizeMultiplier={look === "room" ? 1.3 : 2}
+            >
               {labelOf(option)}
             </AppText>
           </Touchable>

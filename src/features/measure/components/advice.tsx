@@ -18,7 +18,12 @@ export function FirstHint() {
   const { t } = useTranslation("measure");
   return (
     <View style={styles.card}>
-      <AppText variant="caption" color={colors.onRoom} style={styles.words}>
+      <AppText
+        variant="caption"
+        color={colors.onRoom}
+        maxFontSizeMultiplier={1.3}
+        style={styles.words}
+      >
         {t("firstHint")}
       </AppText>
       <Button
@@ -53,6 +58,7 @@ export function ModeSuggestion({ mode }: { readonly mode: Mode }) {
 const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: space.sm,
     marginHorizontal: space.sm,
@@ -61,6 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.pill,
   },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexBasis: 180 },
   button: { minHeight: sizes.touch },
 });
