@@ -38,7 +38,7 @@ export const colors = {
   greyLine: "#A3ADB2",
 } as const;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20 } as const;
 
 export const radii = { field: 12, button: 14, card: 16, round: 999 } as const;
 
