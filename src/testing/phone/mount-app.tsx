@@ -1,12 +1,23 @@
-import { act, render, screen, fireEvent } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "../../../App";
 
-/** Lets the fakes' timers and promises run. */
-export const settle = (ms = 20) =>
-  act(() => new Promise<void>((resolve) => setTimeout(resolve, ms)));
+/** A render, its effects and a fake's answer each take a turn, however slow. */
+const TURNS = 10;
+
+/**
+ * Lets the fakes' timers and promises run. Waiting inside `act` would merge
+ * renders that a phone makes apart, such as those around a permission prompt.
+ */
+export async function settle(ms = 20): Promise<void> {
+  for (let turn = 0; turn < TURNS; turn++) {
+    await new Promise((resolve) => setTimeout(resolve, ms / TURNS));
+  }
+}
 
 /** Launches the whole app on the fake phone. */
 export async function mountApp(): Promise<void> {
+  // The app renders when its own timers say, so React must not ask for `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<App />);
   // A recovered take's Summary may cover the tabs at once.
   await screen.findAllByRole(
