@@ -7,7 +7,7 @@ import { storedValue } from "./stored-value";
 export interface RecordList<T> {
   /** A hook over every record, in the order they were added. */
   readonly useAll: UseBoundStore<StoreApi<readonly T[]>>;
-  all(): readonly T[];
+  readonly all: () => readonly T[];
   find(id: string): T | undefined;
   /** Adds or replaces. False when the change is held in memory only. */
   put(record: T): boolean;
