@@ -1,7 +1,7 @@
 import type { DancerPose, Stance } from "./skeleton";
 
 /** Standing with her feet a little apart. */
-export const STANDING_DEG = 10;
+const STANDING_DEG = 10;
 
 export type Step =
   | {
