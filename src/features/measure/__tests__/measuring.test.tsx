@@ -1,5 +1,6 @@
 import { Skia } from "@shopify/react-native-skia";
 import { act, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { files } from "@/core/device/files";
 import { sessions } from "@/core/records/sessions";
 import { fakeCamera } from "@/testing/phone/fake-camera";
@@ -158,4 +159,21 @@ test("a model that fails says so, and can be tried again", async () => {
   await tap("Try again");
   await hold(45);
   expect(shownBest()).toBe("45.0°");
+});
+
+test("frames redraw the reading, and not the screen", async () => {
+  await openStudio();
+  const { props } = fakeCamera.session;
+  await dance([20, 50, 80]);
+  expect(screen.getByLabelText("Leg angle 80.0°")).toBeTruthy();
+  expect(fakeCamera.session.props).toBe(props);
+});
+
+test("the reading's line is high enough that iOS does not cut its top", async () => {
+  await openStudio();
+  await dance([88]);
+  const { style } = screen.getByText("88").props;
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  // The font's descent, 0.400 em, under its degree sign, 0.688 em.
+  expect(lineHeight).toBeGreaterThanOrEqual(1.088 * fontSize);
 });
