@@ -13,6 +13,25 @@ declare const ReactNativeWebView: { postMessage(text: string): void };
 /** Keeps each message short, whatever the size of an index or a track. */
 const READ_PIECE_BYTES = 1 << 19;
 
+const RELEASE_EVERY_BYTES = 8 << 20;
+let unreleasedBytes = 0;
+
+/**
+ * Each piece arrives as a script, and V8 caches scripts for minutes, which adds
+ * up to twice the take. Its only cue to drop them that a page can give is an
+ * allocation that fails, so this asks for 32 GB. iOS refuses the length outright.
+ */
+function releaseReceived(bytes: number): void {
+  unreleasedBytes += bytes;
+  if (unreleasedBytes < RELEASE_EVERY_BYTES) return;
+  unreleasedBytes = 0;
+  try {
+    void new ArrayBuffer(2 ** 35 - 1).byteLength;
+  } catch {
+    // As intended.
+  }
+}
+
 const link = textLink((text) => ReactNativeWebView.postMessage(text));
 Object.assign(window, { [PAGE_INBOX]: link.receive });
 const host = wrap<ExportHost>(link.endpoint);
@@ -26,6 +45,7 @@ const io: ExportIo<Uint8Array> = {
       if (piece.length === 0) throw new Error("The file ended early");
       bytes.set(piece, at - start);
       at += piece.length;
+      releaseReceived(piece.length);
     }
     return bytes;
   },
