@@ -71,13 +71,12 @@ module.exports = (env, { mode }) => ({
         { from: "node_modules/@litertjs/core/wasm", to: "litert" },
         { from: "assets/fonts", to: "fonts" },
         "web/icon.png",
-      ].map((pattern) => ({
-        ...(typeof pattern === "string" ? { from: pattern } : pattern),
-        info: { minimized: true },
-      })),
+      ],
     }),
   ],
-  optimization: { minimize: mode === "production" && !env.WEBPACK_SERVE },
+  // The default minifier miscompiles a hook that it inlines. Unminified, the
+  // published build is also the one that the tests run.
+  optimization: { minimize: false },
   performance: false,
   stats: "errors-warnings",
   devServer: {
