@@ -8,7 +8,7 @@ import {
 } from "react-native-vision-camera";
 import { usePoseOutput } from "@/core/device/pose-feed/frame-output.native";
 import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
-import type { CameraFault, LiveCameraProps } from "./index";
+import type { CameraFault, LiveCameraProps } from "./contract";
 import { usePhoneRecorder } from "./use-phone-recorder.native";
 import { VIDEO_FPS } from "./video-format";
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useVideoFeed } from "@/core/device/pose-feed/video-feed.web";
-import type { Facing, LiveCameraProps } from "./index";
+import type { Facing, LiveCameraProps } from "./contract";
 import { recorderFor } from "./recorder.web";
 import { StreamView } from "./stream-view.web";
 import { useCameraStream } from "./use-camera-stream.web";

@@ -4,7 +4,7 @@ import type {
   Recorder as NativeRecorder,
 } from "react-native-vision-camera";
 import { absolutePath } from "@/core/device/files/paths.native";
-import type { Recording, RecordingEnd, RecordingRequest } from "./index";
+import type { Recording, RecordingEnd, RecordingRequest } from "./contract";
 
 export interface PhoneRecording extends Recording {
   /** Stops it because something else took the camera or the microphone. */

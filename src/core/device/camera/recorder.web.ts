@@ -4,7 +4,7 @@ import type {
   Recording,
   RecordingEnd,
   RecordingRequest,
-} from "./index";
+} from "./contract";
 import { stopTracks } from "./use-camera-stream.web";
 import { VIDEO_BITS_PER_SECOND, VIDEO_FPS } from "./video-format";
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import type { CameraFault } from "./index";
+import type { CameraFault } from "./contract";
 
 export type CameraStream =
   | { readonly kind: "opening" }

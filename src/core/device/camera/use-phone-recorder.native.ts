@@ -6,7 +6,7 @@ import {
 } from "react-native-vision-camera";
 import { createStore } from "zustand";
 import { until } from "@/core/device/waiting";
-import type { Recorder } from "./index";
+import type { Recorder } from "./contract";
 import { recordFrom, type PhoneRecording } from "./recorder.native";
 import { VIDEO_BITS_PER_SECOND, VIDEO_SIZE } from "./video-format";
 

@@ -1,6 +1,6 @@
 import * as fs from "@dr.pogodin/react-native-fs";
 import { fromByteArray, toByteArray } from "base64-js";
-import type { FileStore } from "./index";
+import type { FileStore } from "./contract";
 import { absolutePath, DATA_ROOT, fileUrl, writablePath } from "./paths.native";
 
 const exists = (path: string) => fs.exists(absolutePath(path));

@@ -1,5 +1,5 @@
 import { wrap } from "comlink";
-import type { FileStore } from "./index";
+import type { FileStore } from "./contract";
 import { fileAt, folderAt, whenMissing } from "./opfs.web";
 import type { Writer } from "./writer-worker.web";
 

@@ -8,7 +8,7 @@ import {
   type PermissionStatus,
 } from "react-native-permissions";
 import { fileUrl } from "@/core/device/files/paths.native";
-import type { Gallery, GalleryAccess, GalleryAnswer } from "./index";
+import type { Gallery, GalleryAccess, GalleryAnswer } from "./contract";
 
 /**
  * Android 10 and later need none, and 13 refuses these outright. Up to 9 the

@@ -1,5 +1,5 @@
 import { files } from "@/core/device/files";
-import type { Gallery } from "./index";
+import type { Gallery } from "./contract";
 
 /** Long enough for any browser to have begun the download. */
 const ADDRESS_LIFE_MS = 60_000;

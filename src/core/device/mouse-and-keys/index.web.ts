@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import type { View } from "react-native";
 import type { Point } from "@/core/geometry/point";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 const STEPS: Partial<Record<string, Point>> = {
   ArrowLeft: { x: -1, y: 0 },

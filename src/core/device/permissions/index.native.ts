@@ -6,7 +6,7 @@ import {
   request,
   type PermissionStatus,
 } from "react-native-permissions";
-import type { Access, Permissions, Sensor } from "./index";
+import type { Access, Permissions, Sensor } from "./contract";
 
 function permissionFor(sensor: Sensor) {
   const { IOS, ANDROID } = PERMISSIONS;

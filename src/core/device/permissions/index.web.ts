@@ -1,4 +1,4 @@
-import type { Access, Permissions } from "./index";
+import type { Access, Permissions } from "./contract";
 
 const ACCESS: Record<PermissionState, Access> = {
   granted: "granted",

@@ -5,7 +5,7 @@ import {
   readLooseFile,
   removeLooseFiles,
 } from "@/core/device/photo-picker/loose-file.native";
-import type { PhotoCameraProps } from "./index";
+import type { PhotoCameraProps } from "./contract";
 
 // The sensor's own 4:3 shape, to which the 35 mm equivalent refers. iOS would
 // write HEIC by default, which Skia cannot read.

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { StreamView } from "@/core/device/camera/stream-view.web";
 import { useCameraStream } from "@/core/device/camera/use-camera-stream.web";
 import { jpegOf } from "@/core/device/photo-decoder/jpeg-of.web";
-import type { PhotoCameraProps } from "./index";
+import type { PhotoCameraProps } from "./contract";
 
 /** A phone sensor's own 4:3 shape, to which the assumed lens refers. */
 const WANTED = { facingMode: "environment", width: 2048, height: 1536 };

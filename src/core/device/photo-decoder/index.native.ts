@@ -1,7 +1,7 @@
 import { FilterMode, MipmapMode, Skia } from "@shopify/react-native-skia";
 import { decodeImage } from "@/core/overlay/decode-image";
 import { renderJpeg } from "@/core/overlay/render-jpeg";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 export const uprightJpeg: typeof contract.uprightJpeg = async (
   bytes,

@@ -1,4 +1,4 @@
-import type * as contract from "./index";
+import type * as contract from "./contract";
 import { jpegOf } from "./jpeg-of.web";
 
 // The browser decodes off the main thread and gives the memory back. Skia's

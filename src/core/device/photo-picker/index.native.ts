@@ -1,7 +1,7 @@
 import { CachesDirectoryPath, readdir } from "@dr.pogodin/react-native-fs";
 import { Platform } from "react-native";
 import { launchImageLibrary } from "react-native-image-picker";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 import { readLooseFile, removeLooseFiles } from "./loose-file.native";
 
 /**

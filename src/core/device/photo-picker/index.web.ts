@@ -1,4 +1,4 @@
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 function chooseFile(): Promise<File | undefined> {
   const input = document.createElement("input");

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import Video, { type VideoRef } from "react-native-video";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 const FRAME_MS = 33;
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 export const VideoSurface: typeof contract.VideoSurface = ({
   ref,

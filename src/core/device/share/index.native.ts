@@ -1,6 +1,6 @@
 import Share, { type ShareOptions } from "react-native-share";
 import { fileUrl } from "@/core/device/files/paths.native";
-import type { ShareSheet } from "./index";
+import type { ShareSheet } from "./contract";
 
 async function open(options: ShareOptions) {
   await Share.open({ ...options, failOnCancel: false });

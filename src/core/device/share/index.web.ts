@@ -1,5 +1,5 @@
 import { fileAt } from "@/core/device/files/opfs.web";
-import type { ShareSheet } from "./index";
+import type { ShareSheet } from "./contract";
 
 /** Dismissed by the dancer, or open already. */
 const HARMLESS = ["AbortError", "InvalidStateError"];

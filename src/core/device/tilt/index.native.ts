@@ -1,6 +1,6 @@
 import { SensorType, useAnimatedSensor } from "react-native-reanimated";
 import { tiltFromGravity } from "@/core/geometry/tilt";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 const CONFIG = { interval: 20, adjustToInterfaceOrientation: false };
 

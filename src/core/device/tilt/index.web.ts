@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { tiltFromGravity, type Vector } from "@/core/geometry/tilt";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 interface SafariOrientation {
   requestPermission?: () => Promise<PermissionState>;

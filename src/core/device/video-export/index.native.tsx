@@ -8,7 +8,7 @@ import { hostExportPage, PAGE_URL } from "@/core/export/bridge";
 import { failure } from "@/core/export/job";
 import { supervise } from "@/core/export/supervise";
 import { colors } from "@/theme/tokens";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 export const startExport: typeof contract.startExport = (
   job,

@@ -3,7 +3,7 @@ import { fileAt } from "@/core/device/files/opfs.web";
 import { burnIn } from "@/core/export/burn-in";
 import type { ExportInput } from "@/core/export/job";
 import { supervise } from "@/core/export/supervise";
-import type * as contract from "./index";
+import type * as contract from "./contract";
 
 const FILL = { width: "100%", height: "100%" };
 

@@ -7,4 +7,4 @@ export type PickedPhoto =
  * The chosen file with its metadata, unless it is over `maxBytes`. The original
  * is left alone, and no copy stays behind. Rejects when it cannot be read.
  */
-export function pickPhoto(maxBytes: number): Promise<PickedPhoto>;
+export declare function pickPhoto(maxBytes: number): Promise<PickedPhoto>;

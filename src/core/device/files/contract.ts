@@ -35,4 +35,4 @@ export interface FileStore {
   openUri(path: string): Promise<OpenedUri>;
 }
 
-export const files: FileStore;
+export declare const files: FileStore;

@@ -21,4 +21,4 @@ export interface PhotoCameraProps {
  * The main back lens at 1×, showing its whole picture in its parent. It runs
  * for as long as it is mounted; mount one camera at a time.
  */
-export function PhotoCamera(props: PhotoCameraProps): ReactNode;
+export declare function PhotoCamera(props: PhotoCameraProps): ReactNode;

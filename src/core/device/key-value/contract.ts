@@ -1,4 +1,4 @@
 import type { MMKV } from "react-native-mmkv";
 
 /** Any call may throw. On a phone, `files.prepare` must have finished first. */
-export function keyValueStore(): MMKV;
+export declare function keyValueStore(): MMKV;

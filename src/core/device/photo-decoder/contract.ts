@@ -9,7 +9,7 @@ export interface UprightJpeg {
  * The picture turned upright, at the size that `sizeFor` gives it, on white and
  * without metadata. It is `refused` when `sizeFor` gives none.
  */
-export function uprightJpeg(
+export declare function uprightJpeg(
   bytes: Uint8Array,
   sizeFor: (upright: Size) => Size | null,
 ): Promise<UprightJpeg | "refused" | "undecodable">;

@@ -50,7 +50,7 @@ export interface LiveCameraProps {
  * Runs for as long as it is mounted; mount one camera at a time. It fills its
  * parent, which should have the shape of the feed's frames.
  */
-export function LiveCamera(props: LiveCameraProps): ReactNode;
+export declare function LiveCamera(props: LiveCameraProps): ReactNode;
 
 /** Whether the preview is a mirror image of the frames and the recording. */
-export function previewIsFlipped(facing: Facing): boolean;
+export declare function previewIsFlipped(facing: Facing): boolean;

@@ -21,4 +21,4 @@ export interface Gallery {
   add(path: string, kind: "video" | "photo"): Promise<GalleryAnswer>;
 }
 
-export const gallery: Gallery;
+export declare const gallery: Gallery;

@@ -1,10 +1,10 @@
 import type { Tilt } from "@/core/geometry/tilt";
 
 /** Call from a tap: Safari asks before it reports motion. Never rejects. */
-export function askForTilt(): Promise<void>;
+export declare function askForTilt(): Promise<void>;
 
 /**
  * Listens while mounted. The function gives the back camera's tilt at that
  * moment, for a picture that is upright on the screen, or null without a sensor.
  */
-export function useTiltReader(): () => Tilt | null;
+export declare function useTiltReader(): () => Tilt | null;

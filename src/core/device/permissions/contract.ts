@@ -11,4 +11,4 @@ export interface Permissions {
   readonly openSettings: (() => Promise<void>) | null;
 }
 
-export const permissions: Permissions;
+export declare const permissions: Permissions;

@@ -20,7 +20,7 @@ export interface RunningExport {
   readonly ended: Promise<ExportOutcome>;
 }
 
-export function startExport(
+export declare function startExport(
   job: ExportJob,
   paths: ExportPaths,
   onProgress: (share: number) => void,

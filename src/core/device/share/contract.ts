@@ -15,4 +15,4 @@ export interface ShareSheet {
   offerLink(url: string): Promise<"closed" | "copied">;
 }
 
-export const shareSheet: ShareSheet;
+export declare const shareSheet: ShareSheet;

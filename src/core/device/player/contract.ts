@@ -18,4 +18,4 @@ export interface VideoSurfaceProps {
 }
 
 /** The whole picture, centred in its parent, with no controls of its own. */
-export const VideoSurface: (props: VideoSurfaceProps) => ReactNode;
+export declare const VideoSurface: (props: VideoSurfaceProps) => ReactNode;

@@ -1,2 +1,0 @@
-/** Keeps the screen on while any caller passes true. */
-export function useKeepAwake(active: boolean): void;
