@@ -8,6 +8,8 @@ const PUBLISHED_UNCOMPILED = [
   "@shopify/react-native-skia",
   "exifreader",
   "lucide-react-native",
+  "p-queue",
+  "p-timeout",
   "react-error-boundary",
   "uuid",
 ];
