@@ -2,7 +2,7 @@
 const { wrap } = require("comlink");
 const { Component, createElement } = require("react");
 const { View } = require("react-native");
-const { PAGE_INBOX, textLink } = require("@/core/export/bridge");
+const { PAGE_INBOX, textLink } = require("@/core/video-export/bridge");
 const { fakeWebView } = require("@/testing/phone/fake-web-view");
 
 class WebView extends Component {

@@ -5,7 +5,7 @@ const path = require("node:path");
 const { buildSync } = require("esbuild");
 
 const ROOT = path.join(__dirname, "..");
-const MODULE = path.join(ROOT, "src/core/export/page.generated.js");
+const MODULE = path.join(ROOT, "src/core/video-export/page.generated.js");
 
 const STYLE =
   "html,body,canvas{display:block;width:100%;height:100%;margin:0;object-fit:contain}";
@@ -17,7 +17,7 @@ const allow = (source) =>
 function exportPageHtml() {
   const script = buildSync({
     absWorkingDir: ROOT,
-    entryPoints: ["src/core/export/page.ts"],
+    entryPoints: ["src/core/video-export/page.ts"],
     bundle: true,
     minify: true,
     write: false,

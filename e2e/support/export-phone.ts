@@ -1,6 +1,6 @@
 import fs from "node:fs";
-import { hostExportPage, PAGE_URL } from "@/core/export/bridge";
-import { supervise } from "@/core/export/supervise";
+import { hostExportPage, PAGE_URL } from "@/core/video-export/bridge";
+import { supervise } from "@/core/video-export/supervise";
 import { exportPageHtml } from "../../scripts/export-page";
 
 let html;

@@ -11,7 +11,7 @@ import { SummaryScreen } from "@/features/history/screens/summary-screen";
 import { EditorScreen } from "@/features/protractor/screens/editor-screen";
 import { PhotoScreen } from "@/features/protractor/screens/photo-screen";
 import { colors } from "@/theme/tokens";
-import type { StackRoutes } from "./routes";
+import type { StackRoutes } from "@/core/routes";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -8,7 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
 import { colors, radii, sizes, space } from "@/theme/tokens";
-import type { TabRoutes } from "./routes";
+import type { TabRoutes } from "@/core/routes";
 
 const ICONS = {
   Measure: PersonStanding,

@@ -1,7 +1,7 @@
 import { files } from "@/core/device/files";
 import { newId } from "@/core/records/fields";
 import { shareFolderOf } from "@/core/records/record-files";
-import { probeVideo } from "@/core/records/video-file";
+import { probeVideo } from "@/core/records/probe-video";
 import { formatOf, outgoingName, type OutgoingFile } from "./outgoing-file";
 
 // What leaves the app is a copy, `share/RECORD/TIME-TAG/NAME`. It bears the name

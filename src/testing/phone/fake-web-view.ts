@@ -1,5 +1,5 @@
 import type { Remote } from "comlink";
-import type { ExportHost } from "@/core/export/bridge";
+import type { ExportHost } from "@/core/video-export/bridge";
 import { phone } from "./fake-phone";
 
 /** Node has no WebCodecs, so a test plays the export page over the real bridge. */

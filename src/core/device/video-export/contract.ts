@@ -4,7 +4,7 @@ import type {
   ExportJob,
   ExportOutcome,
   ExportStop,
-} from "@/core/export/job";
+} from "@/core/video-export/job";
 
 /** The app's relative paths. The output must exist already, empty. */
 export type ExportPaths = Readonly<Record<ExportInput | "output", string>>;

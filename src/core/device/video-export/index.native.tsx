@@ -4,9 +4,9 @@ import { createRef } from "react";
 import { StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
 import { absolutePath } from "@/core/device/files/paths.native";
-import { hostExportPage, PAGE_URL } from "@/core/export/bridge";
-import { failure } from "@/core/export/job";
-import { supervise } from "@/core/export/supervise";
+import { hostExportPage, PAGE_URL } from "@/core/video-export/bridge";
+import { failure } from "@/core/video-export/job";
+import { supervise } from "@/core/video-export/supervise";
 import { colors } from "@/theme/tokens";
 import type * as contract from "./contract";
 

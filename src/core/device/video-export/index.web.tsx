@@ -1,8 +1,8 @@
 import { files } from "@/core/device/files";
 import { fileAt } from "@/core/device/files/opfs.web";
-import { burnIn } from "@/core/export/burn-in";
-import type { ExportInput } from "@/core/export/job";
-import { supervise } from "@/core/export/supervise";
+import { burnIn } from "@/core/video-export/burn-in";
+import type { ExportInput } from "@/core/video-export/job";
+import { supervise } from "@/core/video-export/supervise";
 import type * as contract from "./contract";
 
 const FILL = { width: "100%", height: "100%" };

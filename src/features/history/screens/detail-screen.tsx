@@ -19,7 +19,7 @@ import { useKeyboardShown } from "@/features/history/hooks/use-keyboard-shown";
 import { SessionPlayer } from "@/features/video/components/session-player";
 import { SharingBar } from "@/features/video/components/sharing-bar";
 import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/core/routes";
 
 interface DetailProps {
   readonly session: Session;

@@ -14,7 +14,7 @@ import { SessionLayout } from "@/features/history/components/session-layout";
 import { VideoWarning } from "@/features/history/components/video-warning";
 import { SharingBar } from "@/features/video/components/sharing-bar";
 import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/core/routes";
 
 type ScreenProps = StackScreenProps<"SessionSummary">;
 

@@ -5,7 +5,7 @@ import { closeTake, deleteSession } from "@/core/records/session-actions";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
 import { takes } from "@/core/records/takes";
-import { probeVideo } from "@/core/records/video-file";
+import { probeVideo } from "@/core/records/probe-video";
 import { saveToGallery } from "@/core/sharing/save-to-gallery";
 import { shareFile } from "@/core/sharing/share";
 import { launch } from "@/navigation/launch";

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
 import { takes } from "@/core/records/takes";
-import { probeVideo } from "@/core/records/video-file";
+import { probeVideo } from "@/core/records/probe-video";
 import { fakeCamera } from "@/testing/phone/fake-camera";
 import { disk } from "@/testing/phone/fake-disk";
 import { fakePermissions } from "@/testing/phone/fake-permissions";

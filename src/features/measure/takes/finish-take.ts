@@ -10,7 +10,7 @@ import {
 } from "@/core/records/session-actions";
 import { holdsAngle, sessions } from "@/core/records/sessions";
 import { takes, type Take } from "@/core/records/takes";
-import { probeVideo, type VideoProbe } from "@/core/records/video-file";
+import { probeVideo, type VideoProbe } from "@/core/records/probe-video";
 import {
   earlierBestStands,
   withDuration,

@@ -12,7 +12,7 @@ import { EditorPanel } from "@/features/protractor/components/editor-panel";
 import { EditorStage } from "@/features/protractor/components/editor-stage";
 import { useEditor } from "@/features/protractor/hooks/use-editor";
 import { useSubject, type Subject } from "@/features/protractor/store/subject";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/core/routes";
 import { space } from "@/theme/tokens";
 
 interface WorkbenchProps {

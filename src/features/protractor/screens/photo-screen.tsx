@@ -6,7 +6,7 @@ import { CameraGate } from "@/components/camera-gate";
 import { CameraRoom } from "@/components/camera-room";
 import { IconButton } from "@/components/icon-button";
 import { PhotoViewfinder } from "@/features/protractor/components/photo-viewfinder";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/core/routes";
 import { colors, sizes, space } from "@/theme/tokens";
 
 export function PhotoScreen({ navigation }: StackScreenProps<"PhotoCapture">) {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { files } from "@/core/device/files";
 import { startExport } from "@/core/device/video-export";
-import type { ExportFault, ExportStop } from "@/core/export/job";
+import type { ExportFault, ExportStop } from "@/core/video-export/job";
 import type { Session } from "@/core/records/sessions";
 import { makeExport, type DrawnVersion } from "./make-export";
 

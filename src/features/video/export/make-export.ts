@@ -7,7 +7,7 @@ import {
   type ExportJob,
   type ExportOutcome,
   type ExportStop,
-} from "@/core/export/job";
+} from "@/core/video-export/job";
 import { angleText } from "@/core/records/angle-text";
 import { newId } from "@/core/records/fields";
 import {
@@ -17,7 +17,7 @@ import {
 } from "@/core/records/record-files";
 import type { Session, VideoVersion } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
-import { probeVideo } from "@/core/records/video-file";
+import { probeVideo } from "@/core/records/probe-video";
 import { i18n } from "@/i18n/i18n";
 
 export type DrawnVersion = Exclude<VideoVersion, "original">;

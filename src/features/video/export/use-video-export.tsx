@@ -7,7 +7,7 @@ import {
 } from "react";
 import { useAppInFront } from "@/core/device/app-state";
 import { useKeepAwake } from "@/core/device/keep-awake";
-import { failure } from "@/core/export/job";
+import { failure } from "@/core/video-export/job";
 import type { Session } from "@/core/records/sessions";
 import {
   startExportFlow,

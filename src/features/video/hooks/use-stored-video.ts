@@ -3,7 +3,7 @@ import type { OverlayTrack } from "@/core/overlay/track";
 import { openTrack } from "@/core/records/overlay-track";
 import { trackPathOf } from "@/core/records/record-files";
 import type { Session } from "@/core/records/sessions";
-import { probeVideo } from "@/core/records/video-file";
+import { probeVideo } from "@/core/records/probe-video";
 import type { Damage } from "@/features/video/domain/offering";
 
 export interface StoredVideo {

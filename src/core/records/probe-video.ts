@@ -1,6 +1,6 @@
 import type { Input } from "mediabunny";
 import { files } from "@/core/device/files";
-import { openVideo, skipTo } from "@/core/export/source";
+import { openVideo, skipTo } from "@/core/video-file/open-video";
 
 export type VideoProbe =
   | {

@@ -18,7 +18,11 @@ import {
   type ExportOutcome,
 } from "./job";
 import { mp4Output, soundCopy } from "./mp4";
-import { openVideo, skipTo, type VideoSource } from "./source";
+import {
+  openVideo,
+  skipTo,
+  type VideoSource,
+} from "@/core/video-file/open-video";
 import { bestMomentSpan, type Span } from "./span";
 
 const QUALITY = new Quality({ bitrate: VIDEO_BITS_PER_SEC });

@@ -8,7 +8,7 @@ import {
   Output,
 } from "mediabunny";
 import { fakeVideoBytes } from "@/testing/video-bytes";
-import { openVideo, skipTo } from "../source";
+import { openVideo, skipTo } from "../open-video";
 
 const SECONDS = 600;
 
