@@ -73,7 +73,7 @@ export function recordList<T extends { readonly id: string }>(
       forget();
       stored.load();
       if (damaged.length > 0) {
-        notify({ tone: "problem", text: i18n.t("storage.readFailed") });
+        notify({ tone: "problem", text: i18n.t("storage:readFailed") });
       }
     },
 

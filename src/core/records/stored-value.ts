@@ -63,7 +63,7 @@ export function storedValue<T>(
         // Told below, and tried again at the next save.
       }
       if (!wasRead) {
-        notify({ tone: "problem", text: i18n.t("storage.readFailed") });
+        notify({ tone: "problem", text: i18n.t("storage:readFailed") });
       }
     },
 
@@ -78,7 +78,7 @@ export function storedValue<T>(
         keyValueStore().set(key, JSON.stringify(value));
         return true;
       } catch {
-        notify({ tone: "problem", text: i18n.t("storage.writeFailed") });
+        notify({ tone: "problem", text: i18n.t("storage:writeFailed") });
         return false;
       }
     },

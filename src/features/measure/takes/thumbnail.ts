@@ -43,7 +43,7 @@ export function thumbnailWriter(id: string): ThumbnailWriter {
     try {
       await files.write(thumbnailPathOf(id), drawThumbnail(best, still));
     } catch {
-      notify({ tone: "problem", text: i18n.t("storage.writeFailed") });
+      notify({ tone: "problem", text: i18n.t("storage:writeFailed") });
     }
   }
 

@@ -83,7 +83,7 @@ export function useEditor(subject: Subject) {
       notify({ tone: "good", text: t("saved") });
       setFinished(true);
     } catch {
-      notify({ tone: "problem", text: t("common:storage.writeFailed") });
+      notify({ tone: "problem", text: t("storage:writeFailed") });
     }
   }
 
