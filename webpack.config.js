@@ -1,6 +1,7 @@
 const path = require("node:path");
 const CopyPlugin = require("copy-webpack-plugin");
 const HtmlPlugin = require("html-webpack-plugin");
+const TerserPlugin = require("terser-webpack-plugin");
 const webpack = require("webpack");
 
 const here = (...parts) => path.resolve(__dirname, ...parts);
@@ -74,9 +75,16 @@ module.exports = (env, { mode }) => ({
       ],
     }),
   ],
-  // The default minifier miscompiles a hook that it inlines. Unminified, the
-  // published build is also the one that the tests run.
-  optimization: { minimize: false },
+  optimization: {
+    // webpack 5.114's own minifier gives an inlined function's locals the names
+    // of live outer bindings, so esbuild minifies instead.
+    minimizer: [
+      new TerserPlugin({
+        minify: TerserPlugin.esbuildMinify,
+        terserOptions: { target: "es2022" },
+      }),
+    ],
+  },
   performance: false,
   stats: "errors-warnings",
   devServer: {
