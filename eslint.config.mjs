@@ -35,12 +35,15 @@ const MAY_IMPORT = {
     "core/notices",
   ],
   "core/sharing": [...BASE, "core"],
+  "core/sessions": [...BASE, "core"],
   components: [...BASE, ...PURE, "core/device", "core/log", "core/notices"],
   "features/video": BELOW_FEATURES,
   "features/protractor": BELOW_FEATURES,
   "features/settings": BELOW_FEATURES,
   "features/measure": [...BELOW_FEATURES, "features/video"],
-  "features/history": [...BELOW_FEATURES, "features/video"],
+  "features/history": BELOW_FEATURES,
+  "features/diagnostics": BELOW_FEATURES,
+  "features/session": [...BELOW_FEATURES, "features/video"],
   navigation: [...BELOW_FEATURES, "features"],
 };
 

@@ -6,8 +6,8 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect } from "react";
 import { takes } from "@/core/records/takes";
-import { DetailScreen } from "@/features/history/screens/detail-screen";
-import { SummaryScreen } from "@/features/history/screens/summary-screen";
+import { DetailScreen } from "@/features/session/screens/detail-screen";
+import { SummaryScreen } from "@/features/session/screens/summary-screen";
 import { EditorScreen } from "@/features/protractor/screens/editor-screen";
 import { PhotoScreen } from "@/features/protractor/screens/photo-screen";
 import { colors } from "@/theme/tokens";

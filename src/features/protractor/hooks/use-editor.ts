@@ -24,7 +24,7 @@ const exportPathOf = (id: string) => `scratch/${id}.jpg`;
 
 export function useEditor(subject: Subject) {
   const { id, createdAt, photo, opening, origin } = subject;
-  const { t } = useTranslation(["protractor", "common"]);
+  const { t } = useTranslation(["protractor", "common", "storage"]);
   const navigation = useNavigation();
   const angleText = useAngleText();
   const editing = useDraft(photo, opening);

@@ -12,10 +12,10 @@ import {
   useSession,
 } from "@/core/records/session-actions";
 import { NOTE_LIMIT, type Session } from "@/core/records/sessions";
-import { BestFrame } from "@/features/history/components/best-frame";
-import { ResultCard } from "@/features/history/components/result-card";
-import { SessionLayout } from "@/features/history/components/session-layout";
-import { useKeyboardShown } from "@/features/history/hooks/use-keyboard-shown";
+import { BestFrame } from "@/features/session/components/best-frame";
+import { ResultCard } from "@/features/session/components/result-card";
+import { SessionLayout } from "@/features/session/components/session-layout";
+import { useKeyboardShown } from "@/features/session/hooks/use-keyboard-shown";
 import { SessionPlayer } from "@/features/video/components/session-player";
 import { SharingBar } from "@/features/video/components/sharing-bar";
 import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";

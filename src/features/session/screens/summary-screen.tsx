@@ -8,10 +8,10 @@ import {
 } from "@/core/records/session-actions";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { useSettings } from "@/core/records/settings";
-import { BestFrame } from "@/features/history/components/best-frame";
-import { ResultCard } from "@/features/history/components/result-card";
-import { SessionLayout } from "@/features/history/components/session-layout";
-import { VideoWarning } from "@/features/history/components/video-warning";
+import { BestFrame } from "@/features/session/components/best-frame";
+import { ResultCard } from "@/features/session/components/result-card";
+import { SessionLayout } from "@/features/session/components/session-layout";
+import { VideoWarning } from "@/features/session/components/video-warning";
 import { SharingBar } from "@/features/video/components/sharing-bar";
 import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
 import type { StackScreenProps } from "@/core/routes";
