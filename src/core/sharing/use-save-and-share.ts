@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { onAppReturn } from "@/core/device/app-state";
 import { gallery } from "@/core/device/gallery";
+import { useTask } from "@/core/hooks/use-task";
+import { logError } from "@/core/log/error-log";
 import { confirm } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
 import { i18n } from "@/i18n/i18n";
@@ -48,10 +50,8 @@ export function useSaveAndShare<Content extends string>({
   savedBefore = [],
   onSaved,
 }: Subject<Content>): SaveAndShare {
-  const [busy, setBusy] = useState<Action | null>(null);
+  const [busy, runTask] = useTask<Action>();
   const [savedHere, setSavedHere] = useState<readonly Content[]>([]);
-  // A second tap can come before the buttons have been drawn as busy.
-  const running = useRef(false);
   const refused = useRef<Content>(null);
 
   const isSaved = (which: Content) =>
@@ -79,17 +79,12 @@ export function useSaveAndShare<Content extends string>({
   }
 
   function run(action: Action) {
-    if (running.current) return;
-    running.current = true;
-    setBusy(action);
-    void (action === "save" ? save() : share())
-      .catch(() =>
-        notify({ tone: "problem", text: i18n.t(`sharing:${action}Failed`) }),
-      )
-      .finally(() => {
-        running.current = false;
-        setBusy(null);
-      });
+    runTask(action, () =>
+      (action === "save" ? save() : share()).catch((error: unknown) => {
+        logError(`sharing.${action}`, error);
+        notify({ tone: "problem", text: i18n.t(`sharing:${action}Failed`) });
+      }),
+    );
   }
 
   // Back from the settings with access given, the refused save goes ahead.
