@@ -3,7 +3,8 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabRoutes = {
   Measure: undefined;
-  History: undefined;
+  /** With `sessionId`, History brings that new session into view. */
+  History: { readonly sessionId: string } | undefined;
   Protractor: undefined;
   Settings: undefined;
 };
@@ -12,6 +13,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SessionSummary: { readonly sessionId: string };
   SessionDetail: { readonly sessionId: string };
+  TechnicalDetails: undefined;
   PhotoCapture: undefined;
   ProtractorEditor: undefined;
 };
