@@ -16,12 +16,22 @@ export interface ScriptedPose {
   readonly scores?: Partial<Record<JointName, number>>;
   readonly person?: number;
   readonly confirmed?: boolean;
+  /** False for a plié and the like. By default, any pose from 20° up is one. */
+  readonly isExtension?: boolean;
   readonly direction?: Mode;
   readonly secondLook?: SecondLook;
 }
 
 /** One entry a frame: an angle, a pose in detail, or null for an empty room. */
 export type Script = readonly (number | ScriptedPose | null)[];
+
+/** Lowers the leg for long enough to end a lift. */
+export const STAND: Script = Array<number>(7).fill(10);
+
+/** One whole lift: she stands, holds the pose and lowers her leg. */
+export function lift(pose: number | ScriptedPose): Script {
+  return [10, ...Array<typeof pose>(6).fill(pose), ...STAND];
+}
 
 function poseFrameOf(pose: ScriptedPose, frame: FrameInfo): PoseFrame {
   const { angleDeg, scores, person = 1, confirmed = true, direction } = pose;
@@ -46,6 +56,7 @@ function poseFrameOf(pose: ScriptedPose, frame: FrameInfo): PoseFrame {
     },
     person,
     confirmed,
+    isExtension: pose.isExtension ?? angleDeg >= 20,
     direction: direction ?? null,
     secondLook: pose.secondLook ?? null,
   };

@@ -1,3 +1,4 @@
+// What the pose pipeline tells the rest of the app: samples and holds.
 import type { Point, Size } from "@/core/geometry/point";
 
 export const MODES = ["side", "front", "back"] as const;
@@ -20,15 +21,34 @@ export interface LegView {
   readonly angleDeg: number | null;
 }
 
-export interface LiveSample extends LegView {
-  /** When the frame was captured, on the clock of `Date.now()`. */
+export interface TimedLegView extends LegView {
+  /** When the frame was captured, on the JS thread's `performance.now()`. */
   readonly timestampMs: number;
 }
 
-/** The median frame of a hold that beat the best so far. */
-export interface HeldBest extends LiveSample {
+export interface LiveSample extends TimedLegView {
+  /**
+   * `none` unless an extension or a split is under way. It is `unheld` until
+   * she has held it, which is when to say "keep holding".
+   */
+  readonly lift: "none" | "unheld" | "held";
+  /** Someone is in view, with a foot outside the picture. */
+  readonly footOutside: boolean;
+}
+
+/** An extension or a split that was held, and that both models saw. */
+export interface Hold extends TimedLegView {
+  /** One for each lift, and another if the leg is carried to a new direction. */
+  readonly id: number;
   readonly angleDeg: number;
   readonly confidence: number;
-  /** Null unless this hold was clearly an extension in one direction. */
+  /** Null unless this was clearly an extension in one direction. */
   readonly direction: Mode | null;
+  /** When the leg left the floor. */
+  readonly liftStartMs: number;
+  /** Null while the leg is still up. */
+  readonly liftEndMs: number | null;
 }
+
+/** @deprecated Use `Hold`. */
+export type HeldBest = Omit<Hold, "id" | "liftStartMs" | "liftEndMs">;

@@ -26,6 +26,8 @@ export interface PoseFrame {
   readonly person: number;
   /** A second model has seen this same pose, so it may set a best. */
   readonly confirmed: boolean;
+  /** An extension or a split. No other pose sets a best. */
+  readonly isExtension: boolean;
   /** Null unless the pose is clearly an extension in one direction. */
   readonly direction: Mode | null;
   /** The latest one that was sure of this person's legs. */

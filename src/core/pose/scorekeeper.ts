@@ -1,5 +1,5 @@
 // The spec's rules: from each frame's pose to its reading and the held best.
-import { heldFrame, HOLD_FRAMES, HOLD_STEP_MS } from "./hold";
+import { heldFrame, HOLD_FRAMES, HOLD_STEP_MS } from "./holds/hold-rule";
 import { readLegs } from "./leg-angle";
 import type { HeldBest, LiveSample, Mode } from "./live-sample";
 import {
@@ -201,7 +201,14 @@ export function scoreFrame<Still>(
   releaseUnused(keeper, stills);
   return {
     round,
-    sample: { timestampMs, size, legs, angleDeg },
+    sample: {
+      timestampMs,
+      size,
+      legs,
+      angleDeg,
+      lift: "none",
+      footOutside: false,
+    },
     best,
     direction,
   };

@@ -162,6 +162,7 @@ export function advance(
     keypoints: keypointsOf(legs),
     person,
     confirmed,
+    isExtension: spreadDeg(legs) > 25,
     direction,
     secondLook,
   };

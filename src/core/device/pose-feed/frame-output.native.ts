@@ -134,7 +134,10 @@ function createFrameWorklet(
 function ignoreDroppedFrame() {}
 
 /** The camera output that feeds the pose pipeline. Coordinates match the preview. */
-export function usePoseOutput(feed: PoseFeed): CameraFrameOutput {
+export function usePoseOutput(
+  feed: PoseFeed,
+  _onFrame?: () => void,
+): CameraFrameOutput {
   const delivery = useDelivery(feed);
   const [round] = useState(() => createSynchronizable(feed.round));
   const [models, setModels] = useState<Models | null>(null);

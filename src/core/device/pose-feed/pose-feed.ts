@@ -1,21 +1,29 @@
-import type { HeldBest, LiveSample, Mode } from "@/core/pose/live-sample";
+// How the app listens to the pose pipeline, which runs off the main thread.
+import type { HeldBest, Hold, LiveSample, Mode } from "@/core/pose/live-sample";
 
 export const STILL_LONG_SIDE = 480;
 export const STILL_QUALITY = 0.9;
 
-/** How the app listens to the pose pipeline, which runs off the main thread. */
 export interface PoseFeed {
   /**
-   * A new number restarts the hold and the best from nothing. No best of an
-   * earlier round is delivered after that.
+   * A new number forgets the lift under way, and no hold of an earlier round is
+   * delivered after that. After a model failure, it also loads the models again.
    */
   readonly round: number;
-  /** Every analysed frame. */
+  /** Every analysed frame. With nobody in view there are only a few a second. */
   readonly onSample: (sample: LiveSample) => void;
-  /** `still` is that same frame as a clean JPEG, `STILL_LONG_SIDE` long. */
-  readonly onBest: (best: HeldBest, still: Uint8Array) => void;
-  /** A held extension was clearly in this direction. Sent once per hold. */
-  readonly onDirection: (direction: Mode) => void;
-  /** The model did not load, or stopped. Mounting the camera again retries. */
-  readonly onModelFailure: () => void;
+  /**
+   * Every hold that counts, best or not. The same `id` comes again when its
+   * angle rises, when its direction becomes known and when its lift ends. On a
+   * slow phone it may first come after the lift has ended. `picture` is the
+   * hold's frame as a clean JPEG at the camera's size, and is the same array for
+   * as long as the frame is the same.
+   */
+  readonly onHold?: (hold: Hold, picture: Uint8Array) => void;
+  /** @deprecated Use `onHold`. */
+  readonly onBest?: (best: HeldBest, still: Uint8Array) => void;
+  /** @deprecated Use `onHold`. */
+  readonly onDirection?: (direction: Mode) => void;
+  /** A model did not load, or stopped. The cause has been logged. */
+  readonly onModelFailure: (cause: unknown) => void;
 }

@@ -33,7 +33,7 @@ async function pump(
     const report = await analyse({
       picture,
       owner,
-      timestampMs: Date.now(),
+      timestampMs: performance.now(),
       round: delivery.round(),
       source: `${mount} ${(video.srcObject as MediaStream | null)?.id}`,
     });

@@ -1,0 +1,222 @@
+// Turns each frame's pose into its sample and into holds. A hold that the second
+// model has not seen waits, with a snapshot of its frame, until that is checked.
+import { isInside } from "@/core/pose/crop";
+import { readLegs } from "@/core/pose/leg-angle";
+import type { Hold, LiveSample } from "@/core/pose/live-sample";
+import {
+  continues,
+  type FrameInfo,
+  infoOf,
+  type PoseFrame,
+  SAME_POSE_DEG,
+} from "@/core/pose/pose-frame";
+import { heldFrame, HOLD_FRAMES, HOLD_STEP_MS } from "./hold-rule";
+import {
+  advanceLift,
+  endLift,
+  type HeldPose,
+  isHigher,
+  type Lift,
+  nameHold,
+  raiseHold,
+  startLift,
+} from "./lift";
+
+export interface HoldUpdate<Snapshot> {
+  readonly hold: Hold;
+  /** Null when the hold's frame is the same as in its last update. */
+  readonly snapshot: Snapshot | null;
+}
+
+interface CountedFrame<Snapshot> extends HeldPose {
+  readonly isVerified: boolean;
+  /** Null for a frame too low to matter, or that has been used. */
+  snapshot: Snapshot | null;
+}
+
+export interface UnverifiedHold<Snapshot> {
+  readonly lift: Lift;
+  readonly pose: HeldPose;
+  readonly snapshot: Snapshot;
+}
+
+export interface HoldTracker<Snapshot> {
+  lastFrame: FrameInfo | null;
+  /** Whose legs the hold is of, and which joints they end in. */
+  subject: string;
+  /** The latest frames that count towards a hold, oldest first. */
+  recent: CountedFrame<Snapshot>[];
+  /** Highest first. */
+  unverified: UnverifiedHold<Snapshot>[];
+  lift: Lift | null;
+  stoodAtMs: number;
+  nextId: number;
+}
+
+const STANDING_DEG = 20;
+/** Each keeps a whole frame in memory. */
+const MAX_UNVERIFIED = 6;
+
+export function createHoldTracker<Snapshot>(
+  firstId: number,
+): HoldTracker<Snapshot> {
+  "worklet";
+  return {
+    lastFrame: null,
+    subject: "",
+    recent: [],
+    unverified: [],
+    lift: null,
+    stoodAtMs: -Infinity,
+    nextId: firstId,
+  };
+}
+
+/** The snapshots that may still become a hold's. */
+export function snapshotsInUse<Snapshot>(
+  tracker: HoldTracker<Snapshot>,
+): Snapshot[] {
+  "worklet";
+  return tracker.recent
+    .flatMap<Snapshot>(({ snapshot }) => (snapshot === null ? [] : [snapshot]))
+    .concat(tracker.unverified.map(({ snapshot }) => snapshot));
+}
+
+/** Accepts a pose that both models have seen. */
+export function commitHold<Snapshot>(
+  tracker: HoldTracker<Snapshot>,
+  lift: Lift,
+  pose: HeldPose,
+  snapshot: Snapshot | null,
+): HoldUpdate<Snapshot>[] {
+  "worklet";
+  tracker.unverified = tracker.unverified.filter(
+    (other) =>
+      other.lift !== lift ||
+      other.pose.angleDeg > pose.angleDeg + SAME_POSE_DEG / 2,
+  );
+  if (snapshot !== null && isHigher(lift, pose.angleDeg, pose.direction))
+    return [{ hold: raiseHold(lift, pose, tracker.nextId++), snapshot }];
+  const hold = lift.endMs === null ? nameHold(lift, pose) : null;
+  return hold ? [{ hold, snapshot: null }] : [];
+}
+
+/** Of one lift's holds at about the same height, only the highest waits. */
+function enqueue<Snapshot>(
+  tracker: HoldTracker<Snapshot>,
+  hold: UnverifiedHold<Snapshot>,
+) {
+  "worklet";
+  tracker.unverified = tracker.unverified
+    .concat(hold)
+    .sort((a, b) => b.pose.angleDeg - a.pose.angleDeg)
+    .filter(
+      ({ lift, pose }, index, all) =>
+        !all
+          .slice(0, index)
+          .some(
+            (higher) =>
+              higher.lift === lift &&
+              higher.pose.angleDeg - pose.angleDeg < SAME_POSE_DEG,
+          ),
+    )
+    .slice(0, MAX_UNVERIFIED);
+}
+
+function countFrame<Snapshot>(
+  tracker: HoldTracker<Snapshot>,
+  lift: Lift,
+  frame: CountedFrame<Snapshot>,
+): HoldUpdate<Snapshot>[] {
+  "worklet";
+  tracker.recent = tracker.recent.concat(frame).slice(-HOLD_FRAMES);
+  const median = heldFrame(tracker.recent);
+  if (!median) return [];
+  lift.isHeld = true;
+  const { snapshot } = median;
+  median.snapshot = null;
+  if (median.isVerified) return commitHold(tracker, lift, median, snapshot);
+  if (snapshot !== null && isHigher(lift, median.angleDeg, null))
+    enqueue(tracker, { lift, pose: median, snapshot });
+  return [];
+}
+
+/** Starts, continues or ends the lift. Returns the holds of one that has ended. */
+function trackLift<Snapshot>(
+  tracker: HoldTracker<Snapshot>,
+  frame: FrameInfo,
+  angleDeg: number | null,
+  isRaised: boolean,
+): HoldUpdate<Snapshot>[] {
+  "worklet";
+  const nowMs = frame.timestampMs;
+  const { lift } = tracker;
+  const leg = isRaised ? "raised" : angleDeg === null ? "unseen" : "lowered";
+  let ended: Hold[] = [];
+  if (lift) {
+    const endMs = continues(tracker.lastFrame, frame)
+      ? advanceLift(lift, nowMs, leg)
+      : lift.raisedAtMs;
+    if (endMs !== null) {
+      ended = endLift(lift, endMs);
+      tracker.lift = null;
+    }
+  }
+  if (isRaised) tracker.lift ??= startLift(nowMs, tracker.stoodAtMs);
+  else if (angleDeg !== null && angleDeg < STANDING_DEG)
+    tracker.stoodAtMs = nowMs;
+  return ended.map((hold) => ({ hold, snapshot: null }));
+}
+
+/** A hold is known only after its frame has gone, so snapshots are taken early. */
+export function trackHolds<Snapshot>(
+  tracker: HoldTracker<Snapshot>,
+  frame: FrameInfo,
+  pose: PoseFrame | null,
+  takeSnapshot: () => Snapshot,
+): { sample: LiveSample; updates: HoldUpdate<Snapshot>[] } {
+  "worklet";
+  const { timestampMs } = frame;
+  const size = { width: frame.width, height: frame.height };
+  const { legs, angleDeg, confidence } = pose
+    ? readLegs(pose.keypoints)
+    : { legs: null, angleDeg: null, confidence: 0 };
+  const isRaised =
+    pose !== null && legs !== null && angleDeg !== null && pose.isExtension;
+
+  let updates = trackLift(tracker, frame, angleDeg, isRaised);
+  const subject = isRaised
+    ? `${pose.person} ${legs[0].end} ${legs[1].end}`
+    : "";
+  if (subject !== tracker.subject || !continues(tracker.lastFrame, frame))
+    tracker.recent = [];
+  tracker.subject = subject;
+  tracker.lastFrame = infoOf(frame);
+
+  const { lift, recent } = tracker;
+  const countedAtMs = recent[recent.length - 1]?.timestampMs ?? -Infinity;
+  if (isRaised && lift && timestampMs - countedAtMs >= HOLD_STEP_MS) {
+    const { direction } = pose;
+    updates = updates.concat(
+      countFrame(tracker, lift, {
+        timestampMs,
+        size,
+        legs,
+        angleDeg,
+        confidence,
+        direction,
+        isVerified: pose.confirmed,
+        snapshot: isHigher(lift, angleDeg, direction) ? takeSnapshot() : null,
+      }),
+    );
+  }
+  const sample: LiveSample = {
+    timestampMs,
+    size,
+    legs,
+    angleDeg,
+    lift: lift ? (lift.isHeld ? "held" : "unheld") : "none",
+    footOutside: legs?.some(({ ankle }) => !isInside(size, ankle)) ?? false,
+  };
+  return { sample, updates };
+}

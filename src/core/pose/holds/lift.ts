@@ -1,0 +1,113 @@
+// A lift lasts from when a leg leaves the floor until it is down again. It has
+// one hold for each direction that the leg is held in: the highest.
+import type { Hold, Mode } from "@/core/pose/live-sample";
+import { SAME_POSE_DEG } from "@/core/pose/pose-frame";
+
+export interface Lift {
+  readonly startMs: number;
+  endMs: number | null;
+  /** The last frame that showed an extension. */
+  raisedAtMs: number;
+  /** The first frame since then that showed another pose. */
+  loweredAtMs: number | null;
+  /** The hold rule has been met, though the check may still be under way. */
+  isHeld: boolean;
+  holds: Hold[];
+}
+
+export type HeldPose = Omit<Hold, "id" | "liftStartMs" | "liftEndMs">;
+
+/** A développé passes through retiré, so its lift starts before it is an extension. */
+const MAX_LEAD_IN_MS = 4000;
+const LOWERED_MS = 350;
+const UNSEEN_MS = 1500;
+
+export function startLift(nowMs: number, stoodAtMs: number): Lift {
+  "worklet";
+  return {
+    startMs: nowMs - stoodAtMs <= MAX_LEAD_IN_MS ? stoodAtMs : nowMs,
+    endMs: null,
+    raisedAtMs: nowMs,
+    loweredAtMs: null,
+    isHeld: false,
+    holds: [],
+  };
+}
+
+/** Takes in one frame. Returns when the lift ended, or null while it lasts. */
+export function advanceLift(
+  lift: Lift,
+  nowMs: number,
+  leg: "raised" | "lowered" | "unseen",
+): number | null {
+  "worklet";
+  if (leg === "raised") {
+    lift.raisedAtMs = nowMs;
+    lift.loweredAtMs = null;
+  } else if (leg === "lowered") {
+    lift.loweredAtMs ??= nowMs;
+    if (nowMs - lift.loweredAtMs >= LOWERED_MS) return lift.loweredAtMs;
+  }
+  return nowMs - lift.raisedAtMs >= UNSEEN_MS
+    ? (lift.loweredAtMs ?? lift.raisedAtMs)
+    : null;
+}
+
+/** The hold that a pose in this direction competes with. */
+export function holdFor(lift: Lift, direction: Mode | null): Hold | null {
+  "worklet";
+  const latest = lift.holds[lift.holds.length - 1] ?? null;
+  if (direction === null || latest?.direction === null) return latest;
+  return lift.holds.find((hold) => hold.direction === direction) ?? null;
+}
+
+export function isHigher(
+  lift: Lift,
+  angleDeg: number,
+  direction: Mode | null,
+): boolean {
+  "worklet";
+  return angleDeg > (holdFor(lift, direction)?.angleDeg ?? 0);
+}
+
+function store(lift: Lift, hold: Hold): Hold {
+  "worklet";
+  lift.holds = lift.holds.filter(({ id }) => id !== hold.id).concat(hold);
+  return hold;
+}
+
+/** Records a pose that `isHigher`. `newId` is used if it starts another hold. */
+export function raiseHold(lift: Lift, pose: HeldPose, newId: number): Hold {
+  "worklet";
+  const earlier = holdFor(lift, pose.direction);
+  return store(lift, {
+    id: earlier?.id ?? newId,
+    timestampMs: pose.timestampMs,
+    size: pose.size,
+    legs: pose.legs,
+    angleDeg: pose.angleDeg,
+    confidence: pose.confidence,
+    direction: pose.direction ?? earlier?.direction ?? null,
+    liftStartMs: lift.startMs,
+    liftEndMs: lift.endMs,
+  });
+}
+
+/** Gives a hold with no direction that of a later look at the same pose. */
+export function nameHold(lift: Lift, pose: HeldPose): Hold | null {
+  "worklet";
+  const hold = holdFor(lift, pose.direction);
+  return hold?.direction === null &&
+    pose.direction !== null &&
+    hold.angleDeg - pose.angleDeg < SAME_POSE_DEG
+    ? store(lift, { ...hold, direction: pose.direction })
+    : null;
+}
+
+/** Returns the lift's holds, now with its end. */
+export function endLift(lift: Lift, endMs: number): Hold[] {
+  "worklet";
+  lift.endMs = endMs;
+  lift.holds = lift.holds.map((hold) => ({ ...hold, liftEndMs: endMs }));
+  return lift.holds;
+}
