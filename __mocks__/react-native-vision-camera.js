@@ -1,5 +1,11 @@
 // Follows the hooks of VisionCamera 5 and the sessions under them.
-const { createElement, useEffect, useMemo, useRef } = require("react");
+const {
+  createElement,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} = require("react");
 const { Dimensions, Platform, View } = require("react-native");
 const { fakeCamera } = require("@/testing/phone/fake-camera");
 const { disk } = require("@/testing/phone/fake-disk");
@@ -21,6 +27,9 @@ exports.HybridFrameConverter = nativeObject({
   convertFrameToImage: (frame) => frame.toFakeImage(),
 });
 
+const microphoneGranted = () =>
+  fakePermissions.status.get("MICROPHONE") === "granted";
+
 function connected(output) {
   if (!output.connected) throw new Error("Not connected to the CameraSession!");
 }
@@ -39,17 +48,36 @@ exports.useVideoOutput = ({ targetResolution, targetBitRate, enableAudio }) =>
       },
       async createRecorder(settings) {
         connected(this);
+        if (this.withSound && !microphoneGranted())
+          throw new Error("SecurityException: RECORD_AUDIO is not granted");
         return fakeRecorder(settings, this);
       },
     }),
     [targetResolution, targetBitRate, enableAudio],
   );
 
+// Each output gets a worklet runtime of its own. The hook never clears the two
+// callbacks that it sets, and the native output holds them.
 exports.useFrameOutput = ({ onFrame, targetResolution, ...options }) => {
-  const output = useMemo(() => ({ targetResolution }), [targetResolution]);
+  const output = useMemo(() => {
+    fakeCamera.workletRuntimes++;
+    const retain = (name, callback) => {
+      made[name] = callback;
+      const held = made.onFrame || made.onFrameDropped;
+      fakeCamera.outputsHoldingCallbacks[held ? "add" : "delete"](made);
+    };
+    const made = nativeObject({
+      targetResolution,
+      setOnFrameCallback: (callback) => retain("onFrame", callback),
+      setOnFrameDroppedCallback: (callback) =>
+        retain("onFrameDropped", callback),
+    });
+    return made;
+  }, [targetResolution]);
   output.options = options;
+  useEffect(() => output.setOnFrameDroppedCallback(() => {}), [output]);
   useEffect(() => {
-    output.onFrame = onFrame && acrossThreads(onFrame);
+    output.setOnFrameCallback(onFrame && acrossThreads(onFrame));
   }, [output, onFrame]);
   return output;
 };
@@ -82,11 +110,14 @@ exports.usePhotoOutput = ({ targetResolution, containerFormat } = {}) =>
   );
 
 function refusal(outputs) {
+  if (outputs.length > 0 && fakeCamera.configureErrors > 0) {
+    fakeCamera.configureErrors--;
+    return "ERROR_STREAM_CONFIG";
+  }
   if (outputs.length > fakeCamera.maxOutputs)
     return "No supported surface combination";
-  const heard = fakePermissions.status.get("MICROPHONE") === "granted";
   const needsSound = outputs.some((output) => output.withSound);
-  return Platform.OS === "ios" && needsSound && !heard
+  return Platform.OS === "ios" && needsSound && !microphoneGranted()
     ? "Microphone Permission not yet granted!"
     : null;
 }
@@ -96,59 +127,124 @@ function screenIsWide() {
   return width > height;
 }
 
+const IDLE_FRAME_MS = 200;
+
+/** Shows that frames arrive, in a format that the pose pipeline skips. */
+const idleFrame = () => ({ pixelFormat: "yuv-420-8-bit-full", dispose() {} });
+
+/** The native session under one `<Camera>`. */
+function createSession(latest) {
+  const session = {
+    outputs: [],
+    started: false,
+    frozen: false,
+    interrupted: false,
+    wideWhenRead: screenIsWide(),
+    get props() {
+      return latest.current;
+    },
+    // iOS looks at the screen again only when the phone itself is turned.
+    get wide() {
+      return Platform.OS === "ios" ? this.wideWhenRead : screenIsWide();
+    },
+    deliver(frame) {
+      const output = this.outputs.find(({ onFrame }) => onFrame);
+      const silent = this.frozen || this.interrupted || fakeCamera.frozen;
+      if (output?.connected && !silent) output.onFrame(frame);
+      else frame.dispose();
+    },
+    interrupt(reason) {
+      const ios = Platform.OS === "ios";
+      this.interrupted = !reason.startsWith("audio") || !ios;
+      latest.current.onInterruptionStarted?.(ios ? reason : "unknown");
+      void fakeCamera.recording?.end("cameraLost");
+    },
+    resume() {
+      this.interrupted = false;
+      latest.current.onInterruptionEnded?.();
+    },
+    freeze() {
+      this.frozen = true;
+    },
+    fail() {
+      this.frozen = true;
+      latest.current.onError?.(new Error("ERROR_CAMERA_FATAL_ERROR"));
+      void fakeCamera.recording?.end("cameraLost");
+    },
+
+    unbind() {
+      this.outputs.forEach((output) => (output.connected = false));
+      if (this.outputs.length > 0) void fakeCamera.recording?.end("cameraLost");
+      this.outputs = [];
+    },
+    configure(outputs) {
+      // Android's `unbindAll()` reaches every session in the process.
+      if (Platform.OS === "android") sessions.forEach((any) => any.unbind());
+      const error = refusal(outputs);
+      if (error) return latest.current.onError?.(new Error(error));
+      if (outputs.length > 0) fakeCamera.configurations++;
+      this.outputs = outputs;
+      outputs.forEach((output) => (output.connected = true));
+      latest.current.onConfigured?.();
+      this.start();
+    },
+    start() {
+      if (!latest.current.isActive || this.outputs.length === 0) return;
+      if (!this.started) {
+        if (fakeCamera.session) throw new Error("Two cameras are running");
+        fakeCamera.session = this;
+        this.started = true;
+        this.timer = setInterval(
+          () => this.deliver(idleFrame()),
+          IDLE_FRAME_MS,
+        );
+        latest.current.onStarted?.();
+      }
+      this.deliver(idleFrame());
+    },
+    stop() {
+      clearInterval(this.timer);
+      if (this.started) fakeCamera.session = null;
+      this.started = this.frozen = this.interrupted = false;
+    },
+  };
+  return session;
+}
+
+const sessions = new Set();
+
 exports.Camera = function Camera(props) {
   const latest = useRef(props);
   latest.current = props;
-  const running = useRef(false);
-  const { outputs = [], device, mirrorMode } = props;
+  const [session] = useState(() => createSession(latest));
+  const { outputs = [], device, mirrorMode, isActive } = props;
 
   useEffect(() => {
-    if (fakeCamera.session)
-      throw new Error("A second camera unbinds the first");
-    const wideAtStart = screenIsWide();
-    fakeCamera.session = {
-      get props() {
-        return latest.current;
-      },
-      // iOS looks at the screen again only when the phone itself is turned.
-      get wide() {
-        return Platform.OS === "ios" ? wideAtStart : screenIsWide();
-      },
-      deliver(frame) {
-        const output = latest.current.outputs.find(({ onFrame }) => onFrame);
-        if (output?.connected) output.onFrame(frame);
-        else frame.dispose();
-      },
-      interrupt(reason) {
-        const ios = Platform.OS === "ios";
-        latest.current.onInterruptionStarted?.(ios ? reason : "unknown");
-        void fakeCamera.recording?.end("cameraLost");
-      },
-      resume: () => latest.current.onInterruptionEnded?.(),
-      fail() {
-        latest.current.onError?.(new Error("ERROR_CAMERA_FATAL_ERROR"));
-        void fakeCamera.recording?.end("cameraLost");
-      },
-    };
-    return () => void (fakeCamera.session = null);
-  }, []);
+    sessions.add(session);
+    return () => void sessions.delete(session);
+  }, [session]);
+
+  // A new source makes a new orientation manager, which reads the screen.
+  useEffect(() => {
+    if (props.orientationSource === "interface")
+      session.wideWhenRead = screenIsWide();
+  }, [session, props.orientationSource]);
 
   useEffect(() => {
-    const configuring = setTimeout(() => {
-      const error = refusal(outputs);
-      if (error) return latest.current.onError?.(new Error(error));
-      outputs.forEach((output) => (output.connected = true));
-      latest.current.onConfigured?.();
-      if (!running.current) latest.current.onStarted?.();
-      running.current = true;
-    }, 0);
+    const configuring = setTimeout(() => session.configure(outputs), 0);
     // Any change, or unmounting, unbinds everything and so ends a recording.
     return () => {
       clearTimeout(configuring);
-      outputs.forEach((output) => (output.connected = false));
-      void fakeCamera.recording?.end("cameraLost");
+      session.unbind();
     };
-  }, [device, mirrorMode, outputs[0], outputs[1]]);
+  }, [session, device, mirrorMode, outputs[0], outputs[1]]);
+
+  // A session that has stopped starts again only when `isActive` changes.
+  useEffect(() => {
+    if (!isActive) return undefined;
+    session.start();
+    return () => session.stop();
+  }, [session, isActive]);
 
   return createElement(View, { testID: "camera" });
 };

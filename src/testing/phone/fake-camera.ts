@@ -9,6 +9,9 @@ export interface FakeSession {
   deliver(frame: Frame): void;
   interrupt(reason: InterruptionReason): void;
   resume(): void;
+  /** Stops its frames without a word, until the session is restarted. */
+  freeze(): void;
+  /** Stops with an error, until the session is restarted. */
   fail(): void;
 }
 
@@ -22,11 +25,19 @@ export interface FakeRecording {
 }
 
 const initial = () => ({
-  /** The mounted camera. */
+  /** The running camera. */
   session: null as FakeSession | null,
   recording: null as FakeRecording | null,
   /** Beside the preview. Configuring more than this fails. */
   maxOutputs: 3,
+  /** This many of the next configurations fail. */
+  configureErrors: 0,
+  /** No session gives frames, restarted or not. */
+  frozen: false,
+  /** How often outputs were bound, each of which restarts the camera. */
+  configurations: 0,
+  workletRuntimes: 0,
+  outputsHoldingCallbacks: new Set<object>(),
   /** The length of the next video that is written. */
   videoSeconds: 2,
   /** The JPEG that the next photo gives. */

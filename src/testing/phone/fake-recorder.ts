@@ -40,9 +40,9 @@ export function fakeRecorder(
         container: ios ? "mov" : "mp4",
       });
       phone.step("recorder.start");
-      // An iPhone writes fragments that play after a kill. Android writes its
-      // index last, so until then the file does not open.
-      disk.put(path, Buffer.from(ios ? video : video.subarray(0, 40)));
+      // The file plays after a kill: an iPhone writes fragments, and CameraX
+      // rewrites its index about every second.
+      disk.put(path, Buffer.from(video));
 
       end = async (why) => {
         end = null;

@@ -17,7 +17,7 @@ export type RecordingEnd =
   "stopped" | "timeLimit" | "sizeLimit" | "interrupted" | "failed";
 
 export interface Recording {
-  /** The `Date.now()` of the video's first frame, as nearly as it is known. */
+  /** The `performance.now()` of the video's first frame, as nearly as it is known. */
   readonly zeroMs: number;
   /** Harmless when the recording has ended already. */
   stop(): void;
@@ -31,15 +31,32 @@ export interface Recorder {
   start(request: RecordingRequest): Promise<Recording>;
 }
 
-export type CameraFault = "missing" | "busy" | "denied" | "failed";
+export type CameraFault =
+  | "missing"
+  | "busy"
+  | "denied"
+  | "failed"
+  /** Frames arrived, then stopped. */
+  | "stalled"
+  /** No first frame arrived, and no error either. */
+  | "neverOpened";
 
+/** Leaving `live` ends a running recording as `interrupted`. */
 export type CameraState =
   | { readonly kind: "off" }
-  /** Without a recorder, this device can measure but not record. */
+  | { readonly kind: "starting" }
+  /** Frames are arriving. Without a recorder, the device can only measure. */
   | { readonly kind: "live"; readonly recorder: Recorder | null }
-  | { readonly kind: "unavailable"; readonly fault: CameraFault };
+  /** The cause is in the error log. The camera may also come back by itself. */
+  | {
+      readonly kind: "unavailable";
+      readonly fault: CameraFault;
+      readonly retry: () => void;
+    };
 
 export interface LiveCameraProps {
+  /** Opens and releases the camera. No other camera may run while it is true. */
+  readonly active: boolean;
   readonly facing: Facing;
   readonly feed: PoseFeed;
   /** Must keep its identity. */
@@ -47,8 +64,9 @@ export interface LiveCameraProps {
 }
 
 /**
- * Runs for as long as it is mounted; mount one camera at a time. It fills its
- * parent, which should have the shape of the feed's frames.
+ * Mount it once and drive `active`: on a phone, each mount makes a worklet
+ * runtime that is never freed. It fills its parent, which should have the shape
+ * of the feed's frames.
  */
 export declare function LiveCamera(props: LiveCameraProps): ReactNode;
 

@@ -1,16 +1,22 @@
-import { useEffect, useMemo, useState } from "react";
+// The measuring camera on a phone: one VisionCamera session for the app's life,
+// with a frame output for the pose pipeline and a video output for recording.
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import {
   Camera,
   CommonDynamicRanges,
   type Constraint,
-  type InterruptionReason,
+  useVideoOutput,
 } from "react-native-vision-camera";
+import { useStore } from "zustand";
 import { usePoseOutput } from "@/core/device/pose-feed/frame-output.native";
 import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
-import type { CameraFault, LiveCameraProps } from "./contract";
-import { usePhoneRecorder } from "./use-phone-recorder.native";
-import { VIDEO_FPS } from "./video-format";
+import { VIDEO_BITS_PER_SEC } from "@/core/video-export/job";
+import type { LiveCameraProps } from "./contract";
+import { SessionController } from "./session-controller.native";
+import { useReportCameraState } from "./use-camera-state";
+import { useInterfaceOrientationSource } from "./use-interface-orientation.native";
+import { VIDEO_FPS, VIDEO_SIZE } from "./video-format";
 
 // Stabilising crops and delays one stream against the others, which would pull
 // the lines off the legs.
@@ -24,58 +30,48 @@ const CONSTRAINTS: Constraint[] = [
 /** The front camera mirrors its preview, frames and recording alike. */
 export const previewIsFlipped = () => false;
 
-export function LiveCamera({ facing, feed, onState }: LiveCameraProps) {
-  const { output: videoOutput, sound, controls } = usePhoneRecorder();
-  const [canRecord, setCanRecord] = useState(true);
-  const [status, setStatus] = useState<"starting" | "live" | CameraFault>(
-    "starting",
-  );
-
+export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
+  const [session] = useState(() => new SessionController());
+  const { restarts, withVideo, withSound } = useStore(session.config);
+  const orientationSource = useInterfaceOrientationSource();
   const watchedFeed = useMemo(
     (): PoseFeed => ({
       ...feed,
       onSample(sample) {
-        controls.onFrame();
+        session.onFrame();
         feed.onSample(sample);
       },
     }),
-    [feed, controls],
+    [feed, session],
   );
   const frameOutput = usePoseOutput(watchedFeed);
-  const outputs = useMemo(
-    () => (canRecord ? [frameOutput, videoOutput] : [frameOutput]),
-    [canRecord, frameOutput, videoOutput],
+  const videoOutput = useVideoOutput({
+    targetResolution: VIDEO_SIZE,
+    targetBitRate: VIDEO_BITS_PER_SEC,
+    enableAudio: withSound,
+  });
+
+  // The library starts a session only when `isActive` changes, so a restart
+  // turns it off for the one render in which the deferred value lags.
+  const running = useDeferredValue(restarts) === restarts && active;
+  // It binds the camera again only when the outputs change, and on Android any
+  // other camera unbinds this one. So a stopped session gives its outputs up.
+  const outputs = !running
+    ? []
+    : withVideo
+      ? [frameOutput, videoOutput]
+      : [frameOutput];
+
+  useEffect(
+    () => (active ? session.open() : undefined),
+    [session, active, facing],
   );
-
-  useEffect(() => {
-    if (status === "live") {
-      onState({ kind: "live", recorder: canRecord ? controls.recorder : null });
-    } else if (status !== "starting") {
-      onState({ kind: "unavailable", fault: status });
-    }
-    return () => onState({ kind: "off" });
-  }, [status, canRecord, controls, onState]);
-
-  function onConfigured() {
-    controls.onConfigured();
-    // A session that refused the microphone is whole again without it.
-    if (status === "failed") setStatus("live");
-  }
-
-  function onError() {
-    controls.interrupt();
-    // Some phones cannot run preview, frames and video together.
-    if (status === "starting" && canRecord) setCanRecord(false);
-    else setStatus("failed");
-  }
-
-  function onInterruptionStarted(reason: InterruptionReason) {
-    controls.interrupt();
-    // Losing the microphone ends the take, and the picture goes on without it.
-    const microphoneOnly =
-      sound && reason === "audio-device-in-use-by-another-client";
-    if (!microphoneOnly) setStatus("busy");
-  }
+  useReportCameraState(
+    session.monitor,
+    withVideo ? session.recorder : null,
+    session.retry,
+    onState,
+  );
 
   return (
     <Camera
@@ -85,18 +81,18 @@ export function LiveCamera({ facing, feed, onState }: LiveCameraProps) {
       resizeMode="cover"
       // Unlike the default surface, this one can be clipped and drawn over.
       implementationMode="compatible"
-      isActive
+      isActive={running}
       device={facing}
       outputs={outputs}
       constraints={CONSTRAINTS}
-      orientationSource="interface"
+      // A stopped camera need not follow the screen, and reads it anew on return.
+      orientationSource={running ? orientationSource : "custom"}
       mirrorMode={facing === "front" ? "on" : "off"}
       allowBackgroundAudioPlayback
-      onConfigured={onConfigured}
-      onStarted={() => setStatus("live")}
-      onError={onError}
-      onInterruptionStarted={onInterruptionStarted}
-      onInterruptionEnded={() => setStatus("live")}
+      onConfigured={() => running && session.onConfigured(videoOutput)}
+      onError={session.onError}
+      onInterruptionStarted={session.onInterruptionStarted}
+      onInterruptionEnded={session.onInterruptionEnded}
     />
   );
 }

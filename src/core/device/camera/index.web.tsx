@@ -1,8 +1,10 @@
-import { useEffect, useState } from "react";
+// The measuring camera in a browser: a getUserMedia stream in a video element.
+import { useEffect, useMemo } from "react";
 import { useVideoFeed } from "@/core/device/pose-feed/video-feed.web";
 import type { Facing, LiveCameraProps } from "./contract";
 import { recorderFor } from "./recorder.web";
 import { StreamView } from "./stream-view.web";
+import { useReportCameraState } from "./use-camera-state";
 import { useCameraStream } from "./use-camera-stream.web";
 import { VIDEO_FPS, VIDEO_SIZE } from "./video-format";
 
@@ -13,24 +15,28 @@ const WANTED = {
 
 export const previewIsFlipped = (facing: Facing) => facing === "front";
 
-export function LiveCamera({ facing, feed, onState }: LiveCameraProps) {
-  const camera = useCameraStream(WANTED[facing]);
-  const [video, setVideo] = useState<HTMLVideoElement | null>(null);
+export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
+  const { monitor, stream, video, setVideo, retry } = useCameraStream(
+    active ? WANTED[facing] : null,
+  );
+  const recorder = useMemo(() => stream && recorderFor(stream), [stream]);
   useVideoFeed(video, feed);
+  useReportCameraState(monitor, recorder, retry, onState);
 
+  // An MP4 has one frame size: whatever follows a change would not decode.
   useEffect(() => {
-    if (camera.kind === "unavailable") onState(camera);
-    if (camera.kind === "open") {
-      onState({ kind: "live", recorder: recorderFor(camera.stream) });
-    }
-    return () => onState({ kind: "off" });
-  }, [camera, onState]);
+    const onResize = () => monitor.interruptRecording();
+    video?.addEventListener("resize", onResize);
+    return () => video?.removeEventListener("resize", onResize);
+  }, [video, monitor]);
 
-  return camera.kind === "open" ? (
-    <StreamView
-      stream={camera.stream}
-      flipped={previewIsFlipped(facing)}
-      onElement={setVideo}
-    />
-  ) : null;
+  return (
+    stream && (
+      <StreamView
+        stream={stream}
+        flipped={previewIsFlipped(facing)}
+        onElement={setVideo}
+      />
+    )
+  );
 }

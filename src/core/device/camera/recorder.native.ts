@@ -1,15 +1,13 @@
+// Records one video through a VisionCamera video output.
 import type {
   CameraVideoOutput,
   RecordingFinishedReason,
   Recorder as NativeRecorder,
 } from "react-native-vision-camera";
 import { absolutePath } from "@/core/device/files/paths.native";
-import type { Recording, RecordingEnd, RecordingRequest } from "./contract";
-
-export interface PhoneRecording extends Recording {
-  /** Stops it because something else took the camera or the microphone. */
-  interrupt(): void;
-}
+import { logError } from "@/core/log/error-log";
+import type { RecordingEnd, RecordingRequest } from "./contract";
+import type { InterruptibleRecording } from "./recorder";
 
 const ENDS: Record<RecordingFinishedReason, RecordingEnd> = {
   // Android reports a lost camera as an ordinary stop; ours is noted beforehand.
@@ -25,7 +23,7 @@ const running = new Set<NativeRecorder>();
 export async function recordFrom(
   output: CameraVideoOutput,
   request: RecordingRequest,
-): Promise<PhoneRecording> {
+): Promise<InterruptibleRecording> {
   // An iPhone would write HEVC, which some receivers cannot play.
   await output.setOutputSettings({ codec: "h264" });
   const recorder = await output.createRecorder({
@@ -43,20 +41,26 @@ export async function recordFrom(
     recorder.startRecording(
       (_path, reason) => finish(asked ?? ENDS[reason]),
       // iOS calls every interruption an error, though the file is often whole.
-      () => finish(asked ?? "failed"),
+      (error) => {
+        logError("camera.record", error);
+        finish(asked ?? "failed");
+      },
     ),
   ]);
   running.add(recorder);
   void ended.then(() => running.delete(recorder));
 
   function stop(reason: RecordingEnd): void {
-    asked ??= reason;
-    // Android rejects when a limit has stopped it already.
-    recorder.stopRecording().catch(() => {});
+    // Android rejects a stop once it has been stopped, by us or by a limit.
+    if (asked || !running.has(recorder)) return;
+    asked = reason;
+    recorder
+      .stopRecording()
+      .catch((error) => logError("camera.stopRecording", error));
   }
 
   return {
-    zeroMs: Date.now(),
+    zeroMs: performance.now(),
     ended,
     stop: () => stop("stopped"),
     interrupt: () => stop("interrupted"),

@@ -1,12 +1,12 @@
+// Records the camera with MediaRecorder, appending MP4 fragments to a file.
+import PQueue from "p-queue";
 import { files } from "@/core/device/files";
-import type {
-  Recorder,
-  Recording,
-  RecordingEnd,
-  RecordingRequest,
-} from "./contract";
+import { logError } from "@/core/log/error-log";
+import { VIDEO_BITS_PER_SEC } from "@/core/video-export/job";
+import type { RecordingEnd, RecordingRequest } from "./contract";
+import type { InterruptibleRecorder, InterruptibleRecording } from "./recorder";
 import { stopTracks } from "./use-camera-stream.web";
-import { VIDEO_BITS_PER_SECOND, VIDEO_FPS } from "./video-format";
+import { VIDEO_FPS } from "./video-format";
 
 /** A chunk is stored this often, so a reload loses about this much. */
 const CHUNK_MS = 1000;
@@ -32,66 +32,89 @@ function record(
   camera: MediaStream,
   microphone: MediaStream | null,
   request: RecordingRequest,
-): Recording {
+): InterruptibleRecording {
   const tracks = [
     ...camera.getVideoTracks(),
     ...(microphone?.getTracks() ?? []),
   ];
   const options = {
     mimeType: mimeTypeFor(microphone),
-    videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
+    videoBitsPerSecond: VIDEO_BITS_PER_SEC,
     // MP4 chunks are handed over only at key frames.
     videoKeyFrameIntervalDuration: CHUNK_MS,
   };
   const recorder = new MediaRecorder(new MediaStream(tracks), options);
   let end: RecordingEnd | undefined;
   let bytes = 0;
-  let writes = Promise.resolve();
+  const writes = new PQueue({ concurrency: 1 });
+  let writeFailed = false;
 
   function stop(reason: RecordingEnd): void {
     end ??= reason;
     if (recorder.state !== "inactive") recorder.stop();
   }
 
+  async function append(chunk: Blob): Promise<void> {
+    // After a failed write the rest is skipped: a gap would spoil the file.
+    if (writeFailed) return;
+    try {
+      const content = new Uint8Array(await chunk.arrayBuffer());
+      await files.append(request.path, content);
+    } catch (error) {
+      logError("camera.writeVideo", error);
+      writeFailed = true;
+      stop("failed");
+    }
+  }
+
   recorder.ondataavailable = ({ data }) => {
     bytes += data.size;
-    // After a failed write the rest is skipped: a gap would spoil the file.
-    writes = writes.then(async () =>
-      files.append(request.path, new Uint8Array(await data.arrayBuffer())),
-    );
-    writes.catch(() => stop("failed"));
+    void writes.add(() => append(data));
     if (bytes >= request.maxBytes) stop("sizeLimit");
   };
-  recorder.onerror = () => stop("failed");
+  recorder.onerror = ({ error }) => {
+    logError("camera.record", error);
+    stop("failed");
+  };
   recorder.start(CHUNK_MS);
   // On average, the first frame arrives half a frame from now.
-  const zeroMs = Date.now() + 500 / VIDEO_FPS;
+  const zeroMs = performance.now() + 500 / VIDEO_FPS;
   const limit = setTimeout(() => stop("timeLimit"), request.maxSeconds * 1000);
 
   const ended = new Promise<RecordingEnd>((resolve) => {
     recorder.onstop = () => {
       clearTimeout(limit);
       stopTracks(microphone);
-      writes.then(
-        () => resolve(end ?? "interrupted"),
-        () => resolve("failed"),
-      );
+      void writes
+        .onIdle()
+        .then(() => resolve(writeFailed ? "failed" : (end ?? "interrupted")));
     };
   });
-  return { zeroMs, ended, stop: () => stop("stopped") };
+  return {
+    zeroMs,
+    ended,
+    stop: () => stop("stopped"),
+    interrupt: () => stop("interrupted"),
+  };
+}
+
+/** Null when it cannot be opened: a silent video is better than none. */
+async function openMicrophone(): Promise<MediaStream | null> {
+  try {
+    return await navigator.mediaDevices.getUserMedia({ audio: RAW_SOUND });
+  } catch (error) {
+    logError("camera.microphone", error);
+    return null;
+  }
 }
 
 /** Null in a browser that cannot write H.264 MP4. */
-export function recorderFor(camera: MediaStream): Recorder | null {
+export function recorderFor(camera: MediaStream): InterruptibleRecorder | null {
   if (!MediaRecorder.isTypeSupported(mp4With())) return null;
   return {
     extension: "mp4",
     async start(request) {
-      const microphone = request.withSound
-        ? await navigator.mediaDevices
-            .getUserMedia({ audio: RAW_SOUND })
-            .catch(() => null)
-        : null;
+      const microphone = request.withSound ? await openMicrophone() : null;
       try {
         return record(camera, microphone, request);
       } catch (error) {

@@ -1,10 +1,8 @@
+// Opens a browser camera with getUserMedia, and feeds its events and frames to
+// a `CameraMonitor`.
 import { useEffect, useState } from "react";
+import { CameraMonitor } from "./camera-monitor";
 import type { CameraFault } from "./contract";
-
-export type CameraStream =
-  | { readonly kind: "opening" }
-  | { readonly kind: "open"; readonly stream: MediaStream }
-  | { readonly kind: "unavailable"; readonly fault: CameraFault };
 
 const FAULTS: Partial<Record<string, CameraFault>> = {
   NotAllowedError: "denied",
@@ -13,43 +11,65 @@ const FAULTS: Partial<Record<string, CameraFault>> = {
   NotReadableError: "busy",
 };
 
-const OPENING = { kind: "opening" } as const;
-
 export const stopTracks = (stream: MediaStream | null) =>
   stream?.getTracks().forEach((track) => track.stop());
 
-/** Holds the camera open while mounted. `wanted` must keep its identity. */
-export function useCameraStream(wanted: MediaTrackConstraints): CameraStream {
-  const [state, setState] = useState<CameraStream>(OPENING);
-
-  useEffect(() => {
-    let mounted = true;
-    const report = (next: CameraStream) => mounted && setState(next);
-    const fail = (fault: CameraFault = "failed") =>
-      report({ kind: "unavailable", fault });
-
+async function openStream(
+  wanted: MediaTrackConstraints,
+  monitor: CameraMonitor,
+  closed: AbortSignal,
+): Promise<MediaStream | null> {
+  try {
     // Left to itself, Chromium crops a frame to the shape that was asked for.
     const video = { ...wanted, resizeMode: "none" };
-    const opening = navigator.mediaDevices.getUserMedia({ video }).then(
-      (stream) => {
-        const [track] = stream.getVideoTracks();
-        track.onended = () => fail();
-        track.onmute = () => fail("busy");
-        track.onunmute = () => report({ kind: "open", stream });
-        report({ kind: "open", stream });
-        return stream;
-      },
-      (error: Error) => {
-        fail(FAULTS[error.name]);
-        return null;
-      },
-    );
+    const stream = await navigator.mediaDevices.getUserMedia({ video });
+    const [track] = stream.getVideoTracks();
+    const on = (event: string, listener: () => void) =>
+      track.addEventListener(event, listener, { signal: closed });
+    on("ended", () => monitor.fail("failed", "The camera's track ended"));
+    on("mute", () => monitor.fail("busy", "The camera's track was muted"));
+    on("unmute", () => monitor.start());
+    return stream;
+  } catch (error) {
+    const fault = FAULTS[(error as Error).name] ?? "failed";
+    if (!closed.aborted) monitor.fail(fault, error);
+    return null;
+  }
+}
+
+/**
+ * Holds the camera open while `wanted`, which must keep its identity, is given.
+ * Show `stream` in a `StreamView` that reports its element to `setVideo`.
+ */
+export function useCameraStream(wanted: MediaTrackConstraints | null) {
+  const [monitor] = useState(() => new CameraMonitor());
+  const [stream, setStream] = useState<MediaStream | null>(null);
+  const [video, setVideo] = useState<HTMLVideoElement | null>(null);
+  const [attempt, setAttempt] = useState(0);
+  const [retry] = useState(() => () => setAttempt((count) => count + 1));
+
+  useEffect(() => {
+    if (!wanted) return undefined;
+    const closing = new AbortController();
+    monitor.start();
+    const opening = openStream(wanted, monitor, closing.signal);
+    void opening.then((opened) => closing.signal.aborted || setStream(opened));
     return () => {
-      mounted = false;
-      setState(OPENING);
+      closing.abort();
+      monitor.stop();
+      setStream(null);
       void opening.then(stopTracks);
     };
-  }, [wanted]);
+  }, [wanted, attempt, monitor]);
 
-  return state;
+  useEffect(() => {
+    if (!video) return undefined;
+    let request = video.requestVideoFrameCallback(function onFrame() {
+      monitor.onFrame();
+      request = video.requestVideoFrameCallback(onFrame);
+    });
+    return () => video.cancelVideoFrameCallback(request);
+  }, [video, monitor]);
+
+  return { monitor, stream, video, setVideo, retry };
 }

@@ -6,7 +6,7 @@ export type PhotoCameraState =
   | { readonly kind: "unavailable"; readonly fault: CameraFault }
   | {
       readonly kind: "ready";
-      /** False where the lens may face her, as a laptop's does. */
+      /** False where the lens may face the user, as a laptop's does. */
       readonly isBackCamera: boolean;
       /** Gives a JPEG, upright as on screen, and calls back as it is exposed. */
       readonly shoot: (onExposure: () => void) => Promise<Uint8Array>;

@@ -1,10 +1,13 @@
+// The protractor's camera on a phone: a VisionCamera session with a photo output.
 import { useEffect, useMemo } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Camera, usePhotoOutput } from "react-native-vision-camera";
+import { useInterfaceOrientationSource } from "@/core/device/camera/use-interface-orientation.native";
 import {
   readLooseFile,
   removeLooseFiles,
 } from "@/core/device/photo-picker/loose-file.native";
+import { logError } from "@/core/log/error-log";
 import type { PhotoCameraProps } from "./contract";
 
 // The sensor's own 4:3 shape, to which the 35 mm equivalent refers. iOS would
@@ -14,9 +17,10 @@ const PHOTO = {
   containerFormat: "jpeg",
 } as const;
 
-function Session({ onState }: PhotoCameraProps) {
+export function PhotoCamera({ onState }: PhotoCameraProps) {
   const output = usePhotoOutput(PHOTO);
   const outputs = useMemo(() => [output], [output]);
+  const orientationSource = useInterfaceOrientationSource();
 
   useEffect(() => () => onState({ kind: "opening" }), [onState]);
 
@@ -35,6 +39,11 @@ function Session({ onState }: PhotoCameraProps) {
 
   const ready = () => onState({ kind: "ready", isBackCamera: true, shoot });
 
+  function fail(fault: "failed" | "busy", cause: unknown) {
+    logError(`photoCamera.${fault}`, cause);
+    onState({ kind: "unavailable", fault });
+  }
+
   return (
     <Camera
       style={StyleSheet.absoluteFill}
@@ -44,24 +53,12 @@ function Session({ onState }: PhotoCameraProps) {
       device="back"
       outputs={outputs}
       // How the phone is held is ambiguous when it points at the floor.
-      orientationSource="interface"
+      orientationSource={orientationSource}
       mirrorMode="off"
       onStarted={ready}
-      onError={() => onState({ kind: "unavailable", fault: "failed" })}
-      onInterruptionStarted={() =>
-        onState({ kind: "unavailable", fault: "busy" })
-      }
+      onError={(error) => fail("failed", error)}
+      onInterruptionStarted={(reason) => fail("busy", `Interrupted: ${reason}`)}
       onInterruptionEnded={ready}
     />
   );
-}
-
-/**
- * On iOS the library notices a turned screen only when the phone itself turns.
- * A screen that locks to portrait would leave the photo a quarter turn off the
- * gravity reading, so the camera starts again.
- */
-export function PhotoCamera(props: PhotoCameraProps) {
-  const { width, height } = useWindowDimensions();
-  return <Session key={width > height ? "wide" : "tall"} {...props} />;
 }

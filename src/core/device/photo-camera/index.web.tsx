@@ -1,4 +1,6 @@
-import { useEffect, useState } from "react";
+// The protractor's camera in a browser. A photo is the video's current frame.
+import { useEffect } from "react";
+import { useStore } from "zustand";
 import { StreamView } from "@/core/device/camera/stream-view.web";
 import { useCameraStream } from "@/core/device/camera/use-camera-stream.web";
 import { jpegOf } from "@/core/device/photo-decoder/jpeg-of.web";
@@ -8,14 +10,14 @@ import type { PhotoCameraProps } from "./contract";
 const WANTED = { facingMode: "environment", width: 2048, height: 1536 };
 
 export function PhotoCamera({ onState }: PhotoCameraProps) {
-  const camera = useCameraStream(WANTED);
-  const [video, setVideo] = useState<HTMLVideoElement | null>(null);
+  const { monitor, stream, video, setVideo } = useCameraStream(WANTED);
+  const status = useStore(monitor.status);
 
   useEffect(() => {
-    if (camera.kind === "unavailable") onState(camera);
-    const ready = () => {
-      if (!video || camera.kind !== "open") return;
-      const { facingMode } = camera.stream.getVideoTracks()[0].getSettings();
+    if (status === "off" || status === "starting") return undefined;
+    if (status !== "live") onState({ kind: "unavailable", fault: status });
+    else if (stream && video) {
+      const { facingMode } = stream.getVideoTracks()[0].getSettings();
       onState({
         kind: "ready",
         isBackCamera: facingMode === "environment",
@@ -25,15 +27,9 @@ export function PhotoCamera({ onState }: PhotoCameraProps) {
           return jpegOf(video, { width, height });
         },
       });
-    };
-    const firstFrame = video?.requestVideoFrameCallback(ready);
-    return () => {
-      if (firstFrame) video?.cancelVideoFrameCallback(firstFrame);
-      onState({ kind: "opening" });
-    };
-  }, [camera, video, onState]);
+    }
+    return () => onState({ kind: "opening" });
+  }, [status, stream, video, onState]);
 
-  return camera.kind === "open" ? (
-    <StreamView stream={camera.stream} onElement={setVideo} />
-  ) : null;
+  return stream && <StreamView stream={stream} onElement={setVideo} />;
 }

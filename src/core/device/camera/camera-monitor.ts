@@ -1,0 +1,88 @@
+// A watchdog on a camera's frames. Neither platform reliably reports a camera
+// that stops or never starts, so only an arriving frame counts as live.
+import { createStore } from "zustand";
+import { logError } from "@/core/log/error-log";
+import type { CameraFault, Recorder } from "./contract";
+import type { InterruptibleRecorder, InterruptibleRecording } from "./recorder";
+
+export type CameraStatus = "off" | "starting" | "live" | CameraFault;
+
+export const STALL_MS = 3000;
+export const OPEN_TIMEOUT_MS = 10_000;
+
+/** Silence is counted in ticks, so a blocked JS thread is not taken for a stall. */
+const TICK_MS = 500;
+
+export class CameraMonitor {
+  readonly status = createStore<CameraStatus>(() => "off");
+  private timer: ReturnType<typeof setInterval> | null = null;
+  private silentMs = 0;
+  private recording: InterruptibleRecording | null = null;
+
+  /** Waits for a first frame, showing `status` until it comes. */
+  start(status: CameraStatus = "starting"): void {
+    this.halt(status);
+    this.timer = setInterval(() => this.tick(), TICK_MS);
+  }
+
+  stop(): void {
+    this.halt("off");
+  }
+
+  /** Frames are ignored from now until the next `start`. */
+  fail(fault: CameraFault, cause: unknown): void {
+    logError(`camera.${fault}`, cause);
+    this.halt(fault);
+  }
+
+  readonly onFrame = (): void => {
+    if (this.timer === null) return;
+    this.silentMs = 0;
+    this.setStatus("live");
+  };
+
+  /** Ends the running recording and keeps its file. */
+  interruptRecording(): void {
+    this.recording?.interrupt();
+  }
+
+  /** The same recorder, whose recordings end when the camera stops being live. */
+  supervise(recorder: InterruptibleRecorder): Recorder {
+    return {
+      extension: recorder.extension,
+      start: async (request) => {
+        const recording = await recorder.start(request);
+        this.recording = recording;
+        void recording.ended.then(() => {
+          if (this.recording === recording) this.recording = null;
+        });
+        if (this.status.getState() !== "live") recording.interrupt();
+        return recording;
+      },
+    };
+  }
+
+  private halt(status: CameraStatus): void {
+    if (this.timer !== null) clearInterval(this.timer);
+    this.timer = null;
+    this.silentMs = 0;
+    this.setStatus(status);
+  }
+
+  private setStatus(status: CameraStatus): void {
+    if (status !== "live") this.interruptRecording();
+    this.status.setState(status);
+  }
+
+  private tick(): void {
+    this.silentMs += TICK_MS;
+    const status = this.status.getState();
+    if (status === "live" && this.silentMs >= STALL_MS) {
+      logError("camera.stalled", `No frame for ${STALL_MS} ms`);
+      this.setStatus("stalled");
+    } else if (status === "starting" && this.silentMs >= OPEN_TIMEOUT_MS) {
+      logError("camera.neverOpened", `No frame in ${OPEN_TIMEOUT_MS} ms`);
+      this.setStatus("neverOpened");
+    }
+  }
+}

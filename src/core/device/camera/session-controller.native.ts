@@ -1,0 +1,166 @@
+// Decides how the phone's camera session is configured: when it restarts, and
+// whether it has a video output and a microphone. `LiveCamera` renders `config`
+// and passes VisionCamera's events back.
+import { Platform } from "react-native";
+import type {
+  CameraVideoOutput,
+  InterruptionReason,
+} from "react-native-vision-camera";
+import { createStore } from "zustand";
+import { until } from "@/core/device/waiting";
+import { logError } from "@/core/log/error-log";
+import { CameraMonitor, OPEN_TIMEOUT_MS } from "./camera-monitor";
+import type { RecordingRequest } from "./contract";
+import type { InterruptibleRecorder } from "./recorder";
+import { recordFrom } from "./recorder.native";
+
+interface SessionConfig {
+  /** Each new number stops the session and starts it again. */
+  readonly restarts: number;
+  readonly withVideo: boolean;
+  readonly withSound: boolean;
+}
+
+interface Readiness {
+  /** `flowing` once a frame has come from the latest configuration. */
+  readonly stage: "configuring" | "configured" | "flowing" | "failed";
+  readonly videoOutput: CameraVideoOutput | null;
+}
+
+export class SessionController {
+  readonly monitor = new CameraMonitor();
+
+  /**
+   * Changing the sound rebuilds the video output, which restarts the camera.
+   * Android opens the microphone only while it records, so there the sound
+   * stays on. iOS holds it open for as long as the output has sound, which
+   * would light the indicator and disturb music while only measuring.
+   */
+  private readonly soundWhenIdle = Platform.OS === "android";
+
+  readonly config = createStore<SessionConfig>(() => ({
+    restarts: 0,
+    withVideo: true,
+    withSound: this.soundWhenIdle,
+  }));
+
+  private readonly readiness = createStore<Readiness>(() => ({
+    stage: "configuring",
+    videoOutput: null,
+  }));
+
+  /** Since the last frame. */
+  private errors = 0;
+
+  readonly recorder: InterruptibleRecorder = {
+    // An iPhone writes QuickTime, whatever the file is called.
+    extension: Platform.OS === "ios" ? "mov" : "mp4",
+    start: (request) => this.record(request),
+  };
+
+  /** Watches a camera that is being opened. Returns the way to stop. */
+  open(): () => void {
+    this.errors = 0;
+    this.readiness.setState({ stage: "configuring" });
+    this.monitor.start();
+    const unsubscribe = this.monitor.status.subscribe((status, before) => {
+      // VisionCamera does not restart a session that iOS has stopped.
+      if (status === "stalled" && before === "live") this.restart();
+    });
+    return () => {
+      unsubscribe();
+      this.monitor.stop();
+      this.config.setState({ withVideo: true });
+    };
+  }
+
+  readonly retry = (): void => {
+    this.errors = 0;
+    this.monitor.start();
+    this.restart({ withVideo: true });
+  };
+
+  readonly onConfigured = (videoOutput: CameraVideoOutput): void => {
+    this.readiness.setState({ stage: "configured", videoOutput });
+  };
+
+  readonly onFrame = (): void => {
+    const { stage } = this.readiness.getState();
+    if (stage === "configured") this.readiness.setState({ stage: "flowing" });
+    else if (stage !== "flowing") return;
+    this.errors = 0;
+    this.monitor.onFrame();
+  };
+
+  /**
+   * Tries the same session again, then one without video, as some phones cannot
+   * run preview, frames and video together. Only then does it give up.
+   */
+  readonly onError = (error: Error): void => {
+    // On Android a stopped session still hears of the protractor's camera.
+    if (this.isOff()) return;
+    this.readiness.setState({ stage: "failed" });
+    this.errors++;
+    if (this.errors > 2) return this.monitor.fail("failed", error);
+    logError("camera.restart", error);
+    this.monitor.start();
+    this.restart({ withVideo: this.errors === 1 });
+  };
+
+  readonly onInterruptionStarted = (reason: InterruptionReason): void => {
+    if (this.isOff()) return;
+    const cause = `Interrupted: ${reason}`;
+    if (
+      reason === "audio-device-in-use-by-another-client" &&
+      this.config.getState().withSound
+    ) {
+      // The recording ends, which releases the microphone. The picture goes on.
+      logError("camera.microphone", cause);
+      this.monitor.interruptRecording();
+    } else this.monitor.fail("busy", cause);
+  };
+
+  readonly onInterruptionEnded = (): void => {
+    if (this.monitor.status.getState() === "busy") this.monitor.start();
+  };
+
+  private isOff(): boolean {
+    return this.monitor.status.getState() === "off";
+  }
+
+  private restart(change: Partial<SessionConfig> = {}): void {
+    this.readiness.setState({ stage: "configuring" });
+    this.config.setState(({ restarts }) => ({
+      ...change,
+      restarts: restarts + 1,
+    }));
+  }
+
+  private setSound(withSound: boolean): void {
+    if (withSound === this.config.getState().withSound) return;
+    this.readiness.setState({ stage: "configuring" });
+    this.config.setState({ withSound });
+  }
+
+  private async record(request: RecordingRequest) {
+    const releaseMicrophone = () => {
+      if (!this.soundWhenIdle) this.setSound(false);
+    };
+    try {
+      this.setSound(request.withSound);
+      const { stage, videoOutput } = await until(
+        this.readiness,
+        (now) => (["flowing", "failed"].includes(now.stage) ? now : null),
+        OPEN_TIMEOUT_MS,
+      );
+      if (stage === "failed" || !videoOutput)
+        throw new Error("The camera failed before the recording began");
+      const recording = await recordFrom(videoOutput, request);
+      void recording.ended.then(releaseMicrophone);
+      return recording;
+    } catch (error) {
+      releaseMicrophone();
+      throw error;
+    }
+  }
+}
