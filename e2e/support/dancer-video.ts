@@ -1,3 +1,4 @@
+// Renders a timeline of the drawn dancer as a Motion JPEG file for Chromium's fake camera.
 import { createHash, randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { tmpdir } from "node:os";
@@ -36,15 +37,16 @@ function cachePath(timeline: Timeline, size: Size): string {
 
 function encode(timeline: Timeline, size: Size): Buffer {
   const canvas = createCanvas(size.width, size.height);
-  const jpegs = new Map<number | undefined, Buffer>();
+  const jpegs = new Map<string, Buffer>();
   const length = Math.round(secondsOf(timeline) * FPS);
   const frames = Array.from({ length }, (_, i) => {
     const pose = poseAt(timeline, i / FPS);
-    if (!jpegs.has(pose?.angleDeg)) {
+    const key = JSON.stringify(pose);
+    if (!jpegs.has(key)) {
       drawScene(canvas.getContext("2d"), size, pose);
-      jpegs.set(pose?.angleDeg, canvas.toBuffer("image/jpeg", 88));
+      jpegs.set(key, canvas.toBuffer("image/jpeg", 88));
     }
-    return jpegs.get(pose?.angleDeg)!;
+    return jpegs.get(key)!;
   });
   return Buffer.concat(frames);
 }

@@ -1,3 +1,4 @@
+// Canvas 2D helpers for the drawn dancer: gradients, smooth outlines and shaded limbs.
 import { distance, midpoint, type Point } from "@/core/geometry/point";
 
 /** The part of Canvas 2D that both the browser and `@napi-rs/canvas` offer. */

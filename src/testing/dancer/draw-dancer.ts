@@ -1,19 +1,23 @@
+// Paints the drawn dancer, a test subject whose true joints are known, on a 2D canvas.
 import { bearingDeg } from "@/core/geometry/angles";
 import type { Point, Size } from "@/core/geometry/point";
 import { type Brush, limb, oval, type Section, type Shading } from "./brush";
 import { drawHead, SKIN } from "./head";
 import {
   type ArmJoints,
+  isBent,
+  type LegJoints,
+  ORIGIN,
+  pointAt,
+  THIGH,
+} from "./limbs";
+import {
   type DancerJoints,
   type DancerPose,
-  HIP_HEIGHT,
   jointsIn,
-  type LegJoints,
-  originIn,
-  reach,
+  placementIn,
   type Skeleton,
   skeletonOf,
-  statureIn,
 } from "./skeleton";
 import { drawStudio } from "./studio";
 
@@ -36,18 +40,35 @@ const SHAPE = {
   leotardInProfile: [[-0.17, 0.02, 0.02], [-0.05, 0.075, 0.048], [0.15, 0.066, 0.054], [0.4, 0.034, 0.046], [0.6, 0.046, 0.054], [0.72, 0.052, 0.076], [0.84, 0.05, 0.05], [0.84, 0.03, 0.03]],
 } satisfies Record<string, Section[]>;
 
-const ORIGIN = { x: 0, y: 0 };
+// The leg's outline cut in two at the knee, with an overlap that rounds the joint.
+const THIGH_SHAPE = SHAPE.leg
+  .filter(([at]) => at < 0.6)
+  .map(([at, left, right]): Section => [at / THIGH, left, right]);
+const SHIN_SHAPE = SHAPE.leg
+  .filter(([at]) => at > 0.5)
+  .map(([at, left, right]): Section => [
+    (at - THIGH) / (1 - THIGH),
+    left,
+    right,
+  ]);
+
 const headingDeg = (from: Point, to: Point) => bearingDeg(from, to) + 90;
 
 /** `footTurnDeg` is 0 for a pointed foot; `flipped` puts the calf on the other side. */
 function drawLeg(
   brush: Brush,
-  { hip, ankle }: LegJoints,
+  leg: LegJoints,
   footTurnDeg: number,
   flipped: boolean,
 ) {
-  const toe = reach(ankle, headingDeg(hip, ankle) + footTurnDeg, 0.105);
-  limb(brush, hip, ankle, SHAPE.leg, TIGHTS, flipped);
+  const { hip, knee, ankle } = leg;
+  const toe = pointAt(ankle, headingDeg(knee, ankle) + footTurnDeg, 0.105);
+  if (isBent(leg)) {
+    limb(brush, hip, knee, THIGH_SHAPE, TIGHTS, flipped);
+    limb(brush, knee, ankle, SHIN_SHAPE, TIGHTS, flipped);
+  } else {
+    limb(brush, hip, ankle, SHAPE.leg, TIGHTS, flipped);
+  }
   limb(brush, ankle, toe, SHAPE.foot, TIGHTS, flipped);
   limb(brush, ankle, toe, SHAPE.shoe, SATIN, flipped);
 }
@@ -60,15 +81,15 @@ function drawArm(brush: Brush, { shoulder, elbow, wrist }: ArmJoints) {
   limb(
     brush,
     wrist,
-    reach(wrist, forearmDeg + curveDeg, 0.085),
+    pointAt(wrist, forearmDeg + curveDeg, 0.085),
     SHAPE.hand,
     SKIN,
   );
 }
 
-function drawTorso(brush: Brush, body: Skeleton) {
-  const { neck, leanDeg, inProfile } = body;
-  const head = reach(neck, (leanDeg + body.headTiltDeg) / 2, 0.088);
+function drawTorso(brush: Brush, { neck, posture }: Skeleton) {
+  const { leanDeg, headTiltDeg, inProfile } = posture;
+  const head = pointAt(neck, (leanDeg + headTiltDeg) / 2, 0.088);
   limb(brush, neck, head, SHAPE.neck, SKIN);
   limb(
     brush,
@@ -82,14 +103,18 @@ function drawTorso(brush: Brush, body: Skeleton) {
   brush.strokeStyle = LEOTARD[2];
   brush.lineWidth = 0.009;
   for (const side of inProfile ? [0.4] : [-1, 1]) {
-    const top = reach(neck, leanDeg + 90, side * 0.05);
-    const foot = reach(reach(top, leanDeg, -0.065), leanDeg + 90, side * 0.008);
+    const top = pointAt(neck, leanDeg + 90, side * 0.05);
+    const foot = pointAt(
+      pointAt(top, leanDeg, -0.065),
+      leanDeg + 90,
+      side * 0.008,
+    );
     brush.beginPath();
     brush.moveTo(top.x, top.y);
     brush.lineTo(foot.x, foot.y);
     brush.stroke();
   }
-  drawHead(brush, head, body.headTiltDeg, inProfile);
+  drawHead(brush, head, headTiltDeg, inProfile);
 }
 
 /** Draws her over what is already there, and returns her true joints. */
@@ -99,22 +124,26 @@ export function drawDancer(
   pose: DancerPose,
 ): DancerJoints {
   const body = skeletonOf(pose);
-  const origin = originIn(size, pose);
-  const stature = statureIn(size);
-  const flatness = Math.max(0, 1 - pose.angleDeg / 24);
+  const { inProfile, standing, working } = body.posture;
+  const { origin, stature } = placementIn(size, pose);
   brush.save();
   brush.translate(origin.x, origin.y);
   brush.scale(pose.facing === "left" ? -stature : stature, stature);
   for (const radius of [0.1, 0.16, 0.24]) {
-    oval(brush, "rgba(40, 22, 10, 0.13)", [0, HIP_HEIGHT, radius, radius / 8]);
+    oval(brush, "rgba(40, 22, 10, 0.13)", [
+      0,
+      body.hipHeight,
+      radius,
+      radius / 8,
+    ]);
   }
-  if (body.inProfile) drawArm(brush, body.farArm);
-  drawLeg(brush, body.standing, body.inProfile ? -66 : 63, !body.inProfile);
-  drawLeg(brush, body.working, 6 - 72 * flatness, false);
-  if (!body.inProfile)
+  if (inProfile) drawArm(brush, body.farArm);
+  drawLeg(brush, body.standing, standing.footDeg, !inProfile);
+  drawLeg(brush, body.working, working.footDeg, false);
+  if (!inProfile)
     [body.farArm, body.nearArm].forEach((arm) => drawArm(brush, arm));
   drawTorso(brush, body);
-  if (body.inProfile) drawArm(brush, body.nearArm);
+  if (inProfile) drawArm(brush, body.nearArm);
   brush.restore();
   return jointsIn(size, pose);
 }

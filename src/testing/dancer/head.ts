@@ -1,3 +1,4 @@
+// Paints the drawn dancer's head, facing the camera or in profile.
 import type { Point } from "@/core/geometry/point";
 import { blob, type Brush, fade, oval, type Shading } from "./brush";
 

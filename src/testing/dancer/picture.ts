@@ -1,3 +1,4 @@
+// Renders the drawn dancer to RGBA pixels in Node.
 import { createCanvas } from "@napi-rs/canvas";
 import type { Size } from "@/core/geometry/point";
 import type { Picture } from "@/testing/node-pipeline";

@@ -1,5 +1,15 @@
+// The drawn dancer's joints for a pose, and where they lie in a frame.
 import type { Point, Size } from "@/core/geometry/point";
 import type { Mode } from "@/core/pose/live-sample";
+import {
+  armAt,
+  type ArmJoints,
+  legAt,
+  type LegJoints,
+  ORIGIN,
+  pointAt,
+} from "./limbs";
+import { type Figure, FIGURES, type Posture, walking } from "./postures";
 
 export interface Stance {
   readonly direction: Mode;
@@ -7,17 +17,15 @@ export interface Stance {
   readonly facing: "left" | "right";
   /** Where she stands, as a share of the frame's width. The middle if unset. */
   readonly across?: number;
+  /** A straight-legged extension if unset. */
+  readonly figure?: Figure;
 }
 
 export interface DancerPose extends Stance {
   /** The spec's angle: between the ankles, seen from the hips' midpoint. */
   readonly angleDeg: number;
-}
-
-export interface LegJoints {
-  readonly hip: Point;
-  readonly knee: Point;
-  readonly ankle: Point;
+  /** Set while she walks: how many metres she is from her mark, towards the lens. */
+  readonly walkedM?: number;
 }
 
 export interface DancerJoints {
@@ -25,103 +33,52 @@ export interface DancerJoints {
   readonly working: LegJoints;
 }
 
-export interface ArmJoints {
-  readonly shoulder: Point;
-  readonly elbow: Point;
-  readonly wrist: Point;
-}
-
 /** In body heights from the hips' midpoint, y down, facing right. */
 export interface Skeleton extends DancerJoints {
-  readonly inProfile: boolean;
+  readonly posture: Posture;
+  readonly hipHeight: number;
   readonly neck: Point;
-  /** Degrees clockwise from upright. */
-  readonly leanDeg: number;
-  readonly headTiltDeg: number;
   readonly farArm: ArmJoints;
   readonly nearArm: ArmJoints;
 }
 
-export const HIP_HEIGHT = 0.535;
-const LEG = 0.49;
 const TORSO = 0.3;
-const ORIGIN = { x: 0, y: 0 };
+const ANKLE_HEIGHT = 0.045;
+const MARK_DISTANCE_M = 3;
+const STEP_M = 0.5;
 
-/** The point `length` away, `deg` clockwise from straight up. */
-export function reach(from: Point, deg: number, length: number): Point {
-  const turn = (deg * Math.PI) / 180;
-  return {
-    x: from.x + Math.sin(turn) * length,
-    y: from.y - Math.cos(turn) * length,
-  };
-}
-
-/** A straight leg from `hip` whose ankle lies at `deg` from the origin. */
-function legAt(hip: Point, deg: number): LegJoints {
-  const ray = reach(ORIGIN, deg, 1);
-  const along = ray.x * hip.x + ray.y * hip.y;
-  const aside = ray.x * hip.y - ray.y * hip.x;
-  const ankle = reach(ORIGIN, deg, along + Math.sqrt(LEG ** 2 - aside ** 2));
-  const knee = {
-    x: hip.x + (ankle.x - hip.x) * 0.51,
-    y: hip.y + (ankle.y - hip.y) * 0.51,
-  };
-  return { hip, knee, ankle };
-}
-
-function armAt(shoulder: Point, upperDeg: number, foreDeg: number): ArmJoints {
-  const elbow = reach(shoulder, upperDeg, 0.16);
-  return { shoulder, elbow, wrist: reach(elbow, foreDeg, 0.14) };
-}
-
-const LEAN_AT_180: Record<Mode, number> = { side: -42, front: -36, back: 100 };
-
-export function skeletonOf({ angleDeg, direction }: DancerPose): Skeleton {
-  const lift = angleDeg / 180;
-  const leanDeg =
-    LEAN_AT_180[direction] * lift ** (direction === "back" ? 1.6 : 2.4);
-  const inProfile = direction !== "side";
-  const outward = direction === "back" ? -1 : 1;
-  const pelvisDeg = 90 + (inProfile ? 0 : -40 * lift ** 2);
-  const halfHips = inProfile ? 0.008 * outward : 0.048;
-  const standingDeg = 180 + (inProfile ? 0 : 3);
-  const neck = reach(ORIGIN, leanDeg, TORSO);
+export function skeletonOf(pose: DancerPose): Skeleton {
+  const { angleDeg, direction, figure = "extension", walkedM } = pose;
+  const posture =
+    walkedM === undefined
+      ? FIGURES[figure](angleDeg, direction)
+      : walking(angleDeg, walkedM / STEP_M);
+  const { inProfile, leanDeg, pelvisDeg } = posture;
+  const neck = pointAt(ORIGIN, leanDeg, TORSO);
+  const hip = (side: number) =>
+    pointAt(ORIGIN, pelvisDeg, side * (inProfile ? 0.008 : 0.048));
   const shoulder = (side: number) =>
-    reach(
-      reach(neck, leanDeg, -0.022),
+    pointAt(
+      pointAt(neck, leanDeg, -0.022),
       leanDeg + 90,
-      side * (inProfile ? 0.012 : 0.088),
+      side * (inProfile ? -0.012 : 0.088),
     );
-  const arms: Record<Mode, readonly [ArmJoints, ArmJoints]> = {
-    side: [
-      armAt(shoulder(-1), leanDeg / 2 - 106, leanDeg / 2 - 96),
-      armAt(shoulder(1), leanDeg * 1.2 + 28, leanDeg * 1.2 - 32),
-    ],
-    front: [
-      armAt(shoulder(1), leanDeg + 24, leanDeg - 16),
-      armAt(shoulder(-1), leanDeg / 2 - 116, leanDeg / 2 - 102),
-    ],
-    back: [
-      armAt(shoulder(1), 72 + leanDeg / 2, 66 + leanDeg / 2),
-      armAt(shoulder(-1), 122 + leanDeg / 3, 108 + leanDeg / 3),
-    ],
-  };
+  const standing = legAt(hip(-1), posture.standing.deg, posture.standing.fold);
+  const working = legAt(hip(1), posture.working.deg, posture.working.fold);
   return {
-    inProfile,
+    posture,
+    hipHeight:
+      posture.hipHeight ??
+      Math.max(standing.ankle.y, working.ankle.y) + ANKLE_HEIGHT,
     neck,
-    leanDeg,
-    headTiltDeg: leanDeg * 0.55,
-    standing: legAt(reach(ORIGIN, pelvisDeg, -halfHips), standingDeg),
-    working: legAt(
-      reach(ORIGIN, pelvisDeg, halfHips),
-      standingDeg - outward * angleDeg,
-    ),
-    farArm: arms[direction][0],
-    nearArm: arms[direction][1],
+    standing,
+    working,
+    farArm: armAt(shoulder(-1), ...posture.farArm),
+    nearArm: armAt(shoulder(1), ...posture.nearArm),
   };
 }
 
-/** Her height in pixels, which lets any extension fit in the frame. */
+/** Her height in pixels at her mark, which lets any extension fit in the frame. */
 export function statureIn(size: Size): number {
   return Math.min(size.width * 0.78, size.height * 0.68);
 }
@@ -131,18 +88,27 @@ export function floorLineIn(size: Size): number {
   return size.height / 2 + statureIn(size) * 0.59;
 }
 
-/** Where her hips' midpoint lies in the frame. */
-export function originIn(size: Size, { across = 0.5 }: Stance): Point {
+/** Where her hips' midpoint lies in the frame, and her height there in pixels. */
+export function placementIn(
+  size: Size,
+  pose: DancerPose,
+): { origin: Point; stature: number } {
+  const { across = 0.5, walkedM = 0 } = pose;
+  // The lens is at hip height, so her hips stay level as she comes nearer.
+  const { hipHeight } = skeletonOf(pose);
+  const zoom = MARK_DISTANCE_M / (MARK_DISTANCE_M - walkedM);
   return {
-    x: size.width * across,
-    y: floorLineIn(size) - statureIn(size) * HIP_HEIGHT,
+    origin: {
+      x: size.width * across,
+      y: floorLineIn(size) - statureIn(size) * hipHeight,
+    },
+    stature: statureIn(size) * zoom,
   };
 }
 
 /** Her true joints, in the frame's pixels. */
 export function jointsIn(size: Size, pose: DancerPose): DancerJoints {
-  const origin = originIn(size, pose);
-  const stature = statureIn(size);
+  const { origin, stature } = placementIn(size, pose);
   const flip = pose.facing === "left" ? -1 : 1;
   const place = ({ x, y }: Point) => ({
     x: origin.x + x * stature * flip,

@@ -1,3 +1,4 @@
+// Paints the room behind the drawn dancer.
 import type { Size } from "@/core/geometry/point";
 import { type Brush, fade } from "./brush";
 import { floorLineIn, statureIn } from "./skeleton";

@@ -1,7 +1,10 @@
+// Scripts for the drawn dancer: a list of timed steps, and her pose at any moment.
 import type { DancerPose, Stance } from "./skeleton";
 
 /** Standing with her feet a little apart. */
 const STANDING_DEG = 10;
+/** From her mark to arm's length from the phone, where only her torso is in view. */
+const WALK_M = 2.4;
 
 export type Step =
   | {
@@ -10,7 +13,8 @@ export type Step =
       readonly toDeg: number;
     }
   | {
-      readonly kind: "stand" | "hold" | "lower" | "away";
+      readonly kind:
+        "stand" | "hold" | "lower" | "away" | "walkBack" | "walkUp";
       readonly seconds: number;
     };
 
@@ -29,6 +33,18 @@ export function developpe(toDeg: number, stance?: Partial<Stance>): Timeline {
       { kind: "rise", seconds: 3, toDeg },
       { kind: "hold", seconds: 2 },
       { kind: "lower", seconds: 2 },
+    ],
+  };
+}
+
+/** The same, after walking back from the phone and before walking up to it again. */
+export function withWalks(timeline: Timeline, seconds = 3): Timeline {
+  return {
+    ...timeline,
+    steps: [
+      { kind: "walkBack", seconds },
+      ...timeline.steps,
+      { kind: "walkUp", seconds },
     ],
   };
 }
@@ -54,11 +70,13 @@ export function poseAt(timeline: Timeline, atSec: number): DancerPose | null {
     const endDeg = endDegOf(step, startDeg);
     if (left < step.seconds) {
       if (step.kind === "away") return null;
-      const eased =
-        step.kind === "stand"
-          ? 1
-          : (1 - Math.cos((Math.PI * left) / step.seconds)) / 2;
-      return { ...stance, angleDeg: startDeg + (endDeg - startDeg) * eased };
+      const eased = (1 - Math.cos((Math.PI * left) / step.seconds)) / 2;
+      if (step.kind === "walkBack" || step.kind === "walkUp") {
+        const walkedM = WALK_M * (step.kind === "walkUp" ? eased : 1 - eased);
+        return { ...stance, angleDeg: STANDING_DEG, walkedM };
+      }
+      const progress = step.kind === "stand" ? 1 : eased;
+      return { ...stance, angleDeg: startDeg + (endDeg - startDeg) * progress };
     }
     left -= step.seconds;
     startDeg = endDeg;
