@@ -7,7 +7,7 @@ const {
   useState,
 } = require("react");
 const { Dimensions, Platform, View } = require("react-native");
-const { fakeCamera } = require("@/testing/phone/fake-camera");
+const { fakeCamera, nativeResources } = require("@/testing/phone/fake-camera");
 const { disk } = require("@/testing/phone/fake-disk");
 const { fakePermissions } = require("@/testing/phone/fake-permissions");
 const { phone } = require("@/testing/phone/fake-phone");
@@ -56,25 +56,31 @@ exports.useVideoOutput = ({ targetResolution, targetBitRate, enableAudio }) =>
     [targetResolution, targetBitRate, enableAudio],
   );
 
-// Each output gets a worklet runtime of its own. The hook never clears the two
-// callbacks that it sets, and the native output holds them.
-exports.useFrameOutput = ({ onFrame, targetResolution, ...options }) => {
-  const output = useMemo(() => {
-    fakeCamera.workletRuntimes++;
-    const retain = (name, callback) => {
-      made[name] = callback;
-      const held = made.onFrame || made.onFrameDropped;
-      fakeCamera.outputsHoldingCallbacks[held ? "add" : "delete"](made);
-    };
-    const made = nativeObject({
-      targetResolution,
-      setOnFrameCallback: (callback) => retain("onFrame", callback),
-      setOnFrameDroppedCallback: (callback) =>
-        retain("onFrameDropped", callback),
-    });
-    return made;
-  }, [targetResolution]);
-  output.options = options;
+// The native output holds its two callbacks until they are cleared.
+function createFrameOutput({ targetResolution, ...options }) {
+  const retain = (name) => (callback) => {
+    output[name] = callback;
+    const held = output.onFrame || output.onFrameDropped;
+    nativeResources.outputsWithCallbacks[held ? "add" : "delete"](output);
+  };
+  const output = nativeObject({
+    targetResolution,
+    options,
+    thread: nativeObject({}),
+    setOnFrameCallback: retain("onFrame"),
+    setOnFrameDroppedCallback: retain("onFrameDropped"),
+  });
+  return output;
+}
+
+exports.VisionCamera = { createFrameOutput };
+
+// Each mount makes an output and a runtime, and clears neither callback.
+exports.useFrameOutput = ({ onFrame, ...options }) => {
+  const [output] = useState(() => {
+    nativeResources.workletRuntimes++;
+    return createFrameOutput(options);
+  });
   useEffect(() => output.setOnFrameDroppedCallback(() => {}), [output]);
   useEffect(() => {
     output.setOnFrameCallback(onFrame && acrossThreads(onFrame));

@@ -18,6 +18,11 @@ exports.scheduleOnRN = nativeObject((callback, ...args) => {
   void Promise.resolve().then(() => onAppThread(callback)(...sent));
 });
 
+exports.scheduleOnRuntime = (_runtime, worklet, ...args) => {
+  const [copy, ...sent] = acrossThreads([worklet, ...args]);
+  void Promise.resolve().then(() => copy(...sent));
+};
+
 exports.createSynchronizable = (initial) => {
   let value = acrossThreads(initial);
   const get = () => acrossThreads(value);

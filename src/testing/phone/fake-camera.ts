@@ -36,8 +36,6 @@ const initial = () => ({
   frozen: false,
   /** How often outputs were bound, each of which restarts the camera. */
   configurations: 0,
-  workletRuntimes: 0,
-  outputsHoldingCallbacks: new Set<object>(),
   /** The length of the next video that is written. */
   videoSeconds: 2,
   /** The JPEG that the next photo gives. */
@@ -49,3 +47,9 @@ const initial = () => ({
 export const fakeCamera = initial();
 
 phone.onReset(() => Object.assign(fakeCamera, initial()));
+
+/** What the libraries never free. It lasts as long as the process, so no reset clears it. */
+export const nativeResources = {
+  workletRuntimes: 0,
+  outputsWithCallbacks: new Set<{ onFrameDropped?: unknown }>(),
+};

@@ -1,0 +1,7 @@
+const { nativeResources } = require("@/testing/phone/fake-camera");
+const { nativeObject } = require("@/testing/phone/worklet-runtime");
+
+exports.createWorkletRuntimeForThread = () => {
+  nativeResources.workletRuntimes++;
+  return nativeObject({});
+};
