@@ -1,7 +1,7 @@
 // Tells side, front and back extensions apart, and keeps quiet when in doubt.
 import { turnDeg } from "@/core/geometry/angles";
 import { distance, midpoint, type Point } from "@/core/geometry/point";
-import type { Mode } from "../live-sample";
+import type { Mode } from "@/core/pose/live-sample";
 import type { Landmarks } from "./landmarks";
 
 export function classifyDirection(body: Landmarks): Mode | null {

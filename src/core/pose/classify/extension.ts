@@ -7,7 +7,7 @@ import {
   type Point,
   type Size,
 } from "@/core/geometry/point";
-import type { Leg } from "../live-sample";
+import type { Leg } from "@/core/pose/live-sample";
 
 export function isExtensionOrSplit(
   legs: readonly [Leg, Leg],

@@ -1,6 +1,6 @@
 // Reads BlazePose's landmark tensor as named points in the camera frame.
 import type { Point } from "@/core/geometry/point";
-import { type Crop, toFrame } from "../crop";
+import { type Crop, toFrame } from "@/core/pose/crop";
 
 /** `z` is depth in the same pixels as `x` and `y`, growing away from the camera. */
 export interface Point3 extends Point {
