@@ -18,6 +18,7 @@ const BELOW_FEATURES = [...BASE, "core", "components"];
 const MAY_IMPORT = {
   theme: [],
   i18n: [],
+  "core/hooks": ["core/log"],
   "core/geometry": [],
   "core/pose": ["core/geometry"],
   "core/overlay": ["core/geometry", "core/pose", "theme"],

@@ -19,7 +19,8 @@ interface ChipsProps<T> {
   readonly label: string;
   readonly options: readonly T[];
   readonly labelOf: (option: T) => string;
-  readonly value: T;
+  /** Null while nothing is chosen. */
+  readonly value: T | null;
   readonly onChange: (option: T) => void;
   readonly look?: keyof typeof LOOKS;
   readonly disabled?: boolean;
