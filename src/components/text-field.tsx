@@ -1,15 +1,18 @@
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, radii, sizes, space } from "@/theme/tokens";
 import { AppText, useTypeStyle } from "./app-text";
+import { limitEdit } from "./limit-edit";
 
 interface TextFieldProps {
   readonly label: string;
-  readonly placeholder: string;
+  readonly placeholder?: string;
   readonly value: string;
   readonly onChange: (text: string) => void;
   /** In Unicode characters. `maxLength` would count an emoji twice and may halve it. */
   readonly limit: number;
   readonly multiline?: boolean;
+  /** Shows the decimal keypad, and no character count. */
+  readonly numeric?: boolean;
 }
 
 export function TextField({
@@ -19,32 +22,29 @@ export function TextField({
   onChange,
   limit,
   multiline = false,
+  numeric = false,
 }: TextFieldProps) {
   const { lineHeight, ...type } = useTypeStyle("body");
   const length = Array.from(value).length;
-
-  function change(text: string) {
-    const characters = Array.from(text);
-    // Typing into a full field must not push out the words at its end.
-    if (characters.length > limit && length >= limit) return;
-    onChange(characters.slice(0, limit).join(""));
-  }
 
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
         <AppText variant="label">{label}</AppText>
-        <AppText variant="caption" color={colors.quietText}>
-          {`${length} / ${limit}`}
-        </AppText>
+        {!numeric && (
+          <AppText variant="caption" color={colors.quietText}>
+            {`${length} / ${limit}`}
+          </AppText>
+        )}
       </View>
       <TextInput
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={colors.quietText}
         value={value}
-        onChangeText={change}
+        onChangeText={(edited) => onChange(limitEdit(value, edited, limit))}
         multiline={multiline}
+        inputMode={numeric ? "decimal" : "text"}
         style={[styles.input, type, multiline && styles.tall]}
       />
     </View>
