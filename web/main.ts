@@ -1,12 +1,8 @@
-import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import { AppRegistry, type RootTag } from "react-native";
 import { i18n } from "@/i18n/i18n";
 import { fonts } from "@/theme/tokens";
 import app from "../app.json";
-
-// Safari lacks this symbol. mediabunny would add it as it loads, after Skia's
-// classes had been declared without it, and then none of them could be disposed.
-(Symbol as { dispose?: symbol }).dispose ??= Symbol("Symbol.dispose");
+import { loadSkia } from "./load-skia";
 
 const root = document.getElementById("root") as HTMLElement;
 
@@ -37,7 +33,7 @@ async function start(): Promise<void> {
   document.documentElement.lang = i18n.language;
   await Promise.all([
     waitForOtherTabs(),
-    LoadSkiaWeb({ locateFile: (file) => file }),
+    loadSkia(),
     ...Object.values(fonts).map(loadFont),
   ]);
   // Skia's modules read CanvasKit as they load, so the app is imported last.
