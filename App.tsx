@@ -2,7 +2,8 @@ import { ErrorBoundary } from "react-error-boundary";
 import { StatusBar, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { QuestionSheet } from "@/components/question-sheet";
+import { SheetHost } from "@/components/sheet-host";
+import { TapShield } from "@/components/tap-shield";
 import { Toasts } from "@/components/toasts";
 import { CrashScreen } from "@/navigation/crash-screen";
 import { Launcher } from "@/navigation/launcher";
@@ -13,11 +14,13 @@ export function App() {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <Launcher />
-        </ErrorBoundary>
-        <QuestionSheet />
+        <SheetHost>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <Launcher />
+          </ErrorBoundary>
+        </SheetHost>
         <Toasts />
+        <TapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -24,7 +24,13 @@ const MAY_IMPORT = {
   "core/overlay": ["core/geometry", "core/pose", "theme"],
   "core/video-file": [],
   "core/video-export": [...PURE, "core/video-file", "theme"],
-  "core/device": [...PURE, "core/log", "core/video-export", "theme"],
+  "core/device": [
+    ...PURE,
+    "core/log",
+    "core/video-file",
+    "core/video-export",
+    "theme",
+  ],
   "core/log": ["core/device"],
   "core/notices": [...BASE, "core/device", "core/log"],
   "core/records": [

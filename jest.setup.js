@@ -8,3 +8,8 @@ jest.mock(
 );
 
 beforeEach(() => require("./src/testing/phone/fake-phone").phone.reset());
+
+// A test taps faster than a person can. The kit's own test uses the real hook.
+jest.mock("./src/components/use-has-been-seen", () => ({
+  useHasBeenSeen: () => true,
+}));

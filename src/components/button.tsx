@@ -43,7 +43,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         { backgroundColor: fill, borderColor: line },

@@ -17,11 +17,7 @@ export function IconButton({
   color = colors.text,
 }: IconButtonProps) {
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon color={color} size={sizes.icon} />
     </Touchable>
   );

@@ -11,11 +11,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, space } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
+import { useKeyboardShown } from "./use-keyboard-shown";
 
 interface PageProps {
   readonly title: string;
   /** Given on a pushed screen. Without it, the page is a tab with a large title. */
   readonly onBack?: () => void;
+  /** At the right end of a pushed screen's header. */
+  readonly headerAction?: ReactNode;
   /** Off for a child that scrolls or fills by itself; give a list `pageContent`. */
   readonly scrolls?: boolean;
   /** The main actions, in a white bar at the bottom. */
@@ -26,28 +29,38 @@ interface PageProps {
 export function Page({
   title,
   onBack,
+  headerAction,
   scrolls = true,
   actions,
   children,
 }: PageProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardShown = useKeyboardShown();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   // Under a tab, the tab bar keeps clear of the home bar.
   const bottom = { paddingBottom: onBack ? insets.bottom : 0 };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // Edge to edge, Android keeps some of the padding once the keyboard has gone.
+      enabled={keyboardShown}
+      style={styles.page}
+    >
       <View style={[styles.header, sides, { paddingTop: insets.top }]}>
         {onBack ? (
           <View style={styles.pushedHeader}>
-            <IconButton
-              label={t("goBack")}
-              icon={ChevronLeft}
-              onPress={onBack}
-            />
+            <View style={styles.headerStart}>
+              <IconButton
+                label={t("goBack")}
+                icon={ChevronLeft}
+                onPress={onBack}
+              />
+            </View>
             <AppText variant="heading" centered style={styles.pushedTitle}>
               {title}
             </AppText>
+            <View style={styles.headerEnd}>{headerAction}</View>
           </View>
         ) : (
           <AppText variant="title" style={styles.tabTitle}>
@@ -82,6 +95,9 @@ const column = {
   alignSelf: "center",
 } as const;
 
+/** Both sides grow alike, which keeps the title near the middle. */
+const headerSide = { flexGrow: 1, minWidth: sizes.touch };
+
 export const pageContent = {
   ...column,
   flexGrow: 1,
@@ -106,7 +122,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     padding: space.xs,
   },
-  pushedTitle: { flex: 1, marginRight: sizes.touch },
+  headerStart: { ...headerSide, alignItems: "flex-start" },
+  headerEnd: { ...headerSide, alignItems: "flex-end" },
+  pushedTitle: { flexShrink: 1 },
   body: { flex: 1 },
   bar: {
     borderTopWidth: 1,

@@ -5,14 +5,14 @@ import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Sheet } from "./sheet";
 
-/** Shows what `confirm` asks. Mounted once, at the root. */
+/** Shows what `confirm` asks. */
 export function QuestionSheet() {
   const { t } = useTranslation();
   const question = useOpenQuestion();
   if (!question) return null;
   const decline = () => question.answer(false);
   return (
-    <Sheet title={question.title} onDismiss={decline}>
+    <Sheet key={question.title} title={question.title} onDismiss={decline}>
       <AppText color={colors.secondText}>{question.body}</AppText>
       <Button
         label={question.confirmLabel}

@@ -1,12 +1,12 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import type { Notice } from "@/core/notices/notify";
 import { colors, radii, sizes, space } from "@/theme/tokens";
+import { useAnnouncement } from "./alert-text";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 
@@ -18,7 +18,7 @@ const TONES = {
 
 function NoticeCard({ tone, text, action }: Notice) {
   const { Icon, color } = TONES[tone];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
   return (
     // Taps pass through to the screen, unless there is something to tap here.
     <View

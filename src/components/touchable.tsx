@@ -6,22 +6,36 @@ import {
   type ViewStyle,
 } from "react-native";
 import { opacity, sizes } from "@/theme/tokens";
+import { acceptPress } from "./tap-shield";
+import { useHasBeenSeen } from "./use-has-been-seen";
 
-interface TouchableProps extends Omit<PressableProps, "style"> {
+interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+  readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** A button by default: large enough for a thumb, and it shows the press. */
-export function Touchable({ style, disabled, ...rest }: TouchableProps) {
+/**
+ * The base of every control, a button by default. It is large enough for a
+ * thumb, shows the press and ignores stray taps.
+ */
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...rest
+}: TouchableProps) {
+  const seen = useHasBeenSeen(rest["aria-label"]);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => acceptPress(event) && onPress()}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
         disabled && styles.disabled,
+        !seen && styles.inert,
       ]}
       {...rest}
     />
@@ -32,4 +46,5 @@ const styles = StyleSheet.create({
   target: { minWidth: sizes.touch, minHeight: sizes.touch },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
+  inert: { pointerEvents: "none" },
 });

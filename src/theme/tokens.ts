@@ -73,3 +73,10 @@ export const typeScale = {
 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
+
+export const timing = {
+  /** The longest gap between the two taps of a double tap. */
+  doubleTapMs: 500,
+  /** Nobody sees a new control and aims at it sooner than this. */
+  reactionMs: 250,
+} as const;

@@ -16,6 +16,9 @@ import type * as keepAwakeWeb from "./keep-awake/index.web";
 import type * as keyValue from "./key-value/contract";
 import type * as keyValueNative from "./key-value/index.native";
 import type * as keyValueWeb from "./key-value/index.web";
+import type * as modalLayer from "./modal-layer/contract";
+import type * as modalLayerNative from "./modal-layer/index.native";
+import type * as modalLayerWeb from "./modal-layer/index.web";
 import type * as mouseAndKeys from "./mouse-and-keys/contract";
 import type * as mouseAndKeysNative from "./mouse-and-keys/index.native";
 import type * as mouseAndKeysWeb from "./mouse-and-keys/index.web";
@@ -55,6 +58,7 @@ export type Implementations = [
   Implements<typeof gallery, typeof galleryNative, typeof galleryWeb>,
   Implements<typeof keepAwake, typeof keepAwakeNative, typeof keepAwakeWeb>,
   Implements<typeof keyValue, typeof keyValueNative, typeof keyValueWeb>,
+  Implements<typeof modalLayer, typeof modalLayerNative, typeof modalLayerWeb>,
   Implements<
     typeof mouseAndKeys,
     typeof mouseAndKeysNative,

@@ -13,7 +13,7 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 import sharp from "sharp";
-import { QuestionSheet } from "@/components/question-sheet";
+import { SheetHost } from "@/components/sheet-host";
 import { useOpenQuestion } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
 import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
@@ -55,7 +55,7 @@ beforeEach(async () => {
           <Stack.Screen name="ProtractorEditor" component={EditorScreen} />
         </Stack.Navigator>
       </NavigationContainer>
-      <QuestionSheet />
+      <SheetHost />
     </GestureHandlerRootView>,
   );
 });

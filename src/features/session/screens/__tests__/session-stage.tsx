@@ -10,7 +10,7 @@ import {
   render,
   screen,
 } from "@testing-library/react-native";
-import { QuestionSheet } from "@/components/question-sheet";
+import { SheetHost } from "@/components/sheet-host";
 import { files } from "@/core/device/files";
 import { encodeRecord } from "@/core/overlay/track-format";
 import { openRecords } from "@/core/records/all-records";
@@ -85,7 +85,7 @@ export async function openScreen(name) {
         <Stack.Screen name="SessionSummary" component={SummaryScreen} />
         <Stack.Screen name="SessionDetail" component={DetailScreen} />
       </Stack.Navigator>
-      <QuestionSheet />
+      <SheetHost />
     </NavigationContainer>,
   );
   await settle();

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import Toast from "react-native-toast-message";
-import { QuestionSheet } from "@/components/question-sheet";
+import { SheetHost } from "@/components/sheet-host";
 import { files } from "@/core/device/files";
 import { openRecords } from "@/core/records/all-records";
 import { sessions } from "@/core/records/sessions";
@@ -31,7 +31,7 @@ beforeEach(async () => {
   render(
     <>
       <SettingsScreen />
-      <QuestionSheet />
+      <SheetHost />
     </>,
   );
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { SheetHost } from "@/components/sheet-host";
 import { files } from "@/core/device/files";
 import { openRecords } from "@/core/records/all-records";
 import { deleteSession } from "@/core/records/session-actions";
@@ -81,7 +82,11 @@ beforeEach(async () => {
   sessions.put(session);
   for (const path of TAKE) await files.write(path, video);
   fakeWebView.page = copyingPage;
-  view = render(<Screen expose={(hook) => (exporter = hook)} />);
+  view = render(
+    <SheetHost>
+      <Screen expose={(hook) => (exporter = hook)} />
+    </SheetHost>,
+  );
 });
 
 afterEach(() => jest.useRealTimers());

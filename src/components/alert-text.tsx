@@ -1,0 +1,18 @@
+import { useEffect, type ComponentProps } from "react";
+import { AccessibilityInfo } from "react-native";
+import { AppText } from "./app-text";
+
+/** Has a phone's screen reader speak. `role="alert"` does that only in a browser. */
+export function useAnnouncement(text: string): void {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+}
+
+interface AlertTextProps extends ComponentProps<typeof AppText> {
+  readonly children: string;
+}
+
+/** An error or warning that is spoken when it appears or changes. */
+export function AlertText(props: AlertTextProps) {
+  useAnnouncement(props.children);
+  return <AppText role="alert" {...props} />;
+}
