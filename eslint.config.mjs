@@ -54,6 +54,17 @@ const MAY_IMPORT = {
   navigation: [...BELOW_FEATURES, "features"],
 };
 
+/** Handlers that cannot see their error. Clean-up may disable this, with its reason. */
+const DROPPED_ERRORS = [
+  "CatchClause[param=null]",
+  "CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+  "CallExpression[callee.property.name='then'] > :function[params.length=0]:nth-child(2)",
+  "ExpressionStatement > AwaitExpression > CallExpression[callee.property.name='allSettled']",
+].map((selector) => ({
+  selector,
+  message: "Keep the cause: pass it to logError, or on as `cause`.",
+}));
+
 function importRules(folder, allowed) {
   const reachable = [folder, ...allowed].join("|");
   const patterns = [
@@ -125,6 +136,11 @@ export default defineConfig(
     files: ["src/**/*.tsx"],
     ignores: TESTS,
     extends: [i18next.configs["flat/recommended"]],
+  },
+  {
+    files: ["App.tsx", "{src,web}/**/*.{ts,tsx}"],
+    ignores: [...TESTS, "src/testing/**"],
+    rules: { "no-restricted-syntax": ["error", ...DROPPED_ERRORS] },
   },
   Object.entries(MAY_IMPORT).flatMap(([folder, allowed]) =>
     importRules(folder, allowed),
