@@ -1,3 +1,4 @@
+// The sessions in History: their stored format and their store.
 import * as v from "valibot";
 import { MODES } from "@/core/pose/live-sample";
 import { idField, numberField, timestampField } from "./fields";
@@ -19,11 +20,12 @@ export const sessionSchema = v.object({
   videoPath: v.nullable(v.string()),
   note: v.string(),
   confidence: numberField(0, 1),
-  /** Those already in the gallery, so that saving one again asks first. */
-  savedVersions: v.optional(
-    v.array(v.picklist([...VIDEO_VERSIONS, "picture"])),
-    () => [],
-  ),
+  /** Keys of what is already in the gallery, so that saving it again asks first. */
+  savedVersions: v.optional(v.array(v.string()), () => []),
+  /** Its video has been handed to a share sheet. */
+  shared: v.optional(v.boolean()),
+  /** An unanswered offer: the best looked like this direction, not like `mode`. */
+  suggestedMode: v.optional(v.picklist(MODES)),
 });
 
 export type Session = Readonly<v.InferOutput<typeof sessionSchema>>;

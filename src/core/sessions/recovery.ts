@@ -1,0 +1,34 @@
+// Crash recovery: finishes the drafts that a kill or a reload left behind.
+import { drafts, type SessionDraft } from "@/core/records/drafts";
+import { groupIdOf } from "./draft-rules";
+import { draftsInGroup, fileHolds, fileTake, listTake } from "./filing";
+import { finishRecording } from "./finish-recording";
+
+const atStage = (stage: SessionDraft["stage"]) =>
+  drafts.all().filter((draft) => draft.stage === stage);
+
+/** A take without a video or holds beside it is filed like any single hold. */
+const isClosedTake = (draft: SessionDraft) =>
+  draft.groupId === undefined &&
+  (draft.videoPath !== null ||
+    draft.earlierId !== null ||
+    drafts.all().some(({ groupId }) => groupId === draft.id));
+
+/** Call at launch, before any sweep. */
+export async function recoverDrafts(): Promise<void> {
+  for (const take of atStage("review")) await listTake(take);
+  for (const take of atStage("recording")) {
+    await finishRecording(take, { reason: "recovered", soundExpected: false });
+  }
+  for (const take of atStage("pending").filter(isClosedTake)) {
+    await fileTake(take);
+  }
+
+  const inReview = atStage("review").flatMap((take) => [
+    take.id,
+    take.earlierId,
+  ]);
+  for (const groupId of new Set(atStage("pending").map(groupIdOf))) {
+    if (!inReview.includes(groupId)) await fileHolds(draftsInGroup(groupId));
+  }
+}

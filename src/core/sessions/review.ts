@@ -1,0 +1,49 @@
+// The ways out of a take's Summary: close, which keeps the take, and discard.
+import { drafts } from "@/core/records/drafts";
+import { removeFilesOf } from "@/core/records/record-files";
+import { deleteSession, videoFilesOf } from "@/core/records/session-actions";
+import { holdsAngle, type Session } from "@/core/records/sessions";
+import { settings } from "@/core/records/settings";
+import { hasOffer } from "./draft-rules";
+import { discardHold, draftsInGroup, fileHolds, fileTake } from "./filing";
+import { changeSession } from "./lookup";
+
+/** The take whose Summary is open, or is waiting to open. */
+export const draftInReview = () =>
+  drafts.all().find(({ stage }) => stage === "review");
+
+/** Whether closing this take's Summary keeps its video in the app. */
+export const keepsVideo = (session: Session, keepVideos: boolean): boolean =>
+  keepVideos && holdsAngle(session);
+
+async function deleteVideo(session: Session): Promise<void> {
+  if (await changeSession(session.id, { videoPath: null }))
+    await removeFilesOf(session.id, videoFilesOf(session));
+}
+
+/** Call when a take's Summary closes, by any route. */
+export async function closeReview(id: string): Promise<void> {
+  const take = drafts.find(id);
+  if (take?.stage !== "review") return;
+  // The stage changes before anything is awaited, so Summary does not open again.
+  await drafts.put({ ...take, stage: "pending" });
+  if (!keepsVideo(take, settings.current().keepVideos)) await deleteVideo(take);
+  const closed = drafts.find(id);
+  if (closed) await fileTake(closed);
+}
+
+/**
+ * Deletes a take with its open offers. Bests of other modes, and those from
+ * before Record, are sessions of their own and stay. False when it failed.
+ */
+export async function discardReview(id: string): Promise<boolean> {
+  const take = drafts.find(id);
+  if (!take) return true;
+  await deleteSession(take);
+  if (drafts.find(id)) return false;
+  const during = draftsInGroup(id);
+  await Promise.all(during.filter(hasOffer).map(discardHold));
+  await fileHolds(draftsInGroup(take.earlierId));
+  await fileHolds(during.filter((hold) => !hasOffer(hold)));
+  return true;
+}
