@@ -54,7 +54,10 @@ module.exports = (env, { mode }) => ({
               },
             ],
           ],
-          plugins: ["react-native-worklets/plugin"],
+          // A browser never runs a worklet from its source text.
+          plugins: [
+            ["react-native-worklets/plugin", { omitNativeOnlyData: true }],
+          ],
         },
       },
       { test: /\.(png|ttf|tflite)$/, type: "asset/resource" },
