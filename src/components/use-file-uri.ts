@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { files } from "@/core/device/files";
+import { logError } from "@/core/log/error-log";
 
 export type FileUri =
   | { readonly kind: "opening" | "missing" }
@@ -12,7 +13,10 @@ export function useFileUri(path: string): FileUri {
   useEffect(() => {
     let wanted = true;
     const show = (file: FileUri) => wanted && setKnown({ path, file });
-    const opening = files.openUri(path).catch(() => null);
+    const opening = files.openUri(path).catch((error: unknown) => {
+      logError("files.open", error);
+      return null;
+    });
     void opening.then((opened) =>
       show(opened ? { kind: "open", uri: opened.uri } : { kind: "missing" }),
     );
