@@ -13,5 +13,6 @@ exports.createMMKV = () => ({
   getString: step("getString", (key) => disk.values.get(key)),
   set: step("set", (key, value) => void disk.values.set(key, value)),
   remove: step("remove", (key) => disk.values.delete(key)),
+  contains: (key) => disk.values.has(key),
   getAllKeys: () => [...disk.values.keys()],
 });

@@ -4,10 +4,13 @@ import { closeSync, openSync, readSync, statSync } from "node:fs";
 export interface Seed {
   /** By key: `sessions`, `takes`, `measurements` or `settings`. */
   readonly records?: Record<string, unknown>;
+  /** The same, in localStorage, where the first release kept them. */
+  readonly version1Records?: Record<string, unknown>;
   /** By the app's relative path: the bytes, or the path of a local file. */
   readonly files?: Record<string, Uint8Array | string>;
 }
 
+const PAGE_SIZE = 250;
 const PIECE_BYTES = 8 << 20;
 
 function* piecesOf(source) {
@@ -39,27 +42,78 @@ async function writeFile(page, path, source) {
   await stream.evaluate((open) => open.close());
 }
 
-export async function seedStorage(page, baseURL, { records, files }: Seed) {
-  if (!records && !files) return;
+/** Runs in the page. The stores are those of `key-value/index.web.ts`. */
+function openDatabase() {
+  const request = indexedDB.open("records", 1);
+  request.onupgradeneeded = () => {
+    request.result.createObjectStore("values");
+    request.result.createObjectStore("imported");
+  };
+  return new Promise((resolve, reject) => {
+    request.onsuccess = () => resolve(request.result);
+    request.onerror = () => reject(request.error);
+  });
+}
+
+const encode = (data) => JSON.stringify({ version: 1, data });
+
+function pagesOf(name, data) {
+  if (!Array.isArray(data)) return [[name, encode(data)]];
+  return Array.from({ length: Math.ceil(data.length / PAGE_SIZE) }, (_, at) => [
+    `${name}.${at + 1}`,
+    encode(data.slice(at * PAGE_SIZE, (at + 1) * PAGE_SIZE)),
+  ]);
+}
+
+/** Replaces all that is stored under each name. */
+async function writeRecords(page, records) {
+  const database = await page.evaluateHandle(openDatabase);
+  for (const [name, data] of Object.entries(records)) {
+    await database.evaluate(
+      (db, [list, pages]) => {
+        const transaction = db.transaction("values", "readwrite");
+        const store = transaction.objectStore("values");
+        store.delete(IDBKeyRange.bound(list, `${list}/`));
+        for (const [key, text] of pages) store.put(text, key);
+        return new Promise((done) => (transaction.oncomplete = done));
+      },
+      [name, pagesOf(name, data)],
+    );
+  }
+}
+
+export async function seedStorage(page, baseURL, seed: Seed) {
+  const { records, version1Records, files } = seed;
+  if (!records && !version1Records && !files) return;
   await page.goto(`${baseURL}fonts/Lexend-OFL.txt`);
-  await page.evaluate((values) => {
-    for (const [key, data] of Object.entries(values)) {
-      localStorage.setItem(
-        `records\\${key}`,
-        JSON.stringify({ version: 1, data }),
-      );
-    }
-  }, records ?? {});
+  if (records) await writeRecords(page, records);
+  for (const [name, data] of Object.entries(version1Records ?? {})) {
+    await page.evaluate(
+      ([key, text]) => localStorage.setItem(key, text),
+      [`records\\${name}`, encode(data)],
+    );
+  }
   for (const [path, source] of Object.entries(files ?? {})) {
     await writeFile(page, path, source);
   }
 }
 
-export const storedRecords = (page, key) =>
-  page.evaluate(
-    (name) => JSON.parse(localStorage.getItem(`records\\${name}`))?.data ?? [],
-    key,
-  );
+/** What has committed under a name: a list's records, or the settings. */
+export async function storedRecords(page, name) {
+  const database = await page.evaluateHandle(openDatabase);
+  const texts = await database.evaluate((db, list) => {
+    const request = db
+      .transaction("values")
+      .objectStore("values")
+      .getAll(IDBKeyRange.bound(list, `${list}/`));
+    db.close();
+    return new Promise((done) => {
+      request.onsuccess = () => done(request.result);
+    });
+  }, name);
+  const values = texts.map((text) => JSON.parse(text).data);
+  return name === "settings" ? (values[0] ?? {}) : values.flat();
+}
 
 /** Every stored file's relative path, sorted. */
 export const storedPaths = (page) =>

@@ -1,6 +1,11 @@
-import type { Input } from "mediabunny";
 import { files } from "@/core/device/files";
-import { openVideo, skipTo } from "@/core/video-file/open-video";
+import { logError } from "@/core/log/error-log";
+import { certainlyHasNoPicture } from "@/core/video-file/mp4-boxes";
+import {
+  openVideo,
+  skipTo,
+  type VideoSource,
+} from "@/core/video-file/open-video";
 
 export type VideoProbe =
   | {
@@ -9,35 +14,72 @@ export type VideoProbe =
       readonly hasSound: boolean;
       readonly bytes: number;
     }
-  /** Missing, empty, or cut off before its index was written. */
+  /** It may hold a picture, though our parser finds none. Keep it, and offer it as it is. */
+  | { readonly kind: "unparsed"; readonly bytes: number }
+  /** Missing, empty, or certainly without a picture. Only this may be deleted. */
   | { readonly kind: "broken" }
   /** The disk could not be read, which says nothing about the file. */
   | { readonly kind: "unknown" };
 
-/** Reads only the file's index, so it is quick on a long take. */
-export async function probeVideo(path: string): Promise<VideoProbe> {
+/** Null when the parser finds no picture; it throws on what it does not expect. */
+async function parse(source: VideoSource): Promise<VideoProbe | null> {
+  const input = openVideo(await skipTo(Infinity, source));
+  try {
+    const picture = await input.getPrimaryVideoTrack();
+    const durationSec = (await picture?.computeDuration()) ?? 0;
+    if (durationSec <= 0) return null;
+    const hasSound = (await input.getPrimaryAudioTrack()) !== null;
+    return { kind: "playable", durationSec, hasSound, bytes: source.bytes };
+  } finally {
+    input.dispose();
+  }
+}
+
+/** Rejects only when the disk fails. */
+async function inspect(path: string, bytes: number): Promise<VideoProbe> {
   let diskFailed = false;
-  const fromDisk = <T>(reading: Promise<T>) =>
-    reading.catch((error: unknown) => {
+  const read = (start: number, end: number) =>
+    files.read(path, { start, end }).catch((error: unknown) => {
       diskFailed = true;
       throw error;
     });
+  const parsed = await parse({ bytes, read }).catch((error: unknown) => {
+    if (diskFailed) throw error;
+    logError("video.parse", error);
+    return null;
+  });
+  if (parsed) return parsed;
+  return (await certainlyHasNoPicture({ bytes, read }))
+    ? { kind: "broken" }
+    : { kind: "unparsed", bytes };
+}
 
-  let input: Input | undefined;
+const CACHE_SIZE = 8;
+
+/** Recent probes, by path and size. Only `playable` stays, as the others can change. */
+const cache = new Map<string, Promise<VideoProbe>>();
+
+/**
+ * Reads only the file's index, and only once for a take, however many callers
+ * ask. It never rejects.
+ */
+export async function probeVideo(path: string): Promise<VideoProbe> {
+  let key = "";
   try {
-    const bytes = await fromDisk(files.size(path));
+    const bytes = await files.size(path);
     if (!bytes) return { kind: "broken" };
-    const read = (start: number, end: number) =>
-      fromDisk(files.read(path, { start, end }));
-    input = openVideo(await skipTo(Infinity, { bytes, read }));
-    const picture = await input.getPrimaryVideoTrack();
-    const durationSec = (await picture?.computeDuration()) ?? 0;
-    if (durationSec <= 0) return { kind: "broken" };
-    const hasSound = (await input.getPrimaryAudioTrack()) !== null;
-    return { kind: "playable", durationSec, hasSound, bytes };
-  } catch {
-    return { kind: diskFailed ? "unknown" : "broken" };
-  } finally {
-    input?.dispose();
+    key = `${path} ${bytes}`;
+    const probing = cache.get(key) ?? inspect(path, bytes);
+    cache.set(key, probing);
+    if (cache.size > CACHE_SIZE) cache.delete([...cache.keys()][0]);
+    const probe = await probing;
+    if (probe.kind !== "playable") cache.delete(key);
+    return probe;
+  } catch (error) {
+    cache.delete(key);
+    logError("video.probe", error);
+    return { kind: "unknown" };
   }
 }
+
+export const clearProbeCache = (): void => cache.clear();

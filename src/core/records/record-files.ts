@@ -1,9 +1,12 @@
 import { files } from "@/core/device/files";
+import { logError } from "@/core/log/error-log";
 
 // Every file that a record owns is named after its id, which is how the sweep
 // tells a stray from a file in use.
 
 export const thumbnailPathOf = (id: string) => `thumbs/${id}.jpg`;
+/** The best's frame at the camera's full size, with nothing drawn on it. */
+export const bestFramePathOf = (id: string) => `frames/${id}.jpg`;
 export const videoPathOf = (id: string, extension: string) =>
   `videos/${id}.${extension}`;
 export const trackPathOf = (id: string) => `videos/${id}.track`;
@@ -30,7 +33,17 @@ export async function removeFilesOf(
   paths: readonly (string | null)[],
 ): Promise<void> {
   while (inUse.has(id)) await inUse.get(id);
-  await Promise.allSettled(
-    paths.filter((path) => path !== null).map((path) => files.remove(path)),
-  );
+  await removeFiles(paths.filter((path) => path !== null));
+}
+
+/** Removes all that it can, and logs the rest. True when nothing is left. */
+export async function removeFiles(paths: readonly string[]): Promise<boolean> {
+  let allRemoved = true;
+  for (const path of paths) {
+    await files.remove(path).catch((error: unknown) => {
+      logError("files.remove", error);
+      allRemoved = false;
+    });
+  }
+  return allRemoved;
 }

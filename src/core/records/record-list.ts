@@ -1,87 +1,120 @@
-import * as v from "valibot";
+import PQueue from "p-queue";
+import type * as v from "valibot";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
-import { notify } from "@/core/notices/notify";
-import { i18n } from "@/i18n/i18n";
-import { storedValue } from "./stored-value";
+import { logError } from "@/core/log/error-log";
+import { reportWriteFailure } from "./disk-space";
+import { RecordPages, type Identified } from "./record-pages";
+import { ALL_READ, eraseKeysOf, type Unread } from "./stored-format";
 
+export interface RecordChanges<T> {
+  readonly put?: readonly T[];
+  readonly remove?: readonly string[];
+}
+
+/**
+ * Stored records, held in memory too. A change shows in reads at once, and its
+ * promise settles when storage has committed it.
+ */
 export interface RecordList<T> {
   /** A hook over every record, in the order they were added. */
   readonly useAll: UseBoundStore<StoreApi<readonly T[]>>;
   readonly all: () => readonly T[];
   find(id: string): T | undefined;
-  /** Adds or replaces. False when the change is held in memory only. */
-  put(record: T): boolean;
-  /** False when the removal is held in memory only. */
-  remove(id: string): boolean;
-  load(): void;
-  /** Whether memory and storage agree, so that an unlisted file is a stray. */
-  isWhole(): boolean;
-  erase(): void;
+  /**
+   * Adds or replaces. On failure it tells the user and gives false; the record
+   * stays in memory, and the list's next write stores it.
+   */
+  put(record: T): Promise<boolean>;
+  /** On failure it tells the user and gives false, and the record is back. */
+  remove(id: string): Promise<boolean>;
+  /** On failure it undoes the changes and rejects, and tells nobody. */
+  commit(changes: RecordChanges<T>): Promise<void>;
+  load(): Promise<void>;
+  unread(): Unread;
+  /** Whether all that is in memory is in storage. */
+  isSaved(): boolean;
+  /** Removes everything, unreadable entries too. Rejects on failure. */
+  erase(): Promise<void>;
 }
 
-/** Records are checked one by one; a damaged one is hidden but written back. */
-export function recordList<T extends { readonly id: string }>(
-  key: string,
+export function recordList<T extends Identified>(
+  name: string,
   schema: v.GenericSchema<unknown, T>,
 ): RecordList<T> {
   const useAll = create<readonly T[]>(() => []);
-  const all = useAll.getState;
-  let damaged: unknown[] = [];
-  let written = true;
+  const queue = new PQueue({ concurrency: 1 });
+  let pages = new RecordPages(name, schema);
+  let unread = ALL_READ;
 
-  const stored = storedValue(key, v.array(v.unknown()), {
-    merge(entries) {
-      const records = new Map<string, T>();
-      for (const entry of entries) {
-        const result = v.safeParse(schema, entry);
-        if (result.success) records.set(result.output.id, result.output);
-        else damaged.push(entry);
-      }
-      for (const record of all()) records.set(record.id, record);
-      useAll.setState([...records.values()], true);
-    },
-    current: () => [...damaged, ...all()],
-  });
+  const publish = () => useAll.setState(pages.all(), true);
 
-  function commit(records: readonly T[]): boolean {
-    useAll.setState(records, true);
-    written = stored.save();
-    return written;
+  function commit({ put = [], remove = [] }: RecordChanges<T>): Promise<void> {
+    const edits = [
+      ...put.map((record) => ({ id: record.id, after: record })),
+      ...remove.map((id) => ({ id, after: undefined })),
+    ].map((edit) => ({ ...edit, before: pages.find(edit.id) }));
+    for (const { id, after } of edits) pages.set(id, after);
+    publish();
+
+    // The undo is inside the queue, so that the next write does not store the edits.
+    return queue.add(() =>
+      pages.write().catch((error: unknown) => {
+        for (const { id, before, after } of edits) {
+          if (pages.find(id) === after) pages.set(id, before);
+        }
+        publish();
+        throw error;
+      }),
+    );
   }
 
-  function forget(): void {
-    damaged = [];
-    written = true;
-    useAll.setState([], true);
-  }
+  const succeeds = (writing: Promise<void>, action: "save" | "delete") =>
+    writing.then(
+      () => true,
+      async (error: unknown) => {
+        await reportWriteFailure(`${name}.${action}`, error, action);
+        return false;
+      },
+    );
 
   return {
     useAll,
-    all,
-    find: (id) => all().find((record) => record.id === id),
+    all: useAll.getState,
+    find: (id) => pages.find(id),
+    commit,
 
     put(record) {
-      const records = [...all()];
-      const index = records.findIndex(({ id }) => id === record.id);
-      records[index < 0 ? records.length : index] = record;
-      return commit(records);
+      pages.set(record.id, record);
+      publish();
+      return succeeds(
+        queue.add(() => pages.write()),
+        "save",
+      );
     },
 
-    remove: (id) => commit(all().filter((record) => record.id !== id)),
+    remove: (id) => succeeds(commit({ remove: [id] }), "delete"),
 
-    load() {
-      forget();
-      stored.load();
-      if (damaged.length > 0) {
-        notify({ tone: "problem", text: i18n.t("storage:readFailed") });
-      }
-    },
+    load: () =>
+      queue.add(async () => {
+        const stored = new RecordPages(name, schema);
+        unread = await stored.read();
+        pages = stored;
+        publish();
+        await pages
+          .write()
+          .catch((error: unknown) => logError(`${name}.split`, error));
+      }),
 
-    isWhole: () => written && damaged.length === 0 && stored.isWhole(),
+    unread: () => unread,
 
-    erase() {
-      stored.erase();
-      forget();
-    },
+    isSaved: () => queue.pending === 0 && !pages.isDirty(),
+
+    erase: () =>
+      queue.add(async () => {
+        await eraseKeysOf(name);
+        pages = new RecordPages(name, schema);
+        unread = ALL_READ;
+        publish();
+      }),
   };
 }

@@ -1,8 +1,17 @@
+import PQueue from "p-queue";
 import * as v from "valibot";
 import { create } from "zustand";
+import { keyValueStore, type KeyValueChange } from "@/core/device/key-value";
+import { logError } from "@/core/log/error-log";
 import { MODES } from "@/core/pose/live-sample";
+import { reportWriteFailure } from "./disk-space";
 import { VIDEO_VERSIONS } from "./sessions";
-import { storedValue } from "./stored-value";
+import {
+  ALL_READ,
+  decodeValue,
+  encodeValue,
+  eraseKeysOf,
+} from "./stored-format";
 
 const settingsSchema = v.object({
   defaultMode: v.fallback(v.picklist(MODES), "side"),
@@ -20,34 +29,63 @@ const DEFAULTS: Settings = v.parse(settingsSchema, {});
 
 export const useSettings = create<Settings>(() => DEFAULTS);
 
+const KEY = "settings";
+const queue = new PQueue({ concurrency: 1 });
+
+/** What the user has changed since launch, which wins over a late read. */
 let changes: Partial<Settings> = {};
+let unread = ALL_READ;
 
-const stored = storedValue("settings", settingsSchema, {
-  merge: (data) => useSettings.setState({ ...data, ...changes }),
-  current: useSettings.getState,
-});
+async function read(): Promise<void> {
+  const text = await keyValueStore.get(KEY);
+  unread = ALL_READ;
+  if (text === undefined) return;
+  const result = v.safeParse(settingsSchema, decodeValue(text));
+  if (result.success) useSettings.setState({ ...result.output, ...changes });
+  else unread = { texts: [text], failed: false };
+}
 
-function forget(): void {
+/** Never over unread text: a failed read is tried again, and invalid text is moved. */
+async function write(): Promise<void> {
+  if (unread.failed) await read();
+  await keyValueStore.write([
+    ...unread.texts.map((text): KeyValueChange => [
+      `${KEY}.unreadable.${Date.now()}`,
+      text,
+    ]),
+    [KEY, encodeValue(useSettings.getState())],
+  ]);
+  unread = ALL_READ;
+}
+
+function reset(): void {
   changes = {};
+  unread = ALL_READ;
   useSettings.setState(DEFAULTS);
 }
 
 export const settings = {
   current: useSettings.getState,
 
+  /** Applies at once. If it cannot be stored, the user is told. */
   change(change: Partial<Settings>): void {
     changes = { ...changes, ...change };
     useSettings.setState(change);
-    stored.save();
+    queue
+      .add(write)
+      .catch((error: unknown) => reportWriteFailure("settings.save", error));
   },
 
-  load(): void {
-    forget();
-    stored.load();
-  },
+  load: () =>
+    queue.add(async () => {
+      reset();
+      await read().catch((error: unknown) => {
+        logError("settings.read", error);
+        unread = { texts: [], failed: true };
+      });
+    }),
 
-  erase(): void {
-    stored.erase();
-    forget();
-  },
+  unread: () => unread,
+
+  erase: () => queue.add(() => eraseKeysOf(KEY).then(reset)),
 };

@@ -1,5 +1,11 @@
 /** Kept until their record is deleted. */
-export const LASTING_FOLDERS = ["thumbs", "videos", "photos", "renders"];
+export const LASTING_FOLDERS = [
+  "thumbs",
+  "frames",
+  "videos",
+  "photos",
+  "renders",
+];
 
 /**
  * These live in the phone's cache: the system may clear them, and Android can

@@ -12,7 +12,7 @@ async function vacantPath(path: string): Promise<string> {
 }
 
 export const files: FileStore = {
-  prepare: () => fs.mkdir(DATA_ROOT, { NSURLIsExcludedFromBackupKey: true }),
+  prepare: () => fs.mkdir(DATA_ROOT),
 
   async size(path) {
     return (await exists(path))

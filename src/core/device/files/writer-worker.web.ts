@@ -36,7 +36,7 @@ function edit(path: string, change: (file: InPlaceFile) => unknown) {
 
 function put(file: InPlaceFile, at: number, bytes: Uint8Array): void {
   if (file.write(bytes, { at }) !== bytes.length) {
-    throw new Error("The disk is full");
+    throw new DOMException("The write was cut short", "QuotaExceededError");
   }
 }
 

@@ -1,4 +1,18 @@
-import type { MMKV } from "react-native-mmkv";
+/** A key with its new text, or with null to remove it. */
+export type KeyValueChange = readonly [key: string, text: string | null];
 
-/** Any call may throw. On a phone, `files.prepare` must have finished first. */
-export declare function keyValueStore(): MMKV;
+/**
+ * Durable text by key: MMKV on a phone, IndexedDB in a browser. A failure
+ * rejects. On a phone, `files.prepare` must have finished first.
+ */
+export interface KeyValueStore {
+  keys(): Promise<string[]>;
+  get(key: string): Promise<string | undefined>;
+  /**
+   * Resolves once the changes would survive a kill. They are made in order, so
+   * a kill or a failure leaves none of them, or only the first ones.
+   */
+  write(changes: readonly KeyValueChange[]): Promise<void>;
+}
+
+export declare const keyValueStore: KeyValueStore;

@@ -1,14 +1,33 @@
 import { createMMKV, type MMKV } from "react-native-mmkv";
 import { DATA_ROOT } from "@/core/device/files/paths.native";
+import type { KeyValueStore } from "./contract";
 
-let store: MMKV | undefined;
+let instance: MMKV | undefined;
 
-export function keyValueStore(): MMKV {
-  store ??= createMMKV({
-    id: "records",
-    path: `${DATA_ROOT}/records`,
-    // By default MMKV throws the whole file away when its checksum is off.
-    recoveryStrategy: "recover-on-error",
+/** MMKV is synchronous; this turns what it throws into a rejection. */
+function withMmkv<T>(use: (mmkv: MMKV) => T): Promise<T> {
+  return new Promise((resolve) => {
+    instance ??= createMMKV({
+      id: "records",
+      path: `${DATA_ROOT}/records`,
+      // By default MMKV throws the whole file away when its checksum is off.
+      recoveryStrategy: "recover-on-error",
+    });
+    resolve(use(instance));
   });
-  return store;
 }
+
+export const keyValueStore: KeyValueStore = {
+  keys: () => withMmkv((mmkv) => mmkv.getAllKeys()),
+  get: (key) => withMmkv((mmkv) => mmkv.getString(key)),
+  write: (changes) =>
+    withMmkv((mmkv) => {
+      for (const [key, text] of changes) {
+        if (text !== null) mmkv.set(key, text);
+        // `remove` gives false both for a failure and for a missing key.
+        else if (!mmkv.remove(key) && mmkv.contains(key)) {
+          throw new Error(`Failed to remove the key "${key}"`);
+        }
+      }
+    }),
+};
