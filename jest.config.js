@@ -19,6 +19,7 @@ module.exports = {
   resolver: "react-native-worklets/jest/resolver.js",
   roots: ["src", "scripts", "__mocks__"].map((dir) => `<rootDir>/${dir}`),
   testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
+  fakeTimers: { doNotFake: ["queueMicrotask"] },
   testTimeout: 60_000,
   setupFilesAfterEnv: ["<rootDir>/jest.setup.js"],
   moduleNameMapper: {

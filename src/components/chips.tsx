@@ -19,6 +19,8 @@ interface ChipsProps<T> {
   readonly label: string;
   readonly options: readonly T[];
   readonly labelOf: (option: T) => string;
+  /** A smaller second line. */
+  readonly captionOf?: (option: T) => string;
   /** Null while nothing is chosen. */
   readonly value: T | null;
   readonly onChange: (option: T) => void;
@@ -31,11 +33,14 @@ export function Chips<T extends string | number>({
   label,
   options,
   labelOf,
+  captionOf,
   value,
   onChange,
   look = "page",
   disabled = false,
 }: ChipsProps<T>) {
+  // Beside the camera, a second row would shrink the picture.
+  const maxTextScale = look === "room" ? 1.3 : 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -45,6 +50,8 @@ export function Chips<T extends string | number>({
           <Touchable
             key={option}
             role="radio"
+            aria-label={labelOf(option)}
+            accessibilityHint={captionOf?.(option)}
             aria-checked={chosen}
             disabled={disabled && !chosen}
             onPress={() => chosen || onChange(option)}
@@ -54,11 +61,21 @@ export function Chips<T extends string | number>({
               variant="label"
               color={ink}
               centered
-              // Beside the camera, a second row would shrink the picture.
-              maxFontSizeMultiplier={look === "room" ? 1.3 : 2}
+              maxFontSizeMultiplier={maxTextScale}
             >
               {labelOf(option)}
             </AppText>
+            {captionOf && (
+              <AppText
+                variant="caption"
+                color={ink}
+                centered
+                maxFontSizeMultiplier={maxTextScale}
+                style={styles.caption}
+              >
+                {captionOf(option)}
+              </AppText>
+            )}{" "}
           </Touchable>
         );
       })}
@@ -76,4 +93,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     borderWidth: 1,
   },
+  caption: { fontSize: 12, lineHeight: 14 },
 });
