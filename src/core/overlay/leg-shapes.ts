@@ -1,3 +1,4 @@
+// The legs, the arc between them and its number, as shapes.
 import { bearingDeg, turnDeg } from "@/core/geometry/angles";
 import { fitInside } from "@/core/geometry/fit";
 import {
@@ -25,9 +26,9 @@ const NARROW_DEG = 50;
 
 function dashes(from: Point, to: Point, width: number, color: string): Shape[] {
   const count = Math.max(1, Math.round(distance(from, to) / (width * 4)));
-  const at = (share: number) => ({
-    x: from.x + (to.x - from.x) * share,
-    y: from.y + (to.y - from.y) * share,
+  const at = (fraction: number) => ({
+    x: from.x + (to.x - from.x) * fraction,
+    y: from.y + (to.y - from.y) * fraction,
   });
   return Array.from({ length: count }, (_, index) => ({
     kind: "line",

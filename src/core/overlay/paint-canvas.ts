@@ -1,7 +1,10 @@
-import { fonts } from "@/theme/tokens";
+// Draws shapes with Canvas 2D, for the exporter: Skia does not run in a WebView.
 import { layOutLabel, type Label, type Shape, type Sweep } from "./shapes";
 
 type Context = OffscreenCanvasRenderingContext2D;
+
+/** The families under which `FONT_FILES` must have been loaded, in order. */
+export const FONT_FAMILIES = ["Overlay", "OverlayJapanese", "OverlayKorean"];
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -23,9 +26,8 @@ function fill(context: Context, color: string): void {
   context.fill();
 }
 
-/** Korean and Japanese letters come from the system's font. */
 function paintLabel(context: Context, label: Label): void {
-  context.font = `${label.fontSize}px "${fonts.bold}", sans-serif`;
+  context.font = `${label.fontSize}px ${FONT_FAMILIES.join()}, sans-serif`;
   const { pill, pillRadius, pillColor, baseline } = layOutLabel(
     label,
     context.measureText(label.text).width,
@@ -36,7 +38,6 @@ function paintLabel(context: Context, label: Label): void {
   context.fillText(label.text, baseline.x, baseline.y);
 }
 
-/** The exporter's back end, since Skia does not run inside a WebView. */
 export function paintOnCanvas(
   context: Context,
   shapes: readonly Shape[],

@@ -1,3 +1,4 @@
+// Draws shapes with Skia: the live view, the player, thumbnails and pictures.
 import {
   loadData,
   PaintStyle,
@@ -7,24 +8,34 @@ import {
   type SkFont,
   type SkPaint,
 } from "@shopify/react-native-skia";
-import boldFace from "@assets/fonts/SourceSans3-Bold.ttf";
+import { FONT_FILES } from "./font-files";
 import { layOutLabel, type Label, type Shape, type Sweep } from "./shapes";
 
-// One paint and one font serve every drawing: in a browser, Skia's objects are
-// never collected, so making them per frame would leak.
-let tools: { readonly paint: SkPaint; readonly font: SkFont } | undefined;
+// One paint and one set of fonts serve every drawing: in a browser, Skia's
+// objects are never collected, so making them per frame would leak.
+let tools:
+  { readonly paint: SkPaint; readonly fonts: readonly SkFont[] } | undefined;
 
-/** Call once at launch. The font has Latin and Cyrillic letters only. */
-export async function prepareSkiaPainter(): Promise<void> {
-  if (tools) return;
-  const typeface = await loadData(boldFace, (data) =>
+async function loadFont(file: (typeof FONT_FILES)[number]): Promise<SkFont> {
+  const typeface = await loadData(file, (data) =>
     Skia.Typeface.MakeFreeTypeFaceFromData(data),
   );
-  if (!typeface) throw new Error("The overlay's font could not be opened");
+  if (!typeface) throw new Error("An overlay font could not be opened");
+  const font = Skia.Font(typeface, 16);
+  // Hinted widths are whole pixels, which spaces small text unevenly.
+  font.setLinearMetrics(true);
+  font.setSubpixel(true);
+  return font;
+}
+
+/** Call once at launch. */
+export async function prepareSkiaPainter(): Promise<void> {
+  if (tools) return;
+  const fonts = await Promise.all(FONT_FILES.map(loadFont));
   const paint = Skia.Paint();
   paint.setAntiAlias(true);
   paint.setStrokeCap(StrokeCap.Round);
-  tools = { paint, font: Skia.Font(typeface, 16) };
+  tools = { paint, fonts };
 }
 
 function preparedTools() {
@@ -57,21 +68,38 @@ function paintSweep(
   canvas.drawArc(oval, startDeg, sweepDeg, fill, paint);
 }
 
+/** Splits text into runs, each for the first font that has its letters. */
+function fontRuns(text: string): { font: SkFont; text: string }[] {
+  const { fonts } = preparedTools();
+  const covers = (font: SkFont, part: string) =>
+    !font.getGlyphIDs(part).includes(0);
+  if (covers(fonts[0], text)) return [{ font: fonts[0], text }];
+  return [...text].map((letter) => ({
+    font: fonts.find((font) => covers(font, letter)) ?? fonts[0],
+    text: letter,
+  }));
+}
+
+const sum = (values: readonly number[]) => values.reduce((a, b) => a + b, 0);
+
 function paintLabel(canvas: SkCanvas, label: Label): void {
-  const { font } = preparedTools();
-  font.setSize(label.fontSize);
-  const textWidth = font
-    .getGlyphWidths(font.getGlyphIDs(label.text))
-    .reduce((sum, width) => sum + width, 0);
+  const runs = fontRuns(label.text);
+  const widths = runs.map(({ font, text }) => {
+    font.setSize(label.fontSize);
+    return sum(font.getGlyphWidths(font.getGlyphIDs(text)));
+  });
   const { pill, pillRadius, pillColor, baseline } = layOutLabel(
     label,
-    textWidth,
+    sum(widths),
   );
   canvas.drawRRect(
     { rect: pill, rx: pillRadius, ry: pillRadius },
     brush(pillColor),
   );
-  canvas.drawText(label.text, baseline.x, baseline.y, brush(label.color), font);
+  runs.forEach(({ font, text }, index) => {
+    const x = baseline.x + sum(widths.slice(0, index));
+    canvas.drawText(text, x, baseline.y, brush(label.color), font);
+  });
 }
 
 export function paintWithSkia(

@@ -1,3 +1,4 @@
+// The shapes that describe an overlay, for either painter to draw.
 import type { Point, Size } from "@/core/geometry/point";
 import { colors } from "@/theme/tokens";
 
@@ -15,6 +16,8 @@ export interface Label {
   readonly text: string;
   /** The middle of the pill, unless that would push it out of `within`. */
   readonly center: Point;
+  /** Puts that end of the pill at `center`, in place of its middle. */
+  readonly align?: "left" | "right";
   readonly within: Size;
   readonly fontSize: number;
   readonly color: string;
@@ -43,21 +46,25 @@ export type Shape =
     }
   | Label;
 
-/** Where a back end puts a label's pill and text, once it has measured the text. */
+/** A pill's height, and its padding at each end, in font sizes. */
+export const PILL = { height: 1.35, padding: 0.4 };
+
+/** Where a painter puts a label's pill and text, once it has measured the text. */
 export function layOutLabel(label: Label, textWidth: number) {
-  const { center, within, fontSize } = label;
-  const width = textWidth + fontSize * 0.8;
-  const height = fontSize * 1.35;
+  const { center, align, within, fontSize } = label;
+  const width = textWidth + 2 * fontSize * PILL.padding;
+  const height = fontSize * PILL.height;
+  const shift = align ? { left: width / 2, right: -width / 2 }[align] : 0;
   const margin = fontSize * 0.25;
   const inside = (middle: number, length: number, room: number) =>
     Math.max(margin, Math.min(middle - length / 2, room - length - margin));
-  const x = inside(center.x, width, within.width);
+  const x = inside(center.x + shift, width, within.width);
   const y = inside(center.y, height, within.height);
   return {
     pill: { x, y, width, height },
     pillRadius: height / 2,
     pillColor: colors.pill,
-    baseline: { x: x + fontSize * 0.4, y: y + fontSize },
+    baseline: { x: x + fontSize * PILL.padding, y: y + fontSize },
   };
 }
 

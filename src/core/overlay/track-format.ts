@@ -1,87 +1,120 @@
+// The overlay track's file format: a row of 40-byte big-endian records. Each has
+// its own type and checksum, so damage costs only the records that it hits.
 import type { Point } from "@/core/geometry/point";
-import type { Leg, LegView } from "@/core/pose/live-sample";
-
-// The stored form of an overlay track, laid out in docs/export.md. Each record
-// carries its own version and checksum, so damage costs only the records it hits.
+import {
+  MODES,
+  type Leg,
+  type LegView,
+  type Mode,
+} from "@/core/pose/live-sample";
 
 export const RECORD_BYTES = 40;
 
-const VERSION = 1;
-const AT = { flags: 1, angle: 2, time: 4, size: 8, joints: 12, check: 36 };
+/** The first byte. Format version 1 wrote only frame records. */
+const TYPE = { frame: 1, hold: 2 };
+/** Byte offsets: in every record, in a frame record, and in a hold record. */
+const AT = { angle: 2, time: 4, checksum: 36 };
+const FRAME_AT = { flags: 1, size: 8, joints: 12 };
+const HOLD_AT = {
+  direction: 1,
+  id: 8,
+  liftStart: 12,
+  liftEnd: 16,
+  confidence: 20,
+};
+/** `best` is only read: version 1 marked the frame of each new best with it. */
 const FLAG = { best: 1, legs: 2, knee: [4, 8] };
 const NO_ANGLE = 0xffff;
+const NO_TIME = 0x7fffffff;
 const STEPS_PER_PIXEL = 4;
 const INT16_MAX = 0x7fff;
 
-/** A frame of the live view, or a new best, at its time in the video. */
-export interface TrackEntry {
+/** Times are in milliseconds from the video's first frame. */
+export interface HoldRecord {
+  readonly id: number;
   readonly atMs: number;
-  readonly isBest: boolean;
+  readonly angleDeg: number;
+  readonly confidence: number;
+  readonly direction: Mode | null;
+  readonly liftStartMs: number;
+  /** Null while the leg is still up. */
+  readonly liftEndMs: number | null;
+}
+
+/** Where a frame record lies. Its view is decoded only when it is needed. */
+export interface FrameEntry {
+  readonly offset: number;
+  readonly atMs: number;
+  readonly isVersion1Best: boolean;
 }
 
 /** FNV-1a over 16-bit words. */
 function checksum(data: DataView, offset: number): number {
   let hash = 0x811c9dc5;
-  for (let at = offset; at < offset + AT.check; at += 2) {
+  for (let at = offset; at < offset + AT.checksum; at += 2) {
     hash = Math.imul(hash ^ data.getUint16(at), 0x01000193);
   }
   return hash;
 }
 
-export function encodeRecord(entry: TrackEntry, view: LegView): Uint8Array {
+function encodeRecord(
+  type: number,
+  atMs: number,
+  angleDeg: number | null,
+  writeFields: (data: DataView) => void,
+): Uint8Array {
   const data = new DataView(new ArrayBuffer(RECORD_BYTES));
-  const { size, legs, angleDeg } = view;
-  let flags = (entry.isBest ? FLAG.best : 0) | (legs ? FLAG.legs : 0);
-  let at = AT.joints;
-  legs?.forEach(({ hip, knee, ankle, end }, index) => {
-    if (end === "knee") flags |= FLAG.knee[index];
-    for (const value of [hip, knee, ankle].flatMap(({ x, y }) => [x, y])) {
-      const steps = Math.round(value * STEPS_PER_PIXEL);
-      data.setInt16(at, Math.max(-INT16_MAX, Math.min(steps, INT16_MAX)));
-      at += 2;
-    }
-  });
-  data.setUint8(0, VERSION);
-  data.setUint8(AT.flags, flags);
+  data.setUint8(0, type);
   data.setUint16(
     AT.angle,
     angleDeg === null ? NO_ANGLE : Math.round(angleDeg * 10),
   );
-  data.setInt32(AT.time, Math.round(entry.atMs));
-  data.setUint16(AT.size, size.width);
-  data.setUint16(AT.size + 2, size.height);
-  data.setInt32(AT.check, checksum(data, 0));
+  data.setInt32(AT.time, Math.round(atMs));
+  writeFields(data);
+  data.setInt32(AT.checksum, checksum(data, 0));
   return new Uint8Array(data.buffer);
 }
 
-/** Every whole record, in time order. After damage it finds the next one. */
-export function findRecords(data: DataView) {
-  const found: (TrackEntry & { readonly offset: number })[] = [];
-  let offset = 0;
-  while (offset + RECORD_BYTES <= data.byteLength) {
-    if (
-      data.getUint8(offset) === VERSION &&
-      data.getInt32(offset + AT.check) === checksum(data, offset)
-    ) {
-      found.push({
-        offset,
-        atMs: data.getInt32(offset + AT.time),
-        isBest: (data.getUint8(offset + AT.flags) & FLAG.best) !== 0,
-      });
-      offset += RECORD_BYTES;
-    } else {
-      offset += 1;
-    }
-  }
-  return found.sort((a, b) => a.atMs - b.atMs);
+export function encodeFrame(atMs: number, view: LegView): Uint8Array {
+  const { size, legs, angleDeg } = view;
+  return encodeRecord(TYPE.frame, atMs, angleDeg, (data) => {
+    let flags = legs ? FLAG.legs : 0;
+    let at = FRAME_AT.joints;
+    legs?.forEach(({ hip, knee, ankle, end }, index) => {
+      if (end === "knee") flags |= FLAG.knee[index];
+      for (const value of [hip, knee, ankle].flatMap(({ x, y }) => [x, y])) {
+        const steps = Math.round(value * STEPS_PER_PIXEL);
+        data.setInt16(at, Math.max(-INT16_MAX, Math.min(steps, INT16_MAX)));
+        at += 2;
+      }
+    });
+    data.setUint8(FRAME_AT.flags, flags);
+    data.setUint16(FRAME_AT.size, size.width);
+    data.setUint16(FRAME_AT.size + 2, size.height);
+  });
 }
 
-export function decodeView(data: DataView, offset: number): LegView {
-  const flags = data.getUint8(offset + AT.flags);
+export function encodeHold(hold: HoldRecord): Uint8Array {
+  const { direction, liftEndMs } = hold;
+  return encodeRecord(TYPE.hold, hold.atMs, hold.angleDeg, (data) => {
+    data.setUint8(
+      HOLD_AT.direction,
+      direction ? MODES.indexOf(direction) + 1 : 0,
+    );
+    data.setUint32(HOLD_AT.id, hold.id);
+    data.setInt32(HOLD_AT.liftStart, Math.round(hold.liftStartMs));
+    data.setInt32(HOLD_AT.liftEnd, Math.round(liftEndMs ?? NO_TIME));
+    data.setUint16(HOLD_AT.confidence, Math.round(hold.confidence * 1000));
+  });
+}
+
+export function decodeFrame(data: DataView, offset: number): LegView {
+  const flags = data.getUint8(offset + FRAME_AT.flags);
   const tenths = data.getUint16(offset + AT.angle);
+  const joints = offset + FRAME_AT.joints;
   const joint = (index: number): Point => ({
-    x: data.getInt16(offset + AT.joints + 4 * index) / STEPS_PER_PIXEL,
-    y: data.getInt16(offset + AT.joints + 4 * index + 2) / STEPS_PER_PIXEL,
+    x: data.getInt16(joints + 4 * index) / STEPS_PER_PIXEL,
+    y: data.getInt16(joints + 4 * index + 2) / STEPS_PER_PIXEL,
   });
   const leg = (index: number): Leg => ({
     hip: joint(3 * index),
@@ -91,10 +124,47 @@ export function decodeView(data: DataView, offset: number): LegView {
   });
   return {
     size: {
-      width: data.getUint16(offset + AT.size),
-      height: data.getUint16(offset + AT.size + 2),
+      width: data.getUint16(offset + FRAME_AT.size),
+      height: data.getUint16(offset + FRAME_AT.size + 2),
     },
     legs: flags & FLAG.legs ? [leg(0), leg(1)] : null,
     angleDeg: tenths === NO_ANGLE ? null : tenths / 10,
   };
+}
+
+function decodeHold(data: DataView, offset: number): HoldRecord {
+  const liftEndMs = data.getInt32(offset + HOLD_AT.liftEnd);
+  return {
+    id: data.getUint32(offset + HOLD_AT.id),
+    atMs: data.getInt32(offset + AT.time),
+    angleDeg: data.getUint16(offset + AT.angle) / 10,
+    confidence: data.getUint16(offset + HOLD_AT.confidence) / 1000,
+    direction: MODES[data.getUint8(offset + HOLD_AT.direction) - 1] ?? null,
+    liftStartMs: data.getInt32(offset + HOLD_AT.liftStart),
+    liftEndMs: liftEndMs === NO_TIME ? null : liftEndMs,
+  };
+}
+
+/** Every whole record, in file order. After damage it finds the next one. */
+export function findRecords(data: DataView) {
+  const frames: FrameEntry[] = [];
+  const holds: HoldRecord[] = [];
+  let offset = 0;
+  while (offset + RECORD_BYTES <= data.byteLength) {
+    const type = data.getUint8(offset);
+    const isWhole =
+      (type === TYPE.frame || type === TYPE.hold) &&
+      data.getInt32(offset + AT.checksum) === checksum(data, offset);
+    if (isWhole && type === TYPE.hold) holds.push(decodeHold(data, offset));
+    else if (isWhole) {
+      frames.push({
+        offset,
+        atMs: data.getInt32(offset + AT.time),
+        isVersion1Best:
+          (data.getUint8(offset + FRAME_AT.flags) & FLAG.best) !== 0,
+      });
+    }
+    offset += isWhole ? RECORD_BYTES : 1;
+  }
+  return { frames, holds };
 }

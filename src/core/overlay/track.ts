@@ -1,23 +1,50 @@
-import { distance, type Point } from "@/core/geometry/point";
-import type { Leg, LegView } from "@/core/pose/live-sample";
-import { decodeView, findRecords } from "./track-format";
+// Reads an overlay track: the legs at any time of the video, interpolated
+// between analysed frames, and the holds that were counted.
+import { distance, type Point, type Size } from "@/core/geometry/point";
+import type { Leg, LegView, Mode } from "@/core/pose/live-sample";
+import {
+  decodeFrame,
+  findRecords,
+  type FrameEntry,
+  type HoldRecord,
+} from "./track-format";
 
-/** What is drawn over one moment of a video. */
-export interface TrackMoment {
-  readonly view: LegView;
-  /** The best so far; null until an angle has been held. */
-  readonly bestDeg: number | null;
+/** A stretch of a video, in seconds from its first frame. */
+export interface Span {
+  readonly start: number;
+  readonly end: number;
+}
+
+export interface TrackFrame extends LegView {
+  readonly atSec: number;
+}
+
+export interface TrackHold {
+  readonly atSec: number;
+  readonly angleDeg: number;
+  /** Null in a version 1 track, as are `direction` and `lift`. */
+  readonly confidence: number | null;
+  readonly direction: Mode | null;
+  /** A lift that had not ended when the recording did ends at its hold. */
+  readonly lift: Span | null;
 }
 
 export interface OverlayTrack {
-  at(seconds: number): TrackMoment;
+  /** Of the first analysed frame. */
+  readonly size: Size;
+  at(seconds: number): LegView;
+  /** The analysed frames, thinned to about ten a second. */
+  readonly frames: readonly TrackFrame[];
+  /** In time order. A version 1 track has only those that were a new best. */
+  readonly holds: readonly TrackHold[];
+  /** The highest hold. */
+  readonly best: TrackHold | null;
 }
 
 /** Over a longer gap the legs' path is unknown, so none is made up. */
 const LONGEST_GAP_MS = 500;
 
-/** A best shows this early, so that a frame or a seek just short of it has it. */
-const BEST_LEAD_MS = 100;
+const THINNED_STEP_MS = 90;
 
 type Legs = readonly [Leg, Leg];
 
@@ -32,10 +59,10 @@ const travel = (from: Legs, to: Legs) =>
   );
 
 /**
- * Moves the lines part of the way to those of `far`. The number stays the one
- * that was measured, and sure joints never drift towards unsure ones.
+ * Moves the joints a fraction of the way to those of `far`. The angle stays the
+ * measured one, and confident joints never move towards unconfident ones.
  */
-function towards(near: LegView, far: LegView, share: number): LegView {
+function interpolate(near: LegView, far: LegView, fraction: number): LegView {
   const from = near.legs;
   const alike =
     (near.angleDeg === null) === (far.angleDeg === null) &&
@@ -48,8 +75,8 @@ function towards(near: LegView, far: LegView, share: number): LegView {
   const to =
     travel(from, swapped) < travel(from, far.legs) ? swapped : far.legs;
   const mix = (a: Point, b: Point): Point => ({
-    x: a.x + (b.x - a.x) * share,
-    y: a.y + (b.y - a.y) * share,
+    x: a.x + (b.x - a.x) * fraction,
+    y: a.y + (b.y - a.y) * fraction,
   });
   const leg = (a: Leg, b: Leg): Leg => ({
     hip: mix(a.hip, b.hip),
@@ -72,27 +99,64 @@ function countUntil(entries: readonly { atMs: number }[], ms: number): number {
   return low;
 }
 
-/** Uses whatever is whole in a stored track. Null when nothing is. */
+function thinned(entries: readonly FrameEntry[]): FrameEntry[] {
+  const kept: FrameEntry[] = [];
+  let lastMs = -Infinity;
+  for (const entry of entries) {
+    if (entry.atMs - lastMs < THINNED_STEP_MS) continue;
+    kept.push(entry);
+    lastMs = entry.atMs;
+  }
+  return kept;
+}
+
+/** A hold is written again as it rises and when its lift ends; the last stands. */
+function latestHolds(records: readonly HoldRecord[]): TrackHold[] {
+  const byId = new Map(records.map((record) => [record.id, record]));
+  return [...byId.values()].map((hold) => ({
+    atSec: hold.atMs / 1000,
+    angleDeg: hold.angleDeg,
+    confidence: hold.confidence,
+    direction: hold.direction,
+    lift: {
+      start: hold.liftStartMs / 1000,
+      end: (hold.liftEndMs ?? hold.atMs) / 1000,
+    },
+  }));
+}
+
+/** Uses whatever is whole in a stored track. Null when no frame is. */
 export function parseTrack(bytes: Uint8Array): OverlayTrack | null {
   const data = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const frames = findRecords(data);
-  if (frames.length === 0) return null;
+  const records = findRecords(data);
+  if (records.frames.length === 0) return null;
+  // A hold's frame is written after the live sample of that time, and replaces it.
+  const entries = records.frames
+    .sort((a, b) => a.atMs - b.atMs || a.offset - b.offset)
+    .filter(({ atMs }, index, all) => all[index + 1]?.atMs !== atMs);
+  const viewOf = ({ offset }: FrameEntry) => decodeFrame(data, offset);
 
-  let highest = 0;
-  const bests = frames
-    .filter(({ isBest }) => isBest)
-    .map(({ atMs, offset }) => {
-      highest = Math.max(highest, decodeView(data, offset).angleDeg ?? 0);
-      return { atMs, angleDeg: highest };
-    });
+  const version1Holds = records.frames
+    .filter((entry) => entry.isVersion1Best)
+    .map((entry) => ({
+      atSec: entry.atMs / 1000,
+      angleDeg: viewOf(entry).angleDeg ?? 0,
+      confidence: null,
+      direction: null,
+      lift: null,
+    }));
+  const holds = [...version1Holds, ...latestHolds(records.holds)].sort(
+    (a, b) => a.atSec - b.atSec,
+  );
 
-  function viewAt(ms: number): LegView {
-    const count = countUntil(frames, ms);
-    const before = frames[Math.max(0, count - 1)];
-    const after = frames[Math.min(count, frames.length - 1)];
+  function at(seconds: number): LegView {
+    const ms = seconds * 1000;
+    const count = countUntil(entries, ms);
+    const before = entries[Math.max(0, count - 1)];
+    const after = entries[Math.min(count, entries.length - 1)];
     const [near, far] =
       ms - before.atMs <= after.atMs - ms ? [before, after] : [after, before];
-    const view = decodeView(data, near.offset);
+    const view = viewOf(near);
     const away = Math.abs(ms - near.atMs);
     const gap = after.atMs - before.atMs;
     if (away > LONGEST_GAP_MS / 2) {
@@ -100,17 +164,23 @@ export function parseTrack(bytes: Uint8Array): OverlayTrack | null {
     }
     return gap === 0 || gap > LONGEST_GAP_MS
       ? view
-      : towards(view, decodeView(data, far.offset), away / gap);
+      : interpolate(view, viewOf(far), away / gap);
   }
 
+  let frames: TrackFrame[] | undefined;
   return {
-    at(seconds) {
-      const ms = seconds * 1000;
-      const held = countUntil(bests, ms + BEST_LEAD_MS);
-      return {
-        view: viewAt(ms),
-        bestDeg: held > 0 ? bests[held - 1].angleDeg : null,
-      };
+    size: viewOf(entries[0]).size,
+    at,
+    get frames() {
+      return (frames ??= thinned(entries).map((entry) => ({
+        ...viewOf(entry),
+        atSec: entry.atMs / 1000,
+      })));
     },
+    holds,
+    best: holds.reduce<TrackHold | null>(
+      (best, hold) => (best && best.angleDeg >= hold.angleDeg ? best : hold),
+      null,
+    ),
   };
 }

@@ -1,46 +1,49 @@
-import { fitInside } from "@/core/geometry/fit";
-import { colors } from "@/theme/tokens";
+// What is drawn over a recorded video, in the preview and in the export alike.
+import type { Size } from "@/core/geometry/point";
+import { captionShapes, placeCaption, type Caption } from "./caption";
 import { legShapes, type LegStyle } from "./leg-shapes";
+import { findAppearances, isWithin, spanOf, splitAtGaps } from "./presence";
 import type { Shape } from "./shapes";
-import type { TrackMoment } from "./track";
+import type { OverlayTrack, Span } from "./track";
 
-export interface VideoStyle extends Omit<LegStyle, "flipped"> {
-  /** The word before the best angle. */
-  readonly bestLabel: string;
+export interface OverlayStyle extends Omit<LegStyle, "target" | "flipped"> {
+  readonly caption: Caption;
 }
 
+/** The video is taken to be fitted whole and centred in `target`. */
+export type ShapesAt = (seconds: number, target: Size) => Shape[];
+
+/** Covers the time between two of a track's thinned frames. */
+const FRAME_SLACK_SEC = 0.2;
+/** The caption stays hidden over shorter gaps than this, so that it does not blink. */
+const SHORTEST_SHOWING_SEC = 2;
+
 /**
- * The overlay of a recorded video, in the player and in an export: the legs,
- * and in the top left corner the reading over the best so far.
+ * Nothing is drawn while the dancer is out of the picture. The caption keeps
+ * one corner for the whole span, and hides whenever she moves into it.
  */
 export function videoShapes(
-  { view, bestDeg }: TrackMoment,
-  style: VideoStyle,
-): Shape[] {
-  const frame = fitInside(view.size, style.target);
-  const unit = Math.min(frame.width, frame.height) / 100;
-  const figure = (text: string, y: number, size: number, color: string) => ({
-    kind: "label" as const,
-    text,
-    center: { x: frame.x + 23 * unit, y: frame.y + y * unit },
-    within: style.target,
-    fontSize: size * unit,
-    color,
-  });
-  const reading =
-    view.angleDeg === null
-      ? figure("–°", 10, 10, colors.greyLine)
-      : figure(style.angleText(view.angleDeg), 10, 10, colors.onRoom);
-  const best = (degrees: number) =>
-    figure(
-      `${style.bestLabel} ${style.angleText(degrees)}`,
-      22,
-      5.5,
-      colors.arc,
-    );
-  return [
-    ...legShapes(view, style),
-    reading,
-    ...(bestDeg === null ? [] : [best(bestDeg)]),
-  ];
+  track: OverlayTrack,
+  span: Span,
+  style: OverlayStyle,
+): ShapesAt {
+  const appearances = findAppearances(track);
+  const { corner, covered } = placeCaption(
+    style.caption,
+    track.size,
+    appearances
+      .flatMap(({ frames }) => frames)
+      .filter(({ atSec }) => isWithin(span, atSec, FRAME_SLACK_SEC)),
+  );
+  const hidden = splitAtGaps(covered, SHORTEST_SHOWING_SEC).map(spanOf);
+
+  return (seconds, target) => {
+    const isNow = (stretch: Span) =>
+      isWithin(stretch, seconds, FRAME_SLACK_SEC);
+    if (!appearances.some(isNow)) return [];
+    const legs = legShapes(track.at(seconds), { ...style, target });
+    return hidden.some(isNow)
+      ? legs
+      : [...captionShapes(style.caption, corner, track.size, target), ...legs];
+  };
 }

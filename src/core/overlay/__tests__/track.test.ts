@@ -1,6 +1,11 @@
 import fc from "fast-check";
+import { version1Best } from "@/testing/tracks";
 import { parseTrack } from "../track";
-import { encodeRecord, RECORD_BYTES } from "../track-format";
+import {
+  encodeFrame as frame,
+  encodeHold,
+  RECORD_BYTES,
+} from "../track-format";
 
 const size = { width: 720, height: 1280 };
 const leg = (x, end = "ankle") => ({
@@ -10,9 +15,6 @@ const leg = (x, end = "ankle") => ({
   end,
 });
 const view = (legs, angleDeg = 40) => ({ size, legs, angleDeg });
-const frame = (atMs, shown) => encodeRecord({ atMs, isBest: false }, shown);
-const best = (atMs, angleDeg) =>
-  encodeRecord({ atMs, isBest: true }, view([leg(1), leg(2)], angleDeg));
 const trackOf = (...records) => parseTrack(Buffer.concat(records));
 
 const coordinate = fc.integer({ min: -8000, max: 20_000 }).map((n) => n / 4);
@@ -39,7 +41,7 @@ test("every frame comes back at its own time", () => {
   fc.assert(
     fc.property(anyViews, (views) => {
       const track = parseTrack(stored(views));
-      expect(views.map((_, second) => track.at(second).view)).toEqual(views);
+      expect(views.map((_, second) => track.at(second))).toEqual(views);
     }),
   );
 });
@@ -64,7 +66,7 @@ test("damage costs only the frames that it touches, and invents none", () => {
         views.forEach((shown, second) => {
           const start = second * RECORD_BYTES;
           const spared = start + RECORD_BYTES <= from || start >= from + lost;
-          const found = track?.at(second).view;
+          const found = track?.at(second);
           if (spared || found?.legs) expect(found).toEqual(shown);
         });
       },
@@ -77,9 +79,14 @@ test("a track of the first format stays readable", () => {
     "010b039d000005dc02d0050004b0096004b00c8004b00fa00641096006410c8006410fa0142993f0",
     "hex",
   );
-  expect(parseTrack(bytes).at(1.5)).toEqual({
-    view: view([leg(300), leg(400.25, "knee")], 92.5),
-    bestDeg: 92.5,
+  const track = parseTrack(bytes);
+  expect(track.at(1.5)).toEqual(view([leg(300), leg(400.25, "knee")], 92.5));
+  expect(track.best).toEqual({
+    atSec: 1.5,
+    angleDeg: 92.5,
+    confidence: null,
+    direction: null,
+    lift: null,
   });
 });
 
@@ -91,8 +98,8 @@ test.each([
     frame(0, view([leg(100), leg(400)], 40)),
     frame(100, view(next, 60)),
   );
-  expect(track.at(0.025).view).toEqual(view([leg(110), leg(420)], 40));
-  const later = track.at(0.075).view;
+  expect(track.at(0.025)).toEqual(view([leg(110), leg(420)], 40));
+  const later = track.at(0.075);
   expect(later.legs).toEqual(expect.arrayContaining([leg(130), leg(460)]));
   expect(later.angleDeg).toBe(60);
 });
@@ -101,8 +108,8 @@ test("lines are grey where the live view was, and sure ones stay put", () => {
   const sure = view([leg(100), leg(400)]);
   const grey = view([leg(0), leg(700)], null);
   const track = trackOf(frame(0, sure), frame(100, grey));
-  expect(track.at(0.04).view).toEqual(sure);
-  expect(track.at(0.06).view).toEqual(grey);
+  expect(track.at(0.04)).toEqual(sure);
+  expect(track.at(0.06)).toEqual(grey);
 });
 
 test("a sure ankle does not drift towards an unsure one", () => {
@@ -110,7 +117,7 @@ test("a sure ankle does not drift towards an unsure one", () => {
     frame(0, view([leg(100), leg(400)])),
     frame(100, view([leg(100), leg(440, "knee")])),
   );
-  expect(track.at(0.025).view.legs[1]).toMatchObject({
+  expect(track.at(0.025).legs[1]).toMatchObject({
     knee: { x: 410 },
     ankle: { x: 400 },
   });
@@ -120,18 +127,51 @@ test("no lines are made up far from any frame", () => {
   const shown = view([leg(100), leg(400)]);
   const track = trackOf(frame(1000, shown), frame(3000, shown));
   for (const seconds of [0, 2, 4]) {
-    expect(track.at(seconds).view).toEqual(view(null, null));
+    expect(track.at(seconds)).toEqual(view(null, null));
   }
-  expect(track.at(1.2).view).toEqual(shown);
+  expect(track.at(1.2)).toEqual(shown);
 });
 
-test("the best so far starts at its own frame and never falls", () => {
-  const track = trackOf(best(1000, 50), best(2100, 70), best(2000, 71));
-  expect([0.5, 1, 1.8, 2, 9].map((at) => track.at(at).bestDeg)).toEqual([
-    null,
-    50,
-    50,
-    71,
-    71,
+test("every hold comes back as it was last reported", () => {
+  const ms = fc.integer({ min: -5000, max: 600_000 });
+  const anyHold = fc.record({
+    id: fc.oneof(fc.nat(3), fc.nat()),
+    atMs: ms,
+    angleDeg: fc.nat(1800).map((tenths) => tenths / 10),
+    confidence: fc.nat(1000).map((thousandths) => thousandths / 1000),
+    direction: fc.constantFrom(null, "side", "front", "back"),
+    liftStartMs: ms,
+    liftEndMs: fc.option(ms),
+  });
+  fc.assert(
+    fc.property(fc.array(anyHold, { minLength: 1 }), (reports) => {
+      const track = trackOf(frame(0, view(null)), ...reports.map(encodeHold));
+      const last = reports.filter(
+        ({ id }, at) => !reports.slice(at + 1).some((next) => next.id === id),
+      );
+      expect(track.holds).toHaveLength(last.length);
+      for (const { atMs, liftStartMs, liftEndMs, id: _, ...rest } of last) {
+        expect(track.holds).toContainEqual({
+          ...rest,
+          atSec: atMs / 1000,
+          lift: { start: liftStartMs / 1000, end: (liftEndMs ?? atMs) / 1000 },
+        });
+      }
+      expect(track.best.angleDeg).toBe(
+        Math.max(...last.map(({ angleDeg }) => angleDeg)),
+      );
+    }),
+  );
+});
+
+test("a hold's frame replaces the live sample of the same time", () => {
+  const legs = [leg(1), leg(2)];
+  const track = trackOf(
+    frame(1000, view(legs, 70)),
+    frame(1100, view(legs, 69)),
+    version1Best(1000, view(legs, 71.5)),
+  );
+  expect([0.99, 1, 1.01].map((at) => track.at(at).angleDeg)).toEqual([
+    71.5, 71.5, 71.5,
   ]);
 });

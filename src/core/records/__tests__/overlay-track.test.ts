@@ -1,4 +1,5 @@
 import { files } from "@/core/device/files";
+import { loggedErrors } from "@/core/log/error-log";
 import { disk } from "@/testing/phone/fake-disk";
 import { phone } from "@/testing/phone/fake-phone";
 import { openTrack, startTrack } from "../overlay-track";
@@ -17,6 +18,14 @@ const sampleAt = (ms) => ({
   legs: [leg(300), leg(400)],
   angleDeg: ms / 100,
 });
+const holdAt = (ms, liftEndMs = null) => ({
+  ...sampleAt(ms),
+  id: 7,
+  confidence: 0.9,
+  direction: "back",
+  liftStartMs: ZERO + 500,
+  liftEndMs: liftEndMs && ZERO + liftEndMs,
+});
 const settle = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 async function film(track, fromMs, untilMs) {
@@ -26,21 +35,28 @@ async function film(track, fromMs, untilMs) {
   }
 }
 
-test("a take's lines and bests come back on the video's clock", async () => {
+test("a take's lines and holds come back on the video's clock", async () => {
   const track = startTrack(PATH, ZERO);
   await film(track, -100, 2300);
-  track.addBest({ ...sampleAt(2000), confidence: 1 });
+  track.addHold(holdAt(1500));
+  track.addHold(holdAt(2000, 2250));
   await track.close();
 
   const opened = await openTrack(PATH);
-  expect(opened.at(0.5)).toMatchObject({
-    view: { angleDeg: 5 },
-    bestDeg: null,
-  });
+  expect(opened.at(0.5).angleDeg).toBe(5);
   expect(opened.at(2.25)).toMatchObject({
-    view: { angleDeg: 22.5, legs: [leg(300), leg(400)] },
-    bestDeg: 20,
+    angleDeg: 22.5,
+    legs: [leg(300), leg(400)],
   });
+  expect(opened.holds).toEqual([
+    {
+      atSec: 2,
+      angleDeg: 20,
+      confidence: 0.9,
+      direction: "back",
+      lift: { start: 0.5, end: 2.25 },
+    },
+  ]);
 });
 
 test("it appends about once a second", async () => {
@@ -52,18 +68,17 @@ test("it appends about once a second", async () => {
   expect(appends).toBe(10);
 });
 
-test("a kill keeps the last best and all but the last second", async () => {
+test("a kill keeps the last hold and all but the last second", async () => {
   const track = startTrack(PATH, ZERO);
   await film(track, 0, 3500);
-  track.addBest({ ...sampleAt(3200), confidence: 1 });
+  track.addHold(holdAt(3200));
   await settle();
-  expect((await openTrack(PATH)).at(3.4)).toMatchObject({
-    view: { angleDeg: 34 },
-    bestDeg: 32,
-  });
+  const opened = await openTrack(PATH);
+  expect(opened.at(3.4).angleDeg).toBe(34);
+  expect(opened.best.angleDeg).toBe(32);
 });
 
-test("a disk that is full for a while leaves a gap and no error", async () => {
+test("a disk that is full for a while leaves a gap, and its cause in the log", async () => {
   const track = startTrack(PATH, ZERO);
   disk.capacity = 1001;
   await film(track, 0, 4050);
@@ -72,9 +87,10 @@ test("a disk that is full for a while leaves a gap and no error", async () => {
   await track.close();
 
   const opened = await openTrack(PATH);
-  expect(opened.at(0.5).view.angleDeg).toBe(5);
-  expect(opened.at(3).view.legs).toBeNull();
-  expect(opened.at(5).view.angleDeg).toBe(50);
+  expect(opened.at(0.5).angleDeg).toBe(5);
+  expect(opened.at(3).legs).toBeNull();
+  expect(opened.at(5).angleDeg).toBe(50);
+  expect(loggedErrors().at(-1).source).toBe("track.append");
 });
 
 test("nothing is written after closing", async () => {

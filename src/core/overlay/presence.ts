@@ -1,0 +1,50 @@
+// Finds when the dancer is in the picture, from the frames that counted.
+import type { Leg } from "@/core/pose/live-sample";
+import type { OverlayTrack, Span, TrackFrame } from "./track";
+
+export interface CountedFrame extends TrackFrame {
+  readonly legs: readonly [Leg, Leg];
+  readonly angleDeg: number;
+}
+
+/** One unbroken stay in the picture. */
+export interface Appearance extends Span {
+  readonly frames: readonly CountedFrame[];
+}
+
+/** The model loses her this long in a turn, or behind her own arm. */
+const LONGEST_DROPOUT_SEC = 1;
+/** Anything briefer is the model mistaking furniture, or a torso at the lens, for legs. */
+const SHORTEST_APPEARANCE_SEC = 0.3;
+
+const isCounted = (frame: TrackFrame): frame is CountedFrame =>
+  frame.legs !== null && frame.angleDeg !== null;
+
+/** Splits items, which are in time order, wherever two are over `gapSec` apart. */
+export function splitAtGaps<Item extends { readonly atSec: number }>(
+  items: readonly Item[],
+  gapSec: number,
+): Item[][] {
+  const runs: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index === 0 || item.atSec - items[index - 1].atSec > gapSec) {
+      runs.push([]);
+    }
+    runs[runs.length - 1].push(item);
+  });
+  return runs;
+}
+
+export const spanOf = (run: readonly { readonly atSec: number }[]): Span => ({
+  start: run[0].atSec,
+  end: run[run.length - 1].atSec,
+});
+
+export const isWithin = (span: Span, seconds: number, slackSec = 0) =>
+  seconds >= span.start - slackSec && seconds <= span.end + slackSec;
+
+export function findAppearances(track: OverlayTrack): Appearance[] {
+  return splitAtGaps(track.frames.filter(isCounted), LONGEST_DROPOUT_SEC)
+    .map((frames) => ({ ...spanOf(frames), frames }))
+    .filter(({ start, end }) => end - start >= SHORTEST_APPEARANCE_SEC);
+}
