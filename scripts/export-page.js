@@ -13,7 +13,7 @@ const STYLE =
 const allow = (source) =>
   `'sha256-${createHash("sha256").update(source).digest("base64")}'`;
 
-/** Its policy lets it run its own script and load nothing from anywhere. */
+/** Its policy lets it run its own script and read local files, and reach no network. */
 function exportPageHtml() {
   const script = buildSync({
     absWorkingDir: ROOT,
@@ -29,6 +29,7 @@ function exportPageHtml() {
     "base-uri 'none'",
     "form-action 'none'",
     "font-src data:",
+    "connect-src file:",
     `script-src ${allow(script)}`,
     `style-src ${allow(STYLE)}`,
   ].join("; ");

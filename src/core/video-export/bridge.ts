@@ -1,8 +1,15 @@
+// Comlink between the app and its export page, over the text messages that are
+// all a WebView carries.
 import { expose, type Endpoint } from "comlink";
 import type { ExportIo, ExportJob, ExportOutcome } from "./job";
 import type { Supervised } from "./supervise";
 
-/** What the phone offers its export page. File contents travel as base64. */
+/**
+ * What the phone offers its export page. `write` takes base64. `read` copies the
+ * bytes to a file beside the page, which lasts until the next read, and returns
+ * its name: a WebView runs each message from the app as a script, and V8 caches
+ * scripts, so a take that was sent in messages would pile up in memory.
+ */
 export interface ExportHost extends ExportIo<string> {
   job(): ExportJob;
   end(outcome: ExportOutcome): void;
@@ -10,9 +17,6 @@ export interface ExportHost extends ExportIo<string> {
 
 /** The page's global function that takes the host's messages. */
 export const PAGE_INBOX = "receiveFromHost";
-
-/** The codecs exist only on a secure origin. Nothing is loaded from this one. */
-export const PAGE_URL = "https://localhost/";
 
 /** Lets Comlink's calls cross a link that carries only text. */
 export function textLink(send: (text: string) => void) {

@@ -1,143 +1,162 @@
+// The exporter: decodes the take with WebCodecs through mediabunny, draws the
+// overlay on each frame, encodes H.264 and copies the sound. On a phone it runs
+// inside a WebView, as Hermes has no WebCodecs.
 import {
-  canEncodeVideo,
   CanvasSource,
-  EncodedPacketSink,
-  Quality,
   VideoSampleSink,
   type Input,
   type InputVideoTrack,
 } from "mediabunny";
 import { parseTrack } from "@/core/overlay/track";
-import { framePainter, showPreview } from "./frames";
+import { videoShapes } from "@/core/overlay/video-shapes";
+import { openVideo, skipTo } from "@/core/video-file/open-video";
 import {
-  BEST_MOMENT_SEC,
+  encoderSettings,
+  evenSize,
+  isSupported,
+  type EncoderSetting,
+} from "./encoder-settings";
+import {
+  framePainter,
+  loadOverlayFonts,
+  type FramePainter,
+} from "./frame-painter";
+import {
   failure,
-  VIDEO_BITS_PER_SEC,
   type ExportIo,
   type ExportJob,
   type ExportOutcome,
+  type ExportStage,
 } from "./job";
-import { mp4Output, soundCopy } from "./mp4";
-import {
-  openVideo,
-  skipTo,
-  type VideoSource,
-} from "@/core/video-file/open-video";
-import { bestMomentSpan, type Span } from "./span";
+import { mp4Output, soundCopy } from "./mp4-output";
 
-const QUALITY = new Quality({ bitrate: VIDEO_BITS_PER_SEC });
 const REPORT_EVERY_MS = 200;
-/** The clip may end at the best, and a fragment's sound may start after its picture. */
-const LOOK_BACK_SEC = BEST_MOMENT_SEC + 2;
+/** A fragment's sound may start after its picture. */
+const LOOK_BACK_SEC = 2;
 
-async function spanOf(
-  job: ExportJob,
-  video: InputVideoTrack,
-): Promise<Span | null> {
-  if (job.part === "whole") {
-    return { start: 0, end: await video.computeDuration() };
-  }
-  if (!job.best) return null;
-  // A browser's take has no index, so look no further than the clip can reach.
-  const last = await new EncodedPacketSink(video).getPacket(
-    job.best.atSec + BEST_MOMENT_SEC,
-    { metadataOnly: true },
-  );
-  return last && bestMomentSpan(job.best.atSec, last.timestamp + last.duration);
+interface ExportContext {
+  readonly job: ExportJob;
+  readonly io: ExportIo<Uint8Array>;
+  readonly preview: HTMLCanvasElement;
+  readonly input: Input;
 }
 
-async function convert(
-  job: ExportJob,
-  io: ExportIo<Uint8Array>,
-  input: Input,
-  preview: HTMLCanvasElement,
+/** Marks the failures that another encoder setting may not have. */
+class EncoderError extends Error {}
+
+const asEncoderError = (cause: unknown): never => {
+  throw new EncoderError(String(cause), { cause });
+};
+
+/** Writes the whole output with one encoder setting. */
+async function encode(
+  { job, io, preview, input }: ExportContext,
+  video: InputVideoTrack,
+  setting: EncoderSetting,
+  painter: FramePainter,
 ): Promise<ExportOutcome> {
-  const track = parseTrack(await io.read("track", 0, job.trackBytes));
-  if (!track) return failure("noTrack");
-  const video = await input.getPrimaryVideoTrack().catch(() => null);
-  if (!video) return failure("noVideo");
-  // H.264 encoders refuse odd sizes.
-  const size = {
-    width: (await video.getDisplayWidth()) & ~1,
-    height: (await video.getDisplayHeight()) & ~1,
-  };
-  const able =
-    (await video.canDecode()) &&
-    (await canEncodeVideo("avc", { ...size, quality: QUALITY }));
-  if (!able) return failure("unsupported");
-  const span = await spanOf(job, video);
-  if (!span) return failure("noMoment");
+  const { start, end } = job.span;
+  const report = (stage: ExportStage, progress: number) =>
+    io.onStatus({ stage, encoder: setting.name, progress });
+  report("encoding", 0);
+  await io.truncate();
 
   const output = mp4Output(job, io);
-  const painter = framePainter(job, track, size);
-  const picture = new CanvasSource(painter.canvas, {
-    codec: "avc",
-    quality: QUALITY,
-  });
-  output.addVideoTrack(picture);
-  const sound = await soundCopy(input, output, span);
+  const frames = new CanvasSource(painter.canvas, setting.config);
+  output.addVideoTrack(frames, { rotation: setting.isTurned ? 90 : 0 });
+  const sound = await soundCopy(input, output, job.span);
   const hasSound = sound.utilizedTracks.length > 0;
   if (!hasSound && (await input.getPrimaryAudioTrack())) {
-    return failure("unsupported");
+    return failure("unsupported", "The sound cannot be copied to an MP4");
   }
 
-  const durationSec = span.end - span.start;
   let reportedMs = -Infinity;
   try {
     await output.start();
     // The library's own video conversion would draw a turned frame twice.
-    for await (const frame of new VideoSampleSink(video).samples(
-      span.start,
-      span.end,
-    )) {
-      const from = Math.max(frame.timestamp - span.start, 0);
-      const until =
-        Math.min(frame.timestamp + frame.duration, span.end) - span.start;
+    for await (const frame of new VideoSampleSink(video).samples(start, end)) {
+      const from = Math.max(frame.timestamp - start, 0);
+      const until = Math.min(frame.timestamp + frame.duration, end) - start;
       try {
         painter.paint(frame);
       } finally {
         frame.close();
       }
-      await picture.add(from, Math.max(until - from, 0));
+      await frames.add(from, Math.max(until - from, 0)).catch(asEncoderError);
       await sound.execute({ until });
       if (performance.now() - reportedMs >= REPORT_EVERY_MS) {
-        showPreview(painter.canvas, preview);
-        await io.progress(from / durationSec);
+        painter.showIn(preview);
+        report("encoding", from / (end - start));
         reportedMs = performance.now();
       }
     }
+    report("finishing", 1);
     await sound.execute();
-    await output.finalize();
+    await output.finalize().catch(asEncoderError);
   } catch (error) {
+    // eslint-disable-next-line no-restricted-syntax -- clean-up: frees the codecs
     await Promise.allSettled([sound.cancel(), output.cancel()]);
     throw error;
   }
-  return { kind: "written", durationSec, hasSound };
+  return { kind: "written", hasSound };
 }
 
-/**
- * Writes the take as an upright H.264 MP4 with its overlay drawn in and its
- * sound copied. It needs WebCodecs, so on a phone it runs inside a WebView.
- */
+/** Steps down through the encoder settings until one is supported and works. */
+async function convert(context: ExportContext): Promise<ExportOutcome> {
+  const { job, io, input } = context;
+  const track = parseTrack(await io.read("track", 0, job.trackBytes));
+  if (!track) return failure("noTrack", "The track has no whole frame");
+  const video = await input.getPrimaryVideoTrack();
+  if (!video) return failure("noVideo", "The file has no video track");
+  if (!(await video.canDecode())) {
+    const codec = await video.getCodecParameterString();
+    return failure("unsupported", `No decoder for ${codec}`);
+  }
+  const size = evenSize({
+    width: await video.getDisplayWidth(),
+    height: await video.getDisplayHeight(),
+  });
+  await loadOverlayFonts();
+  const shapesAt = videoShapes(track, job.span, {
+    ...job,
+    angleText: (degrees) => job.angleTexts[Math.round(degrees * 10)],
+  });
+
+  let outcome = failure(
+    "unsupported",
+    `No H.264 encoder for ${size.width}×${size.height}`,
+  );
+  for (const setting of encoderSettings(size)) {
+    if (!(await isSupported(setting))) continue;
+    try {
+      const painter = framePainter(shapesAt, size, setting);
+      return await encode(context, video, setting, painter);
+    } catch (error) {
+      if (!(error instanceof EncoderError)) throw error;
+      io.onEncoderError(`${setting.name}: ${error.message}`);
+      outcome = failure("failed", error.message);
+    }
+  }
+  return outcome;
+}
+
+/** Never rejects. A failure's cause is text, so that it can leave a WebView. */
 export async function burnIn(
   job: ExportJob,
   io: ExportIo<Uint8Array>,
   preview: HTMLCanvasElement,
 ): Promise<ExportOutcome> {
-  const whole: VideoSource = {
-    bytes: job.videoBytes,
-    read: (start, end) => io.read("video", start, end),
-  };
   let input: Input | undefined;
   try {
-    input = openVideo(
-      job.part === "bestMoment" && job.best
-        ? await skipTo(job.best.atSec - LOOK_BACK_SEC, whole)
-        : whole,
-    );
-    return await convert(job, io, input, preview);
-  } catch {
-    return failure("failed");
+    io.onStatus({ stage: "opening", encoder: null, progress: 0 });
+    const source = await skipTo(job.span.start - LOOK_BACK_SEC, {
+      bytes: job.videoBytes,
+      read: (start, end) => io.read("video", start, end),
+    });
+    input = openVideo(source, { readAhead: true });
+    return await convert({ job, io, preview, input });
+  } catch (error) {
+    return failure("failed", String(error));
   } finally {
     input?.dispose();
   }

@@ -1,31 +1,49 @@
+// What the exporter is asked, how it reaches files, and how it can end.
+import type { Caption } from "@/core/overlay/caption";
+import type { Span } from "@/core/overlay/track";
+
 /** What to export. It is plain data, so that it can cross into a WebView. */
 export interface ExportJob {
   readonly videoBytes: number;
   readonly trackBytes: number;
-  readonly part: "whole" | "bestMoment";
-  /** The session's own best, which a damaged track may have lost. */
-  readonly best: { readonly atSec: number; readonly angleDeg: number } | null;
+  readonly span: Span;
   /** Galleries file the video under this time. */
   readonly startedAt: string;
   readonly showSkeleton: boolean;
-  readonly bestLabel: string;
+  readonly caption: Caption;
   /** Each angle as the app writes it, indexed by its tenths of a degree. */
   readonly angleTexts: readonly string[];
 }
 
 export type ExportInput = "video" | "track";
 
-/** The exporter's only way to files. `Data` is bytes, or base64 on the bridge. */
+/** The exporter's only way to files. `Data` is bytes, or text on the bridge. */
 export interface ExportDisk<Data> {
   read(file: ExportInput, start: number, end: number): Promise<Data>;
   write(position: number, data: Data): Promise<void>;
+  /** Creates the output, or empties it. */
+  truncate(): Promise<void>;
 }
 
-/** Every call rejects once the export has been stopped, which winds it down. */
-export interface ExportIo<Data> extends ExportDisk<Data> {
+export type ExportStage =
+  "preparing" | "loading" | "opening" | "encoding" | "finishing" | "checking";
+
+export interface ExportStatus {
+  readonly stage: ExportStage;
+  /** The encoder setting in use, once there is one. */
+  readonly encoder: string | null;
   /** From 0 to 1. */
-  progress(share: number): Promise<void>;
+  readonly progress: number;
 }
+
+export interface ExportListener {
+  onStatus(status: ExportStatus): void;
+  /** The exporter goes on with its next encoder setting, if it has one. */
+  onEncoderError(cause: string): void;
+}
+
+/** Every disk call rejects once the export has been stopped, which winds it down. */
+export type ExportIo<Data> = ExportDisk<Data> & ExportListener;
 
 export type ExportFault =
   | "unsupported"
@@ -33,28 +51,26 @@ export type ExportFault =
   | "noTrack"
   | "noMoment"
   | "noSpace"
+  | "disk"
   | "stalled"
   | "background"
   | "failed";
 
+export interface ExportFailure {
+  readonly kind: "failed";
+  readonly fault: ExportFault;
+  /** An error, or text when it comes from the page. */
+  readonly cause: unknown;
+}
+
 /** Why an export ended without a video. */
-export type ExportStop =
-  | { readonly kind: "cancelled" }
-  | { readonly kind: "failed"; readonly fault: ExportFault };
+export type ExportStop = { readonly kind: "cancelled" } | ExportFailure;
 
 export type ExportOutcome =
-  /** With what the new file must hold, for checking it. */
-  | {
-      readonly kind: "written";
-      readonly durationSec: number;
-      readonly hasSound: boolean;
-    }
-  | ExportStop;
+  { readonly kind: "written"; readonly hasSound: boolean } | ExportStop;
 
-export const failure = (fault: ExportFault): ExportStop => ({
+export const failure = (fault: ExportFault, cause: unknown): ExportFailure => ({
   kind: "failed",
   fault,
+  cause,
 });
-
-export const VIDEO_BITS_PER_SEC = 4_000_000;
-export const BEST_MOMENT_SEC = 6;

@@ -1,7 +1,11 @@
+// A watchdog and a gate between the exporter and the disk, so that an export can
+// be ended at once even when its codec or its WebView no longer answers.
+import PQueue from "p-queue";
 import {
   failure,
   type ExportDisk,
   type ExportIo,
+  type ExportListener,
   type ExportOutcome,
 } from "./job";
 
@@ -13,54 +17,62 @@ export interface Supervised<Data> {
   readonly io: ExportIo<Data>;
   /** Ends the export from either side. The first outcome stands. */
   readonly end: (outcome: ExportOutcome) => void;
-  /** Once it resolves, nothing more is written, so the file can be removed. */
+  /** Once it resolves, the disk is left alone, so the files can be removed. */
   readonly ended: Promise<ExportOutcome>;
 }
 
-/**
- * Stands between an exporter and the disk. An export can so be ended at once
- * even when its codec or its WebView no longer answers.
- */
+/** The first disk call that fails ends the export, with its error as the cause. */
 export function supervise<Data>(
   disk: ExportDisk<Data>,
-  onProgress: (share: number) => void,
+  listener: ExportListener,
 ): Supervised<Data> {
-  let over = false;
-  let writing: Promise<void> = Promise.resolve();
+  const reads = new PQueue();
+  const writes = new PQueue({ concurrency: 1 });
+  let isOver = false;
   let watchdog: ReturnType<typeof setTimeout> | undefined;
   let settle: (outcome: Promise<ExportOutcome>) => void;
   const ended = new Promise<ExportOutcome>((resolve) => (settle = resolve));
 
   function end(outcome: ExportOutcome): void {
-    over = true;
+    isOver = true;
     clearTimeout(watchdog);
-    settle(writing.then(() => outcome));
+    settle(Promise.all([reads.onIdle(), writes.onIdle()]).then(() => outcome));
   }
 
-  function noteSignOfLife(): void {
-    if (over) throw new Error("The export has ended");
+  function resetWatchdog(): void {
     clearTimeout(watchdog);
-    watchdog = setTimeout(() => end(failure("stalled")), STALL_MS);
+    watchdog = setTimeout(
+      () => end(failure("stalled", `No progress for ${STALL_MS / 1000} s`)),
+      STALL_MS,
+    );
   }
 
-  noteSignOfLife();
+  const onDisk = <Result>(queue: PQueue, call: () => Promise<Result>) =>
+    queue.add(async () => {
+      if (isOver) throw new Error("The export has ended");
+      resetWatchdog();
+      try {
+        return await call();
+      } catch (error) {
+        end(failure("disk", error));
+        throw error;
+      }
+    });
+
+  resetWatchdog();
   const io: ExportIo<Data> = {
-    async read(file, start, end) {
-      noteSignOfLife();
-      return disk.read(file, start, end);
+    read: (file, start, until) =>
+      onDisk(reads, () => disk.read(file, start, until)),
+    write: (position, data) => onDisk(writes, () => disk.write(position, data)),
+    truncate: () => onDisk(writes, () => disk.truncate()),
+    onStatus(status) {
+      if (isOver) return;
+      resetWatchdog();
+      listener.onStatus(status);
     },
-    async write(position, data) {
-      noteSignOfLife();
-      const written = writing.then(() => disk.write(position, data));
-      // No platform names a full disk reliably, and little else fails a write.
-      writing = written.catch(() => end(failure("noSpace")));
-      await writing;
-      return written;
+    onEncoderError(cause) {
+      if (!isOver) listener.onEncoderError(cause);
     },
-    progress: (share) =>
-      Promise.resolve()
-        .then(noteSignOfLife)
-        .then(() => onProgress(share)),
   };
   return { io, end, ended };
 }

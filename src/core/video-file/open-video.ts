@@ -1,3 +1,5 @@
+// Opens an MP4 or MOV with mediabunny through ranged reads, and seeks in a
+// fragmented one by bisection.
 import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from "mediabunny";
 
 export interface VideoSource {
@@ -11,14 +13,22 @@ const HEAD_BYTES = 1 << 16;
 /** Two seconds of a take, which has a fragment every second. */
 const SEARCH_BYTES = 1 << 20;
 
-export function openVideo(source: VideoSource): Input {
+/** The library reads ahead in steps of up to 8 MB, and this holds three. */
+const READ_AHEAD_CACHE_BYTES = 24 << 20;
+
+/** `readAhead` suits a pass through the whole file; the default, reading its index. */
+export function openVideo(
+  source: VideoSource,
+  { readAhead = false } = {},
+): Input {
   return new Input({
     formats: [MP4, QTFF],
     source: new CustomSource({
       getSize: () => source.bytes,
       read: (start, end) => source.read(start, end),
-      prefetchProfile: "fileSystem",
-      // If bytes read ahead are ever needed, they are asked for again.
+      prefetchProfile: readAhead ? "network" : "fileSystem",
+      maxCacheSize: readAhead ? READ_AHEAD_CACHE_BYTES : undefined,
+      // A failed read ahead is repeated, and then reported, if its bytes are needed.
       handleUnhandledError: () => {},
     }),
   });

@@ -2,11 +2,12 @@ import type { ReactElement } from "react";
 import type {
   ExportInput,
   ExportJob,
+  ExportListener,
   ExportOutcome,
   ExportStop,
 } from "@/core/video-export/job";
 
-/** The app's relative paths. The output must exist already, empty. */
+/** The app's relative paths. The output must be in `scratch/`. */
 export type ExportPaths = Readonly<Record<ExportInput | "output", string>>;
 
 export interface RunningExport {
@@ -14,14 +15,15 @@ export interface RunningExport {
    * Shows the frames as they are drawn, and fills its parent. Keep it on screen:
    * on a phone it is the WebView that does the work, and a hidden one stalls.
    */
-  readonly picture: ReactElement;
+  readonly preview: ReactElement;
   readonly stop: (why: ExportStop) => void;
   /** Never rejects. Once it resolves, nothing more is written. */
   readonly ended: Promise<ExportOutcome>;
 }
 
+/** Rejects when the exporter cannot be set up, and then leaves no file. */
 export declare function startExport(
   job: ExportJob,
   paths: ExportPaths,
-  onProgress: (share: number) => void,
-): RunningExport;
+  listener: ExportListener,
+): Promise<RunningExport>;

@@ -1,3 +1,4 @@
+// Runs the exporter in the tab, on the origin private file system.
 import { files } from "@/core/device/files";
 import { fileAt } from "@/core/device/files/opfs.web";
 import { burnIn } from "@/core/video-export/burn-in";
@@ -10,7 +11,7 @@ const FILL = { width: "100%", height: "100%" };
 export const startExport: typeof contract.startExport = (
   job,
   paths,
-  onProgress,
+  listener,
 ) => {
   // Looking a file up costs several times more than reading a piece of it.
   const opened: Partial<Record<ExportInput, Promise<File>>> = {};
@@ -21,15 +22,16 @@ export const startExport: typeof contract.startExport = (
         return new Uint8Array(await file.slice(start, until).arrayBuffer());
       },
       write: (position, bytes) => files.writeAt(paths.output, position, bytes),
+      truncate: () => files.write(paths.output, new Uint8Array()),
     },
-    onProgress,
+    listener,
   );
   const preview = document.createElement("canvas");
   Object.assign(preview.style, FILL, { objectFit: "contain" });
   void burnIn(job, io, preview).then(end);
-  return {
-    picture: <div style={FILL} ref={(box) => box?.replaceChildren(preview)} />,
+  return Promise.resolve({
+    preview: <div style={FILL} ref={(box) => box?.replaceChildren(preview)} />,
     stop: end,
     ended,
-  };
+  });
 };

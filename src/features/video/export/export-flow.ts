@@ -1,14 +1,23 @@
+// An export as the user meets it: progress, then the file or a failure with its
+// choices, and round again on "Try again".
 import type { ReactElement } from "react";
 import { files } from "@/core/device/files";
-import { startExport } from "@/core/device/video-export";
-import type { ExportFault, ExportStop } from "@/core/video-export/job";
+import { startExport, type RunningExport } from "@/core/device/video-export";
+import { logError } from "@/core/log/error-log";
 import type { Session } from "@/core/records/sessions";
-import { makeExport, type DrawnVersion } from "./make-export";
+import type {
+  ExportFailure,
+  ExportFault,
+  ExportStatus,
+  ExportStop,
+} from "@/core/video-export/job";
+import type { DrawnVersion } from "./export-plan";
+import { makeExport } from "./make-export";
 
 export type Prepared =
   | { readonly kind: "ready"; readonly path: string }
   | { readonly kind: "cancelled" }
-  /** The export failed, and the dancer chose this in its place. */
+  /** The export failed, and the user chose this in its place. */
   | { readonly kind: "instead"; readonly choice: "original" | "picture" };
 
 export type Choice = "retry" | "original" | "picture";
@@ -18,15 +27,15 @@ export type ExportStep =
   | {
       readonly kind: "working";
       readonly version: DrawnVersion;
-      readonly picture: ReactElement;
-      readonly share: number;
+      readonly preview: ReactElement;
+      readonly progress: number;
     }
-  | {
-      readonly kind: "failed";
-      readonly fault: ExportFault;
+  | (ExportFailure & {
+      /** How far it had come. */
+      readonly status: ExportStatus;
       readonly choices: readonly Choice[];
       readonly choose: (choice: Choice) => void;
-    };
+    });
 
 export interface ExportFlow {
   readonly result: Promise<Prepared>;
@@ -37,67 +46,89 @@ export interface ExportFlow {
 
 const CANCELLED = { kind: "cancelled" } as const;
 
-const MAY_PASS: readonly ExportFault[] = [
+const RETRYABLE: readonly ExportFault[] = [
   "noSpace",
+  "disk",
   "stalled",
   "background",
   "failed",
 ];
 
 async function choicesAfter(fault: ExportFault, session: Session) {
-  const hasPicture = await files.size(session.thumbnailPath).catch(() => null);
+  const hasPicture = await files
+    .size(session.thumbnailPath)
+    .catch((error: unknown) => logError("export.findPicture", error));
   const choices: Choice[] = [];
-  if (MAY_PASS.includes(fault)) choices.push("retry");
+  if (RETRYABLE.includes(fault)) choices.push("retry");
   if (fault !== "noVideo") choices.push("original");
   if (hasPicture) choices.push("picture");
   return choices;
 }
 
-/** Exports until it works, or the dancer cancels or takes something else. */
+/** Exports until it works, or the user cancels or takes something else. */
 export function startExportFlow(
   session: Session,
   version: DrawnVersion,
   show: (step: ExportStep) => void,
 ): ExportFlow {
   let cancelled = false;
-  let stopRunning: ((why: ExportStop) => void) | undefined;
+  let running: RunningExport | undefined;
   let dismissFailure: (() => void) | undefined;
 
-  const attempt = () =>
-    makeExport(session, version, async (job, paths) => {
+  async function attempt() {
+    let status: ExportStatus = {
+      stage: "preparing",
+      encoder: null,
+      progress: 0,
+    };
+    running = undefined;
+    function onStatus(next: ExportStatus): void {
+      status = next;
+      if (!running) return;
+      const { preview } = running;
+      show({ kind: "working", version, preview, progress: next.progress });
+    }
+    const result = await makeExport(session, version, async (job, paths) => {
       if (cancelled) return CANCELLED;
-      const report = (share: number) =>
-        show({ kind: "working", version, picture, share });
-      const { picture, stop, ended } = startExport(job, paths, report);
-      stopRunning = stop;
-      report(0);
-      return ended;
+      running = await startExport(job, paths, {
+        onStatus,
+        onEncoderError: (cause) => logError("export.encoder", cause),
+      });
+      if (cancelled) running.stop(CANCELLED);
+      else onStatus({ ...status, stage: "loading" });
+      const outcome = await running.ended;
+      if (outcome.kind === "written") status = { ...status, stage: "checking" };
+      return outcome;
     });
+    return { result, status };
+  }
 
-  async function askAfter(fault: ExportFault): Promise<Choice | null> {
-    const choices = await choicesAfter(fault, session);
+  async function askAfter(failed: ExportFailure, status: ExportStatus) {
+    const choices = await choicesAfter(failed.fault, session);
     if (cancelled) return null;
-    return new Promise((choose) => {
+    return new Promise<Choice | null>((choose) => {
       dismissFailure = () => choose(null);
-      show({ kind: "failed", fault, choices, choose });
+      show({ ...failed, status, choices, choose });
     });
   }
 
   async function run(): Promise<Prepared> {
-    const made = await attempt();
+    const { result, status } = await attempt();
     if (cancelled) return CANCELLED;
-    if (made.kind !== "failed") return made;
-    const choice = await askAfter(made.fault);
+    if (result.kind !== "failed") return result;
+    const where = [result.fault, status.encoder ?? "no encoder"].join("; ");
+    logError(`export.${status.stage} (${where})`, result.cause);
+    const choice = await askAfter(result, status);
     if (choice === "retry") return run();
     return choice ? { kind: "instead", choice } : CANCELLED;
   }
 
   return {
     result: run(),
-    interrupt: (why) => stopRunning?.(why),
+    interrupt: (why) => running?.stop(why),
     cancel() {
       cancelled = true;
-      stopRunning?.(CANCELLED);
+      running?.stop(CANCELLED);
       dismissFailure?.();
     },
   };

@@ -6,15 +6,15 @@ import { colors, radii, space } from "@/theme/tokens";
 
 interface ExportProgressProps {
   /** From 0 to 1. */
-  readonly share: number;
+  readonly progress: number;
   /** The frames as they are drawn. */
   readonly children: ReactNode;
 }
 
-export function ExportProgress({ share, children }: ExportProgressProps) {
+export function ExportProgress({ progress, children }: ExportProgressProps) {
   const { t } = useTranslation("export");
   const height = Math.min(280, 0.33 * useWindowDimensions().height);
-  const percent = Math.floor(100 * share);
+  const percent = Math.floor(100 * progress);
   return (
     <>
       <View aria-hidden style={[styles.picture, { height }]}>

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Sheet } from "@/components/sheet";
-import { colors } from "@/theme/tokens";
+import { ExportFailure } from "./export-failure";
 import type { ExportStep } from "./export-flow";
 import { ExportProgress } from "./export-progress";
 
@@ -14,7 +13,7 @@ interface ExportSheetProps {
 /** A stray tap beside the sheet must not throw minutes of work away. */
 const stayOpen = () => {};
 
-/** One sheet for both steps: iOS cannot present one while another is leaving. */
+/** An export's progress, or its failure. */
 export function ExportSheet({ step, onCancel }: ExportSheetProps) {
   const { t } = useTranslation(["export", "common"]);
   const working = step.kind === "working";
@@ -24,25 +23,9 @@ export function ExportSheet({ step, onCancel }: ExportSheetProps) {
       onDismiss={working ? stayOpen : onCancel}
     >
       {working ? (
-        <ExportProgress share={step.share}>{step.picture}</ExportProgress>
+        <ExportProgress progress={step.progress}>{step.preview}</ExportProgress>
       ) : (
-        <>
-          <AppText role="alert" color={colors.secondText}>
-            {t(`fault.${step.fault}`)}
-          </AppText>
-          {step.choices.map((choice, index) => (
-            <Button
-              key={choice}
-              label={
-                choice === "retry"
-                  ? t("common:tryAgain")
-                  : t(`instead.${choice}`)
-              }
-              look={index === 0 ? "filled" : "outlined"}
-              onPress={() => step.choose(choice)}
-            />
-          ))}
-        </>
+        <ExportFailure step={step} />
       )}
       <Button
         label={t("common:cancel")}

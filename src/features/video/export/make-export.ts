@@ -1,123 +1,118 @@
+// One attempt at an export: checks what it needs, runs the exporter, and proves
+// the file whole before it is cached.
 import { files } from "@/core/device/files";
 import type { ExportPaths } from "@/core/device/video-export";
+import { angleText } from "@/core/records/angle-text";
+import { isDiskFull, spaceShortfall } from "@/core/records/disk-space";
+import { openTrack } from "@/core/records/overlay-track";
+import { probeVideo } from "@/core/records/probe-video";
+import { trackPathOf } from "@/core/records/record-files";
+import type { Session } from "@/core/records/sessions";
 import {
-  BEST_MOMENT_SEC,
   failure,
-  VIDEO_BITS_PER_SEC,
   type ExportJob,
   type ExportOutcome,
   type ExportStop,
 } from "@/core/video-export/job";
-import { angleText } from "@/core/records/angle-text";
-import { newId } from "@/core/records/fields";
-import {
-  exportFolderOf,
-  trackPathOf,
-  usingFilesOf,
-} from "@/core/records/record-files";
-import type { Session, VideoVersion } from "@/core/records/sessions";
-import { settings } from "@/core/records/settings";
-import { probeVideo } from "@/core/records/probe-video";
-import { i18n } from "@/i18n/i18n";
+import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
+import { cachedExport } from "./export-cache";
+import { overlayStyleOf, versionSpan, type DrawnVersion } from "./export-plan";
 
-export type DrawnVersion = Exclude<VideoVersion, "original">;
-
-export type Made =
+export type ExportResult =
   { readonly kind: "ready"; readonly path: string } | ExportStop;
 
-type RunExport = (job: ExportJob, paths: ExportPaths) => Promise<ExportOutcome>;
+type RunExporter = (
+  job: ExportJob,
+  paths: ExportPaths,
+) => Promise<ExportOutcome>;
 
 /** Covers the sound, and an encoder that overshoots its rate. */
 const SIZE_MARGIN = 1.25;
-/** Left free, so that records can still be saved. */
-const SPARE_BYTES = 20e6;
 const LENGTH_TOLERANCE_SEC = 0.5;
 
-/** Holds all that changes the drawing, so that a file of this name can be reused. */
-function fileNameOf(version: DrawnVersion): string {
-  const { decimals, showSkeleton } = settings.current();
-  const lines = showSkeleton ? "legs" : "arc";
-  return `${version}-${i18n.language}-${decimals}-${lines}.mp4`;
+/** Carries an export's end out through the cache, which then keeps no file. */
+class ExportStopped extends Error {
+  constructor(readonly stop: ExportStop) {
+    super("The export stopped");
+  }
 }
 
-function bytesNeeded({ durationSec }: Session, version: DrawnVersion): number {
-  const seconds = version === "bestMoment" ? BEST_MOMENT_SEC : durationSec;
-  return (seconds * VIDEO_BITS_PER_SEC * SIZE_MARGIN) / 8 + SPARE_BYTES;
+function fail(...why: Parameters<typeof failure>): never {
+  throw new ExportStopped(failure(...why));
 }
 
-function jobOf(session: Session, version: DrawnVersion) {
-  const { bestAtSec: atSec, bestAngleDeg: angleDeg, startedAt } = session;
-  return {
-    part: version === "bestMoment" ? "bestMoment" : "whole",
-    best: angleDeg > 0 ? { atSec, angleDeg } : null,
+async function prepareJob(session: Session, version: DrawnVersion) {
+  const { videoPath, startedAt } = session;
+  if (videoPath === null) fail("noVideo", "The session has no video");
+  const video = await probeVideo(videoPath);
+  if (video.kind === "broken") fail("noVideo", "The video is missing or empty");
+  if (video.kind === "unknown") fail("disk", "The video could not be read");
+  if (video.kind === "unparsed")
+    fail("unsupported", "The video has no readable index");
+
+  const trackPath = trackPathOf(session.id);
+  const track = await openTrack(trackPath);
+  const trackBytes = await files.size(trackPath);
+  if (!track || !trackBytes) fail("noTrack", "The track does not open");
+
+  const span = versionSpan(session, version, track, video.durationSec);
+  if (!span) fail("noMoment", "The video ends before the best");
+  const bytes = ((span.end - span.start) * VIDEO_BITS_PER_SECOND) / 8;
+  const shortfall = await spaceShortfall(bytes * SIZE_MARGIN);
+  if (shortfall > 0) fail("noSpace", `${Math.ceil(shortfall / 1e6)} MB short`);
+
+  const { showSkeleton, caption } = overlayStyleOf(session);
+  const job: ExportJob = {
+    videoBytes: video.bytes,
+    trackBytes,
+    span,
     startedAt,
-    showSkeleton: settings.current().showSkeleton,
-    bestLabel: i18n.t("best"),
+    showSkeleton,
+    caption,
     angleTexts: Array.from({ length: 1801 }, (_, at) => angleText(at / 10)),
-  } satisfies Partial<ExportJob>;
+  };
+  return { job, inputs: { video: videoPath, track: trackPath } };
 }
 
-/** A file gets its real name only once it has proved whole. */
-async function writeChecked(
-  job: ExportJob,
-  paths: ExportPaths,
-  path: string,
-  run: RunExport,
-): Promise<Made> {
-  await files.write(paths.output, new Uint8Array());
-  const outcome = await run(job, paths);
-  if (outcome.kind !== "written") return outcome;
-  const found = await probeVideo(paths.output);
-  const whole =
-    found.kind === "playable" &&
-    found.hasSound === outcome.hasSound &&
-    Math.abs(found.durationSec - outcome.durationSec) <= LENGTH_TOLERANCE_SEC;
-  if (!whole) return failure("failed");
-  await files.move(paths.output, path);
-  return { kind: "ready", path };
-}
-
-async function reuseOrWrite(
-  session: Session,
-  version: DrawnVersion,
-  run: RunExport,
-): Promise<Made> {
-  const folder = exportFolderOf(session.id);
-  const name = fileNameOf(version);
-  const path = `${folder}/${name}`;
-  const earlier = await files.list(folder);
-  if (earlier.includes(name)) return { kind: "ready", path };
-  for (const stale of earlier.filter((old) => old.startsWith(version))) {
-    await files.remove(`${folder}/${stale}`);
+async function checkOutput(path: string, job: ExportJob, hasSound: boolean) {
+  const found = await probeVideo(path);
+  if (found.kind !== "playable") fail("failed", "The new file does not open");
+  if (found.hasSound !== hasSound) {
+    fail("failed", "The new file's sound is not the recording's");
   }
-
-  const video = session.videoPath;
-  const videoBytes = video && (await files.size(video));
-  if (!video || !videoBytes) return failure("noVideo");
-  const track = trackPathOf(session.id);
-  const trackBytes = await files.size(track);
-  if (!trackBytes) return failure("noTrack");
-  if ((await files.freeBytes()) < bytesNeeded(session, version)) {
-    return failure("noSpace");
-  }
-
-  const job = { ...jobOf(session, version), videoBytes, trackBytes };
-  const output = `scratch/${newId()}.mp4`;
-  try {
-    return await writeChecked(job, { video, track, output }, path, run);
-  } finally {
-    // What cannot be removed now goes at the next launch.
-    await files.remove(output).catch(() => {});
+  const expectedSec = job.span.end - job.span.start;
+  if (Math.abs(found.durationSec - expectedSec) > LENGTH_TOLERANCE_SEC) {
+    const [got, wanted] = [found.durationSec, expectedSec].map((seconds) =>
+      seconds.toFixed(1),
+    );
+    fail("failed", `The new file lasts ${got} s, not ${wanted} s`);
   }
 }
+
+const diskFailure = async (cause: unknown) =>
+  failure((await isDiskFull(cause)) ? "noSpace" : "disk", cause);
 
 /** Finds or makes the export. It never rejects, and leaves no partial file. */
-export function makeExport(
+export async function makeExport(
   session: Session,
   version: DrawnVersion,
-  run: RunExport,
-): Promise<Made> {
-  return usingFilesOf(session.id, () =>
-    reuseOrWrite(session, version, run).catch(() => failure("failed")),
-  );
+  run: RunExporter,
+): Promise<ExportResult> {
+  try {
+    const path = await cachedExport(session, version, async (output) => {
+      const { job, inputs } = await prepareJob(session, version);
+      const outcome = await run(job, { ...inputs, output });
+      if (outcome.kind === "written") {
+        return checkOutput(output, job, outcome.hasSound);
+      }
+      // Asked here, while the partial file still fills the disk.
+      const isDisk = outcome.kind === "failed" && outcome.fault === "disk";
+      throw new ExportStopped(
+        isDisk ? await diskFailure(outcome.cause) : outcome,
+      );
+    });
+    return { kind: "ready", path };
+  } catch (error) {
+    return error instanceof ExportStopped ? error.stop : diskFailure(error);
+  }
 }

@@ -15,13 +15,13 @@ import {
   type ExportStep,
   type Prepared,
 } from "./export-flow";
+import type { DrawnVersion } from "./export-plan";
 import { ExportSheet } from "./export-sheet";
-import type { DrawnVersion } from "./make-export";
 
 export type { DrawnVersion, Prepared };
 
 export interface VideoExport {
-  /** Never rejects. Resolves once `sheet` has closed, or the screen has gone. */
+  /** Never rejects. Leaving the screen cancels it. */
   readonly prepare: (
     session: Session,
     version: DrawnVersion,
@@ -30,56 +30,43 @@ export interface VideoExport {
   readonly sheet: ReactNode;
 }
 
-/** A new object each time, so that closing is always followed by a render. */
-type SheetState = ExportStep | { readonly kind: "closed" };
-
 export function useVideoExport(): VideoExport {
-  const [state, setState] = useState<SheetState>({ kind: "closed" });
+  const [step, setStep] = useState<ExportStep | null>(null);
   const flow = useRef<ExportFlow>(null);
-  const onClosed = useRef<() => void>(null);
   const mounted = useRef(false);
   const inFront = useAppInFront();
-  const working = state.kind === "working";
+  const working = step?.kind === "working";
   useKeepAwake(working);
 
   // The system freezes the page and takes its codecs back in the background.
   useEffect(() => {
-    if (working && !inFront) flow.current?.interrupt(failure("background"));
+    if (!working || inFront) return;
+    flow.current?.interrupt(failure("background", "The app left the screen"));
   }, [working, inFront]);
-
-  useEffect(() => {
-    if (state.kind === "closed") onClosed.current?.();
-  }, [state]);
 
   useEffect(() => {
     mounted.current = true;
     return () => {
       mounted.current = false;
       flow.current?.cancel();
-      onClosed.current?.();
     };
   }, []);
 
   const prepare = useCallback<VideoExport["prepare"]>(
     async (session, version) => {
       if (flow.current || !mounted.current) return { kind: "cancelled" };
-      flow.current = startExportFlow(session, version, setState);
+      flow.current = startExportFlow(session, version, setStep);
       const prepared = await flow.current.result;
-      // iOS attaches a share sheet to whatever is on top, so ours must be gone.
-      await new Promise<void>((resolve) => {
-        onClosed.current = resolve;
-        if (mounted.current) setState({ kind: "closed" });
-        else resolve();
-      });
       flow.current = null;
+      setStep(null);
       return prepared;
     },
     [],
   );
 
   const cancel = useCallback(() => flow.current?.cancel(), []);
-  const sheet = state.kind !== "closed" && (
-    <ExportSheet step={state} onCancel={cancel} />
-  );
-  return { prepare, sheet };
+  return {
+    prepare,
+    sheet: step && <ExportSheet step={step} onCancel={cancel} />,
+  };
 }

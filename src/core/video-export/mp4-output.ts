@@ -1,3 +1,4 @@
+// The MP4 that an export writes, streamed to disk in pieces, and its sound.
 import {
   Conversion,
   Mp4OutputFormat,
@@ -6,8 +7,8 @@ import {
   type Input,
   type StreamTargetChunk,
 } from "mediabunny";
+import type { Span } from "@/core/overlay/track";
 import type { ExportIo, ExportJob } from "./job";
-import type { Span } from "./span";
 
 const WRITE_PIECE_BYTES = 1 << 19;
 

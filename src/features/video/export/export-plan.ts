@@ -1,0 +1,67 @@
+// What each version of a session shows. The preview and the export both start
+// from here, so that she watches exactly what is sent.
+import type { Caption } from "@/core/overlay/caption";
+import { bestMomentSpan, dancingSpan } from "@/core/overlay/spans";
+import type { OverlayTrack, Span } from "@/core/overlay/track";
+import type { OverlayStyle } from "@/core/overlay/video-shapes";
+import { angleText } from "@/core/records/angle-text";
+import {
+  holdsAngle,
+  type Session,
+  type VideoVersion,
+} from "@/core/records/sessions";
+import { settings } from "@/core/records/settings";
+import { formatDate } from "@/i18n/format";
+import { i18n } from "@/i18n/i18n";
+
+export type DrawnVersion = Exclude<VideoVersion, "original">;
+
+/**
+ * The part of the video that a version shows, given the probed length of that
+ * video. Null when there is no best moment in it.
+ */
+export function versionSpan(
+  session: Session,
+  version: DrawnVersion,
+  track: OverlayTrack,
+  durationSec: number,
+): Span | null {
+  const bestAtSec = holdsAngle(session) ? session.bestAtSec : null;
+  const find = version === "bestMoment" ? bestMomentSpan : dancingSpan;
+  return find(track, { durationSec, bestAtSec });
+}
+
+function captionOf(session: Session): Caption {
+  const mode = i18n.t(`mode.${session.mode}`);
+  const best = `${i18n.t("best")} ${angleText(session.bestAngleDeg)}`;
+  return [
+    holdsAngle(session) ? `${mode} · ${best}` : mode,
+    formatDate(session.startedAt),
+  ];
+}
+
+/** Follows the current language and settings. */
+export function overlayStyleOf(session: Session): OverlayStyle {
+  const { showSkeleton } = settings.current();
+  return { showSkeleton, angleText, caption: captionOf(session) };
+}
+
+/**
+ * Changes whenever the file of this content would, and starts with the content.
+ * It is safe in a file name.
+ */
+export function exportKey(
+  session: Session,
+  content: DrawnVersion | "picture",
+): string {
+  const { decimals, showSkeleton } = settings.current();
+  return [
+    content,
+    i18n.language,
+    decimals,
+    showSkeleton ? "legs" : "arc",
+    session.mode,
+    Math.round(session.bestAngleDeg * 10),
+    Math.round(session.bestAtSec * 1000),
+  ].join("-");
+}
