@@ -1,10 +1,13 @@
 // The pictures of a draft's best: its thumbnail and its full-size frame.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
-import { thumbnailPathOf } from "@/core/records/record-files";
+import { bestFramePathOf, thumbnailPathOf } from "@/core/records/record-files";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 
-export const picturesOf = (session: Session) => [session.thumbnailPath];
+export const picturesOf = (session: Session) => [
+  session.thumbnailPath,
+  bestFramePathOf(session.id),
+];
 
 /** A source that is missing was moved before a kill, or never written. */
 async function movePicture(from: string, to: string): Promise<void> {

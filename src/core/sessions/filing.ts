@@ -4,10 +4,10 @@ import { notify } from "@/core/notices/notify";
 import { angleText } from "@/core/records/angle-text";
 import { drafts, type SessionDraft } from "@/core/records/drafts";
 import { removeFilesOf } from "@/core/records/record-files";
-import { deleteSession } from "@/core/records/session-actions";
 import { holdsAngle, sessions, type Session } from "@/core/records/sessions";
 import { i18n } from "@/i18n/i18n";
 import { picturesOf } from "./best-pictures";
+import { deleteSession } from "./deletion";
 import {
   bestPerDirection,
   groupIdOf,
@@ -15,6 +15,7 @@ import {
   holdsBeside,
   type Selection,
 } from "./draft-rules";
+import { findSession } from "./lookup";
 
 export const draftsInGroup = (groupId: string | null) =>
   drafts.all().filter((draft) => groupIdOf(draft) === groupId);
@@ -33,7 +34,7 @@ function announceSaved(saved: readonly Session[]): void {
       angle: angleText(bestAngleDeg),
     }),
   );
-  const text = i18n.t("measure:savedBests", { bests: bests.join(" · ") });
+  const text = i18n.t("measure:saved", { bests: bests.join(" · ") });
   notify({ tone: "good", text });
 }
 
@@ -51,7 +52,7 @@ async function addHolds(
 /** Removes a hold's draft, and its pictures unless History shows them. */
 export async function discardHold(hold: SessionDraft): Promise<boolean> {
   if (!(await drafts.remove(hold.id))) return false;
-  if (!sessions.find(hold.id)) await removeFilesOf(hold.id, picturesOf(hold));
+  if (!findSession(hold.id)) await removeFilesOf(hold.id, picturesOf(hold));
   return true;
 }
 
@@ -90,6 +91,6 @@ export async function listTake(take: SessionDraft): Promise<void> {
 /** Files a closed take and the holds beside it. A take without a best is deleted. */
 export async function fileTake(take: SessionDraft): Promise<void> {
   if (!(await fileSelection(holdsBeside(take, drafts.all())))) return;
-  if (!holdsAngle(take)) await deleteSession(take);
+  if (!holdsAngle(take)) await deleteSession(take, { keepSharedCopies: true });
   else if (await addToHistory(take)) await drafts.remove(take.id);
 }

@@ -1,13 +1,13 @@
 // Takes an ended recording to History and to its Summary, and says how it ended.
 import type { RecordingEnd } from "@/core/device/camera";
 import { notify } from "@/core/notices/notify";
+import { isDiskFull } from "@/core/records/disk-space";
 import { drafts, type SessionDraft } from "@/core/records/drafts";
 import { probeVideo, type VideoProbe } from "@/core/records/probe-video";
-import { removeFilesOf } from "@/core/records/record-files";
-import { videoFilesOf } from "@/core/records/session-actions";
 import { holdsAngle, sessions } from "@/core/records/sessions";
 import { i18n } from "@/i18n/i18n";
 import { adoptHold } from "./best-pictures";
+import { deleteVideo } from "./deletion";
 import { mainHold, withDuration } from "./draft-rules";
 import { fileTake, listTake } from "./filing";
 
@@ -15,28 +15,40 @@ export interface Ending {
   /** `unconfirmed`: the recorder never answered, and may still be writing. */
   readonly reason: RecordingEnd | "recovered" | "unconfirmed";
   readonly soundExpected: boolean;
+  /** The error behind a `failed` recording. */
+  readonly failure?: unknown;
 }
 
 /** A recorder that is stopped this soon may not have written a frame yet. */
 const TOO_SHORT_SEC = 1;
 
-function endingNotice(
+const WRITE_FAILURES = ["failed", "videoLost", "nothing"];
+
+/** The key of the message that says how the take ended; null when all went well. */
+function messageFor(
   take: SessionDraft,
   probe: VideoProbe,
   { reason, soundExpected }: Ending,
 ) {
-  const failed = reason === "failed" || reason === "unconfirmed";
-  const cutShort = reason === "stopped" || reason === "interrupted";
   if (take.videoPath === null) {
-    if (holdsAngle(take)) return ["problem", "videoLost"] as const;
+    if (holdsAngle(take)) return "videoLost";
+    const cutShort = reason === "stopped" || reason === "interrupted";
     return cutShort && take.durationSec <= TOO_SHORT_SEC
-      ? (["info", "tooShort"] as const)
-      : (["problem", "nothing"] as const);
+      ? "tooShort"
+      : "nothing";
   }
-  if (failed) return ["problem", "failed"] as const;
-  if (reason !== "stopped") return ["info", reason] as const;
+  if (reason === "unconfirmed") return "failed";
+  if (reason !== "stopped") return reason;
   const silent = soundExpected && probe.kind === "playable" && !probe.hasSound;
-  return silent ? (["info", "silent"] as const) : null;
+  return silent ? "silent" : null;
+}
+
+function announceEnding(key: ReturnType<typeof messageFor>, diskFull: boolean) {
+  if (key === null) return;
+  const text = i18n.t(`measure:ended.${key}`);
+  if (!WRITE_FAILURES.includes(key)) return notify({ tone: "info", text });
+  const cause = diskFull ? ` ${i18n.t("measure:diskFull")}` : "";
+  notify({ tone: "problem", text: text + cause });
 }
 
 async function withBest(take: SessionDraft): Promise<SessionDraft> {
@@ -45,7 +57,10 @@ async function withBest(take: SessionDraft): Promise<SessionDraft> {
   if (listed) return { ...take, ...listed };
   const holds = drafts.all().filter(({ groupId }) => groupId === take.id);
   const hold = mainHold(take, holds);
-  return hold ? { ...take, ...(await adoptHold(take, hold)) } : take;
+  if (!hold) return take;
+  // After a kill, the take is known to have lasted until its hold.
+  const durationSec = Math.max(take.durationSec, hold.durationSec);
+  return { ...take, ...(await adoptHold(take, hold)), durationSec };
 }
 
 /** Idempotent, so the next launch can repeat it after a kill at any step. */
@@ -53,11 +68,12 @@ export async function finishRecording(
   recorded: SessionDraft,
   ending: Ending,
 ): Promise<void> {
-  const [best, probe] = await Promise.all([
+  const [best, probe, diskFull] = await Promise.all([
     withBest(recorded),
     recorded.videoPath
       ? probeVideo(recorded.videoPath)
       : ({ kind: "broken" } as const),
+    isDiskFull(ending.failure),
   ]);
   const lost = probe.kind === "broken" && ending.reason !== "unconfirmed";
   const take: SessionDraft = {
@@ -68,7 +84,7 @@ export async function finishRecording(
     stage: "review",
   };
   // Freeing the space first gives the records room on a full disk.
-  if (lost) await removeFilesOf(take.id, videoFilesOf(recorded));
+  if (lost) await deleteVideo(recorded);
 
   if (holdsAngle(take) || !lost) {
     await listTake(take);
@@ -77,6 +93,5 @@ export async function finishRecording(
     await fileTake(take);
   }
 
-  const said = endingNotice(take, probe, ending);
-  if (said) notify({ tone: said[0], text: i18n.t(`measure:ended.${said[1]}`) });
+  announceEnding(messageFor(take, probe, ending), diskFull);
 }

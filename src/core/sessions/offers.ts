@@ -3,6 +3,7 @@
 import { useMemo } from "react";
 import type { Mode } from "@/core/pose/live-sample";
 import { drafts, type SessionDraft } from "@/core/records/drafts";
+import { localTimestamp } from "@/core/records/fields";
 import { removeFilesOf } from "@/core/records/record-files";
 import type { Session } from "@/core/records/sessions";
 import { adoptHold } from "./best-pictures";
@@ -27,6 +28,16 @@ export const offersAmong = (records: readonly Session[]): Offer[] =>
     direction: directionOf(record),
     angleDeg: record.bestAngleDeg,
   }));
+
+/** Offers that went to History unanswered. Older ones wait in Session Detail. */
+export function filedOffersOfToday(history: readonly Session[]): Offer[] {
+  const today = localTimestamp().slice(0, 10);
+  return offersAmong(
+    history.filter(
+      (session) => hasOffer(session) && session.startedAt.startsWith(today),
+    ),
+  );
+}
 
 /** A session's own offer and, while its Summary is open, those of its take's other holds. */
 export function useOffers(sessionId: string): readonly Offer[] {

@@ -1,12 +1,10 @@
 // The ways out of a take's Summary: close, which keeps the take, and discard.
 import { drafts } from "@/core/records/drafts";
-import { removeFilesOf } from "@/core/records/record-files";
-import { deleteSession, videoFilesOf } from "@/core/records/session-actions";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
+import { deleteSession, deleteVideo } from "./deletion";
 import { hasOffer } from "./draft-rules";
 import { discardHold, draftsInGroup, fileHolds, fileTake } from "./filing";
-import { changeSession } from "./lookup";
 
 /** The take whose Summary is open, or is waiting to open. */
 export const draftInReview = () =>
@@ -16,18 +14,15 @@ export const draftInReview = () =>
 export const keepsVideo = (session: Session, keepVideos: boolean): boolean =>
   keepVideos && holdsAngle(session);
 
-async function deleteVideo(session: Session): Promise<void> {
-  if (await changeSession(session.id, { videoPath: null }))
-    await removeFilesOf(session.id, videoFilesOf(session));
-}
-
 /** Call when a take's Summary closes, by any route. */
 export async function closeReview(id: string): Promise<void> {
   const take = drafts.find(id);
   if (take?.stage !== "review") return;
   // The stage changes before anything is awaited, so Summary does not open again.
   await drafts.put({ ...take, stage: "pending" });
-  if (!keepsVideo(take, settings.current().keepVideos)) await deleteVideo(take);
+  if (holdsAngle(take) && !settings.current().keepVideos) {
+    await deleteVideo(take, { keepSharedCopies: true });
+  }
   const closed = drafts.find(id);
   if (closed) await fileTake(closed);
 }
@@ -39,8 +34,7 @@ export async function closeReview(id: string): Promise<void> {
 export async function discardReview(id: string): Promise<boolean> {
   const take = drafts.find(id);
   if (!take) return true;
-  await deleteSession(take);
-  if (drafts.find(id)) return false;
+  if (!(await deleteSession(take))) return false;
   const during = draftsInGroup(id);
   await Promise.all(during.filter(hasOffer).map(discardHold));
   await fileHolds(draftsInGroup(take.earlierId));

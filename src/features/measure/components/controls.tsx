@@ -1,22 +1,20 @@
+// The controls: mode, flip, Record and reset while measuring, and Stop in a take.
 import type { LucideIcon } from "lucide-react-native";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import SwitchCamera from "lucide-react-native/icons/switch-camera";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { AlertText } from "@/components/alert-text";
 import { AppText } from "@/components/app-text";
 import { Chips } from "@/components/chips";
 import { Shutter } from "@/components/shutter";
 import { Touchable } from "@/components/touchable";
 import { MODES } from "@/core/pose/live-sample";
-import type { MeasureScreenModel } from "@/features/measure/hooks/use-measure-screen";
-import { useLiveView } from "@/features/measure/store/live-view";
-import {
-  chooseMode,
-  record,
-  resetBest,
-  stopRecording,
-} from "@/features/measure/store/measuring";
+import { isTake } from "@/features/measure/domain/measure-state";
+import type { ScreenProps } from "@/features/measure/hooks/use-measure-screen";
 import { colors, radii, sizes, space } from "@/theme/tokens";
+import { RecordingTimer } from "./recording-timer";
 
 interface SideButtonProps {
   readonly label: string;
@@ -27,11 +25,7 @@ interface SideButtonProps {
 
 function SideButton({ label, icon: Icon, disabled, onPress }: SideButtonProps) {
   return (
-    <Touchable
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={styles.side}
-    >
+    <Touchable disabled={disabled} onPress={onPress} style={styles.side}>
       <View style={styles.disc}>
         <Icon color={colors.onRoom} size={sizes.icon} />
       </View>
@@ -48,43 +42,44 @@ function SideButton({ label, icon: Icon, disabled, onPress }: SideButtonProps) {
   );
 }
 
-export function Controls({ screen }: { readonly screen: MeasureScreenModel }) {
+export function MeasuringControls({ screen }: ScreenProps) {
   const { t } = useTranslation(["common", "measure"]);
-  const { phase, mode, camera, lowSpace } = screen;
-  const framesFlow = useLiveView(({ sample }) => sample !== null);
+  const { controller, phase, mode, camera, lowSpace } = screen;
+  const analysing = useStore(controller.liveView, ({ sample }) => !!sample);
   const busy = phase.kind !== "measuring";
-  const noRecorder = camera.kind === "live" && !camera.recorder;
+  const live = camera.kind === "live";
+  const noRecorder = live && !camera.recorder;
   const obstacle = noRecorder ? "cannotRecord" : lowSpace ? "lowSpace" : null;
-  const hint = mode === "side" ? "hint.side" : "hint.sideOn";
+  // A small screen has room for one piece of advice at a time.
+  const prompting = screen.offer !== undefined || screen.showsFirstHint;
 
   return (
     <View style={styles.controls}>
-      <AppText
-        variant="caption"
-        color={colors.onRoomQuiet}
-        centered
-        maxFontSizeMultiplier={1.4}
-      >
-        {t(`measure:${hint}`)}
-      </AppText>
+      {!(screen.compact && prompting) && (
+        <AppText
+          variant="caption"
+          color={colors.onRoomQuiet}
+          centered
+          maxFontSizeMultiplier={1.4}
+          style={styles.stance}
+        >
+          {t(`measure:stance.${mode}`)}
+        </AppText>
+      )}
       <Chips
         label={t("modeLabel")}
         look="room"
         options={MODES}
         labelOf={(option) => t(`mode.${option}`)}
+        captionOf={(option) => t(`measure:term.${option}`)}
         value={mode}
-        onChange={chooseMode}
+        onChange={(chosen) => void controller.chooseMode(chosen)}
         disabled={busy}
       />
       {obstacle && (
-        <AppText
-          variant="label"
-          role="alert"
-          color={colors.roomDanger}
-          centered
-        >
+        <AlertText variant="label" color={colors.roomDanger} centered>
           {t(`measure:${obstacle}`)}
-        </AppText>
+        </AlertText>
       )}
       <View style={styles.row}>
         <SideButton
@@ -93,33 +88,56 @@ export function Controls({ screen }: { readonly screen: MeasureScreenModel }) {
           disabled={busy}
           onPress={screen.flip}
         />
-        {phase.kind === "recording" ? (
-          <Shutter
-            label={t("measure:stop")}
-            job="stop"
-            onPress={() => stopRecording("stopped")}
-          />
-        ) : (
-          <Shutter
-            label={t("measure:record")}
-            job="record"
-            disabled={busy || !framesFlow || obstacle !== null}
-            onPress={() => void record()}
-          />
-        )}
+        <Shutter
+          label={t("measure:record")}
+          job="record"
+          disabled={busy || !live || !analysing || obstacle !== null}
+          onPress={controller.record}
+        />
         <SideButton
           label={t("measure:resetBest")}
           icon={RotateCcw}
           disabled={busy}
-          onPress={resetBest}
+          onPress={controller.resetBest}
         />
       </View>
     </View>
   );
 }
 
+/** What a take locks is left out, so that the picture has its room. */
+export function TakeControls({ screen }: ScreenProps) {
+  const { t } = useTranslation(["common", "measure"]);
+  const { controller, phase, mode } = screen;
+  return (
+    <View style={styles.row}>
+      <View style={styles.side}>
+        {isTake(phase) && <RecordingTimer zeroMs={phase.recording.zeroMs} />}
+      </View>
+      <Shutter
+        label={t("measure:stop")}
+        job="stop"
+        disabled={phase.kind !== "recording"}
+        onPress={controller.stop}
+      />
+      <View style={styles.side}>
+        <AppText
+          variant="label"
+          color={colors.onRoomQuiet}
+          centered
+          maxFontSizeMultiplier={1.3}
+        >
+          {t(`mode.${mode}`)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingTop: space.sm },
+  controls: { gap: space.xs },
+  // Two lines, so that the picture keeps its size from mode to mode.
+  stance: { minHeight: 36 },
   row: { flexDirection: "row", alignItems: "center" },
   side: { flex: 1, alignItems: "center", gap: 2 },
   disc: {

@@ -1,51 +1,57 @@
+// The large figures, legible from 3 m: the live angle or the last hold, and the
+// best so far. The whole panel lights up for a new best.
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { AppText } from "@/components/app-text";
 import { useAngleText } from "@/core/records/angle-text";
-import { useLiveView } from "@/features/measure/store/live-view";
-import { colors, space } from "@/theme/tokens";
+import { readingOf } from "@/features/measure/domain/reading";
+import type { ScreenProps } from "@/features/measure/hooks/use-measure-screen";
+import { colors, radii, space } from "@/theme/tokens";
 
 const NO_ANGLE = "–";
-/** iOS keeps a font's whole descent and cuts the top, so 96 pt figures need this much. */
-const HEIGHT = 106;
 
-function LiveReading() {
-  const { t } = useTranslation("measure");
-  const angleText = useAngleText();
-  const waiting = useLiveView(({ sample }) => sample === null);
-  const unsure = useLiveView(({ sample }) => sample?.angleDeg === null);
-  const degrees = useLiveView(({ counted }) => counted?.angleDeg ?? null);
+const FIGURE_SIZE = { regular: 96, compact: 72 };
 
-  if (degrees === null) {
-    return (
-      <AppText
-        variant="button"
-        role="status"
-        color={waiting ? colors.onRoomQuiet : colors.arc}
-        maxFontSizeMultiplier={1.1}
-        style={styles.words}
-      >
-        {t(waiting ? "starting" : "stepIn")}
-      </AppText>
-    );
-  }
-  const text = angleText(degrees);
-  // Small tenths leave the width to the digits that she can read from afar.
-  const parts = text.split(/([.,]\d)/);
+/** iOS keeps a font's whole descent and cuts the top of a line lower than this. */
+const LINE_HEIGHT_EM = 1.11;
+
+/** The part of that line which is empty under the digits on every platform. */
+const EMPTY_DESCENT_EM = 0.14;
+
+const sized = (fontSize: number) => ({
+  fontSize,
+  lineHeight: Math.ceil(fontSize * LINE_HEIGHT_EM),
+});
+
+interface FigureProps {
+  readonly label: string;
+  readonly text: string;
+  readonly size: number;
+  readonly color: string;
+}
+
+/** Small tenths leave the width to the digits that she can read from afar. */
+function Figure({ label, text, size, color }: FigureProps) {
+  const { lineHeight: height } = sized(size);
   return (
     <View
       accessible
       role="img"
-      aria-label={`${t("reading")} ${text}`}
-      style={styles.parts}
+      aria-label={`${label} ${text}`}
+      style={[
+        styles.figure,
+        { height, marginBottom: -size * EMPTY_DESCENT_EM },
+      ]}
     >
-      {parts.map((part, index) => (
+      {text.split(/([.,]\d)/).map((part, index) => (
         <AppText
           key={index}
           variant="figure"
-          color={unsure ? colors.greyLine : colors.onRoom}
+          color={color}
           allowFontScaling={false}
-          style={index === 1 ? styles.tenths : styles.reading}
+          style={sized(index === 1 ? Math.round(size * 0.42) : size)}
         >
           {part}
         </AppText>
@@ -54,37 +60,72 @@ function LiveReading() {
   );
 }
 
-/** The live angle, large enough to read from 3 m, beside the best so far. */
-export function Readout({ bestDeg }: { readonly bestDeg: number | null }) {
-  const { t } = useTranslation();
+export function Readout({ screen }: ScreenProps) {
+  const { t } = useTranslation(["common", "measure"]);
   const angleText = useAngleText();
-  const best = bestDeg === null ? NO_ANGLE : angleText(bestDeg);
+  const { best, mode, latestHold, compact, landscape, inTake } = screen;
+  const { kind, angleDeg, isNewBest } = useStore(
+    screen.controller.liveView,
+    useShallow((view) => readingOf(view, latestHold)),
+  );
+
+  const size = FIGURE_SIZE[compact ? "compact" : "regular"];
+  const stacked = landscape && inTake;
+  const ink = (color: string) => (isNewBest ? colors.room : color);
+  const textOf = (degrees: number | null) =>
+    degrees === null ? NO_ANGLE : angleText(degrees);
+  const bestLabel = t(isNewBest ? "measure:newBest" : "best");
+  const isLive = kind !== "held" && kind !== "keepHolding";
+
   return (
-    <View style={styles.readout}>
-      <View style={styles.live}>
-        <LiveReading />
-      </View>
-      <View
-        accessible
-        role="img"
-        aria-label={`${t("bestAngle")} ${best}`}
-        style={styles.best}
-      >
+    <View
+      testID={isNewBest ? "new-best" : undefined}
+      style={[styles.readout, isNewBest && styles.newBest]}
+    >
+      <View style={styles.line}>
         <AppText
-          variant="label"
-          color={colors.onRoomQuiet}
-          maxFontSizeMultiplier={1.4}
-        >
-          {t("best")}
-        </AppText>
-        <AppText
-          variant="figure"
-          color={colors.bright}
+          variant="button"
+          role="status"
+          numberOfLines={1}
+          color={ink(isLive ? colors.onRoomQuiet : colors.arc)}
           allowFontScaling={false}
-          style={styles.bestFigure}
+          style={compact ? styles.compactStatus : styles.status}
         >
-          {best}
+          {t(`measure:status.${kind === "unsure" ? "live" : kind}`)}
         </AppText>
+      </View>
+      <View style={!stacked && styles.line}>
+        <Figure
+          label={t(`measure:status.${kind === "held" ? "held" : "live"}`)}
+          text={textOf(angleDeg)}
+          size={size}
+          color={ink(kind === "unsure" ? colors.greyLine : colors.onRoom)}
+        />
+        <View
+          accessible
+          role="img"
+          aria-label={`${t("bestAngle")} ${textOf(best.angleDeg)}`}
+          style={stacked ? styles.bestBelow : styles.bestBeside}
+        >
+          <AppText
+            variant="label"
+            color={ink(colors.onRoomQuiet)}
+            maxFontSizeMultiplier={1.2}
+            style={styles.bestLabel}
+          >
+            {best.direction === mode
+              ? bestLabel
+              : `${bestLabel}\n${t(`mode.${best.direction}`)}`}
+          </AppText>
+          <AppText
+            variant="figure"
+            color={ink(colors.bright)}
+            allowFontScaling={false}
+            style={sized(Math.round(size * 0.37))}
+          >
+            {textOf(best.angleDeg)}
+          </AppText>
+        </View>
       </View>
     </View>
   );
@@ -92,16 +133,29 @@ export function Readout({ bestDeg }: { readonly bestDeg: number | null }) {
 
 const styles = StyleSheet.create({
   readout: {
-    height: HEIGHT,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radii.card,
+    // Android drops the radius of a background that is set later, unless it clips.
+    overflow: "hidden",
+  },
+  newBest: { backgroundColor: colors.arc },
+  line: { flexDirection: "row" },
+  status: { fontSize: 24, lineHeight: 30, marginBottom: -space.sm },
+  compactStatus: { fontSize: 19, lineHeight: 24, marginBottom: -space.xs },
+  figure: { flexDirection: "row", alignItems: "baseline" },
+  // Out of the flow, so that a second line of label does not move the picture.
+  bestBeside: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    alignItems: "flex-end",
+  },
+  bestBelow: {
+    minHeight: 44,
     flexDirection: "row",
     alignItems: "center",
-    gap: space.xs,
+    justifyContent: "space-between",
   },
-  live: { flex: 1 },
-  reading: { fontSize: 96, lineHeight: HEIGHT },
-  tenths: { fontSize: 40, lineHeight: 44 },
-  parts: { flexDirection: "row", alignItems: "baseline" },
-  words: { fontSize: 24, lineHeight: 29 },
-  best: { alignItems: "flex-end" },
-  bestFigure: { fontSize: 36, lineHeight: 42 },
+  bestLabel: { textAlign: "right" },
 });

@@ -1,3 +1,4 @@
+// A take's running time, on the monotonic clock.
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,7 +11,7 @@ export function RecordingTimer({ zeroMs }: { readonly zeroMs: number }) {
   const [seconds, setSeconds] = useState(0);
   useEffect(() => {
     const tick = () =>
-      setSeconds(Math.max(0, Math.floor((Date.now() - zeroMs) / 1000)));
+      setSeconds(Math.max(0, Math.floor((performance.now() - zeroMs) / 1000)));
     const timer = setInterval(tick, 200);
     return () => clearInterval(timer);
   }, [zeroMs]);
@@ -32,20 +33,18 @@ export function RecordingTimer({ zeroMs }: { readonly zeroMs: number }) {
 
 const styles = StyleSheet.create({
   pill: {
-    alignSelf: "flex-start",
     flexDirection: "row",
     alignItems: "center",
-    gap: space.sm,
-    margin: space.sm,
-    paddingHorizontal: space.md,
+    gap: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: radii.round,
     backgroundColor: colors.danger,
   },
   dot: {
-    width: 12,
-    height: 12,
+    width: 10,
+    height: 10,
     borderRadius: radii.round,
     backgroundColor: colors.onRoom,
   },
-  clock: { fontSize: 26, lineHeight: 36 },
+  clock: { fontSize: 24, lineHeight: 34 },
 });

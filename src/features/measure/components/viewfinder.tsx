@@ -1,39 +1,67 @@
+// The camera with its overlay, fitted whole into the room that is left for it.
 import Lock from "lucide-react-native/icons/lock";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { AppText } from "@/components/app-text";
 import { useSize } from "@/components/use-size";
+import { LiveCamera, previewIsFlipped } from "@/core/device/camera";
 import { fitInside } from "@/core/geometry/fit";
-import { useLiveView } from "@/features/measure/store/live-view";
+import { framingHintOf } from "@/features/measure/domain/reading";
+import type { ScreenProps } from "@/features/measure/hooks/use-measure-screen";
 import { colors, radii, space } from "@/theme/tokens";
+import { LiveOverlay } from "./live-overlay";
 
-interface ViewfinderProps {
-  /** The camera and its overlay, given a box of the frames' own shape. */
-  readonly picture: ReactNode;
-  /** Status, shown over the top of the picture. */
-  readonly children: ReactNode;
+/** Lies along the floor, and only while she is not wholly in the picture. */
+function FramingHint({ screen }: ScreenProps) {
+  const { t } = useTranslation("measure");
+  const hint = useStore(screen.controller.liveView, framingHintOf);
+  if (!hint) return null;
+  return (
+    <View style={styles.hint}>
+      <AppText
+        variant="button"
+        role="status"
+        color={colors.arc}
+        centered
+        allowFontScaling={false}
+        style={!screen.compact && styles.largeHint}
+      >
+        {t(hint)}
+      </AppText>
+    </View>
+  );
 }
 
-export function Viewfinder({ picture, children }: ViewfinderProps) {
+function PrivacyStrip() {
   const { t } = useTranslation("measure");
+  return (
+    <View style={styles.strip}>
+      <Lock color={colors.onRoomQuiet} size={13} />
+      <AppText
+        variant="caption"
+        color={colors.onRoomQuiet}
+        maxFontSizeMultiplier={1.2}
+        style={styles.promise}
+      >
+        {t("private")}
+      </AppText>
+    </View>
+  );
+}
+
+export function Viewfinder({ screen }: ScreenProps) {
+  const { controller, facing, inTake, compact } = screen;
   const [room, onLayout] = useSize();
-  const frame = useLiveView(useShallow(({ sample }) => sample?.size));
+  const frame = useStore(
+    controller.liveView,
+    useShallow(({ sample }) => sample?.size),
+  );
   const box = room && frame && fitInside(frame, room);
   return (
     <View style={styles.viewfinder}>
-      <View style={styles.strip}>
-        <Lock color={colors.onRoomQuiet} size={13} />
-        <AppText
-          variant="caption"
-          color={colors.onRoomQuiet}
-          maxFontSizeMultiplier={1.2}
-          style={styles.promise}
-        >
-          {t("private")}
-        </AppText>
-      </View>
+      {!inTake && !compact && <PrivacyStrip />}
       <View onLayout={onLayout} style={styles.room}>
         <View
           style={[
@@ -41,11 +69,18 @@ export function Viewfinder({ picture, children }: ViewfinderProps) {
             box ? { width: box.width, height: box.height } : styles.whole,
           ]}
         >
-          {picture}
+          <LiveCamera
+            active={screen.cameraActive}
+            facing={facing}
+            feed={screen.feed}
+            onState={controller.onCameraState}
+          />
+          <LiveOverlay
+            liveView={controller.liveView}
+            flipped={previewIsFlipped(facing)}
+          />
         </View>
-        <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-          {children}
-        </View>
+        <FramingHint screen={screen} />
       </View>
     </View>
   );
@@ -65,10 +100,20 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
-    padding: space.xs,
+    padding: 2,
   },
   promise: { flexShrink: 1, fontSize: 13 },
   room: { flex: 1, alignItems: "center", justifyContent: "center" },
   picture: { position: "absolute", overflow: "hidden" },
   whole: { width: "100%", height: "100%" },
+  hint: {
+    position: "absolute",
+    bottom: space.xs,
+    maxWidth: "96%",
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.pill,
+  },
+  largeHint: { fontSize: 24, lineHeight: 30 },
 });

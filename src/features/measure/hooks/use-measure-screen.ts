@@ -1,19 +1,20 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useMemo, useState } from "react";
+// Derives what the Measure screen shows from the controller's state.
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useMemo } from "react";
 import { useWindowDimensions } from "react-native";
-import { useAppInFront } from "@/core/device/app-state";
+import { useStore } from "zustand";
 import { useKeepAwake } from "@/core/device/keep-awake";
-import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
+import { sessions } from "@/core/records/sessions";
 import { settings, useSettings } from "@/core/records/settings";
-import { isPresent, useMeasure } from "@/features/measure/store/measure-store";
-import {
-  checkSpace,
-  chooseMode,
-  onBest,
-  onDirection,
-  onSample,
-  setPresence,
-} from "@/features/measure/store/measuring";
+import { filedOffersOfToday, offersAmong } from "@/core/sessions/offers";
+import type { MeasureController } from "@/features/measure/controller/measure-controller";
+import { emptyGroup, shownBest } from "@/features/measure/domain/hold-group";
+import { isPresent, isTake } from "@/features/measure/domain/measure-state";
+
+/** On a screen whose long side is shorter, the figures give some room to the picture. */
+const COMPACT_BELOW = 700;
+
+const NO_HOLDS = emptyGroup("");
 
 /** A video keeps the orientation that it began in, so the screen must too. */
 function useOrientationLock(locked: boolean, landscape: boolean): void {
@@ -26,56 +27,54 @@ function useOrientationLock(locked: boolean, landscape: boolean): void {
   }, [navigation, locked, landscape]);
 }
 
-export function useMeasureScreen() {
-  const focused = useIsFocused();
-  const inFront = useAppInFront();
+export function useMeasureScreen(controller: MeasureController) {
+  const state = useStore(controller.store);
+  const { phase, camera, mode, resetToken } = state;
   const { width, height } = useWindowDimensions();
-  const state = useMeasure();
-  const { defaultMode, facing } = useSettings();
-  const [attempt, setAttempt] = useState(0);
-  const [modelFailed, setModelFailed] = useState(false);
+  const { facing, firstRunDone } = useSettings();
+  const history = sessions.useAll();
 
   const present = isPresent(state);
-  const filming = ["recording", "finishing"].includes(state.phase.kind);
+  const inTake = isTake(phase) || phase.kind === "finishing";
   const landscape = width > height;
+  const group = "group" in phase ? phase.group : NO_HOLDS;
 
-  useEffect(() => chooseMode(defaultMode), [defaultMode]);
-  useEffect(() => setPresence(focused, inFront), [focused, inFront]);
-  useEffect(() => () => setPresence(false, true), []);
-  useEffect(() => {
-    // Record looks again, and reports a disk that cannot be read.
-    if (present) checkSpace().catch(() => {});
-  }, [present]);
-  useKeepAwake(present && state.camera.kind === "live");
-  useOrientationLock(filming, landscape);
+  useKeepAwake(present && camera.kind === "live");
+  useOrientationLock(inTake, landscape);
 
   const feed = useMemo(
-    (): PoseFeed => ({
-      round: state.round,
-      onSample,
-      onBest,
-      onDirection,
-      onModelFailure: () => setModelFailed(true),
-    }),
-    [state.round],
+    () => controller.feed(resetToken),
+    [controller, resetToken],
   );
+  const filedOffers = useMemo(
+    () => (present ? filedOffersOfToday(history) : []),
+    [present, history],
+  );
+  const offers = [...(inTake ? [] : filedOffers), ...offersAmong(group.drafts)];
 
   return {
     ...state,
+    controller,
     feed,
     facing,
     landscape,
-    modelFailed,
+    compact: Math.max(width, height) < COMPACT_BELOW,
+    inTake,
     // A take that is ending needs its camera until the file is closed.
-    cameraOn: present || filming,
-    cameraKey: `${facing}-${attempt}`,
+    cameraActive: present || isTake(phase),
+    best: shownBest(group, mode),
+    latestHold: group.latest,
+    /** The newest; the next shows when it has been answered. */
+    offer: offers.at(-1),
+    showsFirstHint: !firstRunDone && !inTake,
+    dismissFirstHint: () => settings.change({ firstRunDone: true }),
     flip: () =>
       settings.change({ facing: facing === "front" ? "back" : "front" }),
-    retry: () => {
-      setModelFailed(false);
-      setAttempt(attempt + 1);
-    },
   };
 }
 
 export type MeasureScreenModel = ReturnType<typeof useMeasureScreen>;
+
+export interface ScreenProps {
+  readonly screen: MeasureScreenModel;
+}

@@ -1,82 +1,82 @@
+// The Measure tab: lays out the figures, the camera and the controls.
 import { ScrollView, StyleSheet, View } from "react-native";
 import { CameraGate } from "@/components/camera-gate";
 import { CameraRoom } from "@/components/camera-room";
-import { LiveCamera, previewIsFlipped } from "@/core/device/camera";
-import { useSettings } from "@/core/records/settings";
+import { CameraErrorView } from "@/features/measure/components/camera-error-view";
 import {
-  FirstHint,
-  ModeSuggestion,
-} from "@/features/measure/components/advice";
-import { Controls } from "@/features/measure/components/controls";
-import { LiveOverlay } from "@/features/measure/components/live-overlay";
+  MeasuringControls,
+  TakeControls,
+} from "@/features/measure/components/controls";
+import { Prompt } from "@/features/measure/components/prompts";
 import { Readout } from "@/features/measure/components/readout";
-import { RecordingTimer } from "@/features/measure/components/recording-timer";
-import { Trouble } from "@/features/measure/components/trouble";
 import { Viewfinder } from "@/features/measure/components/viewfinder";
+import type { MeasureController } from "@/features/measure/controller/measure-controller";
+import { useMeasureController } from "@/features/measure/hooks/use-measure-controller";
 import { useMeasureScreen } from "@/features/measure/hooks/use-measure-screen";
-import { onCameraState } from "@/features/measure/store/measuring";
 import { space } from "@/theme/tokens";
 
-function Studio() {
-  const screen = useMeasureScreen();
-  const firstRunDone = useSettings((settings) => settings.firstRunDone);
-  const { camera, phase, facing, landscape, suggestion } = screen;
-  const cameraFault = camera.kind === "unavailable" ? camera.fault : null;
-  // While a take runs, Stop must stay within reach.
-  const modelFault = screen.modelFailed && phase.kind !== "recording";
-  const fault = cameraFault ?? (modelFault ? "model" : null);
-  const readout = <Readout bestDeg={screen.bestDeg} />;
+interface MeasureViewProps {
+  readonly controller: MeasureController;
+}
 
-  const picture = screen.cameraOn && (
-    <>
-      <LiveCamera
-        key={screen.cameraKey}
-        facing={facing}
-        feed={screen.feed}
-        onState={onCameraState}
-      />
-      <LiveOverlay flipped={previewIsFlipped(facing)} />
-    </>
-  );
+function MeasureView({ controller }: MeasureViewProps) {
+  const screen = useMeasureScreen(controller);
+  const { camera, landscape, compact, inTake } = screen;
+  const cameraError = camera.kind === "unavailable" ? camera : null;
+  // During a take, Stop must stay within reach: `Prompt` shows the failure.
+  const modelError =
+    screen.modelFailed && !inTake
+      ? ({ fault: "model", retry: controller.retryModel } as const)
+      : null;
+  const error = cameraError ?? modelError;
+  const readout = <Readout screen={screen} />;
+  const panelWidth = (inTake ? 236 : 330) - (compact ? 50 : 0);
 
-  // The viewfinder keeps its place in both layouts, so turning the phone does
-  // not restart the camera.
+  // The viewfinder keeps its place in the tree in every layout, so that the
+  // camera is mounted once.
   return (
     <View style={styles.fill}>
       <View
-        aria-hidden={fault !== null}
-        style={[styles.studio, landscape && styles.wide]}
+        aria-hidden={error !== null}
+        style={[styles.layout, landscape && styles.wide]}
       >
-        {!landscape && readout}
-        <Viewfinder picture={picture}>
-          {phase.kind === "recording" && (
-            <RecordingTimer zeroMs={phase.zeroMs} />
-          )}
-          {suggestion && <ModeSuggestion mode={suggestion} />}
-          {!firstRunDone && !suggestion && phase.kind === "measuring" && (
-            <FirstHint />
-          )}
-        </Viewfinder>
+        <View style={styles.stage}>
+          {!landscape && readout}
+          <Viewfinder screen={screen} />
+          <Prompt screen={screen} />
+        </View>
         <ScrollView
-          style={landscape ? styles.sidePanel : styles.lowerPanel}
-          contentContainerStyle={styles.panel}
+          style={[
+            styles.panel,
+            landscape ? { width: panelWidth } : styles.lowerPanel,
+          ]}
+          contentContainerStyle={styles.panelContent}
         >
           {landscape && readout}
-          <Controls screen={screen} />
+          {inTake ? (
+            <TakeControls screen={screen} />
+          ) : (
+            <MeasuringControls screen={screen} />
+          )}
         </ScrollView>
       </View>
-      {fault && (
-        <Trouble fault={fault} onRetry={screen.retry} onFlip={screen.flip} />
+      {error && (
+        <CameraErrorView
+          fault={error.fault}
+          onRetry={error.retry}
+          onFlip={screen.flip}
+        />
       )}
     </View>
   );
 }
 
 export function MeasureScreen() {
+  const controller = useMeasureController();
   return (
     <CameraRoom underTab>
       <CameraGate>
-        <Studio />
+        <MeasureView controller={controller} />
       </CameraGate>
     </CameraRoom>
   );
@@ -84,9 +84,15 @@ export function MeasureScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  studio: { flex: 1, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  wide: { flexDirection: "row", gap: space.lg, paddingTop: space.sm },
-  lowerPanel: { flexGrow: 0, maxHeight: "45%" },
-  sidePanel: { flexGrow: 0, width: 330 },
-  panel: { flexGrow: 1, justifyContent: "center" },
+  layout: {
+    flex: 1,
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  wide: { flexDirection: "row", gap: space.md },
+  stage: { flex: 1, gap: space.xs },
+  panel: { flexGrow: 0 },
+  lowerPanel: { maxHeight: "45%" },
+  panelContent: { flexGrow: 1, justifyContent: "space-evenly" },
 });

@@ -1,3 +1,4 @@
+// The message for a camera or a pose model that failed, with the ways on.
 import { useNavigation } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
@@ -8,14 +9,18 @@ import type { CameraFault } from "@/core/device/camera";
 import { openSystemSettings } from "@/core/notices/notify";
 import { colors } from "@/theme/tokens";
 
-interface TroubleProps {
+interface CameraErrorViewProps {
   readonly fault: CameraFault | "model";
   readonly onRetry: () => void;
   readonly onFlip: () => void;
 }
 
 /** Lies over the camera, which stays mounted so that it can come back by itself. */
-export function Trouble({ fault, onRetry, onFlip }: TroubleProps) {
+export function CameraErrorView({
+  fault,
+  onRetry,
+  onFlip,
+}: CameraErrorViewProps) {
   const { t } = useTranslation(["common", "measure"]);
   const navigation = useNavigation();
   const [title, cause] =
@@ -41,7 +46,7 @@ export function Trouble({ fault, onRetry, onFlip }: TroubleProps) {
             onPress={openSystemSettings}
           />
         )}
-        {fault === "failed" && (
+        {(fault === "failed" || fault === "neverOpened") && (
           <Button label={t("measure:flip")} look="room" onPress={onFlip} />
         )}
       </RoomMessage>
