@@ -75,10 +75,7 @@ const calls = {
     store(bare(to), bytes);
   },
 
-  mkdir(path, options) {
-    disk.makeFolder(path);
-    if (options?.NSURLIsExcludedFromBackupKey) disk.folders.set(path, true);
-  },
+  mkdir: (path) => disk.makeFolder(path),
 
   readdir(folder) {
     if (!disk.folders.has(folder)) throw missing(folder);
@@ -87,6 +84,17 @@ const calls = {
       .map((path) => path.slice(folder.length + 1))
       .filter((name) => !name.includes("/"));
   },
+
+  readDir: (folder) =>
+    calls.readdir(folder).map((name) => {
+      const path = `${folder}/${name}`;
+      return {
+        name,
+        size: disk.files.get(path)?.length ?? 64,
+        mtime: new Date(disk.modifiedMs.get(path) ?? Date.now()),
+        isDirectory: () => disk.folders.has(path),
+      };
+    }),
 
   unlink(path) {
     if (!calls.exists(path)) throw missing(path);

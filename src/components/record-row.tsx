@@ -11,6 +11,8 @@ interface RecordRowProps {
   readonly angle: string;
   readonly title: string;
   readonly date: string;
+  /** Only its start is shown. */
+  readonly note?: string;
   /** A small mark after the angle. */
   readonly mark?: ReactNode;
   readonly onPress: () => void;
@@ -36,6 +38,15 @@ export function RecordRow(props: RecordRowProps) {
         <AppText variant="caption" color={colors.quietText}>
           {props.date}
         </AppText>
+        {props.note ? (
+          <AppText
+            variant="caption"
+            color={colors.secondText}
+            numberOfLines={1}
+          >
+            {props.note}
+          </AppText>
+        ) : null}
       </View>
       <ChevronRight color={colors.quietText} size={18} />
     </Card>

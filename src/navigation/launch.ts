@@ -1,16 +1,32 @@
+import { logError } from "@/core/log/error-log";
 import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
+import { openRecords } from "@/core/records/all-records";
 import {
-  openRecords,
+  expireExports,
   sweepSessionFiles,
   sweepUnsavedWork,
-} from "@/core/records/all-records";
+} from "@/core/records/sweep";
+import { recoverOrphanVideos } from "@/core/sessions/orphan-videos";
+import { recoverDrafts } from "@/core/sessions/recovery";
 import { sweepShareCopies } from "@/core/sharing/share-copies";
-import { recoverTakes } from "@/features/measure/takes/finish-take";
 
-/** Reads what is stored and puts it in order. What a sweep misses, the next takes. */
+/** A step that fails is logged and tried at the next launch; it stops no other. */
+const attempt = (name: string, step: () => Promise<void>) =>
+  step().catch((error: unknown) => logError(`launch.${name}`, error));
+
+/** Also run when the app returns to the front, as it may not be launched for weeks. */
+export async function expireCopies(): Promise<void> {
+  await attempt("expireExports", expireExports);
+  await attempt("expireShareCopies", sweepShareCopies);
+}
+
+/** Reads what is stored, recovers what a kill cut short, and removes what is left over. */
 export async function launch(showScreens = () => {}): Promise<void> {
   await Promise.all([openRecords(), prepareSkiaPainter()]);
-  await Promise.all([recoverTakes(), sweepUnsavedWork()]);
+  await attempt("sweepUnsavedWork", sweepUnsavedWork);
+  await attempt("recoverDrafts", recoverDrafts);
+  await attempt("recoverVideos", recoverOrphanVideos);
   showScreens();
-  await Promise.allSettled([sweepSessionFiles(), sweepShareCopies()]);
+  await attempt("sweepSessionFiles", sweepSessionFiles);
+  await expireCopies();
 }

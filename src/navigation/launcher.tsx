@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useErrorBoundary } from "react-error-boundary";
 import { onAppReturn } from "@/core/device/app-state";
 import { followDeviceLanguage } from "@/i18n/i18n";
-import { launch } from "./launch";
+import { expireCopies, launch } from "./launch";
 import { RootStack } from "./root-stack";
 
 /** Shows the screens once what is stored has been read and put in order. */
@@ -13,5 +13,6 @@ export function Launcher() {
     launch(() => setReady(true)).catch(showBoundary);
   }, [showBoundary]);
   useEffect(() => onAppReturn(followDeviceLanguage), []);
+  useEffect(() => onAppReturn(() => void expireCopies()), []);
   return ready ? <RootStack /> : null;
 }

@@ -14,6 +14,14 @@ export async function spaceShortfall(bytes: number): Promise<number> {
   return Math.max(0, bytes + RESERVE_BYTES - (await files.freeBytes()));
 }
 
+/** What deleting all videos frees: recordings, tracks, exports and shared copies. */
+export async function videoBytes(): Promise<number> {
+  const found = await Promise.all(
+    ["videos", "exports", "share"].map((folder) => files.listFiles(folder)),
+  );
+  return found.flat().reduce((sum, { bytes }) => sum + bytes, 0);
+}
+
 /** A browser's name for it, Android's text, and iOS's Cocoa and POSIX codes. */
 const DISK_FULL =
   /QuotaExceededError|ENOSPC|No space left|NSCocoaErrorDomain:640\b|NSPOSIXErrorDomain:28\b/;

@@ -4,7 +4,8 @@ import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { logError } from "@/core/log/error-log";
 import { reportWriteFailure } from "./disk-space";
 import { RecordPages, type Identified } from "./record-pages";
-import { ALL_READ, eraseKeysOf, type Unread } from "./stored-format";
+import { eraseKeysOf } from "./stored-format";
+import { ALL_READ, type Unread } from "./unread";
 
 export interface RecordChanges<T> {
   readonly put?: readonly T[];
@@ -31,8 +32,6 @@ export interface RecordList<T> {
   commit(changes: RecordChanges<T>): Promise<void>;
   load(): Promise<void>;
   unread(): Unread;
-  /** Whether all that is in memory is in storage. */
-  isSaved(): boolean;
   /** Removes everything, unreadable entries too. Rejects on failure. */
   erase(): Promise<void>;
 }
@@ -106,8 +105,6 @@ export function recordList<T extends Identified>(
       }),
 
     unread: () => unread,
-
-    isSaved: () => queue.pending === 0 && !pages.isDirty(),
 
     erase: () =>
       queue.add(async () => {

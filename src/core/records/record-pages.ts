@@ -1,13 +1,8 @@
 import * as v from "valibot";
 import { keyValueStore, type KeyValueChange } from "@/core/device/key-value";
 import { logError } from "@/core/log/error-log";
-import {
-  decodeList,
-  encodeValue,
-  keysOf,
-  timeOf,
-  type Unread,
-} from "./stored-format";
+import { decodeList, encodeValue, keysOf, timeOf } from "./stored-format";
+import type { Unread } from "./unread";
 
 /** About 70 KB of sessions, which is all that one save rewrites. */
 export const PAGE_SIZE = 250;
@@ -61,10 +56,6 @@ export class RecordPages<T extends Identified> {
       this.pageOf.delete(id);
     }
     this.dirty.add(page);
-  }
-
-  isDirty(): boolean {
-    return this.dirty.size > 0;
   }
 
   /** Newest page first, so that a record is in its new page before it leaves its old. */

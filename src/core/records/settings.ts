@@ -6,12 +6,8 @@ import { logError } from "@/core/log/error-log";
 import { MODES } from "@/core/pose/live-sample";
 import { reportWriteFailure } from "./disk-space";
 import { VIDEO_VERSIONS } from "./sessions";
-import {
-  ALL_READ,
-  decodeValue,
-  encodeValue,
-  eraseKeysOf,
-} from "./stored-format";
+import { decodeValue, encodeValue, eraseKeysOf } from "./stored-format";
+import { ALL_READ } from "./unread";
 
 const settingsSchema = v.object({
   defaultMode: v.fallback(v.picklist(MODES), "side"),

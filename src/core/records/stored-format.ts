@@ -34,16 +34,6 @@ export async function eraseKeysOf(name: string): Promise<void> {
   await keyValueStore.write(keys.map((key) => [key, null]));
 }
 
-/** What a store found at launch but could not use. */
-export interface Unread {
-  /** Stored text that is not valid. It stays stored, unchanged. */
-  readonly texts: readonly string[];
-  /** A read failed outright, so anything at all may be stored. */
-  readonly failed: boolean;
-}
-
-export const ALL_READ: Unread = { texts: [], failed: false };
-
 const LIST_OPENING = encodeValue([]).slice(0, -"]}".length);
 const MAX_ENTRY_LENGTH = 1 << 14;
 

@@ -146,6 +146,6 @@ export async function deleteAllVideos(): Promise<boolean> {
     .filter(({ id }) => sessions.find(id) ?? !drafts.find(id));
   const distinct = new Map(videos.map((video) => [video.path, video]));
   if (!(await deleteVideos([...distinct.values()]))) return false;
-  await removeFiles(["share"]);
+  await removeFiles(["exports", "share"]);
   return true;
 }

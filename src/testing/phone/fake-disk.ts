@@ -3,8 +3,9 @@ import { phone } from "./fake-phone";
 /** The fake phone's storage: files by absolute path, and MMKV's values. */
 export const disk = {
   files: new Map<string, Buffer>(),
-  /** Each folder, and whether it was marked to be left out of backups. */
-  folders: new Map<string, boolean>(),
+  /** When each file was last written. */
+  modifiedMs: new Map<string, number>(),
+  folders: new Set<string>(),
   values: new Map<string, string>(),
   /** Android's `res/raw`: a file name, and the real file that it stands for. */
   resources: new Map<string, string>(),
@@ -20,14 +21,14 @@ export const disk = {
   put(path: string, bytes: Buffer): void {
     const room = disk.freeBytes() + (disk.files.get(path)?.length ?? 0);
     disk.files.set(path, bytes.subarray(0, Math.max(0, room)));
+    disk.modifiedMs.set(path, Date.now());
     if (bytes.length > room) throw new Error("ENOSPC: no space left on device");
   },
 
   makeFolder(path: string): void {
     const names = path.split("/");
     for (let depth = 2; depth <= names.length; depth++) {
-      const folder = names.slice(0, depth).join("/");
-      if (!disk.folders.has(folder)) disk.folders.set(folder, false);
+      disk.folders.add(names.slice(0, depth).join("/"));
     }
   },
 
@@ -41,9 +42,7 @@ export const disk = {
 phone.onReset(() => {
   disk.files.clear();
   disk.values.clear();
-  disk.folders = new Map([
-    ["/documents", false],
-    ["/caches", false],
-  ]);
+  disk.folders = new Set(["/documents", "/caches"]);
+  disk.modifiedMs.clear();
   disk.capacity = 8e9;
 });

@@ -4,6 +4,13 @@ export interface OpenedUri {
   readonly release: () => void;
 }
 
+export interface FileInfo {
+  readonly path: string;
+  readonly bytes: number;
+  /** When it was last written, on the `Date.now()` clock. */
+  readonly modifiedMs: number;
+}
+
 /**
  * The app's own files. Every path is relative, such as `videos/ID.mp4`, since
  * iOS moves the app's folder on an update. Writing creates missing folders and
@@ -30,7 +37,14 @@ export interface FileStore {
   remove(path: string): Promise<void>;
   /** The names in a folder; none when it is missing. */
   list(folder: string): Promise<string[]>;
+  /** Every file in a folder, at any depth; none when it is missing. */
+  listFiles(folder: string): Promise<FileInfo[]>;
+  /** In Chromium this is a constant, whatever is left on the disk. */
   freeBytes(): Promise<number>;
+  /** All that the app stores, records included. */
+  usedBytes(): Promise<number>;
+  /** False when a browser may evict it all to make room. */
+  isPersistent(): Promise<boolean>;
   /** Rejects when the file is missing. */
   openUri(path: string): Promise<OpenedUri>;
 }

@@ -1,7 +1,14 @@
 import * as fs from "@dr.pogodin/react-native-fs";
 import { fromByteArray, toByteArray } from "base64-js";
-import type { FileStore } from "./contract";
-import { absolutePath, DATA_ROOT, fileUrl, writablePath } from "./paths.native";
+import type { FileInfo, FileStore } from "./contract";
+import { CACHE_FOLDERS, LASTING_FOLDERS } from "./folders";
+import {
+  absolutePath,
+  DATA_ROOT,
+  fileUrl,
+  RECORDS_FOLDER,
+  writablePath,
+} from "./paths.native";
 
 const exists = (path: string) => fs.exists(absolutePath(path));
 
@@ -63,7 +70,30 @@ export const files: FileStore = {
     return (await exists(folder)) ? fs.readdir(absolutePath(folder)) : [];
   },
 
+  async listFiles(folder) {
+    if (!(await exists(folder))) return [];
+    const entries = await fs.readDir(absolutePath(folder));
+    const nested = entries.map(async (entry): Promise<FileInfo[]> => {
+      const path = `${folder}/${entry.name}`;
+      if (entry.isDirectory()) return files.listFiles(path);
+      const modifiedMs = entry.mtime?.getTime() ?? 0;
+      return [{ path, bytes: entry.size, modifiedMs }];
+    });
+    return (await Promise.all(nested)).flat();
+  },
+
+  // The library's patch makes this the space that the app can really use.
   freeBytes: async () => (await fs.getFSInfo()).freeSpace,
+
+  async usedBytes() {
+    const folders = [RECORDS_FOLDER, ...LASTING_FOLDERS, ...CACHE_FOLDERS];
+    const found = await Promise.all(
+      folders.map((name) => files.listFiles(name)),
+    );
+    return found.flat().reduce((sum, { bytes }) => sum + bytes, 0);
+  },
+
+  isPersistent: () => Promise.resolve(true),
 
   async openUri(path) {
     if (!(await exists(path))) throw new Error(`No file at ${path}`);

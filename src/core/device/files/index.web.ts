@@ -1,5 +1,5 @@
 import { wrap } from "comlink";
-import type { FileStore } from "./contract";
+import type { FileInfo, FileStore } from "./contract";
 import { fileAt, folderAt, whenMissing } from "./opfs.web";
 import type { Writer } from "./writer-worker.web";
 
@@ -13,6 +13,26 @@ async function namesIn(folder: string): Promise<string[]> {
     names.push(name);
   }
   return names;
+}
+
+async function filesIn(folder: string): Promise<FileInfo[]> {
+  const found: Promise<FileInfo[]>[] = [];
+  for await (const entry of (await folderAt(folder.split("/"))).values()) {
+    const path = `${folder}/${entry.name}`;
+    found.push(
+      entry instanceof FileSystemFileHandle
+        ? entry
+            .getFile()
+            .then(
+              (file) => [
+                { path, bytes: file.size, modifiedMs: file.lastModified },
+              ],
+              whenMissing([]),
+            )
+        : files.listFiles(path),
+    );
+  }
+  return (await Promise.all(found)).flat();
 }
 
 export const files: FileStore = {
@@ -40,10 +60,16 @@ export const files: FileStore = {
 
   list: (folder) => namesIn(folder).catch(whenMissing([])),
 
+  listFiles: (folder) => filesIn(folder).catch(whenMissing([])),
+
   async freeBytes() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
+
+  usedBytes: async () => (await navigator.storage.estimate()).usage ?? 0,
+
+  isPersistent: () => navigator.storage.persisted(),
 
   async openUri(path) {
     const uri = URL.createObjectURL(await fileAt(path));

@@ -5,8 +5,14 @@ import {
 } from "@dr.pogodin/react-native-fs";
 import { CACHE_FOLDERS } from "./folders";
 
-/** Holds the lasting files and the records, and is left out of backups. */
+/**
+ * Holds the lasting files and the records. `AppDelegate.swift` and Android's
+ * manifest keep it out of backups.
+ */
 export const DATA_ROOT = `${DocumentDirectoryPath}/data`;
+
+/** MMKV's own files. */
+export const RECORDS_FOLDER = "records";
 
 export function absolutePath(path: string): string {
   const cached = CACHE_FOLDERS.includes(path.split("/")[0]);

@@ -1,5 +1,5 @@
 import { createMMKV, type MMKV } from "react-native-mmkv";
-import { DATA_ROOT } from "@/core/device/files/paths.native";
+import { absolutePath, RECORDS_FOLDER } from "@/core/device/files/paths.native";
 import type { KeyValueStore } from "./contract";
 
 let instance: MMKV | undefined;
@@ -9,7 +9,7 @@ function withMmkv<T>(use: (mmkv: MMKV) => T): Promise<T> {
   return new Promise((resolve) => {
     instance ??= createMMKV({
       id: "records",
-      path: `${DATA_ROOT}/records`,
+      path: absolutePath(RECORDS_FOLDER),
       // By default MMKV throws the whole file away when its checksum is off.
       recoveryStrategy: "recover-on-error",
     });

@@ -3,7 +3,7 @@ import { openRecords } from "../all-records";
 import { measurements } from "../measurements";
 import { sessions } from "../sessions";
 import { settings } from "../settings";
-import { takes } from "../takes";
+import { drafts } from "../drafts";
 import version1 from "./version-1.json";
 
 // The sample is what users have stored. It is never edited to make this pass.
@@ -13,7 +13,7 @@ test("format version 1 opens whole", async () => {
   }
   await openRecords();
   expect(sessions.all()).toMatchObject(version1.sessions.data);
-  expect(takes.all()).toMatchObject(version1.takes.data);
+  expect(drafts.all()).toMatchObject(version1.takes.data);
   expect(measurements.all()).toMatchObject(version1.measurements.data);
   expect(settings.current()).toMatchObject(version1.settings.data);
 });

@@ -1,13 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import Video from "lucide-react-native/icons/video";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { RecordRow } from "@/components/record-row";
 import { useAngleText } from "@/core/records/angle-text";
 import type { Session } from "@/core/records/sessions";
 import { formatDateAndTime } from "@/i18n/format";
-import { colors } from "@/theme/tokens";
+import { VideoMark } from "./video-mark";
 
 interface SessionRowProps {
   readonly session: Session;
@@ -16,21 +14,18 @@ interface SessionRowProps {
 export const SessionRow = memo(function SessionRow({
   session,
 }: SessionRowProps) {
-  const { t } = useTranslation(["history", "common"]);
+  const { t } = useTranslation();
   const angleText = useAngleText();
   const navigation = useNavigation();
   return (
     <RecordRow
       imagePath={session.thumbnailPath}
       angle={angleText(session.bestAngleDeg)}
-      title={t(`common:mode.${session.mode}`)}
+      title={t(`mode.${session.mode}`)}
       date={formatDateAndTime(session.startedAt)}
+      note={session.note.trim().replace(/\s+/g, " ")}
       mark={
-        session.videoPath !== null && (
-          <View role="img" aria-label={t("hasVideo")}>
-            <Video color={colors.action} size={18} />
-          </View>
-        )
+        session.videoPath !== null && <VideoMark path={session.videoPath} />
       }
       onPress={() =>
         navigation.navigate("SessionDetail", { sessionId: session.id })

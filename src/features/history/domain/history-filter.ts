@@ -28,19 +28,39 @@ export function spanOfRange(
 }
 
 /**
- * Newest first. A range has no end, because a session can be dated after
- * today: one from just past midnight, or from before a flight west.
+ * A range has no end, because a session can be dated after today: one from
+ * just past midnight, or from before a flight west.
  */
+function matcher({ mode, range }: HistoryFilter, today: Day) {
+  const firstDay = spanOfRange(range, today)?.first ?? "";
+  return (session: Session) =>
+    (mode === "all" || session.mode === mode) &&
+    dayOf(session.startedAt) >= firstDay;
+}
+
+/** The same filter, with whichever of its parts hides this session lifted. */
+export function widenToShow(
+  { mode, range }: HistoryFilter,
+  session: Session,
+  today: Day,
+): HistoryFilter {
+  const shows = (part: Partial<HistoryFilter>) =>
+    matcher({ ...NO_FILTER, ...part }, today)(session);
+  return {
+    mode: shows({ mode }) ? mode : "all",
+    range: shows({ range }) ? range : "all",
+  };
+}
+
+/** Newest first. */
 export function filterSessions(
   all: readonly Session[],
-  { mode, range }: HistoryFilter,
+  filter: HistoryFilter,
   today: Day,
 ): Session[] {
-  const firstDay = spanOfRange(range, today)?.first ?? "";
   return (
     all
-      .filter((session) => mode === "all" || session.mode === mode)
-      .filter((session) => dayOf(session.startedAt) >= firstDay)
+      .filter(matcher(filter, today))
       .map((session) => ({ session, at: Date.parse(session.startedAt) }))
       // Of two that started in the same second, the later added comes first.
       .reverse()

@@ -2,11 +2,12 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState, useSyncExternalStore } from "react";
 import { onAppReturn } from "@/core/device/app-state";
 import { localTimestamp } from "@/core/records/fields";
-import { sessions } from "@/core/records/sessions";
+import { sessions, type Session } from "@/core/records/sessions";
 import { dayOf, type Day } from "@/features/history/domain/days";
 import {
   filterSessions,
   NO_FILTER,
+  widenToShow,
 } from "@/features/history/domain/history-filter";
 
 /**
@@ -25,16 +26,37 @@ function useSessionsInView() {
 const useToday = (): Day =>
   useSyncExternalStore(onAppReturn, () => dayOf(localTimestamp()));
 
-export function useHistory() {
+/**
+ * History's list and filter. A session that has just been added is never hidden
+ * by an old filter, and the one that Summary names is shown under its own mode.
+ */
+export function useHistory(finishedId: string | undefined) {
   const all = useSessionsInView();
   const today = useToday();
   const [filter, setFilter] = useState(NO_FILTER);
-  const isEmpty = all.length === 0;
-  // The chips go with the last session, and must not hide the next one.
-  if (isEmpty && filter !== NO_FILTER) setFilter(NO_FILTER);
+  /** The latest arrival, which the list brings into view. */
+  const [newId, setNewId] = useState<string>();
+  const [seenCount, setSeenCount] = useState(all.length);
+  const [seenFinishedId, setSeenFinishedId] = useState<string>();
+
+  function reveal(session: Session, mode = filter.mode): void {
+    setFilter(widenToShow({ ...filter, mode }, session, today));
+    setNewId(session.id);
+  }
+
+  if (all.length !== seenCount) {
+    setSeenCount(all.length);
+    if (all.length > seenCount) reveal(all[all.length - 1]);
+  }
+  if (finishedId !== seenFinishedId) {
+    setSeenFinishedId(finishedId);
+    const finished = finishedId && sessions.find(finishedId);
+    if (finished) reveal(finished, finished.mode);
+  }
+
   const shown = useMemo(
     () => filterSessions(all, filter, today),
     [all, filter, today],
   );
-  return { isEmpty, shown, today, filter, setFilter };
+  return { isEmpty: all.length === 0, shown, newId, today, filter, setFilter };
 }

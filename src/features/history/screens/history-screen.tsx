@@ -1,6 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, type RouteProp } from "@react-navigation/native";
 import ChartIcon from "lucide-react-native/icons/chart-line";
 import ListFilter from "lucide-react-native/icons/list-filter";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import {
   FlatList,
@@ -12,6 +13,7 @@ import { Button } from "@/components/button";
 import { Message } from "@/components/message";
 import { Page, pageContent } from "@/components/page";
 import type { Session } from "@/core/records/sessions";
+import type { TabRoutes } from "@/core/routes";
 import { FilterChips } from "@/features/history/components/filter-chips";
 import { ProgressCard } from "@/features/history/components/progress-card";
 import { SessionRow } from "@/features/history/components/session-row";
@@ -19,16 +21,39 @@ import { NO_FILTER } from "@/features/history/domain/history-filter";
 import { useHistory } from "@/features/history/hooks/use-history";
 import { space } from "@/theme/tokens";
 
-const renderRow = ({ item }: ListRenderItemInfo<Session>) => (
-  <View style={styles.row}>
-    <SessionRow session={item} />
-  </View>
-);
+interface HistoryScreenProps {
+  readonly route: Pick<RouteProp<TabRoutes, "History">, "params">;
+}
 
-export function HistoryScreen() {
+export function HistoryScreen({ route }: HistoryScreenProps) {
   const { t } = useTranslation(["history", "common"]);
   const navigation = useNavigation();
-  const { isEmpty, shown, today, filter, setFilter } = useHistory();
+  const { isEmpty, shown, newId, today, filter, setFilter } = useHistory(
+    route.params?.sessionId,
+  );
+  const list = useRef<FlatList<Session>>(null);
+  const scrolledTo = useRef<string>(undefined);
+
+  /** On a short screen the chart pushes even the first row out of view. */
+  function scrollToNew(session: Session): void {
+    if (session.id !== newId || scrolledTo.current === newId) return;
+    scrolledTo.current = newId;
+    // The list notes the row's place in this same frame.
+    requestAnimationFrame(() =>
+      list.current?.scrollToItem({
+        item: session,
+        viewPosition: 1,
+        viewOffset: -space.md,
+        animated: false,
+      }),
+    );
+  }
+
+  const renderRow = ({ item }: ListRenderItemInfo<Session>) => (
+    <View style={styles.row} onLayout={() => scrollToNew(item)}>
+      <SessionRow session={item} />
+    </View>
+  );
 
   if (isEmpty) {
     return (
@@ -46,6 +71,10 @@ export function HistoryScreen() {
   return (
     <Page title={t("common:tabs.History")} scrolls={false}>
       <FlatList
+        // A new session starts the list afresh, at its top.
+        key={newId}
+        ref={list}
+        onScrollToIndexFailed={() => (scrolledTo.current = undefined)}
         data={shown}
         renderItem={renderRow}
         initialNumToRender={6}

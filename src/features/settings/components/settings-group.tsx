@@ -16,8 +16,10 @@ export function SettingsGroup({ title, children }: SettingsGroupProps) {
     <View style={styles.group}>
       <AppText variant="heading">{title}</AppText>
       <Card style={styles.card}>
-        {Children.map(children, (row, index) => (
-          <View style={[styles.row, index > 0 && styles.ruled]}>{row}</View>
+        {Children.toArray(children).map((row, index) => (
+          <View key={index} style={[styles.row, index > 0 && styles.ruled]}>
+            {row}
+          </View>
         ))}
       </Card>
     </View>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { clearErrorLog, logError } from "@/core/log/error-log";
 import { confirm } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
 import { eraseEverything } from "@/core/records/all-records";
@@ -26,8 +27,10 @@ export function useDeleteAll() {
       await new Promise<void>((resolve) => setTimeout(resolve, PAUSE_MS));
       if (!(await ask("second"))) return;
       await eraseEverything();
+      clearErrorLog();
       notify({ tone: "good", text: t("deleteAll.done") });
-    } catch {
+    } catch (error) {
+      logError("settings.deleteAll", error);
       notify({ tone: "problem", text: t("deleteAll.failed") });
     } finally {
       setDeleting(false);

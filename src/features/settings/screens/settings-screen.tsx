@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import Info from "lucide-react-native/icons/info";
 import Lock from "lucide-react-native/icons/lock";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
@@ -9,32 +11,39 @@ import { Page } from "@/components/page";
 import { shareLink } from "@/core/sharing/share";
 import { MeasuringSettings } from "@/features/settings/components/measuring-settings";
 import { SettingsGroup } from "@/features/settings/components/settings-group";
+import { StorageSettings } from "@/features/settings/components/storage-settings";
+import { ValueRow } from "@/features/settings/components/value-row";
 import { STORE_LINK } from "@/features/settings/domain/store-link";
 import { useDeleteAll } from "@/features/settings/hooks/use-delete-all";
 import { colors, sizes, space } from "@/theme/tokens";
 
 export function SettingsScreen() {
-  const { t } = useTranslation(["settings", "common"]);
+  const { t } = useTranslation(["settings", "common", "diagnostics"]);
+  const navigation = useNavigation();
   const { deleting, deleteAll } = useDeleteAll();
   return (
     <Page title={t("common:tabs.Settings")}>
       <MeasuringSettings />
 
+      <StorageSettings erasing={deleting} />
+
       <SettingsGroup title={t("groups.app")}>
-        <View accessible>
-          <View style={styles.language}>
-            <AppText variant="strong">{t("language.label")}</AppText>
-            <AppText color={colors.secondText}>{t("language.name")}</AppText>
-          </View>
-          <AppText variant="caption" color={colors.quietText}>
-            {t("language.detail")}
-          </AppText>
-        </View>
+        <ValueRow
+          label={t("language.label")}
+          value={t("language.name")}
+          detail={t("language.detail")}
+        />
         <Button
           label={t("shareApp")}
           icon={Share2}
           look="outlined"
           onPress={() => void shareLink(STORE_LINK)}
+        />
+        <Button
+          label={t("diagnostics:title")}
+          icon={Info}
+          look="outlined"
+          onPress={() => navigation.navigate("TechnicalDetails")}
         />
       </SettingsGroup>
 
@@ -58,12 +67,6 @@ export function SettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  language: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: space.md,
-  },
   privacy: { flexDirection: "row", alignItems: "center", gap: space.md },
   privacyText: { flex: 1 },
 });

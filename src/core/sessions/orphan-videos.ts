@@ -1,0 +1,128 @@
+// Accounts for every file in `videos/` at launch. A video with no record and no
+// tombstone may be the user's only copy, so it is recovered, not deleted.
+import * as v from "valibot";
+import { files, type FileInfo } from "@/core/device/files";
+import { logError } from "@/core/log/error-log";
+import { notify } from "@/core/notices/notify";
+import { parseTrack } from "@/core/overlay/track";
+import { drafts } from "@/core/records/drafts";
+import { localTimestamp } from "@/core/records/fields";
+import { probeVideo } from "@/core/records/probe-video";
+import {
+  exportFolderOf,
+  ownerOf,
+  removeFiles,
+  thumbnailPathOf,
+  trackPathOf,
+} from "@/core/records/record-files";
+import {
+  holdsAngle,
+  sessions,
+  sessionSchema,
+  type Session,
+} from "@/core/records/sessions";
+import { settings } from "@/core/records/settings";
+import { mayBeUnread } from "@/core/records/unread";
+import { videoDeletions } from "@/core/records/video-deletions";
+import { formatDate } from "@/i18n/format";
+import { i18n } from "@/i18n/i18n";
+
+const nameOf = (path: string) => path.slice("videos/".length);
+
+/** Rebuilt from the video's length and time, and the highest hold in its track. */
+async function rebuildSession(
+  id: string,
+  video: FileInfo,
+  probedSec: number | null,
+): Promise<Session> {
+  // A track that fails to be read rejects, so that the next launch tries again.
+  const track = trackPathOf(id);
+  const best = (await files.size(track))
+    ? parseTrack(await files.read(track))?.best
+    : null;
+  const seconds = probedSec ?? Math.max(0, best?.atSec ?? 0);
+  const thumbnail = (await files.list("thumbs")).find(
+    (name) => ownerOf(name) === id,
+  );
+  return v.parse(sessionSchema, {
+    id,
+    startedAt: localTimestamp(new Date(video.modifiedMs - seconds * 1000)),
+    durationSec: Math.round(seconds),
+    mode: best?.direction ?? settings.current().defaultMode,
+    bestAngleDeg: best?.angleDeg ?? 0,
+    bestAtSec: Math.max(0, Math.min(best?.atSec ?? 0, seconds)),
+    thumbnailPath: thumbnail ? `thumbs/${thumbnail}` : thumbnailPathOf(id),
+    videoPath: video.path,
+    note: "",
+    confidence: best?.confidence ?? 0,
+  });
+}
+
+/** One without a best cannot enter History, so its Summary opens instead. */
+const store = (session: Session) =>
+  holdsAngle(session)
+    ? sessions.put(session)
+    : drafts.put({ ...session, stage: "review", earlierId: null });
+
+type Outcome = "kept" | "removed" | Session;
+
+/** Decides about the files of one id, and acts on it. */
+async function settle(id: string, stored: FileInfo[]): Promise<Outcome> {
+  const records = [sessions.find(id), drafts.find(id)];
+  if (records.some((record) => record?.videoPath)) return "kept";
+  if (mayBeUnread([sessions, drafts, videoDeletions], id)) return "kept";
+
+  // A record that has lost its `videoPath` is a recorded deletion too.
+  const deleted = videoDeletions.find(id) ?? records.find(Boolean);
+  const video = stored.find(({ path }) => path !== trackPathOf(id));
+  const probe = video && !deleted ? await probeVideo(video.path) : null;
+  if (!video || !probe || probe.kind === "broken") {
+    const paths = [...stored.map(({ path }) => path), exportFolderOf(id)];
+    return (await removeFiles(paths)) ? "removed" : "kept";
+  }
+  if (probe.kind === "unknown") return "kept";
+
+  const probedSec = probe.kind === "playable" ? probe.durationSec : null;
+  const session = await rebuildSession(id, video, probedSec);
+  return (await store(session)) ? session : "kept";
+}
+
+function announce(recovered: readonly Session[]): void {
+  if (recovered.length === 0) return;
+  const listed = recovered.filter(holdsAngle);
+  const date = formatDate((listed[0] ?? recovered[0]).startedAt);
+  const text =
+    listed.length > 1
+      ? i18n.t("storage:recovered.sessions", { total: listed.length })
+      : i18n.t(`storage:recovered.${listed[0] ? "session" : "draft"}`, {
+          date,
+        });
+  notify({ tone: "info", text });
+}
+
+/** Call at launch, after the drafts are recovered and before any screen opens. */
+export async function recoverOrphanVideos(): Promise<void> {
+  const filesById = new Map<string, FileInfo[]>();
+  for (const file of await files.listFiles("videos")) {
+    const id = ownerOf(nameOf(file.path));
+    filesById.set(id, [...(filesById.get(id) ?? []), file]);
+  }
+
+  const recovered: Session[] = [];
+  for (const [id, stored] of filesById) {
+    const outcome = await settle(id, stored).catch((error: unknown) => {
+      logError("sessions.recoverVideo", error);
+      return "kept" as const;
+    });
+    if (outcome === "removed") filesById.delete(id);
+    else if (outcome !== "kept") recovered.push(outcome);
+  }
+  announce(recovered);
+
+  // A tombstone is needed only while its files exist and no record claims them.
+  const spent = videoDeletions
+    .all()
+    .map(({ id }) => id)
+    .filter((id) => !filesById.has(id) || sessions.find(id)?.videoPath);
+  await videoDeletions.commit({ remove: spent });
+}
