@@ -54,6 +54,40 @@ test("Documents is left out of backups at launch", () => {
   );
 });
 
+describe("what Xcode 27 requires", () => {
+  test("the manifest names a scene delegate that makes the one window", () => {
+    const manifest = info.UIApplicationSceneManifest;
+    expect(manifest.UIApplicationSupportsMultipleScenes).toBe(false);
+    const [scene] =
+      manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const [module, name] = scene.UISceneDelegateClassName.split(".");
+    expect(module).toBe("$(PRODUCT_MODULE_NAME)");
+
+    const delegate = read(`${APP}/${name}.swift`);
+    expect(delegate).toContain(
+      `class ${name}: UIResponder, UIWindowSceneDelegate`,
+    );
+    // A window that belongs to no scene is never shown.
+    expect(delegate).toMatch(
+      /UIWindow\(windowScene: windowScene\)\s+appDelegate.window = window[^]*startReactNative/,
+    );
+    expect(read(`${APP}/AppDelegate.swift`)).not.toMatch(
+      /UIWindow\(|startReactNative/,
+    );
+  });
+
+  test("every pod target, bundles included, gets the app's iOS version", () => {
+    const podfile = read("ios/Podfile");
+    const [, version] = /^deployment_target = '(.+)'$/m.exec(podfile);
+    expect(Number(version)).toBeGreaterThanOrEqual(15);
+    expect(podfile).toContain("platform :ios, deployment_target");
+    // After React Native's hook, which sets versions of its own.
+    expect(podfile).toMatch(
+      /react_native_post_install[^]*pods_project\.targets\.each[^]*\['IPHONEOS_DEPLOYMENT_TARGET'\] = deployment_target/,
+    );
+  });
+});
+
 describe("the privacy manifest", () => {
   const privacy = plist.parse(read(`${APP}/PrivacyInfo.xcprivacy`));
   const categories = ({ NSPrivacyAccessedAPITypes }) =>
@@ -100,6 +134,16 @@ describe("the Xcode project", () => {
     expect(ids.filter((id) => !(id in byId))).toEqual([]);
   });
 
+  test("compiles every Swift file", () => {
+    const compiled = all("PBXSourcesBuildPhase")[0].files.map(
+      ({ value }) => `ios/${byId[byId[value].fileRef].path}`,
+    );
+    const onDisk = fs
+      .readdirSync(path.join(ROOT, APP))
+      .filter((name) => name.endsWith(".swift"));
+    expect(compiled.sort()).toEqual(onDisk.map((name) => `${APP}/${name}`));
+  });
+
   test("copies the icon, fonts, privacy manifest and usage strings", () => {
     const copied = all("PBXResourcesBuildPhase")[0].files.flatMap(({ value }) =>
       pathsOf(byId[byId[value].fileRef]),
@@ -132,7 +176,7 @@ describe("the Xcode project", () => {
       );
       expect(gradle).toContain(`versionName "${settings.MARKETING_VERSION}"`);
       expect(read("ios/Podfile")).toContain(
-        `platform :ios, '${settings.IPHONEOS_DEPLOYMENT_TARGET}'`,
+        `deployment_target = '${settings.IPHONEOS_DEPLOYMENT_TARGET}'`,
       );
     }
   });
@@ -147,7 +191,7 @@ test("every font is registered", () => {
 
 test("the app starts the component that it registers", () => {
   const { name, displayName } = JSON.parse(read("app.json"));
-  expect(read(`${APP}/AppDelegate.swift`)).toContain(
+  expect(read(`${APP}/SceneDelegate.swift`)).toContain(
     `withModuleName: "${name}"`,
   );
   expect(info.CFBundleDisplayName).toBe(displayName);
