@@ -6,7 +6,7 @@ const {
   useRef,
   useState,
 } = require("react");
-const { Dimensions, Platform, View } = require("react-native");
+const { AppState, Dimensions, Platform, View } = require("react-native");
 const { fakeCamera, nativeResources } = require("@/testing/phone/fake-camera");
 const { disk } = require("@/testing/phone/fake-disk");
 const { fakePermissions } = require("@/testing/phone/fake-permissions");
@@ -123,9 +123,9 @@ function refusal(outputs) {
   if (outputs.length > fakeCamera.maxOutputs)
     return "No supported surface combination";
   const needsSound = outputs.some((output) => output.withSound);
-  return Platform.OS === "ios" && needsSound && !microphoneGranted()
-    ? "Microphone Permission not yet granted!"
-    : null;
+  if (Platform.OS !== "ios" || !needsSound) return null;
+  if (fakeCamera.onCall) return "AVFoundationErrorDomain Code=-11800";
+  return microphoneGranted() ? null : "Microphone Permission not yet granted!";
 }
 
 function screenIsWide() {
@@ -145,7 +145,7 @@ function createSession(latest) {
     started: false,
     frozen: false,
     interrupted: false,
-    wideWhenRead: screenIsWide(),
+    wideWhenRead: false,
     get props() {
       return latest.current;
     },
@@ -231,8 +231,12 @@ exports.Camera = function Camera(props) {
   }, [session]);
 
   // A new source makes a new orientation manager, which reads the screen.
+  // On iOS it finds no screen unless the app is active.
   useEffect(() => {
-    if (props.orientationSource === "interface")
+    if (
+      props.orientationSource === "interface" &&
+      AppState.currentState === "active"
+    )
       session.wideWhenRead = screenIsWide();
   }, [session, props.orientationSource]);
 

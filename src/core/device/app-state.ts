@@ -1,3 +1,4 @@
+// Whether the app is in front, from React Native's AppState.
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
@@ -14,6 +15,14 @@ export function useAppInFront(): boolean {
   return useSyncExternalStore(
     subscribe,
     () => AppState.currentState !== "background",
+  );
+}
+
+/** In front, with no system prompt or panel over it. */
+export function useAppActive(): boolean {
+  return useSyncExternalStore(
+    subscribe,
+    () => AppState.currentState === "active",
   );
 }
 

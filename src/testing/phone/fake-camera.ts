@@ -32,6 +32,8 @@ const initial = () => ({
   maxOutputs: 3,
   /** This many of the next configurations fail. */
   configureErrors: 0,
+  /** A phone call has the microphone. */
+  onCall: false,
   /** No session gives frames, restarted or not. */
   frozen: false,
   /** How often outputs were bound, each of which restarts the camera. */

@@ -142,20 +142,29 @@ export class SessionController {
     this.config.setState({ withSound });
   }
 
+  /** The video output, once frames flow with it. Null if the session failed. */
+  private async videoOutputWith(sound: boolean) {
+    this.setSound(sound);
+    const { stage, videoOutput } = await until(
+      this.readiness,
+      (now) => (["flowing", "failed"].includes(now.stage) ? now : null),
+      OPEN_TIMEOUT_MS,
+    );
+    return stage === "flowing" ? videoOutput : null;
+  }
+
   private async record(request: RecordingRequest) {
     const releaseMicrophone = () => {
       if (!this.soundWhenIdle) this.setSound(false);
     };
     try {
-      this.setSound(request.withSound);
-      const { stage, videoOutput } = await until(
-        this.readiness,
-        (now) => (["flowing", "failed"].includes(now.stage) ? now : null),
-        OPEN_TIMEOUT_MS,
-      );
-      if (stage === "failed" || !videoOutput)
-        throw new Error("The camera failed before the recording began");
-      const recording = await recordFrom(videoOutput, request);
+      // During a call, iOS fails a session that asks for the microphone. A
+      // silent video is better than none.
+      const output =
+        (await this.videoOutputWith(request.withSound)) ??
+        (await this.videoOutputWith(false));
+      if (!output) throw new Error("The camera failed before recording began");
+      const recording = await recordFrom(output, request);
       void recording.ended.then(releaseMicrophone);
       return recording;
     } catch (error) {

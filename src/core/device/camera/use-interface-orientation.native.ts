@@ -1,14 +1,17 @@
 import { useDeferredValue } from "react";
 import { useWindowDimensions } from "react-native";
+import { useAppActive } from "@/core/device/app-state";
 
 /**
  * The `orientationSource` that keeps a VisionCamera's pictures upright as on
  * screen. On iOS the library reads the screen's orientation only when the phone
- * itself turns, and so misses a screen that locks or unlocks. Changing the
- * source for one render makes it read again.
+ * itself turns, and gets none while the app is inactive, as it is just after a
+ * permission prompt. So it misses a screen that locks or unlocks, too. Changing
+ * the source, even for one render, makes it read again.
  */
 export function useInterfaceOrientationSource(): "interface" | "custom" {
   const { width, height } = useWindowDimensions();
   const landscape = width > height;
-  return useDeferredValue(landscape) === landscape ? "interface" : "custom";
+  const settled = useDeferredValue(landscape) === landscape;
+  return useAppActive() && settled ? "interface" : "custom";
 }
