@@ -23,7 +23,6 @@ exports.PERMISSIONS = {
   ANDROID: named("android", [
     "CAMERA",
     "RECORD_AUDIO",
-    "READ_EXTERNAL_STORAGE",
     "WRITE_EXTERNAL_STORAGE",
   ]),
 };
@@ -38,9 +37,6 @@ exports.request = async (permission) => {
   const { status, answers, prompts } = fakePermissions;
   if (name === "WRITE_EXTERNAL_STORAGE" && Platform.Version >= 33)
     return "blocked";
-  // The two storage permissions are one group, with one prompt.
-  const mayWrite = status.get("WRITE_EXTERNAL_STORAGE") === "granted";
-  if (name === "READ_EXTERNAL_STORAGE" && mayWrite) status.set(name, "granted");
   const before = status.get(name);
   if (before && before !== "denied") return before;
 

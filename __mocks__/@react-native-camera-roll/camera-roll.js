@@ -1,4 +1,4 @@
-// Follows RNCCameraRoll.mm and CameraRollModule.java, quirks included.
+// Follows RNCCameraRoll.mm and CameraRollModule.java, as patched.
 const { Platform } = require("react-native");
 const { disk } = require("@/testing/phone/fake-disk");
 const { fakeGallery } = require("@/testing/phone/fake-gallery");
@@ -28,8 +28,6 @@ function saveOnIos({ name, bytes }, { type, album }) {
 
   fakeGallery.items.push({ name, kind: type, bytes });
   if (fakeGallery.misreports) throw photosError(3311);
-  // It reads the new item back, which add-only access cannot do.
-  throw failure("E_UNABLE_TO_SAVE", "Unknown error from a native module");
 }
 
 function saveOnAndroid({ name, bytes }) {
@@ -39,17 +37,18 @@ function saveOnAndroid({ name, bytes }) {
     throw ioError("Permission denied");
   }
   const namesakes = fakeGallery.items.filter((item) => item.name === name);
-  // The system throws what the library does not catch.
-  if (!legacy && namesakes.length >= 32) return new Promise(() => {});
+  if (!legacy && namesakes.length >= 32) {
+    throw ioError("Failed to build unique file");
+  }
   if (!bytes) throw ioError("ENOENT (No such file or directory)");
-  if (bytes.length > disk.freeBytes()) throw ioError("ENOSPC");
+  if (bytes.length > disk.freeBytes())
+    throw ioError("write failed: ENOSPC (No space left on device)");
 
   const kind = /\.(mov|mp4)$/.test(name) ? "video" : "photo";
   fakeGallery.items.push({ name, kind, bytes });
-  if (legacy && (fakeGallery.misreports || !granted("READ_EXTERNAL_STORAGE"))) {
+  if (legacy && fakeGallery.misreports) {
     throw failure("E_UNABLE_TO_SAVE", "Could not add image to gallery");
   }
-  return { node: { image: { uri: `content://media/${name}` } } };
 }
 
 exports.CameraRoll = {

@@ -52,7 +52,6 @@ const NEEDED = {
   CAMERA: Infinity,
   RECORD_AUDIO: Infinity,
   WRITE_EXTERNAL_STORAGE: 28,
-  READ_EXTERNAL_STORAGE: 28,
 };
 
 test("a release holds only the permissions needed, whatever libraries ask", () => {

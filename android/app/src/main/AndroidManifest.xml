@@ -4,15 +4,12 @@
     <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
 
-    <!-- Saving to the gallery on Android 8 and 9, where camera-roll also reads the new item back. -->
+    <!-- Saving to the gallery on Android 8 and 9. -->
     <uses-permission
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         android:maxSdkVersion="28"
         tools:node="replace" />
-    <uses-permission
-        android:name="android.permission.READ_EXTERNAL_STORAGE"
-        android:maxSdkVersion="28"
-        tools:node="replace" />
+    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
 
     <!-- Metro needs this. src/release/AndroidManifest.xml removes it. -->
     <uses-permission android:name="android.permission.INTERNET" />

@@ -10,6 +10,7 @@ export type GalleryAnswer =
   | "downloading"
   /** The system reported an error that also comes with a saved item. */
   | "unsure"
+  | "noSpace"
   | Exclude<GalleryAccess, "granted">;
 
 /** Adds to the gallery and never reads it. In a browser, it is the downloads. */

@@ -1,8 +1,9 @@
+// A browser has no gallery, so a file is saved as a download.
 import { files } from "@/core/device/files";
 import type { Gallery } from "./contract";
 
 /** Long enough for any browser to have begun the download. */
-const ADDRESS_LIFE_MS = 60_000;
+const URL_LIFETIME_MS = 60_000;
 
 export const gallery: Gallery = {
   hasAccess: () => Promise.resolve(true),
@@ -14,7 +15,7 @@ export const gallery: Gallery = {
     link.href = uri;
     link.download = path.slice(path.lastIndexOf("/") + 1);
     link.click();
-    setTimeout(release, ADDRESS_LIFE_MS);
+    setTimeout(release, URL_LIFETIME_MS);
     return "downloading";
   },
 };
