@@ -8,8 +8,20 @@ import { disk } from "@/testing/phone/fake-disk";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { phone } from "@/testing/phone/fake-phone";
 import { mountApp, settle, tap } from "@/testing/phone/mount-app";
-import { failModel } from "@/testing/phone/scripted-output";
-import { dance, history, hold, openStudio, said, shownBest } from "./studio";
+import { failModel, finishChecks } from "@/testing/phone/scripted-output";
+import { lift, STAND } from "@/testing/scripted-poses";
+import { EMPTY_VIEW, framingHintOf, nextView } from "../domain/reading";
+import {
+  dance,
+  history,
+  hold,
+  liftTo,
+  startTake,
+  summary,
+  openMeasure,
+  said,
+  shownBest,
+} from "./measure-screen-driver";
 
 jest.mock("@/core/device/pose-feed/frame-output.native", () =>
   require("@/testing/phone/scripted-output"),
@@ -43,7 +55,7 @@ describe.each(["ios", "android14"])("the gate on %s", (model) => {
 });
 
 test("a held best is saved once on leaving, with a 480 px thumbnail", async () => {
-  await openStudio();
+  await openMeasure();
   await hold(92.5);
   await hold(60);
   expect(screen.getByLabelText("Leg angle 60.0°")).toBeTruthy();
@@ -62,7 +74,7 @@ test("a held best is saved once on leaving, with a 480 px thumbnail", async () =
 });
 
 test("check 4: unsure joints grey the reading and leave the best alone", async () => {
-  await openStudio();
+  await openMeasure();
   await hold(70);
   await hold({ angleDeg: 150, scores: { leftHip: 0.49 } });
   expect(screen.getByText("Step fully into frame")).toBeTruthy();
@@ -70,7 +82,7 @@ test("check 4: unsure joints grey the reading and leave the best alone", async (
 });
 
 test("an empty room, a kick, a best under 5° and a reset leave nothing behind", async () => {
-  await openStudio();
+  await openMeasure();
   await hold(120);
   await tap("Reset best");
   await dance([null, 20, 80, 140, 80, 20, null]);
@@ -80,7 +92,7 @@ test("an empty room, a kick, a best under 5° and a reset leave nothing behind",
 });
 
 test("changing mode saves the best and starts anew", async () => {
-  await openStudio();
+  await openMeasure();
   await hold(100);
   await tap("Back", "radio");
   expect(screen.getByText(/Stand side-on/)).toBeTruthy();
@@ -89,29 +101,163 @@ test("changing mode saves the best and starts anew", async () => {
   expect(history()).toEqual(["side 100", "back 80"]);
 });
 
-test("a correction takes the best with it, and the mode never changes unasked", async () => {
-  await openStudio();
-  await hold({ angleDeg: 95, direction: "back" });
-  expect(screen.getByRole("radio", { name: "Side" })).toBeChecked();
-  await tap("Switch to Back");
-  expect(screen.getByRole("radio", { name: "Back" })).toBeChecked();
-  await tap("History", "tab");
-  expect(history()).toEqual(["back 95"]);
+describe("correcting the mode afterwards", () => {
+  const OFFER = "That looked like an arabesque, 107.0°. File under Back?";
+  beforeEach(openMeasure);
+
+  test("side, front and back, each accepted, are three sessions", async () => {
+    await liftTo(90, "side");
+    await liftTo(115, "front");
+    expect(screen.getByRole("radio", { name: "Side" })).toBeChecked();
+    await tap("Switch to Front");
+    expect(screen.getByRole("radio", { name: "Front" })).toBeChecked();
+    await liftTo(70, "back");
+    await tap("Switch to Back");
+    await tap("History", "tab");
+    expect(history()).toEqual(["side 90", "front 115", "back 70"]);
+  });
+
+  test("an offer says what it saw, stays, and moves that hold alone", async () => {
+    await liftTo(138, "side");
+    await liftTo(107, "back");
+    await liftTo(60, "side");
+    expect(screen.getByText(OFFER)).toBeTruthy();
+    await tap("Switch to Back");
+    expect(shownBest()).toBe("107.0°");
+    await tap("History", "tab");
+    expect(history()).toEqual(["side 138", "back 107"]);
+  });
+
+  test("the offered mode's chip accepts the offer", async () => {
+    await liftTo(90, "side");
+    await liftTo(115, "front");
+    await tap("Front", "radio");
+    await tap("History", "tab");
+    expect(history()).toEqual(["side 90", "front 115"]);
+  });
+
+  test("an offer that is turned down leaves the hold under the chip's mode", async () => {
+    await liftTo(90, "side");
+    await liftTo(107, "back");
+    await tap("Keep in Side");
+    expect([screen.queryByText(OFFER), shownBest()]).toEqual([null, "107.0°"]);
+    await tap("History", "tab");
+    expect(history()).toEqual(["side 107"]);
+  });
+
+  test("an unanswered offer is saved, and is still there on her return", async () => {
+    await liftTo(90, "side");
+    await liftTo(107, "back");
+    await tap("History", "tab");
+    expect(said()).toEqual(["Saved to History: Side, 90.0° · Side, 107.0°"]);
+    await tap("Measure", "tab");
+    await tap("Switch to Back");
+    expect(history()).toEqual(["side 90", "back 107"]);
+    expect(screen.queryByText(OFFER)).toBeNull();
+  });
+
+  test("a switch during a take keeps the best from before Record", async () => {
+    await liftTo(100, "side");
+    await startTake();
+    await liftTo(105, "back");
+    await tap("Switch to Back");
+    await tap("Stop");
+    await summary();
+    await tap("Done");
+    expect(history()).toEqual(["side 100", "back 105"]);
+    expect(sessions.all()[1].videoPath).not.toBeNull();
+  });
+
+  test("an offer that Stop cuts off returns on Summary", async () => {
+    await startTake();
+    await liftTo(110, "back");
+    await tap("Stop");
+    await summary();
+    await tap("Switch to Back");
+    await tap("Done");
+    expect(history()).toEqual(["back 110"]);
+  });
 });
 
-test("a correction leaves a best of the chosen direction where it was", async () => {
-  await openStudio();
-  await hold({ angleDeg: 120, direction: "side" });
-  await dance([null]);
-  await hold({ angleDeg: 80, direction: "front" });
-  await tap("Switch to Front");
+test("every hold shows until the next lift, and only a new best lights up", async () => {
+  const lit = () => screen.queryByTestId("new-best") !== null;
+  await openMeasure();
+  await liftTo(85);
+  await dance(Array(10).fill(null));
+  expect([!!screen.getByLabelText("Held 85.0°"), lit()]).toEqual([true, true]);
+
+  await dance([10, 60, 70]);
+  expect(screen.getByText("Keep holding")).toBeTruthy();
+  expect(screen.getByLabelText("Leg angle 70.0°")).toBeTruthy();
+  expect(lit()).toBe(false);
+  await liftTo(70);
+  expect([!!screen.getByLabelText("Held 70.0°"), lit()]).toEqual([true, false]);
+  expect(shownBest()).toBe("85.0°");
+
+  // A kick is not held, and must not pass for the hold before it.
+  await dance([50, 90, 130, 90, 50, ...STAND]);
+  expect(screen.getByLabelText("Leg angle 10.0°")).toBeTruthy();
+});
+
+test("a foot outside the picture asks her to step back", () => {
+  const sample = { angleDeg: 80, timestampMs: 0, footOutside: true };
+  expect(framingHintOf(nextView(EMPTY_VIEW, sample))).toBe("stepBack");
+});
+
+test.each([
+  ["leaving", () => tap("History", "tab")],
+  ["a chip", () => tap("Back", "radio")],
+])("%s waits for a hold that is still being checked", async (_name, leave) => {
+  await openMeasure();
+  await dance(lift({ angleDeg: 120, confirmed: false }));
+  await leave();
+  expect(history()).toEqual([]);
+  finishChecks();
+  await settle();
   expect(history()).toEqual(["side 120"]);
-  expect(shownBest()).toBe("–");
+});
+
+test("the mode outlives a revoked camera permission", async () => {
+  await openMeasure();
+  await tap("Back", "radio");
+  for (const status of ["blocked", "granted"]) {
+    await setAppState("background");
+    fakePermissions.status.set("CAMERA", status);
+    await setAppState("active");
+    expect(screen.queryByText("Camera access") !== null).toBe(
+      status === "blocked",
+    );
+  }
+  expect(screen.getByRole("radio", { name: "Back" })).toBeChecked();
+});
+
+test("when frames stop, the reading goes and Try again brings it back", async () => {
+  await openMeasure();
+  await dance([88]);
+  fakeCamera.frozen = true;
+  await screen.findByText(/picture has stopped/, {}, { timeout: 15_000 });
+  const hidden = { includeHiddenElements: true };
+  expect(screen.queryByText("88", hidden)).toBeNull();
+  expect(
+    screen.getByRole("button", { name: "Record", ...hidden }),
+  ).toBeDisabled();
+  fakeCamera.frozen = false;
+  await tap("Try again");
+  await hold(45);
+  expect(await screen.findByLabelText("Best angle 45.0°")).toBeTruthy();
+}, 30_000);
+
+test("a tab change retries a failed model, and takes its message away", async () => {
+  await openMeasure();
+  act(failModel);
+  await tap("History", "tab");
+  await tap("Measure", "tab");
+  expect(screen.queryByText(/pose model/)).toBeNull();
 });
 
 test("the camera and keep-awake run only while the screen is focused and in front", async () => {
   const running = () => [fakeCamera.session !== null, fakeCamera.screenAwake];
-  await openStudio();
+  await openMeasure();
   expect(running()).toEqual([true, true]);
   await setAppState("background");
   expect(running()).toEqual([false, false]);
@@ -122,7 +268,7 @@ test("the camera and keep-awake run only while the screen is focused and in fron
 });
 
 test("flipping the camera keeps the best, and is remembered", async () => {
-  await openStudio();
+  await openMeasure();
   await hold(88);
   await tap("Flip camera");
   await hold(50);
@@ -135,7 +281,7 @@ test("flipping the camera keeps the best, and is remembered", async () => {
 });
 
 test("a busy camera says so, and comes back by itself", async () => {
-  await openStudio();
+  await openMeasure();
   act(() =>
     fakeCamera.session.interrupt("video-device-in-use-by-another-client"),
   );
@@ -146,14 +292,14 @@ test("a busy camera says so, and comes back by itself", async () => {
 
 test("a camera that cannot start links to the Protractor", async () => {
   fakeCamera.maxOutputs = 0;
-  await openStudio();
+  await openMeasure();
   await screen.findByText("Camera unavailable");
   await tap("Open Protractor");
   expect(screen.getByRole("tab", { name: "Protractor" })).toBeSelected();
 });
 
 test("a model that fails says so, and can be tried again", async () => {
-  await openStudio();
+  await openMeasure();
   act(failModel);
   expect(screen.getByText(/pose model did not load/)).toBeTruthy();
   await tap("Try again");
@@ -162,7 +308,7 @@ test("a model that fails says so, and can be tried again", async () => {
 });
 
 test("frames redraw the reading, and not the screen", async () => {
-  await openStudio();
+  await openMeasure();
   const { props } = fakeCamera.session;
   await dance([20, 50, 80]);
   expect(screen.getByLabelText("Leg angle 80.0°")).toBeTruthy();
@@ -170,7 +316,7 @@ test("frames redraw the reading, and not the screen", async () => {
 });
 
 test("the reading's line is high enough that iOS does not cut its top", async () => {
-  await openStudio();
+  await openMeasure();
   await dance([88]);
   const { style } = screen.getByText("88").props;
   const { fontSize, lineHeight } = StyleSheet.flatten(style);

@@ -1,11 +1,10 @@
 import fc from "fast-check";
-import { recordFrom } from "@/core/device/camera/recorder.native";
-import { until } from "@/core/device/waiting";
-import { closeTake, deleteSession } from "@/core/records/session-actions";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
-import { takes } from "@/core/records/takes";
 import { probeVideo } from "@/core/records/probe-video";
+import { drafts } from "@/core/records/drafts";
+import { deleteSession } from "@/core/sessions/deletion";
+import { closeReview, draftInReview } from "@/core/sessions/review";
 import { saveToGallery } from "@/core/sharing/save-to-gallery";
 import { shareFile } from "@/core/sharing/share";
 import { launch } from "@/navigation/launch";
@@ -13,64 +12,34 @@ import { disk } from "@/testing/phone/fake-disk";
 import { fakeGallery } from "@/testing/phone/fake-gallery";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { phone, PHONE_MODELS } from "@/testing/phone/fake-phone";
-import { fakeRecorder } from "@/testing/phone/fake-recorder";
-import { blankStill } from "@/testing/phone/scripted-output";
-import { useMeasure } from "../store/measure-store";
-import * as measuring from "../store/measuring";
+import { startController } from "./controller-driver";
 
 const WARM_UP_DEG = 120;
-const pause = () => new Promise((resolve) => setTimeout(resolve, 2));
 
-const videoOutput = {
-  setOutputSettings: async () => {},
-  createRecorder: async (wanted) =>
-    fakeRecorder(wanted, { codec: "h264", withSound: true }),
-};
+jest.mock("@/core/overlay/best-picture", () => ({
+  drawThumbnail: (picture) => picture,
+  packBestFrame: (picture) => picture,
+}));
 
 /** Measures, records, saves, shares, closes Summary and deletes, noting what she is owed. */
 async function practise({ model, keepVideos, deletes }, owed) {
+  const app = startController(model === "ios" ? "mov" : "mp4");
   const hold = async (angleDeg) => {
     const faultsBefore = owed.faults;
-    const size = { width: 720, height: 1280 };
-    const best = {
-      angleDeg,
-      size,
-      legs: null,
-      confidence: 0.9,
-      direction: null,
-    };
-    measuring.onBest({ ...best, timestampMs: Date.now() }, blankStill());
+    await app.hold(angleDeg);
     // A best whose own write failed was reported as unsaved.
-    const confirmed = !phone.dead && owed.faults === faultsBefore;
-    await pause();
-    return confirmed;
+    return !phone.dead && owed.faults === faultsBefore;
   };
 
-  measuring.setPresence(true, true);
-  const extension = model === "ios" ? "mov" : "mp4";
-  const recorder = {
-    extension,
-    start: (request) => recordFrom(videoOutput, request),
-  };
-  measuring.onCameraState({ kind: "live", recorder });
   owed.warmUp = await hold(WARM_UP_DEG);
-
-  const recorded = measuring.record();
-  const phase = await until(
-    useMeasure,
-    (now) => (now.phase.kind === "starting" ? null : now.phase),
-    5000,
-  );
-  if (phase.kind === "recording") {
+  if (await app.record()) {
     for (const degrees of [60, 95])
       if (await hold(degrees)) owed.bestDeg = degrees;
-    measuring.stopRecording("stopped");
+    await app.stop();
   }
-  await recorded;
-  measuring.setPresence(false, true);
-  await pause();
+  await app.leave();
 
-  const take = takes.all().find(({ stage }) => stage === "review");
+  const take = draftInReview();
   if (!take) return;
   if (take.videoPath) {
     const file = {
@@ -83,7 +52,7 @@ async function practise({ model, keepVideos, deletes }, owed) {
     await shareFile(file);
   }
   if (!phone.dead && !keepVideos) owed.video = false;
-  await closeTake(take.id);
+  await closeReview(take.id);
   if (!deletes || phone.dead) return;
   Object.assign(owed, { video: false, bestDeg: null });
   await deleteSession(sessions.find(take.id));
@@ -93,12 +62,7 @@ async function practise({ model, keepVideos, deletes }, owed) {
 async function survive(plan, faults) {
   phone.reset();
   phone.become(plan.model);
-  for (const name of [
-    "MICROPHONE",
-    "RECORD_AUDIO",
-    "WRITE_EXTERNAL_STORAGE",
-    "PHOTO_LIBRARY_ADD_ONLY",
-  ]) {
+  for (const name of ["WRITE_EXTERNAL_STORAGE", "PHOTO_LIBRARY_ADD_ONLY"]) {
     fakePermissions.status.set(name, "granted");
   }
   await launch();
@@ -135,7 +99,7 @@ async function survive(plan, faults) {
   if (owed.warmUp) expect(angles).toContain(WARM_UP_DEG);
   if (owed.bestDeg) expect(filmed[0]).toBeGreaterThanOrEqual(owed.bestDeg);
   if (owed.video) {
-    const { videoPath } = [...sessions.all(), ...takes.all()].find(
+    const { videoPath } = [...sessions.all(), ...drafts.all()].find(
       (kept) => kept.videoPath,
     );
     expect((await probeVideo(videoPath)).kind).toBe("playable");
@@ -143,7 +107,7 @@ async function survive(plan, faults) {
   expect(fakeGallery.items.length).toBeLessThanOrEqual(1);
   if (owed.savedToGallery) expect(fakeGallery.items).toHaveLength(1);
 
-  for (const { id } of takes.all()) await closeTake(id);
+  for (const { id } of drafts.all()) await closeReview(id);
   const twoDaysOn = jest
     .spyOn(Date, "now")
     .mockReturnValue(Date.now() + 48 * 3600_000);
@@ -153,10 +117,11 @@ async function survive(plan, faults) {
     .all()
     .flatMap(({ id, thumbnailPath, videoPath }) => [
       thumbnailPath,
+      `frames/${id}.jpg`,
       ...(videoPath ? [videoPath, `videos/${id}.track`] : []),
     ]);
   expect(disk.appPaths().filter((path) => !owned.includes(path))).toEqual([]);
-  expect(takes.all()).toEqual([]);
+  expect(drafts.all()).toEqual([]);
   return practiceSteps;
 }
 

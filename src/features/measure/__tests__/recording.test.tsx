@@ -1,22 +1,26 @@
 import { act, screen } from "@testing-library/react-native";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
-import { takes } from "@/core/records/takes";
+import { drafts } from "@/core/records/drafts";
 import { probeVideo } from "@/core/records/probe-video";
+import { picturesOf } from "@/core/sessions/best-pictures";
 import { fakeCamera } from "@/testing/phone/fake-camera";
 import { disk } from "@/testing/phone/fake-disk";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { phone, PHONE_MODELS } from "@/testing/phone/fake-phone";
 import { mountApp, settle, tap } from "@/testing/phone/mount-app";
+import { failModel, finishChecks } from "@/testing/phone/scripted-output";
+import { lift, STAND } from "@/testing/scripted-poses";
 import {
+  dance,
   history,
   hold,
-  openStudio,
+  openMeasure,
   said,
   shownBest,
   startTake,
   summary,
-} from "./studio";
+} from "./measure-screen-driver";
 
 jest.mock("@/core/device/pose-feed/frame-output.native", () =>
   require("@/testing/phone/scripted-output"),
@@ -25,9 +29,10 @@ jest.mock("@/core/device/pose-feed/frame-output.native", () =>
 const microphoneIsOpen = () =>
   fakeCamera.session.props.outputs.some((output) => output.withSound);
 const onlyVideo = () => probeVideo(sessions.all()[0].videoPath);
+const picturesOnly = () => picturesOf(sessions.all()[0]).sort();
 
 async function takeWith(degrees) {
-  await openStudio();
+  await openMeasure();
   await startTake();
   await hold(degrees);
 }
@@ -38,13 +43,13 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
   beforeEach(() => phone.become(model));
 
   test("check 5: a take is H.264 with sound, and adds one session", async () => {
-    await openStudio();
-    await hold(12);
+    await openMeasure();
+    await hold(40);
     expect([fakePermissions.prompts, microphoneIsOpen()]).toEqual([[], false]);
     await startTake();
     expect(fakePermissions.prompts).toEqual([microphone]);
     expect(shownBest()).toBe("–");
-    expect(screen.getByRole("radio", { name: "Front" })).toBeDisabled();
+    expect(screen.queryByRole("radio")).toBeNull();
     expect(fakeCamera.session.props.allowBackgroundAudioPlayback).toBe(true);
     expect(fakeCamera.recording).toMatchObject({
       codec: "h264",
@@ -56,7 +61,7 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
 
     await hold(101);
     await tap("Stop");
-    await hold(12);
+    await dance(STAND);
     await summary();
     await tap("Done");
     expect(history()).toEqual(["side 101"]);
@@ -65,8 +70,8 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
       kind: "playable",
       hasSound: true,
     });
-    expect([takes.all(), said()]).toEqual([[], []]);
-    expect(disk.appPaths()).toHaveLength(3);
+    expect([drafts.all(), said()]).toEqual([[], []]);
+    expect(disk.appPaths()).toHaveLength(4);
   });
 
   test("a refused microphone gives a silent video", async () => {
@@ -108,7 +113,7 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
       { bestAngleDeg: 90, videoPath: null },
     ]);
     expect(said()).toEqual([expect.stringMatching(/could not be written/)]);
-    expect(disk.appPaths()).toEqual([sessions.all()[0].thumbnailPath]);
+    expect(disk.appPaths()).toEqual(picturesOnly());
   });
 
   test("after a kill the take gets its Summary, with the video if that opens", async () => {
@@ -123,7 +128,7 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
     expect(history()).toEqual(["side 90"]);
     expect(sessions.all()[0].videoPath !== null).toBe(ios);
     await tap("Done");
-    expect(disk.appPaths()).toEqual([sessions.all()[0].thumbnailPath]);
+    expect(disk.appPaths()).toEqual(picturesOnly());
   });
 });
 
@@ -133,7 +138,7 @@ test.each([
 ])(
   "a best of %s° before a take of 100° gives %j",
   async (earlier, expected) => {
-    await openStudio();
+    await openMeasure();
     await hold(earlier);
     await startTake();
     await hold(100);
@@ -152,6 +157,7 @@ test("leaving the screen stops the take and opens its Summary", async () => {
 
 test("a take without a held angle offers its video, then leaves nothing", async () => {
   await takeWith(null);
+  await settle(800);
   await tap("Stop");
   await summary();
   expect(
@@ -161,9 +167,39 @@ test("a take without a held angle offers its video, then leaves nothing", async 
   expect([history(), disk.appPaths()]).toEqual([[], []]);
 });
 
+test("Stop waits for a hold that is still being checked", async () => {
+  await takeWith(60);
+  await dance([...STAND, ...lift({ angleDeg: 120, confirmed: false })]);
+  await tap("Stop");
+  expect(screen.queryByText("Session summary")).toBeNull();
+  finishChecks();
+  await summary();
+  expect(history()).toEqual(["side 120"]);
+});
+
+test("a model failure during a take is shown, and the video goes on", async () => {
+  await takeWith(90);
+  act(failModel);
+  expect(screen.getByText(/video is still recording/)).toBeTruthy();
+  expect(screen.queryByLabelText("Leg angle 90.0°")).toBeNull();
+  await tap("Try again");
+  await hold(100);
+  await tap("Stop");
+  await summary();
+  expect(history()).toEqual(["side 100"]);
+});
+
+test("a full disk is named when it ends a take", async () => {
+  await takeWith(90);
+  disk.capacity = 1e6;
+  act(() => void fakeCamera.recording.end("diskFull"));
+  await summary();
+  expect(said()).toEqual([expect.stringMatching(/Storage is full/)]);
+});
+
 test("Record is disabled under 200 MB", async () => {
   disk.capacity = 199e6;
-  await openStudio();
+  await openMeasure();
   expect(screen.getByText(/Less than 200 MB free/)).toBeTruthy();
   expect(screen.getByRole("button", { name: "Record" })).toBeDisabled();
 });
@@ -179,7 +215,7 @@ test("a take stops cleanly when something else fills the disk", async () => {
 
 test("a phone that cannot run three streams still measures", async () => {
   fakeCamera.maxOutputs = 1;
-  await openStudio();
+  await openMeasure();
   await hold(77);
   expect(shownBest()).toBe("77.0°");
   expect(screen.getByText(/can measure, but not record/)).toBeTruthy();
@@ -188,12 +224,12 @@ test("a phone that cannot run three streams still measures", async () => {
 
 test("a recording that cannot start says so, and keeps the best from before", async () => {
   phone.faultAt = (step) => (step === "recorder.start" ? "fail" : undefined);
-  await openStudio();
+  await openMeasure();
   await hold(90);
   await tap("Record");
   await hold(20);
   await hold(20);
   expect(said()).toEqual([expect.stringMatching(/could not start/)]);
   expect([shownBest(), microphoneIsOpen()]).toEqual(["90.0°", false]);
-  expect(takes.all()).toMatchObject([{ stage: "pending" }]);
+  expect(drafts.all()).toMatchObject([{ stage: "pending" }]);
 });

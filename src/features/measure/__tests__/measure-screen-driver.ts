@@ -1,9 +1,11 @@
+// Drives the whole app's Measure tab with scripted poses.
 import { act, screen } from "@testing-library/react-native";
 import Toast from "react-native-toast-message";
 import { sessions } from "@/core/records/sessions";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { mountApp, settle, tap } from "@/testing/phone/mount-app";
 import { perform } from "@/testing/phone/scripted-output";
+import { lift } from "@/testing/scripted-poses";
 
 const toasts = jest.spyOn(Toast, "show");
 beforeEach(() => toasts.mockClear());
@@ -17,7 +19,11 @@ export async function dance(script) {
 
 export const hold = (pose) => dance(Array(6).fill(pose));
 
-export async function openStudio() {
+/** A whole lift: she raises her leg, holds it and lowers it. */
+export const liftTo = (angleDeg, direction = undefined) =>
+  dance(lift({ angleDeg, direction }));
+
+export async function openMeasure() {
   fakePermissions.status.set("CAMERA", "granted");
   await mountApp();
   await dance([null]);
