@@ -1,3 +1,4 @@
+import "@/core/log/log-uncaught-errors";
 // Hermes has neither TextDecoder (for mediabunny) nor crypto (for ids).
 import "@bacons/text-decoder/install";
 import "react-native-get-random-values";

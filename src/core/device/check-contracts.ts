@@ -4,6 +4,9 @@
 import type * as camera from "./camera/contract";
 import type * as cameraNative from "./camera/index.native";
 import type * as cameraWeb from "./camera/index.web";
+import type * as diagnostics from "./diagnostics/contract";
+import type * as diagnosticsNative from "./diagnostics/index.native";
+import type * as diagnosticsWeb from "./diagnostics/index.web";
 import type * as files from "./files/contract";
 import type * as filesNative from "./files/index.native";
 import type * as filesWeb from "./files/index.web";
@@ -54,6 +57,11 @@ type Implements<Contract, Native extends Contract, Web extends Contract> = [
 
 export type Implementations = [
   Implements<typeof camera, typeof cameraNative, typeof cameraWeb>,
+  Implements<
+    typeof diagnostics,
+    typeof diagnosticsNative,
+    typeof diagnosticsWeb
+  >,
   Implements<typeof files, typeof filesNative, typeof filesWeb>,
   Implements<typeof gallery, typeof galleryNative, typeof galleryWeb>,
   Implements<typeof keepAwake, typeof keepAwakeNative, typeof keepAwakeWeb>,

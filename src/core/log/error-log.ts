@@ -1,25 +1,67 @@
-export interface LoggedError {
-  readonly at: string;
+// The latest errors, kept on the device for Technical details. Each is written
+// at once, so it survives a crash. Nothing is ever sent.
+import * as v from "valibot";
+import { logStorage } from "@/core/device/diagnostics";
+import { describeError } from "./describe-error";
+
+const LoggedError = v.object({
+  /** When it last happened, in UTC. */
+  at: v.string(),
   /** What was being done, such as `camera.start`. */
-  readonly source: string;
-  readonly message: string;
+  source: v.string(),
+  message: v.string(),
+  /** A repeat is counted, so that it cannot push other errors out. */
+  count: v.number(),
+});
+
+export type LoggedError = v.InferOutput<typeof LoggedError>;
+
+export const MAX_LOGGED_ERRORS = 50;
+
+/** The whole log, while storage refuses it. A full disk is a likely cause. */
+let unsaved: readonly LoggedError[] | null = null;
+
+/** Oldest first. */
+export function loggedErrors(): readonly LoggedError[] {
+  if (unsaved) return unsaved;
+  try {
+    return v.parse(v.array(LoggedError), JSON.parse(logStorage.read() ?? "[]"));
+  } catch (error) {
+    return [entryFor("log.read", error)];
+  }
 }
-
-const MAX_ENTRIES = 50;
-
-let entries: readonly LoggedError[] = [];
 
 /** Records why something failed. It never throws. */
 export function logError(source: string, cause: unknown): void {
-  const at = new Date().toISOString();
-  entries = [...entries, { at, source, message: String(cause) }].slice(
-    -MAX_ENTRIES,
-  );
+  save(withEntry(loggedErrors(), entryFor(source, cause)));
 }
 
-/** Oldest first. */
-export const loggedErrors = (): readonly LoggedError[] => entries;
-
 export function clearErrorLog(): void {
-  entries = [];
+  save([]);
+}
+
+function entryFor(source: string, cause: unknown): LoggedError {
+  const at = new Date().toISOString();
+  return { at, source, message: describeError(cause), count: 1 };
+}
+
+function withEntry(log: readonly LoggedError[], entry: LoggedError) {
+  const earlier = log.find(
+    ({ source, message }) =>
+      source === entry.source && message === entry.message,
+  );
+  return [
+    ...log.filter((other) => other !== earlier),
+    { ...entry, count: (earlier?.count ?? 0) + 1 },
+  ].slice(-MAX_LOGGED_ERRORS);
+}
+
+function save(log: readonly LoggedError[]): void {
+  try {
+    logStorage.write(log.length > 0 ? JSON.stringify(log) : null);
+    unsaved = null;
+    // eslint-disable-next-line no-restricted-syntax -- the log cannot log its own failure
+  } catch {
+    unsaved = log;
+  }
 }

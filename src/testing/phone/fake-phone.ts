@@ -8,10 +8,21 @@ export const PHONE_MODELS: readonly PhoneModel[] = [
   "android14",
 ];
 
+const android = (Version: number, Release: string) => ({
+  OS: "android",
+  Version,
+  constants: {
+    ...Platform.constants,
+    Release,
+    Manufacturer: "Acme",
+    Model: "One",
+  },
+});
+
 const SYSTEMS = {
   ios: { OS: "ios", Version: "18.0" },
-  android9: { OS: "android", Version: 28 },
-  android14: { OS: "android", Version: 34 },
+  android9: android(28, "9"),
+  android14: android(34, "14"),
 };
 
 /** What a fake library does at one of its steps. */

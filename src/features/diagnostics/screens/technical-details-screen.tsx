@@ -1,0 +1,93 @@
+// Shows versions, the camera's latest figures and the error log, with Share.
+import { useNavigation } from "@react-navigation/native";
+import Share2 from "lucide-react-native/icons/share-2";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { Page } from "@/components/page";
+import { describeSystem } from "@/core/device/diagnostics";
+import { poseStats } from "@/core/device/pose-feed/status";
+import { loggedErrors } from "@/core/log/error-log";
+import { shareText } from "@/core/sharing/share";
+import {
+  collectFacts,
+  errorTime,
+  errorTitle,
+  reportText,
+} from "@/features/diagnostics/domain/report";
+import { colors, space } from "@/theme/tokens";
+import manifest from "../../../../package.json";
+
+/** Taken once, so that what is shared is exactly what was shown. */
+function takeSnapshot() {
+  const versions = {
+    app: manifest.version,
+    reactNative: manifest.dependencies["react-native"],
+    system: describeSystem(),
+  };
+  return {
+    facts: collectFacts(versions, poseStats()),
+    errors: [...loggedErrors()].reverse(),
+  };
+}
+
+export function TechnicalDetailsScreen() {
+  const { t } = useTranslation(["diagnostics", "common"]);
+  const navigation = useNavigation();
+  const [{ facts, errors }] = useState(takeSnapshot);
+  return (
+    <Page
+      title={t("title")}
+      onBack={() => navigation.goBack()}
+      actions={
+        <Button
+          label={t("common:share")}
+          icon={Share2}
+          onPress={() => void shareText(reportText(facts, errors))}
+        />
+      }
+    >
+      <AppText color={colors.secondText}>{t("privacy")}</AppText>
+      <Card>
+        {facts.map(([name, value]) => (
+          <View key={name} accessible style={styles.fact}>
+            <AppText variant="strong">{t(`facts.${name}`)}</AppText>
+            <AppText selectable color={colors.secondText} style={styles.value}>
+              {value ?? t("notMeasured")}
+            </AppText>
+          </View>
+        ))}
+      </Card>
+
+      <AppText variant="heading">{t("errors")}</AppText>
+      {errors.length === 0 && (
+        <AppText color={colors.secondText}>{t("noErrors")}</AppText>
+      )}
+      {errors.map((error) => (
+        <Card key={`${error.source} ${error.message}`} style={styles.error}>
+          <AppText variant="strong">{errorTitle(error)}</AppText>
+          <AppText selectable color={colors.secondText}>
+            {error.message}
+          </AppText>
+          <AppText variant="caption" color={colors.quietText}>
+            {errorTime(error)}
+          </AppText>
+        </Card>
+      ))}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: space.md,
+  },
+  value: { flexShrink: 1 },
+  error: { gap: space.xs },
+});
