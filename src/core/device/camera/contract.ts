@@ -23,6 +23,8 @@ export interface Recording {
   stop(): void;
   /** Settles when the file is closed, and never rejects. */
   readonly ended: Promise<RecordingEnd>;
+  /** The error behind a `failed` end, which is logged already. */
+  failure(): unknown;
 }
 
 export interface Recorder {

@@ -11,7 +11,7 @@ import {
 import { useStore } from "zustand";
 import { usePoseOutput } from "@/core/device/pose-feed/frame-output.native";
 import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
-import { VIDEO_BITS_PER_SEC } from "@/core/video-export/job";
+import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import type { LiveCameraProps } from "./contract";
 import { SessionController } from "./session-controller.native";
 import { useReportCameraState } from "./use-camera-state";
@@ -47,7 +47,7 @@ export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
   const frameOutput = usePoseOutput(watchedFeed);
   const videoOutput = useVideoOutput({
     targetResolution: VIDEO_SIZE,
-    targetBitRate: VIDEO_BITS_PER_SEC,
+    targetBitRate: VIDEO_BITS_PER_SECOND,
     enableAudio: withSound,
   });
 

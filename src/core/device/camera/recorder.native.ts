@@ -33,6 +33,7 @@ export async function recordFrom(
   });
 
   let asked: RecordingEnd | undefined;
+  let failure: unknown;
   let finish: (end: RecordingEnd) => void = () => {};
   const ended = new Promise<RecordingEnd>((resolve) => (finish = resolve));
   // Android can finish a take without ever answering that it started.
@@ -43,6 +44,7 @@ export async function recordFrom(
       // iOS calls every interruption an error, though the file is often whole.
       (error) => {
         logError("camera.record", error);
+        failure = error;
         finish(asked ?? "failed");
       },
     ),
@@ -62,6 +64,7 @@ export async function recordFrom(
   return {
     zeroMs: performance.now(),
     ended,
+    failure: () => failure,
     stop: () => stop("stopped"),
     interrupt: () => stop("interrupted"),
   };

@@ -2,7 +2,7 @@
 import PQueue from "p-queue";
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
-import { VIDEO_BITS_PER_SEC } from "@/core/video-export/job";
+import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import type { RecordingEnd, RecordingRequest } from "./contract";
 import type { InterruptibleRecorder, InterruptibleRecording } from "./recorder";
 import { stopTracks } from "./use-camera-stream.web";
@@ -39,7 +39,7 @@ function record(
   ];
   const options = {
     mimeType: mimeTypeFor(microphone),
-    videoBitsPerSecond: VIDEO_BITS_PER_SEC,
+    videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
     // MP4 chunks are handed over only at key frames.
     videoKeyFrameIntervalDuration: CHUNK_MS,
   };
@@ -47,7 +47,8 @@ function record(
   let end: RecordingEnd | undefined;
   let bytes = 0;
   const writes = new PQueue({ concurrency: 1 });
-  let writeFailed = false;
+  let writeError: unknown;
+  let recorderError: unknown;
 
   function stop(reason: RecordingEnd): void {
     end ??= reason;
@@ -56,13 +57,13 @@ function record(
 
   async function append(chunk: Blob): Promise<void> {
     // After a failed write the rest is skipped: a gap would spoil the file.
-    if (writeFailed) return;
+    if (writeError) return;
     try {
       const content = new Uint8Array(await chunk.arrayBuffer());
       await files.append(request.path, content);
     } catch (error) {
       logError("camera.writeVideo", error);
-      writeFailed = true;
+      writeError = error;
       stop("failed");
     }
   }
@@ -74,6 +75,7 @@ function record(
   };
   recorder.onerror = ({ error }) => {
     logError("camera.record", error);
+    recorderError = error;
     stop("failed");
   };
   recorder.start(CHUNK_MS);
@@ -87,12 +89,13 @@ function record(
       stopTracks(microphone);
       void writes
         .onIdle()
-        .then(() => resolve(writeFailed ? "failed" : (end ?? "interrupted")));
+        .then(() => resolve(writeError ? "failed" : (end ?? "interrupted")));
     };
   });
   return {
     zeroMs,
     ended,
+    failure: () => writeError ?? recorderError,
     stop: () => stop("stopped"),
     interrupt: () => stop("interrupted"),
   };
