@@ -1,6 +1,5 @@
 import "@/core/log/log-uncaught-errors";
-// Hermes has neither TextDecoder (for mediabunny) nor crypto (for ids).
-import "@bacons/text-decoder/install";
+// Hermes has no crypto, which ids need.
 import "react-native-get-random-values";
 import { AppRegistry } from "react-native";
 import { App } from "./App";

@@ -25,7 +25,6 @@ const GLOBALS = words(`
 
 /** Globals that exist once their package is in the bundle. */
 const POLYFILLS = {
-  TextDecoder: "@bacons/text-decoder",
   crypto: "react-native-get-random-values",
 };
 
