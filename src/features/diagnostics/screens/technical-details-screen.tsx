@@ -19,6 +19,7 @@ import {
   reportText,
 } from "@/features/diagnostics/domain/report";
 import { colors, space } from "@/theme/tokens";
+// eslint-disable-next-line no-restricted-imports -- the versions are stated only there
 import manifest from "../../../../package.json";
 
 /** Taken once, so that what is shared is exactly what was shown. */
