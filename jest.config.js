@@ -2,7 +2,6 @@
 // The native libraries under it are faked in `__mocks__/`.
 const PUBLISHED_UNCOMPILED = [
   "@?react-native[^/]*",
-  "@bacons",
   "@litertjs",
   "@react-navigation",
   "@shopify/react-native-skia",
