@@ -28,7 +28,9 @@ exports.HybridFrameConverter = nativeObject({
 });
 
 const microphoneGranted = () =>
-  fakePermissions.status.get("MICROPHONE") === "granted";
+  fakePermissions.status.get(
+    Platform.OS === "ios" ? "MICROPHONE" : "RECORD_AUDIO",
+  ) === "granted";
 
 function connected(output) {
   if (!output.connected) throw new Error("Not connected to the CameraSession!");

@@ -1,3 +1,4 @@
+// The measuring camera: a preview, frames for the pose pipeline, and a recorder.
 import type { ReactNode } from "react";
 import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
 

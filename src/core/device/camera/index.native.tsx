@@ -1,6 +1,6 @@
 // The measuring camera on a phone: one VisionCamera session for the app's life,
 // with a frame output for the pose pipeline and a video output for recording.
-import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import {
   Camera,
@@ -10,7 +10,6 @@ import {
 } from "react-native-vision-camera";
 import { useStore } from "zustand";
 import { usePoseOutput } from "@/core/device/pose-feed/frame-output.native";
-import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
 import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import type { LiveCameraProps } from "./contract";
 import { SessionController } from "./session-controller.native";
@@ -34,17 +33,7 @@ export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
   const [session] = useState(() => new SessionController());
   const { restarts, withVideo, withSound } = useStore(session.config);
   const orientationSource = useInterfaceOrientationSource();
-  const watchedFeed = useMemo(
-    (): PoseFeed => ({
-      ...feed,
-      onSample(sample) {
-        session.onFrame();
-        feed.onSample(sample);
-      },
-    }),
-    [feed, session],
-  );
-  const frameOutput = usePoseOutput(watchedFeed);
+  const frameOutput = usePoseOutput(feed, session.onFrame);
   const videoOutput = useVideoOutput({
     targetResolution: VIDEO_SIZE,
     targetBitRate: VIDEO_BITS_PER_SECOND,

@@ -1,3 +1,4 @@
+// Saving a file to the device's gallery.
 import type { Access } from "@/core/device/permissions";
 
 /** `restricted` is set by Screen Time or an administrator, not in the app's settings. */

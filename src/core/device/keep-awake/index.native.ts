@@ -1,3 +1,4 @@
+// Keeps a phone's screen on.
 import {
   activateKeepAwake,
   deactivateKeepAwake,

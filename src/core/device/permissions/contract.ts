@@ -1,3 +1,5 @@
+// Access to the camera and the microphone. The gallery asks for its own.
+
 export type Sensor = "camera" | "microphone";
 
 /** `denied` can be asked again; `blocked` can be changed only in the settings. */

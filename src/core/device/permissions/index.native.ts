@@ -1,3 +1,4 @@
+// Camera and microphone access on a phone, through react-native-permissions.
 import { Platform } from "react-native";
 import {
   check,

@@ -1,3 +1,5 @@
+// Camera and microphone access in a browser, which asks by opening the device.
+import { logError } from "@/core/log/error-log";
 import type { Access, Permissions } from "./contract";
 
 const ACCESS: Record<PermissionState, Access> = {
@@ -24,6 +26,7 @@ export const permissions: Permissions = {
       stream.getTracks().forEach((track) => track.stop());
     } catch (error) {
       if ((error as Error).name === "NotAllowedError") return "denied";
+      logError(`permissions.${sensor}`, error);
       // A camera that is missing or busy was not refused; opening it says why.
       if (sensor === "microphone") return "blocked";
     }

@@ -1,3 +1,4 @@
+// The protractor's camera: a preview and a shutter.
 import type { ReactNode } from "react";
 import type { CameraFault } from "@/core/device/camera";
 
