@@ -29,5 +29,14 @@ exports.launchImageLibrary = async (options) => {
   if (Platform.OS === "android" && !choice.path) temporaryCopy(choice.bytes);
   if (choice.path) disk.put(choice.path, Buffer.from(bytes));
   const path = choice.path ?? temporaryCopy(bytes);
-  return { assets: [{ uri: `file://${path}`, fileSize: bytes.length }] };
+  // The size is upright, and zero when the header cannot be read.
+  const size = await require("sharp")(bytes)
+    .metadata()
+    .then(
+      ({ autoOrient }) => autoOrient,
+      () => ({ width: 0, height: 0 }),
+    );
+  return {
+    assets: [{ uri: `file://${path}`, fileSize: bytes.length, ...size }],
+  };
 };

@@ -1,10 +1,10 @@
 import sharp from "sharp";
-import { markSpots } from "@/testing/floor";
+import { markPoints } from "@/testing/floor";
 import {
   aScene,
   findMarks,
   floorPhoto,
-  HEIC_START,
+  EMPTY_HEIC,
   storedTurned,
 } from "@/testing/floor-photos";
 import { button, expect, openTab, test } from "./support/app";
@@ -26,7 +26,7 @@ async function expectUprightCopy(page, file, size) {
   const { width, height, exif } = await sharp(copy).metadata();
   expect({ width, height, exif }).toEqual(size);
   const found = await findMarks(copy);
-  for (const [name, { x, y }] of Object.entries(markSpots(scene))) {
+  for (const [name, { x, y }] of Object.entries(markPoints(scene))) {
     expect(Math.hypot(found[name].x - x, found[name].y - y)).toBeLessThan(
       0.002,
     );
@@ -42,17 +42,24 @@ test("all eight orientations open upright and alike", async ({ openApp }) => {
   }
 });
 
-test("PNG and WebP open, and 48 MP is scaled to 2048 px", async ({
+test("PNG, WebP and AVIF open, and 48 and 200 MP are scaled to 2048 px", async ({
   openApp,
 }) => {
   const page = await openApp();
   const photo = floorPhoto(scene);
-  for (const format of ["png", "webp"]) {
-    const file = await photo.clone().toFormat(format).toBuffer();
+  for (const format of ["png", "webp", "avif"]) {
+    const file = await photo.clone().toFormat(format, { effort: 1 }).toBuffer();
     await expectUprightCopy(page, file, scene.camera.size);
   }
-  const large = await photo.resize(6000, 8000).jpeg().toBuffer();
-  await expectUprightCopy(page, large, { width: 1536, height: 2048 });
+  const sideways = await storedTurned(photo, 6);
+  for (const width of [8000, 16_320]) {
+    const large = await sharp(sideways)
+      .resize({ width, kernel: "nearest" })
+      .keepExif()
+      .jpeg({ optimiseCoding: false })
+      .toBuffer();
+    await expectUprightCopy(page, large, { width: 1536, height: 2048 });
+  }
 });
 
 test("a file that cannot be measured says why, and cancelling says nothing", async ({
@@ -67,12 +74,14 @@ test("a file that cannot be measured says why, and cancelling says nothing", asy
   await expect(page.getByRole("alert")).toBeHidden();
 
   const jpeg = await floorPhoto(scene).jpeg().toBuffer();
+  const avif = await floorPhoto(scene).avif({ effort: 0 }).toBuffer();
   const garbled = Buffer.from("ffd8ffda0002" + "00".repeat(99) + "ffd9", "hex");
   for (const [file, message] of [
     [jpeg.subarray(0, jpeg.length / 2), "damaged or incomplete"],
     [Buffer.from("Plié, relevé"), "This file is not a photo"],
     [garbled, "damaged or incomplete"],
-    [HEIC_START, "HEIC photos cannot be opened here"],
+    [EMPTY_HEIC, "HEIC photos cannot be opened here"],
+    [avif.subarray(0, avif.length - 50), "damaged or incomplete"],
   ]) {
     await choosePhoto(page, file);
     await expect(page.getByText(message)).toBeVisible();

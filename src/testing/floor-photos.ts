@@ -2,6 +2,8 @@ import sharp, { type Sharp } from "sharp";
 import type { Point } from "@/core/geometry/point";
 import { MARK_COLOURS, renderFloor, type FloorScene, type Mark } from "./floor";
 
+// Rendered floors as image files, and a way to find their marks in any image.
+
 /** A 60° V on a 2:1 mat, seen at 40° through a phone's main lens. */
 export function aScene({
   tiltDeg = 40,
@@ -11,10 +13,11 @@ export function aScene({
   ...rest
 }: Partial<FloorScene & FloorScene["camera"]> = {}): FloorScene {
   const camera = { tiltDeg, spinDeg, focal35Mm, size };
-  return { camera, angleDeg: 60, turnDeg: 25, aspect: 2, ...rest };
+  const feet = { x: -0.02, y: -0.12 };
+  return { camera, angleDeg: 60, turnDeg: 25, aspect: 2, feet, ...rest };
 }
 
-/** With the lens and a place in its metadata, as a phone writes them. */
+/** With the lens and a GPS position in its metadata, as a phone writes them. */
 export function floorPhoto(scene: FloorScene): Sharp {
   const { size, focal35Mm } = scene.camera;
   return sharp(renderFloor(scene), { raw: { ...size, channels: 3 } }).withExif({
@@ -73,8 +76,8 @@ export async function findMarks(image: Uint8Array) {
   ) as Record<Mark, Point>;
 }
 
-/** The opening box of a HEIC file, which is all that names the format. */
-export const HEIC_START = Buffer.from(
-  "\0\0\0\x18ftypheic\0\0\0\0mif1heic",
+/** A HEIC file's outer boxes, complete but with no picture in them. */
+export const EMPTY_HEIC = Buffer.from(
+  "\0\0\0\x18ftypheic\0\0\0\0mif1heic\0\0\0\x08meta\0\0\0\x08mdat",
   "latin1",
 );

@@ -22,6 +22,8 @@ export interface FloorScene {
   readonly turnDeg: number;
   /** The marked rectangle's long side over its short one. */
   readonly aspect: number;
+  /** The V's vertex, from the rectangle's middle, along its sides. */
+  readonly feet: Point;
 }
 
 /** Each marked point is a disc of its own colour. */
@@ -63,7 +65,7 @@ export function gravityOf(camera: FloorCamera) {
   return { x: -9.81 * right[2], y: 9.81 * down[2], z: 9.81 * ahead[2] };
 }
 
-/** Between the room and the scene's own axes, which lie off-centre and turned. */
+/** Converts between room axes and the scene's own, which are off-centre and rotated. */
 function layoutOf({ camera, turnDeg }: FloorScene) {
   const origin = { x: 0.07, y: 0.85 * Math.tan(camera.tiltDeg * RADIANS) };
   const [sin, cos] = [Math.sin(turnDeg * RADIANS), Math.cos(turnDeg * RADIANS)];
@@ -80,8 +82,11 @@ function layoutOf({ camera, turnDeg }: FloorScene) {
   };
 }
 
-function marksOnFloor({ angleDeg, aspect }: FloorScene): Record<Mark, Point> {
-  const vertex = { x: -0.02, y: -0.12 };
+function marksOnFloor({
+  angleDeg,
+  aspect,
+  feet: vertex,
+}: FloorScene): Record<Mark, Point> {
   const arm = (degrees: number) => ({
     x: vertex.x + 0.36 * Math.cos(degrees * RADIANS),
     y: vertex.y + 0.36 * Math.sin(degrees * RADIANS),
@@ -99,11 +104,11 @@ function marksOnFloor({ angleDeg, aspect }: FloorScene): Record<Mark, Point> {
 }
 
 /** Where each mark is on the photo, from 0 to 1. */
-export function markSpots(scene: FloorScene): Record<Mark, Point> {
+export function markPoints(scene: FloorScene): Record<Mark, Point> {
   const { camera } = scene;
   const { right, down, ahead } = axesOf(camera);
   const marks = marksOnFloor(scene);
-  const spotOf = (mark: Mark): Point => {
+  const pointOf = (mark: Mark): Point => {
     const ray = layoutOf(scene).toRoom(marks[mark]);
     const reach = focalPx(camera) / dot(ray, ahead);
     return {
@@ -111,7 +116,7 @@ export function markSpots(scene: FloorScene): Record<Mark, Point> {
       y: 0.5 + (reach * dot(ray, down)) / camera.size.height,
     };
   };
-  const entries = MARKS.map((mark) => [mark, spotOf(mark)]);
+  const entries = MARKS.map((mark) => [mark, pointOf(mark)]);
   return Object.fromEntries(entries) as Record<Mark, Point>;
 }
 

@@ -1,6 +1,6 @@
 import type { Point } from "./point";
 
-/** A perspective mapping of the plane: nine numbers, row by row, as Skia takes them. */
+/** A 3×3 perspective transform of the plane, row by row, as Skia takes it. */
 export type Homography = readonly number[];
 
 export type Quad = readonly [Point, Point, Point, Point];
@@ -9,19 +9,19 @@ export function scaling(x: number, y = x): Homography {
   return [x, 0, 0, 0, y, 0, 0, 0, 1];
 }
 
-export function shifting(x: number, y: number): Homography {
+export function translation(x: number, y: number): Homography {
   return [1, 0, x, 0, 1, y, 0, 0, 1];
 }
 
 /** Clockwise on screen. */
-export function turning(degrees: number): Homography {
+export function rotation(degrees: number): Homography {
   const cos = Math.cos((degrees * Math.PI) / 180);
   const sin = Math.sin((degrees * Math.PI) / 180);
   return [cos, -sin, 0, sin, cos, 0, 0, 0, 1];
 }
 
-/** One mapping that takes the given steps, first to last. */
-export function inTurn(...steps: readonly Homography[]): Homography {
+/** The matrix product that applies `steps` first to last. */
+export function compose(...steps: readonly Homography[]): Homography {
   return steps.reduce((before, after) =>
     before.map((_, index) => {
       const column = index % 3;
@@ -45,23 +45,26 @@ export function inverse([a, b, c, d, e, f, g, h, i]: Homography): Homography {
   return adjugate.map((value) => value / determinant);
 }
 
-/** The perspective divisor: it falls with distance, to zero at the horizon. */
-export function nearness(mapping: Homography, { x, y }: Point): number {
+/**
+ * The perspective divisor. For a mapping from a photo to the floor, it is
+ * inversely proportional to depth: zero at the horizon, negative above it.
+ */
+export function homogeneousW(mapping: Homography, { x, y }: Point): number {
   return mapping[6] * x + mapping[7] * y + mapping[8];
 }
 
-/** Means something only where `nearness` is positive. */
+/** Valid only where `homogeneousW` is positive. */
 export function mapPoint(mapping: Homography, point: Point): Point {
   const [a, b, c, d, e, f] = mapping;
-  const divisor = nearness(mapping, point);
+  const divisor = homogeneousW(mapping, point);
   return {
     x: (a * point.x + b * point.y + c) / divisor,
     y: (d * point.x + e * point.y + f) / divisor,
   };
 }
 
-/** Takes (0,0), (1,0), (1,1) and (0,1) to the corners of a convex quad. */
-export function squareOnto([p, q, r, s]: Quad): Homography {
+/** Maps (0,0), (1,0), (1,1) and (0,1) to the corners of a convex quad. */
+export function unitSquareToQuad([p, q, r, s]: Quad): Homography {
   const skew = { x: p.x - q.x + r.x - s.x, y: p.y - q.y + r.y - s.y };
   const u = { x: q.x - r.x, y: q.y - r.y };
   const v = { x: s.x - r.x, y: s.y - r.y };

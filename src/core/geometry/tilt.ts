@@ -32,7 +32,7 @@ export function tiltFromGravity(gravity: Vector, screenTurnDeg: number): Tilt {
 }
 
 /** Straight down, as a unit vector in the picture's axes (x right, y down, z ahead). */
-export function downward({ pitchDeg, rollDeg }: Tilt): Vector {
+export function gravityDirection({ pitchDeg, rollDeg }: Tilt): Vector {
   const level = Math.cos(rollDeg * RADIANS);
   return {
     x: Math.sin(rollDeg * RADIANS),
@@ -42,6 +42,6 @@ export function downward({ pitchDeg, rollDeg }: Tilt): Vector {
 }
 
 /** The angle between the lens axis and straight down. */
-export function leanDeg(tilt: Tilt): number {
-  return Math.acos(downward(tilt).z) / RADIANS;
+export function angleFromVerticalDeg(tilt: Tilt): number {
+  return Math.acos(gravityDirection(tilt).z) / RADIANS;
 }

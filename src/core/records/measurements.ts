@@ -4,7 +4,9 @@ import { recordList } from "./record-list";
 
 export const LABEL_LIMIT = 60;
 
+/** A place on the photo, from 0 to 1 along each side. */
 const point = v.object({ x: v.number(), y: v.number() });
+const length = v.pipe(v.number(), v.gtValue(0));
 
 const measurementSchema = v.object({
   id: idField,
@@ -23,10 +25,19 @@ const measurementSchema = v.object({
   corners: v.nullable(
     v.pipe(v.tuple([point, point, point, point]), v.readonly()),
   ),
-  /** She said that the four corners are those of a square. */
+  /** The user chose Square for the four corners. */
   square: v.optional(v.boolean(), false),
+  /** A rectangle's two sides, in any unit. Without them, the lens gives the ratio. */
+  sideLengths: v.optional(
+    v.nullable(v.pipe(v.tuple([length, length]), v.readonly())),
+    null,
+  ),
   /** The lens's 35 mm equivalent, which the app's copy of the photo no longer holds. */
   focal35Mm: v.optional(v.nullable(numberField(1)), null),
+  /** The photo is known to be the camera's whole frame. */
+  uncropped: v.optional(v.boolean(), false),
+  /** The top-down fix was unreliable, so the angle is shown with "≈". */
+  approximate: v.optional(v.boolean(), false),
   label: v.string(),
 });
 
@@ -41,5 +52,5 @@ export const measurements = recordList<ManualMeasurement>(
 
 export const photoPathOf = (id: string) => `photos/${id}.jpg`;
 
-/** New each time, as phones cache pictures by address. */
+/** A new path each time, because phones cache images by URI. */
 export const newRenderPathOf = (id: string) => `renders/${id}.${newId()}.jpg`;

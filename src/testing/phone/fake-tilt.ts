@@ -1,4 +1,4 @@
-import { downward, type Tilt } from "@/core/geometry/tilt";
+import { gravityDirection, type Tilt } from "@/core/geometry/tilt";
 import { phone } from "./fake-phone";
 
 /** The gravity sensor, which emits one fixed reading. Zeros mean that there is none. */
@@ -8,7 +8,7 @@ export const fakeTilt = {
 
   /** Holds an upright phone at this pitch and roll. */
   hold(tilt: Tilt): void {
-    const { x, y, z } = downward(tilt);
+    const { x, y, z } = gravityDirection(tilt);
     fakeTilt.gravity = { x: 9.81 * x, y: -9.81 * y, z: -9.81 * z };
   },
 };

@@ -1,15 +1,25 @@
 import type { Size } from "@/core/geometry/point";
 
+export interface PhotoFile {
+  readonly bytes: Uint8Array;
+  /** The stored size, before the EXIF orientation. Null if the header was not read. */
+  readonly headerSize: Size | null;
+  readonly isJpeg: boolean;
+}
+
 export interface UprightJpeg {
   readonly jpeg: Uint8Array;
   readonly size: Size;
+  /** The upright size that the decoder gave, before scaling to `maxLongSide`. */
+  readonly decodedSize: Size;
 }
 
 /**
- * The picture turned upright, at the size that `sizeFor` gives it, on white and
- * without metadata. It is `refused` when `sizeFor` gives none.
+ * Re-encodes a photo upright, scaled down to `maxLongSide`, on white and without
+ * metadata. It is `tooLarge` past `MAX_MEGAPIXELS`, unless the platform can
+ * scale it while decoding.
  */
-export declare function uprightJpeg(
-  bytes: Uint8Array,
-  sizeFor: (upright: Size) => Size | null,
-): Promise<UprightJpeg | "refused" | "undecodable">;
+export declare function toUprightJpeg(
+  file: PhotoFile,
+  maxLongSide: number,
+): Promise<UprightJpeg | "tooLarge" | "undecodable">;

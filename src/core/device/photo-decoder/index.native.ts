@@ -2,18 +2,22 @@ import { FilterMode, MipmapMode, Skia } from "@shopify/react-native-skia";
 import { decodeImage } from "@/core/overlay/decode-image";
 import { renderJpeg } from "@/core/overlay/render-jpeg";
 import type * as contract from "./contract";
+import { isTooLarge, scaledDown } from "./size-limits";
 
-export const uprightJpeg: typeof contract.uprightJpeg = async (
-  bytes,
-  sizeFor,
+// Skia cannot scale while decoding. On Android, the picker does that beforehand.
+export const toUprightJpeg: typeof contract.toUprightJpeg = async (
+  { bytes, headerSize },
+  maxLongSide,
 ) => {
-  // Decoding holds this thread, so let the screen show that it is busy first.
+  if (headerSize && isTooLarge(headerSize)) return "tooLarge";
+  // Decoding blocks this thread, so let the screen show that it is busy first.
   await new Promise((resolve) => setTimeout(resolve));
   const image = decodeImage(bytes);
   if (!image) return "undecodable";
   try {
-    const size = sizeFor({ width: image.width(), height: image.height() });
-    if (!size) return "refused";
+    const decodedSize = { width: image.width(), height: image.height() };
+    if (isTooLarge(decodedSize)) return "tooLarge";
+    const size = scaledDown(decodedSize, maxLongSide);
     const jpeg = renderJpeg(size, (canvas) => {
       canvas.clear(Skia.Color("white"));
       canvas.scale(size.width / image.width(), size.height / image.height());
@@ -25,7 +29,7 @@ export const uprightJpeg: typeof contract.uprightJpeg = async (
         MipmapMode.Nearest,
       );
     });
-    return { jpeg, size };
+    return { jpeg, size, decodedSize };
   } finally {
     image.dispose();
   }

@@ -1,18 +1,47 @@
 import { CachesDirectoryPath, readdir } from "@dr.pogodin/react-native-fs";
+import ImageEditor from "@react-native-community/image-editor";
 import { Platform } from "react-native";
 import { launchImageLibrary } from "react-native-image-picker";
+import {
+  subsampledSize,
+  SUBSAMPLING,
+} from "@/core/device/photo-decoder/size-limits";
+import type { Size } from "@/core/geometry/point";
+import { logError } from "@/core/log/error-log";
 import type * as contract from "./contract";
 import { readLooseFile, removeLooseFiles } from "./loose-file.native";
 
 /**
- * Android's picker makes a second copy, location and all, and never names it.
- * The path that it does name may be an original, offered by a file manager.
+ * Android's picker leaves a second copy, with its location, and does not return
+ * its path. The path that it does return may be an original from a file manager,
+ * so its copies are found by name.
  */
 async function androidCopies(): Promise<string[]> {
-  const names = await readdir(CachesDirectoryPath).catch(() => []);
+  const names = await readdir(CachesDirectoryPath).catch((error: unknown) => {
+    logError("picker.listCopies", error);
+    return [];
+  });
   return names
     .filter((name) => name.startsWith("rn_image_picker_lib_temp_"))
     .map((name) => `${CachesDirectoryPath}/${name}`);
+}
+
+/**
+ * Android subsamples while decoding, and copies the orientation and focal length.
+ * Both sizes are upright. On iOS this library would decode at full size.
+ */
+async function readSubsampled(uri: string, size: Size): Promise<Uint8Array> {
+  const { path } = await ImageEditor.cropImage(uri, {
+    offset: { x: 0, y: 0 },
+    // An exact multiple, or rounding would reach past the decoded bitmap.
+    size: {
+      width: size.width * SUBSAMPLING,
+      height: size.height * SUBSAMPLING,
+    },
+    displaySize: size,
+    format: "jpeg",
+  });
+  return readLooseFile(path).finally(() => removeLooseFiles([path]));
 }
 
 export const pickPhoto: typeof contract.pickPhoto = async (maxBytes) => {
@@ -23,12 +52,17 @@ export const pickPhoto: typeof contract.pickPhoto = async (maxBytes) => {
     assetRepresentationMode: "compatible",
   });
   if (didCancel) return { kind: "cancelled" };
-  const { uri, fileSize = 0 } = assets?.[0] ?? {};
+  const { uri, fileSize = 0, width = 0, height = 0 } = assets?.[0] ?? {};
   if (!uri) throw new Error(errorMessage ?? "The picker gave no file");
   const path = decodeURIComponent(uri.replace(/^file:\/\//, ""));
   try {
     if (fileSize > maxBytes) return { kind: "tooLarge" };
-    return { kind: "picked", bytes: await readLooseFile(path) };
+    const smaller =
+      Platform.OS === "android" && subsampledSize({ width, height });
+    const reading = smaller
+      ? readSubsampled(uri, smaller)
+      : readLooseFile(path);
+    return { kind: "picked", bytes: await reading };
   } finally {
     await removeLooseFiles(
       Platform.OS === "ios" ? [path] : await androidCopies(),

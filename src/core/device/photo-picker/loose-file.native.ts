@@ -9,5 +9,6 @@ export async function readLooseFile(path: string): Promise<Uint8Array> {
 }
 
 export async function removeLooseFiles(paths: readonly string[]) {
+  // eslint-disable-next-line no-restricted-syntax -- clean-up: the system empties these folders too
   await Promise.allSettled(paths.map((path) => unlink(path)));
 }

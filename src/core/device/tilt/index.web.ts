@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
 import { tiltFromGravity, type Vector } from "@/core/geometry/tilt";
+import { logError } from "@/core/log/error-log";
 import type * as contract from "./contract";
 
 interface SafariOrientation {
@@ -8,7 +9,9 @@ interface SafariOrientation {
 
 export const askForTilt: typeof contract.askForTilt = async () => {
   const events = window.DeviceOrientationEvent as SafariOrientation | undefined;
-  await events?.requestPermission?.().catch(() => {});
+  await events
+    ?.requestPermission?.()
+    .catch((error: unknown) => logError("tilt.requestPermission", error));
 };
 
 /** A machine without the sensor sends one event, of nulls. */

@@ -1,14 +1,18 @@
 import fc from "fast-check";
 import {
-  inTurn,
+  compose,
   inverse,
   mapPoint,
   scaling,
-  shifting,
-  squareOnto,
-  turning,
+  translation,
+  unitSquareToQuad,
+  rotation,
 } from "../homography";
-import { downward, leanDeg, tiltFromGravity } from "../tilt";
+import {
+  gravityDirection,
+  angleFromVerticalDeg,
+  tiltFromGravity,
+} from "../tilt";
 
 const SQUARE = [
   { x: 0, y: 0 },
@@ -26,7 +30,7 @@ const near = (point) =>
   );
 
 test("steps are taken first to last", () => {
-  const mapping = inTurn(scaling(2, 3), turning(90), shifting(10, 0));
+  const mapping = compose(scaling(2, 3), rotation(90), translation(10, 0));
   expect(mapPoint(mapping, { x: 1, y: 1 })).toEqual(near({ x: 7, y: 2 }));
 });
 
@@ -39,7 +43,7 @@ test("the unit square goes onto any convex quad, and back", () => {
         x: 1000 * x + by[index],
         y: 1000 * y + by[index + 4],
       }));
-      const mapping = squareOnto(quad);
+      const mapping = unitSquareToQuad(quad);
       expect(SQUARE.map((at) => mapPoint(mapping, at))).toEqual(quad.map(near));
       expect(quad.map((at) => mapPoint(inverse(mapping), at))).toEqual(
         SQUARE.map(near),
@@ -53,8 +57,8 @@ test("a flat phone has no tilt, and an upright one has 90° of pitch", () => {
     near({ pitchDeg: 0, rollDeg: 0 }),
   );
   const upright = tiltFromGravity({ x: 0, y: -9.81, z: 0 }, 0);
-  expect(downward(upright)).toEqual(near({ x: 0, y: 1, z: 0 }));
-  expect(leanDeg(upright)).toBeCloseTo(90);
+  expect(gravityDirection(upright)).toEqual(near({ x: 0, y: 1, z: 0 }));
+  expect(angleFromVerticalDeg(upright)).toBeCloseTo(90);
 });
 
 test("a turned screen turns the tilt with it", () => {

@@ -12,17 +12,22 @@ import type { Editor } from "@/features/protractor/hooks/use-editor";
 import { colors, space } from "@/theme/tokens";
 import { TopDownControls } from "./top-down-controls";
 
+/** The controls under the V: the reading, the fix, sharing and the label. */
 export function EditorPanel({ editor }: { readonly editor: Editor }) {
   const { t } = useTranslation(["protractor", "common", "sharing"]);
-  const { draft, reading, outgoing } = editor;
-  if (editor.marking) return <TopDownControls editing={editor} />;
+  const { state, dispatch, reading, outgoing, warning } = editor;
+  const { draft } = state;
 
   return (
     <>
       <View style={styles.readingRow}>
         <View testID="reading" aria-live="polite" style={styles.reading}>
           {reading ? (
-            <AppText variant="figure" style={styles.figure}>
+            <AppText
+              variant="figure"
+              color={warning ? colors.caution : colors.text}
+              style={styles.figure}
+            >
               {reading.text}
             </AppText>
           ) : (
@@ -35,17 +40,12 @@ export function EditorPanel({ editor }: { readonly editor: Editor }) {
           label={t("flip")}
           look="outlined"
           icon={RotateCcw}
-          onPress={() => editor.change({ reflex: !draft.reflex })}
+          onPress={() =>
+            dispatch({ type: "edit", change: { reflex: !draft.reflex } })
+          }
         />
       </View>
-      <TopDownControls editing={editor} />
-      <TextField
-        label={t("label.name")}
-        placeholder={t("label.example")}
-        value={draft.label}
-        limit={LABEL_LIMIT}
-        onChange={(label) => editor.change({ label })}
-      />
+      <TopDownControls editor={editor} />
       <View style={styles.pair}>
         <Button
           label={t(outgoing.saved ? "sharing:saved" : "sharing:saveToGallery")}
@@ -54,7 +54,7 @@ export function EditorPanel({ editor }: { readonly editor: Editor }) {
           busy={outgoing.busy === "save"}
           disabled={!reading}
           onPress={outgoing.save}
-          style={styles.half}
+          style={styles.save}
         />
         <Button
           label={t("common:share")}
@@ -63,9 +63,15 @@ export function EditorPanel({ editor }: { readonly editor: Editor }) {
           busy={outgoing.busy === "share"}
           disabled={!reading}
           onPress={outgoing.share}
-          style={styles.half}
         />
       </View>
+      <TextField
+        label={t("label.name")}
+        placeholder={t("label.example")}
+        value={draft.label}
+        limit={LABEL_LIMIT}
+        onChange={(label) => dispatch({ type: "edit", change: { label } })}
+      />
     </>
   );
 }
@@ -74,6 +80,6 @@ const styles = StyleSheet.create({
   readingRow: { flexDirection: "row", alignItems: "center", gap: space.md },
   reading: { flex: 1 },
   figure: { fontSize: 44, lineHeight: 52 },
-  pair: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  half: { flexGrow: 1, maxWidth: "100%" },
+  pair: { flexDirection: "row", gap: space.sm },
+  save: { flex: 1 },
 });

@@ -1,44 +1,54 @@
 import { useTranslation } from "react-i18next";
+import { isConvex } from "@/features/protractor/domain/rectification";
 import { VEE_POINTS } from "@/features/protractor/domain/vee";
 import {
   outlineShapes,
   veeShapes,
-  type Easel,
+  type DrawTarget,
 } from "@/features/protractor/domain/vee-shapes";
 import type { Editor } from "@/features/protractor/hooks/use-editor";
-import { Stage, type MovableSpot } from "./stage";
+import { Stage, type ControlPoint } from "./stage";
 
 interface EditorStageProps {
   readonly jpeg: Uint8Array;
   readonly editor: Editor;
 }
 
-const MARKS = { vertex: undefined, armA: "A", armB: "B" };
+const LETTERS = { vertex: undefined, armA: "A", armB: "B" };
 
-/** The V, or the four corners while she places them. */
+/** The stage with the V, or with the four corners during their step. */
 export function EditorStage({ jpeg, editor }: EditorStageProps) {
   const { t } = useTranslation("protractor");
-  const { draft, reading, marking, picture } = editor;
+  const { state, dispatch, reading } = editor;
+  const { photo, draft, view } = state;
+  const form = state.step.kind === "corners" ? state.cornerForm : null;
 
-  const spots: MovableSpot[] = marking
-    ? marking.corners.map((spot, index) => ({
+  const controlPoints: ControlPoint[] = form
+    ? form.corners.map((point, index) => ({
         name: t("handle.corner", { number: index + 1 }),
-        spot,
-        onMove: (to) => editor.moveCorner(index, to),
+        point,
+        onMove: (to) => dispatch({ type: "moveCorner", index, to }),
       }))
     : VEE_POINTS.map((key) => ({
         name: t(`handle.${key}`),
-        mark: MARKS[key],
-        spot: draft[key],
-        onMove: (to) => editor.change({ [key]: to }),
+        letter: LETTERS[key],
+        point: draft[key],
+        onMove: (to) => dispatch({ type: "edit", change: { [key]: to } }),
       }));
 
-  const shapesOn = (easel: Easel) =>
-    marking
-      ? outlineShapes(marking.corners, editor.canStraighten, easel)
-      : veeShapes(draft, reading, easel);
+  function shapesFor(target: DrawTarget) {
+    if (!form) return veeShapes(draft, reading, target);
+    const valid = isConvex(photo, form.corners);
+    const sideNames = form.shape === "rectangle" ? ["1", "2"] : [];
+    return outlineShapes(form.corners, { valid, sideNames }, target);
+  }
 
   return (
-    <Stage jpeg={jpeg} picture={picture} shapesOn={shapesOn} spots={spots} />
+    <Stage
+      jpeg={jpeg}
+      view={view}
+      shapesFor={shapesFor}
+      controlPoints={controlPoints}
+    />
   );
 }

@@ -1,19 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { AppText } from "@/components/app-text";
 import { useArrowKeys } from "@/core/device/mouse-and-keys";
 import type { Point } from "@/core/geometry/point";
-import { useGrip } from "@/features/protractor/hooks/use-grip";
+import type { DraggableHandle } from "@/features/protractor/hooks/use-handle-drag";
 import { colors, radii, sizes } from "@/theme/tokens";
 
-interface HandleProps {
+interface HandleProps extends DraggableHandle {
   readonly name: string;
-  /** A letter to know it by. */
-  readonly mark?: string;
-  /** Its middle, on the stage. */
-  readonly at: Point;
-  readonly onMove: (to: Point) => void;
+  readonly letter?: string;
+  /** Zoomed out of sight, so it must not take the focus. */
+  readonly offStage: boolean;
 }
 
 const NUDGES = [
@@ -23,13 +20,14 @@ const NUDGES = [
   { name: "down", x: 0, y: 4 },
 ] as const;
 
-/** A hollow ring, so that the point under it stays in sight. */
-export function Handle({ name, mark, at, onMove }: HandleProps) {
+/**
+ * A hollow ring, so that the point under it stays in sight. It takes arrow keys
+ * and screen-reader actions; the stage's own gesture drags it.
+ */
+export function Handle({ name, letter, at, offStage, moveTo }: HandleProps) {
   const { t } = useTranslation("protractor");
-  const nudge = (step: Point) => onMove({ x: at.x + step.x, y: at.y + step.y });
+  const nudge = (step: Point) => moveTo({ x: at.x + step.x, y: at.y + step.y });
   const keysRef = useArrowKeys(nudge);
-  const { held, panConfig } = useGrip(name, at, onMove);
-  const pan = usePanGesture(panConfig);
 
   function onAction({ nativeEvent }: AccessibilityActionEvent) {
     const step = NUDGES.find((known) => known.name === nativeEvent.actionName);
@@ -38,53 +36,43 @@ export function Handle({ name, mark, at, onMove }: HandleProps) {
 
   return (
     <View
+      ref={keysRef}
+      accessible
+      role="button"
+      tabIndex={offStage ? -1 : 0}
+      aria-hidden={offStage}
+      aria-label={name}
+      accessibilityActions={NUDGES.map((step) => ({
+        name: step.name,
+        label: t(`nudge.${step.name}`),
+      }))}
+      onAccessibilityAction={onAction}
       style={[
-        styles.place,
+        styles.target,
         { left: at.x - sizes.touch / 2, top: at.y - sizes.touch / 2 },
       ]}
     >
-      <GestureDetector gesture={pan}>
-        {/* In a browser, a gesture on the button itself would lose a fast mouse. */}
-        <View collapsable={false} style={held && styles.held}>
-          <View
-            ref={keysRef}
-            accessible
-            role="button"
-            tabIndex={0}
-            aria-label={name}
-            accessibilityActions={NUDGES.map((step) => ({
-              name: step.name,
-              label: t(`nudge.${step.name}`),
-            }))}
-            onAccessibilityAction={onAction}
-            style={styles.target}
-          >
-            <View style={styles.edge}>
-              <View style={styles.ring} />
-            </View>
-            {mark ? (
-              <AppText
-                variant="label"
-                color={colors.onRoom}
-                allowFontScaling={false}
-                centered
-                style={styles.mark}
-              >
-                {mark}
-              </AppText>
-            ) : null}
-          </View>
-        </View>
-      </GestureDetector>
+      <View style={styles.edge}>
+        <View style={styles.ring} />
+      </View>
+      {letter ? (
+        <AppText
+          variant="label"
+          color={colors.onRoom}
+          allowFontScaling={false}
+          centered
+          style={styles.letter}
+        >
+          {letter}
+        </AppText>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: "absolute" },
-  // In a browser, each move across the view's edge is dropped, so it has none near.
-  held: { margin: -2000, padding: 2000 },
   target: {
+    position: "absolute",
     width: sizes.touch,
     height: sizes.touch,
     alignItems: "center",
@@ -103,7 +91,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.onRoom,
   },
-  mark: {
+  letter: {
     position: "absolute",
     top: -4,
     right: -4,

@@ -2,110 +2,123 @@ import { ClipOp, type SkCanvas } from "@shopify/react-native-skia";
 import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+} from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 import { Drawing } from "@/components/drawing";
 import { useSize } from "@/components/use-size";
 import {
-  inTurn,
+  compose,
   mapPoint,
   scaling,
-  shifting,
+  translation,
 } from "@/core/geometry/homography";
 import { distance, type Point, type Size } from "@/core/geometry/point";
 import { paintWithSkia } from "@/core/overlay/paint-skia";
 import type { Shape } from "@/core/overlay/shapes";
 import { paintPhoto } from "@/features/protractor/data/paint-photo";
 import {
-  spotAt,
-  within,
-  type Picture,
-} from "@/features/protractor/domain/picture";
-import type { Easel } from "@/features/protractor/domain/vee-shapes";
+  clampToSize,
+  photoPointAt,
+  type PhotoView,
+} from "@/features/protractor/domain/photo-view";
+import type { DrawTarget } from "@/features/protractor/domain/vee-shapes";
+import { useHandleDrag } from "@/features/protractor/hooks/use-handle-drag";
 import { usePhotoImage } from "@/features/protractor/hooks/use-photo-image";
 import { useZoom } from "@/features/protractor/hooks/use-zoom";
 import { colors, sizes } from "@/theme/tokens";
 import { Handle } from "./handle";
 
-export interface MovableSpot {
+/** A point with a handle, in normalized photo coordinates. */
+export interface ControlPoint {
   readonly name: string;
-  readonly mark?: string;
-  readonly spot: Point;
-  readonly onMove: (spot: Point) => void;
+  readonly letter?: string;
+  readonly point: Point;
+  readonly onMove: (to: Point) => void;
 }
 
 interface StageProps {
   readonly jpeg: Uint8Array;
-  readonly picture: Picture;
-  readonly shapesOn: (easel: Easel) => readonly Shape[];
-  readonly spots: readonly MovableSpot[];
+  readonly view: PhotoView;
+  readonly shapesFor: (target: DrawTarget) => readonly Shape[];
+  readonly controlPoints: readonly ControlPoint[];
 }
 
 /** Lines and text keep their size on screen at any zoom. */
 const UNIT = 3.4;
 
 function SizedStage(props: StageProps & { readonly size: Size }) {
-  const { jpeg, picture, shapesOn, spots, size } = props;
+  const { jpeg, view, shapesFor, controlPoints, size } = props;
   const { t } = useTranslation("protractor");
   const image = usePhotoImage(jpeg);
-  const { placement, gesture, wheelRef } = useZoom(
-    useMemo(() => ({ picture: picture.size, stage: size }), [picture, size]),
-  );
+  const isDragging = useSharedValue(false);
+  const { placement, pinch, pan, wheelRef } = useZoom(view, size, isDragging);
   const { x, y, scale } = placement;
-  const fromSpot = useMemo(
-    () => inTurn(picture.fromSpot, scaling(scale), shifting(x, y)),
-    [picture, x, y, scale],
+  const toPixels = useMemo(
+    () => compose(view.toPixels, scaling(scale), translation(x, y)),
+    [view, x, y, scale],
   );
 
   const drawPhoto = useCallback(
     (canvas: SkCanvas) => {
       canvas.clipRect(placement, ClipOp.Intersect, false);
-      if (image) paintPhoto(canvas, image, fromSpot);
+      if (image) paintPhoto(canvas, image, toPixels);
     },
-    [image, placement, fromSpot],
+    [image, placement, toPixels],
   );
   const drawShapes = useCallback(
     (canvas: SkCanvas) =>
-      paintWithSkia(canvas, shapesOn({ size, fromSpot, unit: UNIT })),
-    [shapesOn, size, fromSpot],
+      paintWithSkia(canvas, shapesFor({ size, toPixels, unit: UNIT })),
+    [shapesFor, size, toPixels],
   );
 
-  function move({ onMove }: MovableSpot, to: Point) {
-    const onStage = within(to, size);
-    const spot = spotAt(picture, {
-      x: (onStage.x - x) / scale,
-      y: (onStage.y - y) / scale,
-    });
-    if (spot) onMove(spot);
-  }
+  const handles = controlPoints.map(({ name, letter, point, onMove }) => {
+    const at = mapPoint(toPixels, point);
+    const offStage = distance(at, clampToSize(at, size)) > sizes.touch / 2;
+    function moveTo(to: Point) {
+      const onStage = clampToSize(to, size);
+      const moved = photoPointAt(view, {
+        x: (onStage.x - x) / scale,
+        y: (onStage.y - y) / scale,
+      });
+      if (moved) onMove(moved);
+    }
+    return { name, letter, at, offStage, moveTo };
+  });
+
+  const gesture = useSimultaneousGestures(
+    usePinchGesture(pinch),
+    usePanGesture(pan),
+    usePanGesture(useHandleDrag(handles, isDragging)),
+  );
 
   return (
     <View ref={wheelRef} style={styles.fill}>
       <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={t("photo")} style={styles.fill}>
-          <Drawing draw={drawPhoto} />
-          <Drawing draw={drawShapes} />
+        <View collapsable={false} style={styles.fill}>
+          <View
+            accessible
+            role="img"
+            aria-label={t("photo")}
+            style={styles.fill}
+          >
+            <Drawing draw={drawPhoto} />
+            <Drawing draw={drawShapes} />
+          </View>
+          {handles.map((handle) => (
+            <Handle key={handle.name} {...handle} />
+          ))}
         </View>
       </GestureDetector>
-      {spots.map((movable) => {
-        const at = mapPoint(fromSpot, movable.spot);
-        // One that was zoomed out of sight must not take the focus.
-        if (distance(at, within(at, size)) > sizes.touch / 2) return null;
-        const { name, mark } = movable;
-        return (
-          <Handle
-            key={name}
-            name={name}
-            mark={mark}
-            at={at}
-            onMove={(to) => move(movable, to)}
-          />
-        );
-      })}
     </View>
   );
 }
 
-/** The zoomable picture, what is drawn on it, and the handles. Fills its parent. */
+/** The zoomable photo, what is drawn on it, and the handles. Fills its parent. */
 export function Stage(props: StageProps) {
   const [size, onLayout] = useSize();
   return (

@@ -1,63 +1,40 @@
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/app-text";
+import { View } from "react-native";
+import { AlertText } from "@/components/alert-text";
 import { Button } from "@/components/button";
 import { SwitchRow } from "@/components/switch-row";
-import type { DraftEditing } from "@/features/protractor/hooks/use-draft";
+import type { Editor } from "@/features/protractor/hooks/use-editor";
 import { colors } from "@/theme/tokens";
 
-interface TopDownControlsProps {
-  readonly editing: DraftEditing;
-}
-
-export function TopDownControls({ editing }: TopDownControlsProps) {
+/** The top-down switch, what it did or why it is unreliable, and the way to the corners. */
+export function TopDownControls({ editor }: { readonly editor: Editor }) {
   const { t } = useTranslation("protractor");
-  const { marking, tooSteep, lensKnown, draft } = editing;
-  const method = draft.topDownMethod;
-  const steep = method === "tilt" && tooSteep;
-
-  const toggle = (
-    <SwitchRow
-      label={t("topDown.label")}
-      detail={marking ? undefined : t(`topDown.${method}`)}
-      value={editing.topDown}
-      onChange={editing.setTopDown}
-    />
-  );
-
-  if (marking) {
-    return (
-      <>
-        {toggle}
-        {editing.canStraighten ? (
-          <AppText color={colors.secondText}>{t("corners.hint")}</AppText>
-        ) : (
-          <AppText role="alert" variant="strong" color={colors.danger}>
-            {t("corners.notConvex")}
-          </AppText>
-        )}
-        <SwitchRow
-          label={t("corners.square")}
-          detail={lensKnown ? undefined : t("corners.lensUnknown")}
-          value={marking.square}
-          onChange={editing.setSquare}
-        />
-      </>
-    );
-  }
+  const { state, dispatch } = editor;
+  const { topDownMethod, corners } = state.draft;
+  const isOn = topDownMethod !== "none";
+  const veeOffFloor = state.step.kind === "vee" && state.step.veeOffFloor;
+  const warning = veeOffFloor ? "veeOffFloor" : editor.warning;
 
   return (
     <>
-      {toggle}
-      {steep && (
-        <AppText role="alert" variant="strong" color={colors.caution}>
-          {t("topDown.tooSteep")}
-        </AppText>
-      )}
-      {(steep || method === "fourPoint") && (
+      <View>
+        <SwitchRow
+          label={t("topDown.label")}
+          detail={warning ? undefined : t(`topDown.${topDownMethod}`)}
+          value={isOn}
+          onChange={(on) => dispatch({ type: "switchFix", on })}
+        />
+        {warning && (
+          <AlertText variant="label" color={colors.caution}>
+            {t(`topDown.${warning}`)}
+          </AlertText>
+        )}
+      </View>
+      {(isOn || veeOffFloor) && (
         <Button
-          label={t(steep ? "corners.useInstead" : "corners.move")}
+          label={t(corners ? "corners.move" : "corners.useInstead")}
           look="outlined"
-          onPress={editing.markCorners}
+          onPress={() => dispatch({ type: "openCorners" })}
         />
       )}
     </>

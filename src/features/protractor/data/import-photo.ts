@@ -1,28 +1,36 @@
 import { createReader } from "exifreader/core";
 import { avif, gif, heic, jpeg, png, tiff, webp } from "exifreader/formats";
-import { FocalLengthIn35mmFilm } from "exifreader/tags/exif";
-import { uprightJpeg } from "@/core/device/photo-decoder";
-import { withLongSide } from "@/core/geometry/fit";
+import {
+  DigitalZoomRatio,
+  FocalLengthIn35mmFilm,
+  PixelXDimension,
+  PixelYDimension,
+} from "exifreader/tags/exif";
+import { toUprightJpeg } from "@/core/device/photo-decoder";
 import type { Size } from "@/core/geometry/point";
 import type { Tilt } from "@/core/geometry/tilt";
-import type { Photo } from "@/features/protractor/domain/draft";
+import { logError } from "@/core/log/error-log";
+import { detectCropping } from "@/features/protractor/domain/crop-detection";
+import type { Photo } from "@/features/protractor/domain/photo";
 import {
   formatOf,
-  isCutShort,
+  isTruncated,
   type PhotoFormat,
 } from "@/features/protractor/domain/photo-format";
 
-export const PHOTO_LIMITS = { megabytes: 100, megapixels: 120 } as const;
+export type PhotoSource =
+  | { readonly kind: "gallery" }
+  | { readonly kind: "camera"; readonly tilt: Tilt | null };
 
-const LONG_SIDE_PX = 2048;
-
-export type Imported =
+export type ImportResult =
   | { readonly kind: "photo"; readonly photo: Photo }
   | { readonly kind: "tooLarge" | "notPhoto" | "damaged" | "unreadable" }
   | { readonly kind: "unsupported"; readonly format: PhotoFormat };
 
-/** Every device reads these, so one that fails is damaged. */
-const ALWAYS_READ: readonly PhotoFormat[] = [
+const LONG_SIDE_PX = 2048;
+
+/** Every device decodes these, so a file that fails is damaged. */
+const UNIVERSAL_FORMATS: readonly PhotoFormat[] = [
   "JPEG",
   "PNG",
   "WebP",
@@ -32,50 +40,76 @@ const ALWAYS_READ: readonly PhotoFormat[] = [
 
 const reader = createReader({
   formats: [jpeg, png, webp, gif, heic, avif, tiff],
-  tags: [FocalLengthIn35mmFilm],
+  tags: [
+    DigitalZoomRatio,
+    FocalLengthIn35mmFilm,
+    PixelXDimension,
+    PixelYDimension,
+  ],
 });
 
-/** What the file says of itself. Broken metadata must not cost a sound picture. */
-async function factsOf(bytes: Uint8Array) {
-  const tags = await reader.load(bytes).catch(() => null);
-  const headers = [tags?.file, tags?.png, tags?.gif];
-  const pixels = headers.map(
-    (header) =>
-      Number(header?.["Image Width"]?.value ?? 0) *
-      Number(header?.["Image Height"]?.value ?? 0),
-  );
-  const focal = tags?.exif?.FocalLengthIn35mmFilm?.value;
-  return {
-    megapixels: Math.max(...pixels) / 1e6,
-    // Zero is EXIF's word for "unknown".
-    focal35Mm: typeof focal === "number" && focal >= 1 ? focal : null,
-  };
+type Tag = { readonly value: unknown } | undefined;
+
+function sizeFromTags(widthTag: Tag, heightTag: Tag): Size | null {
+  const [width, height] = [Number(widthTag?.value), Number(heightTag?.value)];
+  return width > 0 && height > 0 ? { width, height } : null;
 }
 
-/** Checks the limit again, for the formats whose header `factsOf` cannot read. */
-function workingSize(size: Size): Size | null {
-  const { width, height } = size;
-  if ((width * height) / 1e6 > PHOTO_LIMITS.megapixels) return null;
-  return withLongSide(size, Math.min(LONG_SIDE_PX, Math.max(width, height)));
+/** Broken metadata is treated as absent, so that the picture still opens. */
+async function readMetadata(bytes: Uint8Array) {
+  const tags = await reader.load(bytes).catch((error: unknown) => {
+    logError("protractor.readMetadata", error);
+    return null;
+  });
+  const exif = tags?.exif;
+  const headerSizes = [tags?.file, tags?.png, tags?.gif].map((header) =>
+    sizeFromTags(header?.["Image Width"], header?.["Image Height"]),
+  );
+  const focal = exif?.FocalLengthIn35mmFilm?.value;
+  const zoom: unknown = exif?.DigitalZoomRatio?.value;
+  return {
+    headerSize: headerSizes.find((size) => size !== null) ?? null,
+    exifSize: sizeFromTags(exif?.PixelXDimension, exif?.PixelYDimension),
+    // An EXIF rational: numerator and denominator.
+    digitalZoom: Array.isArray(zoom) ? Number(zoom[0]) / Number(zoom[1]) : 1,
+    // In EXIF, zero means unknown.
+    focal35Mm: typeof focal === "number" && focal >= 1 ? focal : null,
+  };
 }
 
 /** Makes the app's own copy of a picked or just taken photo, or says why not. */
 export async function importPhoto(
   bytes: Uint8Array,
-  tilt: Tilt | null,
-): Promise<Imported> {
+  source: PhotoSource,
+): Promise<ImportResult> {
   const format = formatOf(bytes);
   if (!format) return { kind: "notPhoto" };
-  const { megapixels, focal35Mm } = await factsOf(bytes);
-  if (megapixels > PHOTO_LIMITS.megapixels) return { kind: "tooLarge" };
-  if (isCutShort(bytes, format)) return { kind: "damaged" };
+  if (isTruncated(bytes, format)) return { kind: "damaged" };
+  const { headerSize, exifSize, digitalZoom, focal35Mm } =
+    await readMetadata(bytes);
 
-  const upright = await uprightJpeg(bytes, workingSize);
-  if (upright === "refused") return { kind: "tooLarge" };
-  if (upright !== "undecodable") {
-    return { kind: "photo", photo: { ...upright, focal35Mm, tilt } };
+  const file = { bytes, headerSize, isJpeg: format === "JPEG" };
+  const decoded = await toUprightJpeg(file, LONG_SIDE_PX);
+  if (decoded === "tooLarge") return { kind: "tooLarge" };
+  if (decoded === "undecodable") {
+    return UNIVERSAL_FORMATS.includes(format)
+      ? { kind: "damaged" }
+      : { kind: "unsupported", format };
   }
-  return ALWAYS_READ.includes(format)
-    ? { kind: "damaged" }
-    : { kind: "unsupported", format };
+
+  const cropping =
+    source.kind === "camera"
+      ? "uncropped"
+      : detectCropping(headerSize ?? decoded.decodedSize, {
+          size: exifSize,
+          digitalZoom,
+        });
+  const photo = {
+    jpeg: decoded.jpeg,
+    size: decoded.size,
+    focal35Mm: cropping === "cropped" ? null : focal35Mm,
+    uncropped: cropping === "uncropped",
+    tilt: source.kind === "camera" ? source.tilt : null,
+  };
+  return { kind: "photo", photo };
 }

@@ -1,63 +1,79 @@
+import { MAX_MEGAPIXELS } from "@/core/device/photo-decoder/size-limits";
 import { pickPhoto } from "@/core/device/photo-picker";
 import type { Tilt } from "@/core/geometry/tilt";
+import { logError } from "@/core/log/error-log";
 import { confirm } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
 import { localTimestamp, newId } from "@/core/records/fields";
 import type { ManualMeasurement } from "@/core/records/measurements";
-import { draftOf, openingDraft } from "@/features/protractor/domain/draft";
-import { useSubject } from "@/features/protractor/store/subject";
+import { draftOf, initialDraft } from "@/features/protractor/domain/draft";
+import { useEditorInput } from "@/features/protractor/store/editor-input";
 import { i18n } from "@/i18n/i18n";
-import { importPhoto, PHOTO_LIMITS, type Imported } from "./import-photo";
-import { deleteMeasurement, photoOf } from "./saved-measurements";
+import {
+  importPhoto,
+  type ImportResult,
+  type PhotoSource,
+} from "./import-photo";
+import { deleteMeasurement, loadPhoto } from "./saved-measurements";
 
-// Each gives true once the editor has its subject, and otherwise has said why not.
+// Each opener resolves to true once the editor's input is set. Otherwise the user
+// has cancelled, or has been told why not.
 
-async function begin(
-  origin: "camera" | "gallery",
-  importing: Promise<Imported | null>,
+const MAX_MEGABYTES = 100;
+
+async function openImported(
+  origin: PhotoSource["kind"],
+  importing: Promise<ImportResult | null>,
 ): Promise<boolean> {
-  const imported = await importing.catch((): Imported => ({
-    kind: "unreadable",
-  }));
-  if (!imported) return false;
-  if (imported.kind !== "photo") {
-    const key = `protractor:refused.${imported.kind}` as const;
-    const format = imported.kind === "unsupported" ? imported.format : "";
-    notify({ tone: "problem", text: i18n.t(key, { ...PHOTO_LIMITS, format }) });
+  const result = await importing.catch((error: unknown): ImportResult => {
+    logError("protractor.importPhoto", error);
+    return { kind: "unreadable" };
+  });
+  if (!result) return false;
+  if (result.kind !== "photo") {
+    const text = i18n.t(`protractor:refused.${result.kind}`, {
+      megapixels: MAX_MEGAPIXELS,
+      megabytes: MAX_MEGABYTES,
+      format: result.kind === "unsupported" ? result.format : "",
+    });
+    notify({ tone: "problem", text });
     return false;
   }
-  const { photo } = imported;
-  const opening = openingDraft(photo);
-  useSubject.setState(
-    { id: newId(), createdAt: localTimestamp(), photo, opening, origin },
+  const { photo } = result;
+  const initial = initialDraft(photo.size);
+  useEditorInput.setState(
+    { id: newId(), createdAt: localTimestamp(), photo, initial, origin },
     true,
   );
   return true;
 }
 
-async function fromGallery(): Promise<Imported | null> {
-  const picked = await pickPhoto(PHOTO_LIMITS.megabytes * 1e6);
+async function importFromGallery(): Promise<ImportResult | null> {
+  const picked = await pickPhoto(MAX_MEGABYTES * 1e6);
   if (picked.kind === "cancelled") return null;
-  return picked.kind === "picked" ? importPhoto(picked.bytes, null) : picked;
+  return picked.kind === "picked"
+    ? importPhoto(picked.bytes, { kind: "gallery" })
+    : picked;
 }
 
-export const openFromGallery = () => begin("gallery", fromGallery());
+export const openFromGallery = () =>
+  openImported("gallery", importFromGallery());
 
 export const openFromCamera = (jpeg: Uint8Array, tilt: Tilt | null) =>
-  begin("camera", importPhoto(jpeg, tilt));
+  openImported("camera", importPhoto(jpeg, { kind: "camera", tilt }));
 
 export async function openSaved(saved: ManualMeasurement): Promise<boolean> {
   const { id, createdAt } = saved;
-  const photo = await photoOf(saved);
+  const photo = await loadPhoto(saved);
   if (photo) {
-    const opening = draftOf(saved);
-    useSubject.setState(
-      { id, createdAt, photo, opening, origin: "list" },
+    const initial = draftOf(saved);
+    useEditorInput.setState(
+      { id, createdAt, photo, initial, origin: "list" },
       true,
     );
     return true;
   }
-  // The editor holds the only Delete button, and it cannot open.
+  // Delete is otherwise only in the editor, which cannot open without the photo.
   const agreed = await confirm({
     title: i18n.t("protractor:lost.title"),
     body: i18n.t("protractor:lost.body"),

@@ -5,12 +5,12 @@ import {
   type SkCanvas,
   type SkImage,
 } from "@shopify/react-native-skia";
-import { inTurn, scaling, type Homography } from "@/core/geometry/homography";
+import { compose, scaling, type Homography } from "@/core/geometry/homography";
 import { decodeImage } from "@/core/overlay/decode-image";
 import { paintWithSkia } from "@/core/overlay/paint-skia";
 import { renderJpeg } from "@/core/overlay/render-jpeg";
-import type { Photo } from "@/features/protractor/domain/draft";
-import type { Picture } from "@/features/protractor/domain/picture";
+import type { Photo } from "@/features/protractor/domain/photo";
+import type { PhotoView } from "@/features/protractor/domain/photo-view";
 import type { Vee } from "@/features/protractor/domain/vee";
 import {
   veeShapes,
@@ -18,34 +18,34 @@ import {
 } from "@/features/protractor/domain/vee-shapes";
 import { colors } from "@/theme/tokens";
 
-/** The mapping warps the photo as it is drawn, so no straightened copy is made. */
+/** Skia warps the photo by the homography as it draws, so no rectified copy is made. */
 export function paintPhoto(
   canvas: SkCanvas,
   image: SkImage,
-  fromSpot: Homography,
+  toPixels: Homography,
 ): void {
-  const toSpot = scaling(1 / image.width(), 1 / image.height());
+  const normalize = scaling(1 / image.width(), 1 / image.height());
   canvas.save();
-  canvas.concat([...inTurn(toSpot, fromSpot)]);
+  canvas.concat([...compose(normalize, toPixels)]);
   canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
   canvas.restore();
 }
 
-/** The picture as measured, with the V and its angle burned in. */
+/** The view as a JPEG, with the V and its angle burned in. */
 export function renderMeasured(
   photo: Photo,
-  picture: Picture,
+  view: PhotoView,
   vee: Vee,
   reading: Reading,
 ): Uint8Array {
   const image = decodeImage(photo.jpeg);
   if (!image) throw new Error("The photo could not be decoded");
-  const unit = Math.min(picture.size.width, picture.size.height) / 100;
+  const unit = Math.min(view.size.width, view.size.height) / 100;
   try {
-    return renderJpeg(picture.size, (canvas) => {
+    return renderJpeg(view.size, (canvas) => {
       canvas.clear(Skia.Color(colors.viewfinder));
-      paintPhoto(canvas, image, picture.fromSpot);
-      paintWithSkia(canvas, veeShapes(vee, reading, { ...picture, unit }));
+      paintPhoto(canvas, image, view.toPixels);
+      paintWithSkia(canvas, veeShapes(vee, reading, { ...view, unit }));
     });
   } finally {
     image.dispose();

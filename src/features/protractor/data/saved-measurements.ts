@@ -1,5 +1,7 @@
 import { files } from "@/core/device/files";
+import { logError } from "@/core/log/error-log";
 import { decodeImage } from "@/core/overlay/decode-image";
+import { reportWriteFailure } from "@/core/records/disk-space";
 import {
   measurements,
   newRenderPathOf,
@@ -11,24 +13,44 @@ import {
   removeFilesOf,
   shareFolderOf,
 } from "@/core/records/record-files";
-import type { Draft, Photo } from "@/features/protractor/domain/draft";
-import type { Subject } from "@/features/protractor/store/subject";
+import type { Draft } from "@/features/protractor/domain/draft";
+import type { Photo } from "@/features/protractor/domain/photo";
+import type { EditorInput } from "@/features/protractor/store/editor-input";
+
+// Loads, stores and deletes a measurement together with its two image files.
+
+export interface MeasurementResult {
+  readonly angleDeg: number;
+  readonly approximate: boolean;
+  /** A JPEG with the V and the angle drawn in. */
+  readonly render: Uint8Array;
+}
 
 /** Null when its file is missing or damaged. */
-export async function photoOf(saved: ManualMeasurement): Promise<Photo | null> {
-  const jpeg = await files.read(saved.sourcePath).catch(() => null);
+export async function loadPhoto(
+  saved: ManualMeasurement,
+): Promise<Photo | null> {
+  const jpeg = await files.read(saved.sourcePath).catch((error: unknown) => {
+    logError("protractor.loadPhoto", error);
+    return null;
+  });
   const image = jpeg && decodeImage(jpeg);
   if (!image) return null;
   const size = { width: image.width(), height: image.height() };
   image.dispose();
-  const { focal35Mm, tiltPitchDeg: pitchDeg, tiltRollDeg: rollDeg } = saved;
-  const tilted = pitchDeg !== null && rollDeg !== null;
-  return { jpeg, size, focal35Mm, tilt: tilted ? { pitchDeg, rollDeg } : null };
+  const { focal35Mm, uncropped } = saved;
+  const { tiltPitchDeg: pitchDeg, tiltRollDeg: rollDeg } = saved;
+  const tilt =
+    pitchDeg !== null && rollDeg !== null ? { pitchDeg, rollDeg } : null;
+  return { jpeg, size, focal35Mm, uncropped, tilt };
 }
 
-/** By listing them, as a save that was cut short may have left one over. */
+/** Lists the folder, because an interrupted save may have left an extra render. */
 async function removeRenders(id: string, keep?: string): Promise<void> {
-  const names = await files.list("renders").catch(() => []);
+  const names = await files.list("renders").catch((error: unknown) => {
+    logError("protractor.listRenders", error);
+    return [];
+  });
   const paths = names
     .filter((name) => ownerOf(name) === id)
     .map((name) => `renders/${name}`);
@@ -39,46 +61,52 @@ async function removeRenders(id: string, keep?: string): Promise<void> {
 }
 
 /**
- * Files first, then the record, so that the list never shows a measurement
- * without its pictures. Rejects when a file cannot be written, and gives false
- * when the record is held in memory only.
+ * Writes the files before the record, so that the list never shows a measurement
+ * without its pictures. A failure is reported, changes nothing and gives false.
  */
 export async function storeMeasurement(
-  { id, createdAt, photo }: Subject,
+  { id, createdAt, photo }: EditorInput,
   draft: Draft,
-  result: { readonly angleDeg: number; readonly render: Uint8Array },
+  { angleDeg, approximate, render }: MeasurementResult,
 ): Promise<boolean> {
   const earlier = measurements.find(id);
   const sourcePath = earlier?.sourcePath ?? photoPathOf(id);
   const renderedPath = newRenderPathOf(id);
-  try {
-    if (!earlier) await files.write(sourcePath, photo.jpeg);
-    await files.write(renderedPath, result.render);
-  } catch (error) {
-    await removeFilesOf(id, [renderedPath, earlier ? null : sourcePath]);
-    throw error;
-  }
-
-  const stored = measurements.put({
+  const record: ManualMeasurement = {
     ...draft,
     id,
     createdAt,
     sourcePath,
     renderedPath,
-    angleDeg: result.angleDeg,
+    angleDeg,
+    approximate,
     topDown: draft.topDownMethod !== "none",
     tiltPitchDeg: photo.tilt?.pitchDeg ?? null,
     tiltRollDeg: photo.tilt?.rollDeg ?? null,
     focal35Mm: photo.focal35Mm,
+    uncropped: photo.uncropped,
     label: draft.label.trim(),
-  });
-  if (stored) await removeRenders(id, renderedPath);
-  return stored;
+  };
+  try {
+    if (!earlier) await files.write(sourcePath, photo.jpeg);
+    await files.write(renderedPath, render);
+    await measurements.commit({ put: [record] });
+  } catch (error) {
+    // Report first: a full disk is recognised only while the files fill it.
+    await reportWriteFailure("protractor.save", error);
+    await removeFilesOf(id, [renderedPath, earlier ? null : sourcePath]);
+    return false;
+  }
+  await removeRenders(id, renderedPath);
+  return true;
 }
 
-export async function deleteMeasurement(id: string): Promise<void> {
+/** False when the record could not be removed, which the store has reported. */
+export async function deleteMeasurement(id: string): Promise<boolean> {
   const saved = measurements.find(id);
-  if (!saved || !measurements.remove(id)) return;
+  if (!saved) return true;
+  if (!(await measurements.remove(id))) return false;
   await removeFilesOf(id, [saved.sourcePath, shareFolderOf(id)]);
   await removeRenders(id);
+  return true;
 }

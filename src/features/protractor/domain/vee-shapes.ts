@@ -4,7 +4,12 @@ import {
   type Homography,
   type Quad,
 } from "@/core/geometry/homography";
-import { distance, type Point, type Size } from "@/core/geometry/point";
+import {
+  distance,
+  midpoint,
+  type Point,
+  type Size,
+} from "@/core/geometry/point";
 import {
   alongBisector,
   angleMark,
@@ -12,14 +17,16 @@ import {
   type Shape,
 } from "@/core/overlay/shapes";
 import { colors } from "@/theme/tokens";
-import { clockwise } from "./floor-plane";
+import { clockwise } from "./rectification";
 import { VEE_POINTS, type Vee } from "./vee";
 
+// The V and the corner outline, as overlay shapes.
+
 /** The screen or the exported picture. */
-export interface Easel {
+export interface DrawTarget {
   readonly size: Size;
-  readonly fromSpot: Homography;
-  /** Lines and text are sized in these. */
+  readonly toPixels: Homography;
+  /** In pixels. Line widths and font sizes are multiples of it. */
   readonly unit: number;
 }
 
@@ -47,9 +54,9 @@ const stroke = (
 export function veeShapes(
   vee: Vee,
   reading: Reading | null,
-  { size, fromSpot, unit }: Easel,
+  { size, toPixels, unit }: DrawTarget,
 ): Shape[] {
-  const [center, a, b] = VEE_POINTS.map((key) => mapPoint(fromSpot, vee[key]));
+  const [center, a, b] = VEE_POINTS.map((key) => mapPoint(toPixels, vee[key]));
   const color = reading ? colors.legLine : colors.greyLine;
   const arms = [a, b].map((end) => stroke(center, end, unit, color));
   if (!reading) return withEdges(arms, 0.25 * unit);
@@ -75,17 +82,24 @@ export function veeShapes(
   ];
 }
 
+/** `sideNames` label the first two sides, whose lengths the user can enter. */
 export function outlineShapes(
   corners: Quad,
-  usable: boolean,
-  { fromSpot, unit }: Easel,
+  style: { readonly valid: boolean; readonly sideNames: readonly string[] },
+  { size, toPixels, unit }: DrawTarget,
 ): Shape[] {
-  const points = clockwise(corners).map((spot) => mapPoint(fromSpot, spot));
-  const color = usable ? colors.arc : colors.roomDanger;
-  return withEdges(
-    points.map((from, index) =>
-      stroke(from, points[(index + 1) % 4], unit, color),
-    ),
-    0.25 * unit,
+  const points = clockwise(corners).map((at) => mapPoint(toPixels, at));
+  const color = style.valid ? colors.arc : colors.roomDanger;
+  const sides = points.map((from, index) =>
+    stroke(from, points[(index + 1) % 4], unit, color),
   );
+  const labels = style.sideNames.map((text, index): Shape => ({
+    kind: "label",
+    text,
+    center: midpoint(points[index], points[index + 1]),
+    within: size,
+    fontSize: 4 * unit,
+    color: colors.arc,
+  }));
+  return [...withEdges(sides, 0.25 * unit), ...labels];
 }

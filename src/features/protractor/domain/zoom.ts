@@ -1,7 +1,7 @@
 import { fitInside, type Placement } from "@/core/geometry/fit";
 import type { Point, Size } from "@/core/geometry/point";
 
-/** How a picture is shown, in terms that hold when the stage changes its size. */
+/** Zoom and pan, as ratios, so that they stay valid when the stage is resized. */
 export interface Zoom {
   /** 1 shows the whole picture. */
   readonly factor: number;
@@ -9,20 +9,20 @@ export interface Zoom {
   readonly middle: Point;
 }
 
-export interface Staging {
+export interface StageLayout {
   readonly picture: Size;
   readonly stage: Size;
 }
 
-export const WHOLE: Zoom = { factor: 1, middle: { x: 0.5, y: 0.5 } };
+export const FIT_TO_STAGE: Zoom = { factor: 1, middle: { x: 0.5, y: 0.5 } };
 
-const MOST = 12;
+const MAX_FACTOR = 12;
 /** Room for a handle at the picture's edge. */
 const MARGIN = 12;
 
-export function placementOf(zoom: Zoom, staging: Staging): Placement {
+export function placementOf(zoom: Zoom, layout: StageLayout): Placement {
   "worklet";
-  const { picture, stage } = staging;
+  const { picture, stage } = layout;
   const room = {
     width: Math.max(1, stage.width - 2 * MARGIN),
     height: Math.max(1, stage.height - 2 * MARGIN),
@@ -45,22 +45,22 @@ export function placementOf(zoom: Zoom, staging: Staging): Placement {
   };
 }
 
-/** Enlarges about `from`, and carries what lay there to `to`. Both are on the stage. */
-export function rezoomed(
+/** Zooms about `from`, then pans that point to `to`. Both are in stage pixels. */
+export function applyZoom(
   zoom: Zoom,
-  staging: Staging,
+  layout: StageLayout,
   change: { readonly by: number; readonly from: Point; readonly to: Point },
 ): Zoom {
   "worklet";
-  const { x, y, width, height } = placementOf(zoom, staging);
+  const { x, y, width, height } = placementOf(zoom, layout);
   const { by, from, to } = change;
-  const factor = Math.max(1, Math.min(zoom.factor * by, MOST));
+  const factor = Math.max(1, Math.min(zoom.factor * by, MAX_FACTOR));
   const growth = factor / zoom.factor;
   return {
     factor,
     middle: {
-      x: (from.x - x + (staging.stage.width / 2 - to.x) / growth) / width,
-      y: (from.y - y + (staging.stage.height / 2 - to.y) / growth) / height,
+      x: (from.x - x + (layout.stage.width / 2 - to.x) / growth) / width,
+      y: (from.y - y + (layout.stage.height / 2 - to.y) / growth) / height,
     },
   };
 }

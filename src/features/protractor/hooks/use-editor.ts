@@ -1,10 +1,11 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { files } from "@/core/device/files";
+import { useTask } from "@/core/hooks/use-task";
 import { confirm } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
-import { useAngleText } from "@/core/records/angle-text";
+import { reportWriteFailure } from "@/core/records/disk-space";
 import { removeFilesOf } from "@/core/records/record-files";
 import { anglePart } from "@/core/sharing/outgoing-file";
 import { useSaveAndShare } from "@/core/sharing/use-save-and-share";
@@ -12,31 +13,45 @@ import { renderMeasured } from "@/features/protractor/data/paint-photo";
 import {
   deleteMeasurement,
   storeMeasurement,
+  type MeasurementResult,
 } from "@/features/protractor/data/saved-measurements";
-import type { Subject } from "@/features/protractor/store/subject";
-import { useDraft } from "./use-draft";
-import { useTask } from "./use-task";
+import {
+  editorReducer,
+  initialEditorState,
+} from "@/features/protractor/domain/editor-state";
+import { fixWarning } from "@/features/protractor/domain/reliability";
+import { measureAngle } from "@/features/protractor/domain/vee";
+import type { EditorInput } from "@/features/protractor/store/editor-input";
+import { useReadingText } from "./use-reading-text";
 
 export type Editor = ReturnType<typeof useEditor>;
 
 /** Where the picture waits on its way to the gallery or the share sheet. */
 const exportPathOf = (id: string) => `scratch/${id}.jpg`;
 
-export function useEditor(subject: Subject) {
-  const { id, createdAt, photo, opening, origin } = subject;
-  const { t } = useTranslation(["protractor", "common", "storage"]);
+/** Drives the editor: its state, the reading, and saving, sharing and leaving. */
+export function useEditor(input: EditorInput) {
+  const { id, createdAt, photo, initial, origin } = input;
+  const { t } = useTranslation(["protractor", "common"]);
   const navigation = useNavigation();
-  const angleText = useAngleText();
-  const editing = useDraft(photo, opening);
-  const { draft, picture, degrees, marking } = editing;
+  const readingText = useReadingText();
+  const [state, dispatch] = useReducer(editorReducer, null, () =>
+    initialEditorState(photo, initial),
+  );
+  const { draft, view } = state;
+  const degrees = measureAngle(draft, view);
+  const warning = degrees === null ? null : fixWarning(photo, draft);
+  const approximate = warning !== null;
   const reading =
-    degrees === null ? null : { degrees, text: angleText(degrees) };
+    degrees === null
+      ? null
+      : { degrees, text: readingText(degrees, approximate) };
 
   const [busy, run] = useTask<"save" | "delete">();
   const [finished, setFinished] = useState(false);
 
-  const changed = JSON.stringify(draft) !== JSON.stringify(opening);
-  const unsaved = changed || marking !== null || origin === "camera";
+  const changed = JSON.stringify(draft) !== JSON.stringify(initial);
+  const unsaved = changed || state.cornerForm !== null || origin === "camera";
   usePreventRemove(unsaved && !finished, ({ data }) => {
     if (busy) return;
     void confirm({
@@ -51,13 +66,14 @@ export function useEditor(subject: Subject) {
   }, [finished, navigation]);
   useEffect(() => () => void removeFilesOf(id, [exportPathOf(id)]), [id]);
 
-  async function render() {
+  async function render(): Promise<MeasurementResult> {
     if (!reading) throw new Error("There is no reading to draw");
-    // Drawing holds this thread, so let the button show that it is busy first.
+    // Drawing blocks this thread, so let the button show that it is busy first.
     await new Promise((resolve) => setTimeout(resolve));
     return {
       angleDeg: reading.degrees,
-      render: renderMeasured(photo, picture, draft, reading),
+      approximate,
+      render: renderMeasured(photo, view, draft, reading),
     };
   }
 
@@ -78,12 +94,11 @@ export function useEditor(subject: Subject) {
 
   async function save() {
     try {
-      // The store has told her if the record could not be written.
-      if (!(await storeMeasurement(subject, draft, await render()))) return;
+      if (!(await storeMeasurement(input, draft, await render()))) return;
       notify({ tone: "good", text: t("saved") });
       setFinished(true);
-    } catch {
-      notify({ tone: "problem", text: t("storage:writeFailed") });
+    } catch (error) {
+      await reportWriteFailure("protractor.render", error);
     }
   }
 
@@ -94,13 +109,13 @@ export function useEditor(subject: Subject) {
       confirmLabel: t("common:delete"),
       destructive: true,
     });
-    if (!agreed) return;
-    await deleteMeasurement(id);
-    setFinished(true);
+    if (agreed && (await deleteMeasurement(id))) setFinished(true);
   }
 
   return {
-    ...editing,
+    state,
+    dispatch,
+    warning,
     reading,
     outgoing,
     saving: busy === "save",

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { askForTilt } from "@/core/device/tilt";
+import { useTask } from "@/core/hooks/use-task";
 import {
   measurements,
   type ManualMeasurement,
@@ -9,19 +10,19 @@ import {
   openFromGallery,
   openSaved,
 } from "@/features/protractor/data/open-photo";
-import { useTask } from "./use-task";
 
+/** Drives the Protractor tab: the saved list, and the three ways into the editor. */
 export function useProtractor() {
   const navigation = useNavigation();
   const [busy, run] = useTask<"camera" | "gallery" | "list">();
   const all = measurements.useAll();
 
-  async function edit(opening: Promise<boolean>) {
-    if (await opening) navigation.navigate("ProtractorEditor");
+  async function edit(opened: Promise<boolean>) {
+    if (await opened) navigation.navigate("ProtractorEditor");
   }
 
   return {
-    // They are kept in the order they were made.
+    // The store keeps them oldest first.
     newestFirst: useMemo(() => [...all].reverse(), [all]),
     choosing: busy === "gallery",
     take: () =>

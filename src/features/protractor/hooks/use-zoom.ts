@@ -1,39 +1,46 @@
 import { useEffect, useMemo, useState } from "react";
-import {
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-  type PanGestureConfig,
-  type PinchGestureConfig,
+import type {
+  PanGestureConfig,
+  PinchGestureConfig,
 } from "react-native-gesture-handler";
-import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
+import {
+  useAnimatedReaction,
+  useSharedValue,
+  type SharedValue,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useWheelZoom } from "@/core/device/mouse-and-keys";
-import type { Point } from "@/core/geometry/point";
+import type { Point, Size } from "@/core/geometry/point";
+import type { PhotoView } from "@/features/protractor/domain/photo-view";
 import {
+  applyZoom,
+  FIT_TO_STAGE,
   placementOf,
-  rezoomed,
-  WHOLE,
-  type Staging,
 } from "@/features/protractor/domain/zoom";
 
 /**
- * Pinch, drag and wheel. The gestures add up on the UI thread, and React hears
- * of them once a frame. Another picture starts whole. Memoise `staging`.
+ * Zoom by pinch or wheel, and pan by drag unless `isPanLocked`. The gestures
+ * accumulate on the UI thread and reach React once a frame. A new view resets
+ * the zoom, so that all its handles are in sight.
  */
-export function useZoom(staging: Staging) {
-  const live = useSharedValue(WHOLE);
-  const [zoom, setZoom] = useState(WHOLE);
+export function useZoom(
+  view: PhotoView,
+  stage: Size,
+  isPanLocked: SharedValue<boolean>,
+) {
+  const layout = useMemo(() => ({ picture: view.size, stage }), [view, stage]);
+  const live = useSharedValue(FIT_TO_STAGE);
+  const [zoom, setZoom] = useState(FIT_TO_STAGE);
   useAnimatedReaction(
     () => live.get(),
     (latest) => scheduleOnRN(setZoom, latest),
   );
-  useEffect(() => live.set(WHOLE), [live, staging.picture]);
+  useEffect(() => live.set(FIT_TO_STAGE), [live, view]);
 
   const { zoomAbout, pinch, pan } = useMemo(() => {
     const about = (by: number, at: Point) => {
       "worklet";
-      live.set(rezoomed(live.get(), staging, { by, from: at, to: at }));
+      live.set(applyZoom(live.get(), layout, { by, from: at, to: at }));
     };
     const pinchConfig: PinchGestureConfig = {
       onUpdate: ({ scaleChange, focalX, focalY }) => {
@@ -45,21 +52,20 @@ export function useZoom(staging: Staging) {
       averageTouches: true,
       onUpdate: ({ changeX, changeY }) => {
         "worklet";
+        if (isPanLocked.get()) return;
         const to = { x: changeX, y: changeY };
         live.set(
-          rezoomed(live.get(), staging, { by: 1, from: { x: 0, y: 0 }, to }),
+          applyZoom(live.get(), layout, { by: 1, from: { x: 0, y: 0 }, to }),
         );
       },
     };
     return { zoomAbout: about, pinch: pinchConfig, pan: panConfig };
-  }, [live, staging]);
+  }, [live, layout, isPanLocked]);
 
   return {
-    placement: useMemo(() => placementOf(zoom, staging), [zoom, staging]),
-    gesture: useSimultaneousGestures(
-      usePinchGesture(pinch),
-      usePanGesture(pan),
-    ),
+    placement: useMemo(() => placementOf(zoom, layout), [zoom, layout]),
+    pinch,
+    pan,
     wheelRef: useWheelZoom(zoomAbout),
   };
 }

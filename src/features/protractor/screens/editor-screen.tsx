@@ -8,30 +8,44 @@ import {
 } from "react-native";
 import { Button } from "@/components/button";
 import { Page, pageContent } from "@/components/page";
+import type { StackScreenProps } from "@/core/routes";
+import { CornerPanel } from "@/features/protractor/components/corner-panel";
 import { EditorPanel } from "@/features/protractor/components/editor-panel";
 import { EditorStage } from "@/features/protractor/components/editor-stage";
 import { useEditor } from "@/features/protractor/hooks/use-editor";
-import { useSubject, type Subject } from "@/features/protractor/store/subject";
-import type { StackScreenProps } from "@/core/routes";
+import {
+  useEditorInput,
+  type EditorInput,
+} from "@/features/protractor/store/editor-input";
 import { space } from "@/theme/tokens";
 
-interface WorkbenchProps {
-  readonly subject: Subject;
+interface EditorViewProps {
+  readonly input: EditorInput;
   readonly onBack: () => void;
 }
 
-function Workbench({ subject, onBack }: WorkbenchProps) {
+function EditorView({ input, onBack }: EditorViewProps) {
   const { t } = useTranslation(["protractor", "common"]);
-  const editor = useEditor(subject);
+  const editor = useEditor(input);
   const { width, height } = useWindowDimensions();
   const wide = width > height && width >= 560;
 
-  const mainAction = editor.marking ? (
-    <Button
-      label={t("corners.straighten")}
-      disabled={!editor.canStraighten}
-      onPress={editor.straighten}
-    />
+  const { state, dispatch } = editor;
+  const cornerForm = state.step.kind === "corners" ? state.cornerForm : null;
+
+  const mainAction = cornerForm ? (
+    <View key="corners" style={styles.actions}>
+      <Button
+        label={t("common:cancel")}
+        look="outlined"
+        onPress={() => dispatch({ type: "cancelCorners" })}
+      />
+      <Button
+        label={t("corners.straighten")}
+        onPress={() => dispatch({ type: "straighten" })}
+        style={styles.primary}
+      />
+    </View>
   ) : (
     <View style={styles.actions}>
       {editor.remove && (
@@ -46,7 +60,7 @@ function Workbench({ subject, onBack }: WorkbenchProps) {
         busy={editor.saving}
         disabled={!editor.reading}
         onPress={editor.save}
-        style={styles.save}
+        style={styles.primary}
       />
     </View>
   );
@@ -58,16 +72,22 @@ function Workbench({ subject, onBack }: WorkbenchProps) {
       scrolls={false}
       actions={!wide && mainAction}
     >
-      <View style={[styles.bench, wide && styles.sideBySide]}>
+      <View style={[styles.body, wide && styles.sideBySide]}>
         <View style={styles.stage}>
-          <EditorStage jpeg={subject.photo.jpeg} editor={editor} />
+          <EditorStage jpeg={input.photo.jpeg} editor={editor} />
         </View>
         <View style={wide ? styles.sidePanel : styles.panel}>
           <ScrollView
+            // Each step starts at the top.
+            key={state.step.kind}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[pageContent, styles.controls]}
           >
-            <EditorPanel editor={editor} />
+            {cornerForm ? (
+              <CornerPanel editor={editor} form={cornerForm} />
+            ) : (
+              <EditorPanel editor={editor} />
+            )}
           </ScrollView>
           {wide && <View style={styles.sideAction}>{mainAction}</View>}
         </View>
@@ -79,25 +99,23 @@ function Workbench({ subject, onBack }: WorkbenchProps) {
 export function EditorScreen({
   navigation,
 }: StackScreenProps<"ProtractorEditor">) {
-  // The screen takes the photo over, so that its memory goes with the screen.
-  const [subject] = useState(useSubject.getState);
-  useEffect(() => useSubject.setState(null, true), []);
+  // Move the input out of the store, so that the photo is freed with the screen.
+  const [input] = useState(useEditorInput.getState);
+  useEffect(() => useEditorInput.setState(null, true), []);
   return (
-    subject && (
-      <Workbench subject={subject} onBack={() => navigation.goBack()} />
-    )
+    input && <EditorView input={input} onBack={() => navigation.goBack()} />
   );
 }
 
 const styles = StyleSheet.create({
-  bench: { flex: 1 },
+  body: { flex: 1 },
   sideBySide: { flexDirection: "row" },
   // Fixed shares, so that the picture holds still when the controls change.
-  stage: { flex: 3 },
-  panel: { flex: 2 },
+  stage: { flex: 11 },
+  panel: { flex: 9 },
   sidePanel: { width: 320 },
-  controls: { paddingVertical: space.md },
+  controls: { gap: space.sm, paddingVertical: space.sm },
   actions: { flexDirection: "row", gap: space.sm },
-  save: { flex: 1 },
+  primary: { flex: 1 },
   sideAction: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

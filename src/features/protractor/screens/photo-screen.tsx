@@ -5,15 +5,15 @@ import { AppText } from "@/components/app-text";
 import { CameraGate } from "@/components/camera-gate";
 import { CameraRoom } from "@/components/camera-room";
 import { IconButton } from "@/components/icon-button";
-import { PhotoViewfinder } from "@/features/protractor/components/photo-viewfinder";
 import type { StackScreenProps } from "@/core/routes";
+import { PhotoViewfinder } from "@/features/protractor/components/photo-viewfinder";
 import { colors, sizes, space } from "@/theme/tokens";
 
 export function PhotoScreen({ navigation }: StackScreenProps<"PhotoCapture">) {
   const { t } = useTranslation(["protractor", "common"]);
 
   function edit() {
-    // She may have gone back while the photo was being read.
+    // The user may have gone back while the photo was being read.
     if (navigation.isFocused()) navigation.replace("ProtractorEditor");
   }
 

@@ -7,14 +7,14 @@ import { Button } from "@/components/button";
 import { Message } from "@/components/message";
 import { Page, pageContent } from "@/components/page";
 import { RecordRow } from "@/components/record-row";
-import { useAngleText } from "@/core/records/angle-text";
 import { useProtractor } from "@/features/protractor/hooks/use-protractor";
+import { useReadingText } from "@/features/protractor/hooks/use-reading-text";
 import { formatDateAndTime } from "@/i18n/format";
 import { space } from "@/theme/tokens";
 
 export function ProtractorScreen() {
   const { t } = useTranslation(["protractor", "common"]);
-  const angleText = useAngleText();
+  const readingText = useReadingText();
   const { newestFirst, choosing, take, choose, reopen } = useProtractor();
 
   return (
@@ -53,7 +53,7 @@ export function ProtractorScreen() {
           <View style={styles.row}>
             <RecordRow
               imagePath={item.renderedPath}
-              angle={angleText(item.angleDeg)}
+              angle={readingText(item.angleDeg, item.approximate)}
               title={item.label}
               date={formatDateAndTime(item.createdAt)}
               onPress={() => reopen(item)}
@@ -66,7 +66,7 @@ export function ProtractorScreen() {
 }
 
 const styles = StyleSheet.create({
-  // The list sizes its off-screen stretches from its rows, and knows no `gap`.
+  // FlatList ignores `gap` when it estimates off-screen rows.
   list: { gap: 0 },
   sources: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   source: { flexGrow: 1, flexBasis: 240 },

@@ -2,29 +2,32 @@ import fc from "fast-check";
 import sharp from "sharp";
 import {
   formatOf,
-  isCutShort,
+  isTruncated,
 } from "@/features/protractor/domain/photo-format";
-import { markSpots } from "@/testing/floor";
+import * as sizeLimits from "@/core/device/photo-decoder/size-limits";
+import { markPoints } from "@/testing/floor";
 import {
   aScene,
   findMarks,
   floorPhoto,
-  HEIC_START,
+  EMPTY_HEIC,
   storedTurned,
 } from "@/testing/floor-photos";
-import { importPhoto, PHOTO_LIMITS } from "../import-photo";
+import { importPhoto } from "../import-photo";
 
+const GALLERY = { kind: "gallery" };
 const scene = aScene({ focal35Mm: 24, size: { width: 480, height: 640 } });
 const floor = floorPhoto(scene);
-const encoded = (format) => floor.clone().toFormat(format).toBuffer();
-const kindOf = async (bytes) => (await importPhoto(bytes, null)).kind;
+const encoded = (format) =>
+  floor.clone().toFormat(format, { effort: 1 }).toBuffer();
+const kindOf = async (bytes) => (await importPhoto(bytes, GALLERY)).kind;
 
 async function expectUprightCopy(bytes, size = scene.camera.size) {
-  const { photo } = await importPhoto(bytes, null);
+  const { photo } = await importPhoto(bytes, GALLERY);
   expect(photo).toMatchObject({ size, focal35Mm: 24 });
   expect((await sharp(photo.jpeg).metadata()).exif).toBeUndefined();
   const found = await findMarks(photo.jpeg);
-  for (const [name, { x, y }] of Object.entries(markSpots(scene))) {
+  for (const [name, { x, y }] of Object.entries(markPoints(scene))) {
     expect(Math.hypot(found[name].x - x, found[name].y - y)).toBeLessThan(
       0.003,
     );
@@ -44,10 +47,26 @@ test("a large photo is scaled to 2048 px", async () => {
   await expectUprightCopy(large, { width: 1536, height: 2048 });
 });
 
+test("the lens is dropped from a crop, and trusted only at a sensor's size", async () => {
+  const lensOf = async (width, height, tags = {}) => {
+    const create = { width, height, channels: 3, background: "grey" };
+    const exif = { IFD2: { FocalLengthIn35mmFilm: "26", ...tags } };
+    const file = await sharp({ create }).withExif(exif).jpeg().toBuffer();
+    const { photo } = await importPhoto(file, GALLERY);
+    return [photo.focal35Mm, photo.uncropped];
+  };
+  expect(await lensOf(800, 900)).toEqual([null, false]);
+  expect(await lensOf(750, 1000)).toEqual([null, false]);
+  expect(await lensOf(768, 1024)).toEqual([26, false]);
+  expect(await lensOf(3264, 2448)).toEqual([26, true]);
+  const zoomed = { DigitalZoomRatio: "3/2" };
+  expect(await lensOf(3264, 2448, zoomed)).toEqual([26, false]);
+});
+
 test("a see-through picture lies on white, and names no lens", async () => {
   const create = { width: 60, height: 60, channels: 4, background: "#0000" };
   const clear = await sharp({ create }).png().toBuffer();
-  const { photo } = await importPhoto(clear, null);
+  const { photo } = await importPhoto(clear, GALLERY);
   expect((await sharp(photo.jpeg).raw().toBuffer())[0]).toBe(255);
   expect(photo.focal35Mm).toBeNull();
 });
@@ -57,7 +76,7 @@ test("a motion photo, with a clip after its picture, opens", async () => {
   await expectUprightCopy(Buffer.concat([await encoded("jpeg"), clip]));
 });
 
-test.each(["jpeg", "png", "webp"])(
+test.each(["jpeg", "png", "webp", "avif"])(
   "%s cut anywhere is damaged",
   async (format) => {
     const whole = await encoded(format);
@@ -67,20 +86,21 @@ test.each(["jpeg", "png", "webp"])(
         async (end) =>
           expect(await kindOf(whole.subarray(0, end))).toBe("damaged"),
       ),
-      { numRuns: 25 },
+      { numRuns: 25, seed: 1 },
     );
   },
 );
 
 test("a thumbnail's end is not taken for the photo's", () => {
   const cut = Buffer.from("ffd8" + "ffe10006ffd8ffd9" + "ffda00021234", "hex");
-  expect(isCutShort(cut, "JPEG")).toBe(true);
+  expect(isTruncated(cut, "JPEG")).toBe(true);
 });
 
 test("other files are told apart by their bytes", async () => {
   expect(await kindOf(new Uint8Array(0))).toBe("notPhoto");
   expect(await kindOf(Buffer.from("%PDF-1.7"))).toBe("notPhoto");
-  expect(await importPhoto(HEIC_START, null)).toEqual({
+  expect(await kindOf(await encoded("avif"))).toBe("unsupported");
+  expect(await importPhoto(EMPTY_HEIC, GALLERY)).toEqual({
     kind: "unsupported",
     format: "HEIC",
   });
@@ -94,21 +114,24 @@ test("a photo past the limit is refused from its header", async () => {
 });
 
 test("the limit also holds for a format whose header is not read", async () => {
-  const limit = jest.replaceProperty(PHOTO_LIMITS, "megapixels", 0.3);
+  const limit = jest
+    .spyOn(sizeLimits, "isTooLarge")
+    .mockImplementation(({ width, height }) => width * height > 300_000);
   expect(await kindOf(await encoded("webp"))).toBe("tooLarge");
-  limit.restore();
+  limit.mockRestore();
 });
 
 test("any bytes after a signature get an answer", () => {
   const starts = fc.constantFrom(
     "ffd8ff",
     "89504e47",
+    "000000106674797061766966",
     "524946460000000057454250",
   );
   fc.assert(
     fc.property(starts, fc.uint8Array(), (start, rest) => {
       const bytes = Buffer.concat([Buffer.from(start, "hex"), rest]);
-      expect([true, false]).toContain(isCutShort(bytes, formatOf(bytes)));
+      expect([true, false]).toContain(isTruncated(bytes, formatOf(bytes)));
     }),
   );
 });

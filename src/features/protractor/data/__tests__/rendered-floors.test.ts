@@ -1,9 +1,10 @@
 import sharp from "sharp";
 import { tiltFromGravity } from "@/core/geometry/tilt";
 import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
-import { pictureFor } from "@/features/protractor/domain/draft";
-import { plainPicture } from "@/features/protractor/domain/picture";
-import { openingVee, readingOf } from "@/features/protractor/domain/vee";
+import { initialDraft } from "@/features/protractor/domain/draft";
+import { initialEditorState } from "@/features/protractor/domain/editor-state";
+import { plainView } from "@/features/protractor/domain/photo-view";
+import { initialVee, measureAngle } from "@/features/protractor/domain/vee";
 import { gravityOf } from "@/testing/floor";
 import { aScene, findMarks, floorPhoto } from "@/testing/floor-photos";
 import { importPhoto } from "../import-photo";
@@ -17,7 +18,7 @@ const OUT_OF_THE_WAY = {
   armB: { x: 0, y: 0.99 },
 };
 
-// The points are found in the pixels, as she would find them by eye.
+// The points are found in the pixels, as a user would find them by eye.
 test.each([
   { angleDeg: 60, tiltDeg: 20, spinDeg: -15, turnDeg: 70, aspect: 1 },
   { angleDeg: 60, tiltDeg: 55, spinDeg: 10, turnDeg: -20, aspect: 2 },
@@ -31,7 +32,7 @@ test.each([
     const scene = aScene({ ...setting, focal35Mm: 22 });
     const { photo } = await importPhoto(
       await floorPhoto(scene).jpeg().toBuffer(),
-      tiltFromGravity(gravityOf(scene.camera), 0),
+      { kind: "camera", tilt: tiltFromGravity(gravityOf(scene.camera), 0) },
     );
     const { corner1, corner2, corner3, corner4, ...vee } = await findMarks(
       photo.jpeg,
@@ -39,17 +40,20 @@ test.each([
     const corners = [corner1, corner3, corner2, corner4];
 
     for (const topDownMethod of ["tilt", "fourPoint"]) {
-      const picture = pictureFor(photo, { topDownMethod, corners });
-      const error = readingOf(vee, picture) - scene.angleDeg;
+      const draft = {
+        ...initialDraft(photo.size),
+        ...vee,
+        topDownMethod,
+        corners,
+      };
+      const { view } = initialEditorState(photo, draft);
+      const error = measureAngle(vee, view) - scene.angleDeg;
       expect(Math.abs(error)).toBeLessThan(1);
 
       // A plain protractor laid on the exported picture agrees.
       const reading = { degrees: 10, text: "" };
-      const drawn = renderMeasured(photo, picture, OUT_OF_THE_WAY, reading);
-      const laidOn = readingOf(
-        await findMarks(drawn),
-        plainPicture(picture.size),
-      );
+      const drawn = renderMeasured(photo, view, OUT_OF_THE_WAY, reading);
+      const laidOn = measureAngle(await findMarks(drawn), plainView(view.size));
       expect(Math.abs(laidOn - scene.angleDeg)).toBeLessThan(1);
     }
   },
@@ -58,11 +62,13 @@ test.each([
 test("the export has the V and the angle burned in", async () => {
   const size = { width: 600, height: 600 };
   const blank = sharp({ create: { ...size, channels: 3, background: "grey" } });
-  const { photo } = await importPhoto(await blank.png().toBuffer(), null);
-  const picture = plainPicture(size);
-  const vee = openingVee(picture);
+  const { photo } = await importPhoto(await blank.png().toBuffer(), {
+    kind: "gallery",
+  });
+  const view = plainView(size);
+  const vee = initialVee(size);
   const draw = (text) =>
-    renderMeasured(photo, picture, vee, { degrees: 90, text });
+    renderMeasured(photo, view, vee, { degrees: 90, text });
 
   const pixels = await sharp(draw("90.0°")).raw().toBuffer();
   const onArm = 3 * (Math.round(vee.vertex.y * 600) * 600 + 400);

@@ -1,79 +1,233 @@
 import fc from "fast-check";
 import { tiltFromGravity } from "@/core/geometry/tilt";
-import { gravityOf, markSpots } from "@/testing/floor";
+import { gravityOf, markPoints } from "@/testing/floor";
+import {
+  applyActions,
+  placeCorners,
+  straighten,
+  withVee,
+} from "@/testing/floor-editing";
 import { aScene } from "@/testing/floor-photos";
-import { pictureFor } from "../draft";
-import { isTooSteep } from "../floor-plane";
-import { plainPicture, shows, spotAt } from "../picture";
-import { broughtIntoView, readingOf, VEE_POINTS } from "../vee";
+import { validateCorners } from "../corner-form";
+import { detectCropping } from "../crop-detection";
+import { INITIAL_CORNERS, initialDraft } from "../draft";
+import { initialEditorState } from "../editor-state";
+import { isInView, photoPointAt, plainView } from "../photo-view";
+import { fixWarning, isTooSteep } from "../reliability";
+import { measureAngle, VEE_POINTS } from "../vee";
+
+const ON = { type: "switchFix", on: true };
+const OFF = { type: "switchFix", on: false };
+const SENSOR = { width: 3024, height: 4032 };
 
 const between = (min, max) => fc.integer({ min, max });
-const BY_TILT = { topDownMethod: "tilt", corners: null, square: false };
-const byCorners = (corners, square = false) => ({
-  topDownMethod: "fourPoint",
-  corners,
-  square,
-});
+const hundredths = (min, max) => between(min, max).map((n) => n / 100);
+const angleOf = ({ draft, view }) => measureAngle(draft, view);
+const warningOf = ({ photo, draft }) => fixWarning(photo, draft);
+const veeOf = (draft) => VEE_POINTS.map((key) => draft[key]);
+const cornersOf = (marks) => [1, 2, 3, 4].map((n) => marks[`corner${n}`]);
 
-const photoOf = ({ camera }) => ({
-  ...camera,
+const takenInApp = ({ camera }) => ({
+  size: camera.size,
+  focal35Mm: camera.focal35Mm,
+  uncropped: true,
   tilt: tiltFromGravity(gravityOf(camera), 0),
 });
+const fromGallery = (scene, focal35Mm = scene.camera.focal35Mm) => ({
+  ...takenInApp(scene),
+  focal35Mm,
+  uncropped: false,
+  tilt: null,
+});
 
-const scenes = fc
-  .record({
-    tiltDeg: between(0, 60),
-    spinDeg: between(-180, 180),
-    focal35Mm: between(13, 30),
-    angleDeg: between(1, 359),
-    turnDeg: between(0, 359),
-    aspect: fc.constantFrom(1, 1.5, 2),
-  })
-  .map(aScene);
+/** Cuts a window out of the photo. The file still names the lens, as editors keep it. */
+function crop(scene, namedLens, { left, top, width, height }) {
+  const size = { width: Math.round(width), height: Math.round(height) };
+  const cropping = detectCropping(size, { size: null, digitalZoom: 1 });
+  const marks = Object.entries(markPoints(scene)).map(([name, { x, y }]) => [
+    name,
+    {
+      x: (x * SENSOR.width - left * (SENSOR.width - size.width)) / size.width,
+      y:
+        (y * SENSOR.height - top * (SENSOR.height - size.height)) / size.height,
+    },
+  ]);
+  const focal35Mm = cropping === "cropped" ? null : namedLens;
+  return {
+    photo: { size, focal35Mm, uncropped: cropping === "uncropped", tilt: null },
+    marks: Object.fromEntries(marks),
+  };
+}
 
-test("both fixes give the floor's angle, with the corners in any order", () => {
+const isOnPhoto = ({ x, y }) => Math.min(x, y, 1 - x, 1 - y) >= 0;
+
+const scenes = (focal35Mm) =>
+  fc
+    .record({
+      size: fc.constant(SENSOR),
+      focal35Mm,
+      tiltDeg: between(0, 70),
+      spinDeg: fc.oneof(fc.constant(0), between(-180, 180)),
+      turnDeg: fc.oneof(fc.constant(0), between(0, 359)),
+      angleDeg: between(5, 355),
+      aspect: fc.constantFrom(1, 1.5, 2, 3),
+      feet: fc.record({ x: hundredths(-100, 100), y: hundredths(-100, 250) }),
+    })
+    .map(aScene);
+
+/** Applies a fix to each case, checks it, and gives the fraction shown as corrected. */
+function expectRightOrWarned(cases, applyFix) {
+  let corrected = 0;
+  const numRuns = 1000;
+  const property = fc.property(fc.noBias(cases), ({ scene, photo, marks }) => {
+    const state = applyFix(withVee(photo, marks), marks, scene);
+    expect(veeOf(state.draft)).toEqual(veeOf(marks));
+    expect(veeOf(marks).every((at) => isInView(state.view, at))).toBe(true);
+    const off = applyActions(state, OFF);
+    expect(veeOf(off.draft)).toEqual(veeOf(marks));
+    expect(off.view).toEqual(plainView(photo.size));
+
+    if (state.draft.topDownMethod === "none" || warningOf(state)) return;
+    corrected++;
+    expect(Math.abs(angleOf(state) - scene.angleDeg)).toBeLessThanOrEqual(3);
+    expect(angleOf(applyActions(off, ON))).toBe(angleOf(state));
+  });
+  fc.assert(property, { seed: 15, numRuns });
+  return corrected / numRuns;
+}
+
+test("by corners, at any tilt, crop, zoom and place of the feet, no angle is 3° out and no point moves", () => {
+  const side = hundredths(30, 99);
+  const fractions = fc.oneof(
+    fc.constant([1, 1]),
+    fc.tuple(side, side),
+    between(300, 990).map((n) => [n / 1000, n / 1000]),
+  );
+  const cases = fc
+    .tuple(
+      scenes(between(13, 77)),
+      fc.boolean(),
+      fractions,
+      hundredths(0, 100),
+      hundredths(0, 100),
+    )
+    .map(([scene, namesLens, [across, down], left, top]) => {
+      const [width, height] = [across * SENSOR.width, down * SENSOR.height];
+      const lens = namesLens ? scene.camera.focal35Mm : null;
+      return { scene, ...crop(scene, lens, { left, top, width, height }) };
+    })
+    .filter(({ marks }) => Object.values(marks).every(isOnPhoto));
+  const corrected = expectRightOrWarned(cases, (state, marks, { aspect }) =>
+    straighten(state, marks, aspect),
+  );
+  expect(corrected).toBeGreaterThan(0.85);
+});
+
+test("by tilt, through any main lens, no angle is 3° out and no point moves", () => {
+  const cases = fc
+    .tuple(scenes(between(24, 28)), fc.boolean())
+    .map(([scene, namesLens]) => ({
+      scene,
+      photo: { ...takenInApp(scene), ...(!namesLens && { focal35Mm: null }) },
+      marks: markPoints(scene),
+    }))
+    .filter(({ marks }) => veeOf(marks).every(isOnPhoto));
+  const corrected = expectRightOrWarned(cases, (state) =>
+    applyActions(state, ON),
+  );
+  expect(corrected).toBeGreaterThan(0.6);
+});
+
+test("exact corners in any order give the exact angle", () => {
   const orders = fc.shuffledSubarray([1, 2, 3, 4], { minLength: 4 });
+  const scene = aScene({ angleDeg: 120 });
+  const marks = markPoints(scene);
   fc.assert(
-    fc.property(scenes, orders, (scene, order) => {
-      const spots = markSpots(scene);
-      const corners = order.map((number) => spots[`corner${number}`]);
-      for (const fix of [BY_TILT, byCorners(corners)]) {
-        const picture = pictureFor(photoOf(scene), fix);
-        expect(readingOf(spots, picture)).toBe(scene.angleDeg);
-      }
+    fc.property(orders, (order) => {
+      const shuffled = Object.fromEntries(
+        order.map((from, to) => [`corner${to + 1}`, marks[`corner${from}`]]),
+      );
+      const state = straighten(withVee(fromGallery(scene), marks), shuffled, 2);
+      expect([angleOf(state), state.draft.sideLengths]).toEqual([120, null]);
     }),
+    { seed: 1 },
   );
 });
 
-test("a square needs no lens, and an unknown lens is taken as 26 mm", () => {
-  const read = (scene, square) => {
-    const { corner1, corner2, corner3, corner4, ...vee } = markSpots(scene);
-    const fix = byCorners([corner1, corner2, corner3, corner4], square);
-    const photo = { ...photoOf(scene), focal35Mm: null };
-    return readingOf(vee, pictureFor(photo, fix));
+describe("the corner form", () => {
+  const scene = aScene();
+  const marks = markPoints(scene);
+  const form = {
+    corners: cornersOf(marks),
+    shape: "rectangle",
+    sides: ["", ""],
   };
-  const ultraWide = aScene({
-    focal35Mm: 13,
-    aspect: 1,
-    turnDeg: 0,
-    tiltDeg: 55,
-  });
-  expect(read(ultraWide, true)).toBe(60);
-  expect(Math.abs(read(ultraWide, false) - 60)).toBeGreaterThan(2);
-  expect(read(aScene(), false)).toBe(60);
-});
+  const noLens = fromGallery(scene, null);
 
-test.each([
-  ["dented", [0.1, 0.1, 0.9, 0.1, 0.5, 0.3, 0.5, 0.9]],
-  ["three in a line", [0.1, 0.1, 0.5, 0.1, 0.9, 0.1, 0.5, 0.9]],
-  ["two together", [0.1, 0.1, 0.1, 0.1, 0.9, 0.1, 0.5, 0.9]],
-  ["all together", Array(8).fill(0.5)],
-])("corners that are %s are refused", (_, numbers) => {
-  const corners = [0, 2, 4, 6].map((i) => ({
-    x: numbers[i],
-    y: numbers[i + 1],
-  }));
-  expect(pictureFor(photoOf(aScene()), byCorners(corners))).toBeNull();
+  test.each([
+    ["dented", [0.1, 0.1, 0.9, 0.1, 0.5, 0.3, 0.5, 0.9]],
+    ["three in a line", [0.1, 0.1, 0.5, 0.1, 0.9, 0.1, 0.5, 0.9]],
+    ["two together", [0.1, 0.1, 0.1, 0.1, 0.9, 0.1, 0.5, 0.9]],
+    ["all together", Array(8).fill(0.5)],
+  ])("refuses corners that are %s", (_, xy) => {
+    const corners = [0, 2, 4, 6].map((i) => ({ x: xy[i], y: xy[i + 1] }));
+    expect(validateCorners(noLens, { ...form, corners })).toBe("notConvex");
+  });
+
+  test("needs every corner moved, and presets no shape", () => {
+    const open = applyActions(withVee(noLens, marks), ON);
+    const three = applyActions(open, ...placeCorners(marks).slice(1));
+    expect(validateCorners(noLens, three.cornerForm)).toBe("notPlaced");
+    const four = applyActions(open, ...placeCorners(marks));
+    expect(validateCorners(noLens, four.cornerForm)).toBe("noShape");
+    const tapped = applyActions(four, { type: "straighten" });
+    expect(tapped.draft.topDownMethod).toBe("none");
+  });
+
+  test("uses no lens that is missing or that the corners contradict", () => {
+    expect(validateCorners(noLens, form)).toBe("noLens");
+    expect(validateCorners(fromGallery(scene, 18), form)).toBe("noLens");
+  });
+
+  test("uses the lens for a mat seen square on only if the photo is uncropped", () => {
+    const squareOn = aScene({ spinDeg: 0, turnDeg: 0 });
+    const mat = { ...form, corners: cornersOf(markPoints(squareOn)) };
+    expect(validateCorners(fromGallery(squareOn), mat)).toBe("noLens");
+    expect(validateCorners(takenInApp(squareOn), mat).sideLengths).toBeNull();
+  });
+
+  test.each([
+    [["１８０", " 60,5 "], { sideLengths: [180, 60.5] }],
+    ...[
+      ["180", ""],
+      ["0", "0"],
+      ["-2", "-1"],
+      ["1e3", "90"],
+      ["180", "0.6"],
+    ].map((sides) => [sides, "invalidSides"]),
+  ])("reads the sides %j", (sides, expected) => {
+    expect({
+      result: validateCorners(noLens, { ...form, sides }),
+    }).toMatchObject({ result: expected });
+  });
+
+  test("survives switching the fix off and on, and Cancel restores the tilt's fix", () => {
+    const tilted = applyActions(withVee(takenInApp(scene), marks), ON);
+    const placed = applyActions(
+      tilted,
+      { type: "openCorners" },
+      ...placeCorners(marks),
+    );
+    const resumed = applyActions(placed, OFF, ON);
+    expect(resumed.step.kind).toBe("corners");
+    expect(resumed.cornerForm).toEqual(placed.cornerForm);
+    expect(applyActions(placed, { type: "cancelCorners" })).toEqual(tilted);
+  });
+
+  test("warns of a 2:1 mat called a square, when the lens can tell", () => {
+    const state = straighten(withVee(fromGallery(scene), marks), marks, 1);
+    expect(warningOf(state)).toBe("checkCorners");
+  });
 });
 
 test("too steep means the lens axis is over 60° from straight down", () => {
@@ -82,52 +236,84 @@ test("too steep means the lens axis is over 60° from straight down", () => {
   expect(isTooSteep({ pitchDeg: 50, rollDeg: 50 })).toBe(true);
 });
 
-test.each([140, 180])("a photo at %i° shows no floor to fix", (tiltDeg) => {
-  expect(pictureFor(photoOf(aScene({ tiltDeg })), BY_TILT)).toBeNull();
+test("feet far beyond a small tile get a warning", () => {
+  const scene = aScene({ tiltDeg: 60, turnDeg: 0, feet: { x: 0, y: 6 } });
+  const marks = markPoints(scene);
+  const state = straighten(withVee(fromGallery(scene, null), marks), marks, 2);
+  expect(warningOf(state)).toBe("imprecise");
 });
 
-test("at any tilt the picture is bounded, and every handle is within reach", () => {
-  const share = between(0, 100).map((percent) => percent / 100);
-  const spot = fc.record({ x: share, y: share });
-  const vees = fc.record({ vertex: spot, armA: spot, armB: spot });
-  fc.assert(
-    fc.property(
-      between(0, 110),
-      between(-180, 180),
-      vees,
-      spot,
-      (tiltDeg, spinDeg, vee, drop) => {
-        const picture = pictureFor(
-          photoOf(aScene({ tiltDeg, spinDeg })),
-          BY_TILT,
-        );
-        const { width, height } = picture.size;
-        expect(Math.max(width, height)).toBe(1024);
+test.each([90, 140, 180])(
+  "at %i° the V is not on the floor, and the fix stays off",
+  (tiltDeg) => {
+    const photo = takenInApp(aScene({ tiltDeg }));
+    const draft = initialDraft(photo.size);
+    expect(applyActions(initialEditorState(photo, draft), ON)).toMatchObject({
+      draft,
+      step: { veeOffFloor: true },
+    });
+  },
+);
 
-        const moved = broughtIntoView(vee, picture);
-        const dropped = spotAt(picture, {
-          x: drop.x * width,
-          y: drop.y * height,
-        });
-        for (const at of [...VEE_POINTS.map((key) => moved[key]), dropped]) {
-          if (!at) continue;
-          expect(shows(picture, at)).toBe(true);
-          expect(shows(plainPicture(picture.size), at)).toBe(true);
-        }
-      },
-    ),
-    { numRuns: 500 },
+test("at any tilt the view is bounded, holds the V, and keeps a dragged handle", () => {
+  const point = fc.record({ x: hundredths(0, 100), y: hundredths(0, 100) });
+  const vees = fc.record({ vertex: point, armA: point, armB: point });
+  const cameras = fc.record({
+    tiltDeg: between(0, 110),
+    spinDeg: between(-180, 180),
+  });
+  fc.assert(
+    fc.property(cameras, vees, point, (camera, vee, drop) => {
+      const { view } = applyActions(
+        withVee(takenInApp(aScene(camera)), vee),
+        ON,
+      );
+      const { width, height } = view.size;
+      expect(Math.max(width, height)).toBe(1024);
+      const dropped = photoPointAt(view, {
+        x: drop.x * width,
+        y: drop.y * height,
+      });
+      for (const at of [...veeOf(vee), dropped ?? vee.vertex]) {
+        expect([isInView(view, at), isOnPhoto(at)]).toEqual([true, true]);
+      }
+    }),
+    { seed: 1, numRuns: 500 },
   );
 });
 
-test("an arm that ends on the far floor is shortened, and keeps its angle", () => {
-  const picture = pictureFor(photoOf(aScene({ tiltDeg: 52 })), BY_TILT);
+describe("a measurement of format version 1 opens with the angle that it saved", () => {
   const vee = {
-    vertex: { x: 0.4, y: 0.7 },
-    armA: { x: 0.8, y: 0.8 },
-    armB: { x: 0.6, y: 0.05 },
+    vertex: { x: 0.5, y: 0.6 },
+    armA: { x: 0.8, y: 0.5 },
+    armB: { x: 0.25, y: 0.45 },
   };
-  const moved = broughtIntoView(vee, picture);
-  expect(moved.armB).not.toEqual(vee.armB);
-  expect(readingOf(moved, picture)).toBe(readingOf(vee, picture));
+  const corners = [
+    { x: 0.3, y: 0.35 },
+    { x: 0.65, y: 0.3 },
+    { x: 0.8, y: 0.7 },
+    { x: 0.25, y: 0.8 },
+  ];
+  const byTilt = { topDownMethod: "tilt" };
+  const byLens = { topDownMethod: "fourPoint", corners };
+  const bySquare = { ...byLens, square: true };
+  const steep = { focal35Mm: 24, tilt: { pitchDeg: 68, rollDeg: 3 } };
+  const cropped = { focal35Mm: 26, size: { width: 800, height: 900 } };
+
+  // The angles are those that version 1 computed.
+  test.each([
+    [117.4, null, {}, {}],
+    [108.7, null, { tilt: { pitchDeg: 40, rollDeg: -7 } }, byTilt],
+    [83, "tooSteep", steep, byTilt],
+    [133.5, null, {}, bySquare],
+    [114.9, "checkCorners", {}, byLens],
+    [120.3, "checkCorners", cropped, byLens],
+    [130.6, "checkCorners", {}, { ...bySquare, corners: INITIAL_CORNERS }],
+  ])("%d°, warning %s", (angleDeg, warning, info, fix) => {
+    const photo = { ...fromGallery(aScene(), null), ...info };
+    const draft = { ...initialDraft(photo.size), ...vee, ...fix };
+    const state = initialEditorState(photo, draft);
+    expect([angleOf(state), warningOf(state)]).toEqual([angleDeg, warning]);
+    expect(state.draft).toEqual(draft);
+  });
 });

@@ -1,9 +1,9 @@
 import fc from "fast-check";
-import { plainPicture, spotAt } from "../picture";
-import { openingVee, readingOf } from "../vee";
-import { placementOf, rezoomed, WHOLE } from "../zoom";
+import { plainView, photoPointAt } from "../photo-view";
+import { initialVee, measureAngle } from "../vee";
+import { placementOf, applyZoom, FIT_TO_STAGE } from "../zoom";
 
-const picture = plainPicture({ width: 900, height: 1600 });
+const view = plainView({ width: 900, height: 1600 });
 
 /** Arms at these angles, counter-clockwise from the right as seen on screen. */
 function veeAt(aDeg, bDeg, { length = 300, reflex = false } = {}) {
@@ -23,9 +23,9 @@ test("reads counter-clockwise from A to B, in pixels, and flips to the rest", ()
   const degrees = fc.integer({ min: 0, max: 359 });
   fc.assert(
     fc.property(degrees, degrees, (start, angle) => {
-      expect(readingOf(veeAt(start, start + angle), picture)).toBe(angle);
+      expect(measureAngle(veeAt(start, start + angle), view)).toBe(angle);
       const flipped = veeAt(start, start + angle, { reflex: true });
-      expect(readingOf(flipped, picture)).toBe(360 - angle);
+      expect(measureAngle(flipped, view)).toBe(360 - angle);
     }),
     {
       examples: [
@@ -42,33 +42,33 @@ test("opens at exactly 90° on a photo of any shape", () => {
   const side = fc.integer({ min: 50, max: 2048 });
   fc.assert(
     fc.property(side, side, (width, height) => {
-      const plain = plainPicture({ width, height });
-      expect(readingOf(openingVee(plain), plain)).toBe(90);
+      const plain = plainView({ width, height });
+      expect(measureAngle(initialVee(plain.size), plain)).toBe(90);
     }),
   );
 });
 
 test("arms under 20 px give no reading", () => {
-  expect(readingOf(veeAt(0, 60, { length: 19.9 }), picture)).toBeNull();
-  expect(readingOf(veeAt(0, 60, { length: 20.1 }), picture)).toBe(60);
+  expect(measureAngle(veeAt(0, 60, { length: 19.9 }), view)).toBeNull();
+  expect(measureAngle(veeAt(0, 60, { length: 20.1 }), view)).toBe(60);
 });
 
 test("a handle stops at the photo's edge", () => {
-  expect(spotAt(picture, { x: -50, y: 9000 })).toEqual({ x: 0, y: 1 });
+  expect(photoPointAt(view, { x: -50, y: 9000 })).toEqual({ x: 0, y: 1 });
 });
 
 describe("zoom", () => {
-  const staging = { picture: picture.size, stage: { width: 390, height: 430 } };
+  const layout = { picture: view.size, stage: { width: 390, height: 430 } };
   const under = (zoom, { x, y }) => {
-    const placed = placementOf(zoom, staging);
+    const placed = placementOf(zoom, layout);
     return [(x - placed.x) / placed.scale, (y - placed.y) / placed.scale];
   };
 
   test("keeps what is under the fingers there", () => {
     const at = { x: 230, y: 150 };
-    const zoom = rezoomed(WHOLE, staging, { by: 4, from: at, to: at });
+    const zoom = applyZoom(FIT_TO_STAGE, layout, { by: 4, from: at, to: at });
     expect(under(zoom, at)).toEqual(
-      under(WHOLE, at).map((value) => expect.closeTo(value)),
+      under(FIT_TO_STAGE, at).map((value) => expect.closeTo(value)),
     );
   });
 
@@ -80,8 +80,8 @@ describe("zoom", () => {
         fc.array(fc.record({ by, from: point, to: point })),
         (all) => {
           const zoom = all.reduce(
-            (z, step) => rezoomed(z, staging, step),
-            WHOLE,
+            (z, step) => applyZoom(z, layout, step),
+            FIT_TO_STAGE,
           );
           const [x, y] = under(zoom, { x: 195, y: 215 });
           expect(Math.min(x, y, 900 - x, 1600 - y)).toBeGreaterThan(0);

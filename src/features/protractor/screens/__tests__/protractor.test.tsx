@@ -7,6 +7,7 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -19,7 +20,7 @@ import { notify } from "@/core/notices/notify";
 import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
 import { openRecords } from "@/core/records/all-records";
 import { measurements } from "@/core/records/measurements";
-import { aScene, floorPhoto, HEIC_START } from "@/testing/floor-photos";
+import { aScene, floorPhoto, EMPTY_HEIC } from "@/testing/floor-photos";
 import { fakeCamera } from "@/testing/phone/fake-camera";
 import { disk } from "@/testing/phone/fake-disk";
 import { fakeGallery } from "@/testing/phone/fake-gallery";
@@ -35,7 +36,7 @@ import { ProtractorScreen } from "../protractor-screen";
 jest.mock("@/core/notices/notify");
 
 const Stack = createNativeStackNavigator();
-const PATIENT = { timeout: 8_000 };
+const LONG_WAIT = { timeout: 8_000 };
 
 let jpeg;
 beforeAll(async () => {
@@ -61,18 +62,18 @@ beforeEach(async () => {
 });
 
 const find = (name, role = "button") =>
-  screen.findByRole(role, { name, disabled: false }, PATIENT);
+  screen.findByRole(role, { name, disabled: false }, LONG_WAIT);
 async function press(name, role) {
   const control = await find(name, role);
   await act(async () => fireEvent.press(control));
 }
-const until = (check) => waitFor(check, PATIENT);
+const until = (check) => waitFor(check, LONG_WAIT);
 const toldThat = (words) =>
   until(() => expect(notify.mock.lastCall?.[0].text).toContain(words));
 const backAtList = () => find("Choose from gallery");
 
 async function editorOpens() {
-  const stage = await screen.findByTestId("stage", {}, PATIENT);
+  const stage = await screen.findByTestId("stage", {}, LONG_WAIT);
   const layout = { width: 324, height: 424 };
   await act(async () =>
     fireEvent(stage, "layout", { nativeEvent: { layout } }),
@@ -92,6 +93,26 @@ async function shoot() {
   await press("Take photo");
 }
 
+/** Puts a finger on a handle, and moves it by each offset in turn. */
+async function drag(name, moves) {
+  const { left, top } = StyleSheet.flatten((await find(name)).props.style);
+  const at = ({ dx = 0, dy = 0, numberOfPointers = 1 }) => {
+    const [x, y] = [left + 22 + dx, top + 22 + dy];
+    return { x, y, absoluteX: x, absoluteY: y + 50, numberOfPointers };
+  };
+  const events = [{}, ...moves, moves.at(-1)].map(at);
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("handle-drag"), events),
+  );
+}
+
+async function placeCorners() {
+  await drag("Corner 1", [{ dx: 20, dy: 5 }]);
+  await drag("Corner 2", [{ dx: -20, dy: 5 }]);
+  await drag("Corner 3", [{ dx: 5 }]);
+  await drag("Corner 4", [{ dx: -5 }]);
+}
+
 async function saved() {
   await press("Save");
   await backAtList();
@@ -105,14 +126,7 @@ test.each(["ios", "android14"])(
     await choose();
     await editorOpens();
     // The V opens with arms of 135 px, so this raises arm A by 45°.
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId("Arm A"), [
-        { absoluteX: 200, absoluteY: 300 },
-        { absoluteX: 200, absoluteY: 290 },
-        { absoluteX: 200, absoluteY: 165 },
-        { absoluteX: 200, absoluteY: 165 },
-      ]),
-    );
+    await drag("Arm A", [{ dy: -10 }, { dy: -135 }]);
     await press("Flip");
     fireEvent.changeText(screen.getByLabelText("Label"), "🩰".repeat(61));
 
@@ -140,7 +154,7 @@ test("a screen reader can move a handle", async () => {
 
 test("HEIC opens as the picker's JPEG, and an original offered by path stays", async () => {
   phone.become("android9");
-  await choose({ bytes: HEIC_START, asJpeg: jpeg, path: "/sdcard/a.jpg" });
+  await choose({ bytes: EMPTY_HEIC, asJpeg: jpeg, path: "/sdcard/a.jpg" });
   await editorOpens();
   expect(disk.appPaths()).toEqual(["/sdcard/a.jpg"]);
 });
@@ -185,7 +199,11 @@ test("without a sensor the fix asks for corners, and leaving asks first", async 
   await shoot();
   await editorOpens();
   await press("Top-down fix", "switch");
-  await find("Corner 4");
+  await press("Straighten");
+  expect(screen.getByRole("alert")).toHaveTextContent(/Drag all four points/);
+  await placeCorners();
+  expect(screen.getByRole("alert")).toHaveTextContent(/Square or Rectangle/);
+  await press("Square", "radio");
   await press("Straighten");
   await find("Move the corners");
 
@@ -196,6 +214,86 @@ test("without a sensor the fix asks for corners, and leaving asks first", async 
   await backAtList();
   expect(disk.appPaths()).toEqual([]);
 });
+
+test("a cropped photo's rectangle needs its sides, which are saved with it", async () => {
+  const cropped = sharp(jpeg).extract({
+    left: 0,
+    top: 0,
+    width: 300,
+    height: 330,
+  });
+  await choose({ bytes: await cropped.keepExif().toBuffer() });
+  await editorOpens();
+  await press("Top-down fix", "switch");
+  await placeCorners();
+  await press("Rectangle", "radio");
+  await press("Straighten");
+  expect(screen.getByRole("alert")).toHaveTextContent(/Enter sides 1 and 2/);
+  fireEvent.changeText(screen.getByLabelText("Side 1"), "1,8");
+  fireEvent.changeText(screen.getByLabelText("Side 2"), "0.6");
+  await press("Straighten");
+  const record = await saved();
+  expect(record).toMatchObject({ sideLengths: [1.8, 0.6], approximate: false });
+
+  await press(/°/);
+  await editorOpens();
+  await press("Move the corners");
+  expect(screen.getByLabelText("Side 1")).toHaveDisplayValue("1.8");
+  await press("Cancel");
+  expect((await saved()).angleDeg).toBe(record.angleDeg);
+});
+
+test("a steep photo's angle is marked as approximate, also in the list", async () => {
+  fakeTilt.hold({ pitchDeg: 65, rollDeg: 0 });
+  await shoot();
+  await editorOpens();
+  await press("Top-down fix", "switch");
+  expect(screen.getByRole("alert")).toHaveTextContent(/Too steep/);
+  expect(screen.queryByText(/Straightened by/)).toBeNull();
+  await find("Use four corners instead");
+  await saved();
+  await find(/≈/);
+});
+
+test("a pinch that starts on a handle leaves it where it was", async () => {
+  await choose();
+  await editorOpens();
+  await drag("Arm A", [
+    { dy: -6 },
+    { dy: -60, numberOfPointers: 2 },
+    { dy: -90 },
+  ]);
+  expect(screen.getByText("90.0°")).toBeTruthy();
+});
+
+test("Android opens a 200 MP photo upright and with its lens; iOS refuses it", async () => {
+  const create = {
+    width: 16_320,
+    height: 12_240,
+    channels: 3,
+    background: "grey",
+  };
+  const bytes = await sharp({ create })
+    .withExif({ IFD2: { FocalLengthIn35mmFilm: "23" } })
+    .withMetadata({ orientation: 6 })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
+  phone.become("ios");
+  await choose({ bytes });
+  await toldThat("under 120 megapixels");
+
+  phone.become("android14");
+  await choose({ bytes });
+  await editorOpens();
+  const record = await saved();
+  expect(record).toMatchObject({ focal35Mm: 23, uncropped: true });
+  expect(disk.appPaths()).toEqual([record.sourcePath, record.renderedPath]);
+  const copy = disk.files.get(`/documents/data/${record.sourcePath}`);
+  expect(await sharp(copy).metadata()).toMatchObject({
+    width: 1536,
+    height: 2048,
+  });
+}, 60_000);
 
 test("a failed shot or camera is reported, and can be tried again", async () => {
   phone.faultAt = (step) => (step === "camera.photo" ? "fail" : undefined);
@@ -238,7 +336,7 @@ test("exports carry no location, and deleting removes every file", async () => {
 
   await press("Delete");
   await act(async () => useOpenQuestion.getState().answer(true));
-  await screen.findByText("No measurements yet", {}, PATIENT);
+  await screen.findByText("No measurements yet", {}, LONG_WAIT);
   await until(() => expect(disk.appPaths()).toEqual([]));
 });
 
