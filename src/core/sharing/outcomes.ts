@@ -1,12 +1,36 @@
+// The ways in which a save or share ends, and the toast for each.
 import type { GalleryAnswer } from "@/core/device/gallery";
-import { openSystemSettings, type Notice } from "@/core/notices/notify";
+import { logError } from "@/core/log/error-log";
+import { notify, openSystemSettings, type Notice } from "@/core/notices/notify";
+import { isDiskFull } from "@/core/records/disk-space";
 import { formatDate } from "@/i18n/format";
 import { i18n } from "@/i18n/i18n";
 import { formatOf, type OutgoingFile } from "./outgoing-file";
-import type { Obstacle } from "./share-copies";
+import type { CopyRefusal } from "./share-copies";
 
 export type SaveOutcome =
-  Obstacle | { readonly kind: GalleryAnswer | "saveFailed" };
+  CopyRefusal | { readonly kind: Exclude<GalleryAnswer, "noSpace"> } | Failure;
+
+interface Failure {
+  readonly kind: "saveFailed" | "shareFailed" | "diskFull";
+}
+
+/** Logs an error and names its cause. Ask before a partial file has been removed. */
+export async function failureOf(
+  action: "save" | "share",
+  error: unknown,
+): Promise<Failure> {
+  logError(`sharing.${action}`, error);
+  return { kind: (await isDiskFull(error)) ? "diskFull" : `${action}Failed` };
+}
+
+export async function reportFailure(
+  action: "save" | "share",
+  error: unknown,
+): Promise<void> {
+  const { kind } = await failureOf(action, error);
+  notify({ tone: "problem", text: i18n.t(`sharing:${kind}`) });
+}
 
 export const reachedGallery = ({ kind }: SaveOutcome) =>
   kind === "saved" || kind === "downloading";
@@ -15,7 +39,7 @@ export const reachedGallery = ({ kind }: SaveOutcome) =>
 export const wasRefused = ({ kind }: SaveOutcome) =>
   kind === "denied" || kind === "blocked";
 
-/** What the dancer is told of a save, or of what stood in the way of a share. */
+/** What the user is told of a save, or of what stood in the way of a share. */
 export function noticeOf(outcome: SaveOutcome, file: OutgoingFile): Notice {
   switch (outcome.kind) {
     case "saved": {
@@ -47,7 +71,9 @@ export function noticeOf(outcome: SaveOutcome, file: OutgoingFile): Notice {
     }
     case "restricted":
     case "missing":
+    case "diskFull":
     case "saveFailed":
+    case "shareFailed":
       return { tone: "problem", text: i18n.t(`sharing:${outcome.kind}`) };
   }
 }

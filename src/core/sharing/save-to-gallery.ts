@@ -1,7 +1,7 @@
 import { gallery } from "@/core/device/gallery";
 import { notify } from "@/core/notices/notify";
 import { usingFilesOf } from "@/core/records/record-files";
-import { noticeOf, type SaveOutcome } from "./outcomes";
+import { failureOf, noticeOf, type SaveOutcome } from "./outcomes";
 import { formatOf, type OutgoingFile } from "./outgoing-file";
 import { makeCopy, removeCopy } from "./share-copies";
 
@@ -13,11 +13,12 @@ async function save(file: OutgoingFile): Promise<SaveOutcome> {
   const copy = await makeCopy(file, 2);
   if (copy.kind !== "copied") return copy;
 
-  const kind = await gallery
-    .add(copy.path, formatOf(file).kind)
-    .catch(() => "saveFailed" as const);
-  if (kind !== "downloading") await removeCopy(copy);
-  return { kind };
+  const outcome = await gallery.add(copy.path, formatOf(file).kind).then(
+    (kind): SaveOutcome => ({ kind: kind === "noSpace" ? "diskFull" : kind }),
+    (error: unknown) => failureOf("save", error),
+  );
+  if (outcome.kind !== "downloading") await removeCopy(copy);
+  return outcome;
 }
 
 /**
@@ -26,7 +27,7 @@ async function save(file: OutgoingFile): Promise<SaveOutcome> {
  */
 export async function saveToGallery(file: OutgoingFile): Promise<SaveOutcome> {
   const outcome = await usingFilesOf(file.recordId, () => save(file)).catch(
-    (): SaveOutcome => ({ kind: "saveFailed" }),
+    (error: unknown) => failureOf("save", error),
   );
   notify(noticeOf(outcome, file));
   return outcome;

@@ -1,6 +1,8 @@
 import { files } from "@/core/device/files";
+import { logError } from "@/core/log/error-log";
+import { isDiskFull, spaceShortfall } from "@/core/records/disk-space";
 import { newId } from "@/core/records/fields";
-import { shareFolderOf } from "@/core/records/record-files";
+import { removeFiles, shareFolderOf } from "@/core/records/record-files";
 import { probeVideo } from "@/core/records/probe-video";
 import { formatOf, outgoingName, type OutgoingFile } from "./outgoing-file";
 
@@ -9,11 +11,9 @@ import { formatOf, outgoingName, type OutgoingFile } from "./outgoing-file";
 // its original. Its age is in its path, as iOS gives a copy the original's times.
 
 const COPY_LIFE_MS = 24 * 3600_000;
-/** Left free, so that records can still be written. */
-const RESERVE_BYTES = 20e6;
 
-export type Obstacle =
-  | { readonly kind: "missing" }
+export type CopyRefusal =
+  | { readonly kind: "missing" | "diskFull" }
   | { readonly kind: "noSpace"; readonly shortBytes: number };
 
 export interface Copy {
@@ -33,35 +33,35 @@ export async function sweepShareCopies(): Promise<void> {
     const stale = folders.some(isFresh)
       ? folders.filter((name) => !isFresh(name)).map((old) => `${owner}/${old}`)
       : [owner];
-    await Promise.allSettled(stale.map((path) => files.remove(path)));
+    await removeFiles(stale);
   }
 }
 
-/** Null when the file is missing, empty, or a video that does not open. */
+/** Null when the file is missing, empty, or a video that certainly has no picture. */
 async function usableBytes(file: OutgoingFile): Promise<number | null> {
   if (formatOf(file).kind === "photo") return files.size(file.path);
   const probe = await probeVideo(file.path);
   if (probe.kind === "unknown") throw new Error(`Cannot read ${file.path}`);
-  return probe.kind === "playable" ? probe.bytes : null;
+  return probe.kind === "broken" ? null : probe.bytes;
 }
 
 /** What cannot be removed now is left to the sweep. */
-export async function removeCopy({ path }: Copy): Promise<void> {
-  await files.remove(path.slice(0, path.lastIndexOf("/"))).catch(() => {});
-}
+export const removeCopy = ({ path }: Copy) =>
+  removeFiles([path.slice(0, path.lastIndexOf("/"))]);
 
 /** Makes one copy, if there is room for `roomFor` of them. A failure leaves none. */
 export async function makeCopy(
   file: OutgoingFile,
   roomFor: number,
-): Promise<Copy | Obstacle> {
+): Promise<Copy | CopyRefusal> {
   const bytes = await usableBytes(file);
   if (!bytes) return { kind: "missing" };
 
-  // An app that is never quit is never launched either.
-  await sweepShareCopies().catch(() => {});
-  const shortBytes =
-    bytes * roomFor + RESERVE_BYTES - (await files.freeBytes());
+  // The launch sweeps too, but a phone may keep the app alive for weeks.
+  await sweepShareCopies().catch((error: unknown) =>
+    logError("sharing.sweep", error),
+  );
+  const shortBytes = await spaceShortfall(bytes * roomFor);
   if (shortBytes > 0) return { kind: "noSpace", shortBytes };
 
   const tag = newId().slice(0, 4);
@@ -74,8 +74,11 @@ export async function makeCopy(
     await files.copy(file.path, copy.path);
     return copy;
   } catch (error) {
+    const full = await isDiskFull(error);
     await removeCopy(copy);
-    throw error;
+    if (!full) throw error;
+    logError("sharing.copy", error);
+    return { kind: "diskFull" };
   }
 }
 
@@ -88,9 +91,13 @@ const lastCopies = new Map<string, { copy: Copy; madeAt: number }>();
  */
 export async function copyToShare(
   file: OutgoingFile,
-): Promise<Copy | Obstacle> {
+): Promise<Copy | CopyRefusal> {
   if (formatOf(file).kind === "photo") return makeCopy(file, 1);
-  const key = `${file.path} ${await files.size(file.path)}`;
+  const key = [
+    file.path,
+    await files.size(file.path),
+    ...file.nameParts,
+  ].join();
   const last = lastCopies.get(key);
   const recent = last && Math.abs(Date.now() - last.madeAt) < REUSE_MS;
   if (recent && (await files.size(last.copy.path))) return last.copy;

@@ -1,38 +1,44 @@
+// Opens the system's share sheet on a stored file, a link or text.
 import { gallery } from "@/core/device/gallery";
 import { shareSheet } from "@/core/device/share";
 import { notify } from "@/core/notices/notify";
 import { usingFilesOf } from "@/core/records/record-files";
 import { i18n } from "@/i18n/i18n";
-import { noticeOf } from "./outcomes";
+import { noticeOf, reportFailure } from "./outcomes";
 import { formatOf, type OutgoingFile } from "./outgoing-file";
 import { copyToShare, type Copy } from "./share-copies";
 
 /** By now the sheet covers the app, so no second tap can reach Share. */
 const SHEET_OPEN_MS = 2000;
 
-function sayItFailed(): void {
-  notify({ tone: "problem", text: i18n.t("sharing:shareFailed") });
-}
+const sayItFailed = (error: unknown) => reportFailure("share", error);
 
 /** Ends once the sheet is up or closed, since its promise may never settle. */
-function untilSheetIsUp(offering: Promise<void>): Promise<void> {
+function untilSheetIsUp(sheet: Promise<void>): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, SHEET_OPEN_MS);
-    void offering.catch(sayItFailed).then(() => {
+    void sheet.catch(sayItFailed).then(() => {
       clearTimeout(timer);
       resolve();
     });
   });
 }
 
-async function offer(copy: Copy, file: OutgoingFile): Promise<void> {
+async function offer(
+  copy: Copy,
+  file: OutgoingFile,
+  onShared: () => void,
+): Promise<void> {
   const { kind, mimeType } = formatOf(file);
   const answer = await shareSheet.offerFile(copy.path, mimeType);
-  if (answer === "noSheet") {
+  if (answer === "picked") {
+    onShared();
+  } else if (answer === "noSheet") {
     await gallery.add(copy.path, kind);
+    onShared();
     notify({ tone: "info", text: i18n.t("sharing:downloadedInstead") });
   } else if (answer === "needsTap") {
-    const run = () => void offer(copy, file).catch(sayItFailed);
+    const run = () => void offer(copy, file, onShared).catch(sayItFailed);
     notify({
       tone: "info",
       text: i18n.t("sharing:readyToShare"),
@@ -43,28 +49,40 @@ async function offer(copy: Copy, file: OutgoingFile): Promise<void> {
 
 /**
  * Opens the share sheet on a copy of the file, and never rejects. Nothing is
- * said afterwards, as no system tells truly whether the file was sent.
+ * said afterwards, as no system tells truly whether the file was sent;
+ * `onShared` means only that a receiver was picked.
  */
-export async function shareFile(file: OutgoingFile): Promise<void> {
+export async function shareFile(
+  file: OutgoingFile,
+  onShared = () => {},
+): Promise<void> {
   try {
     const copy = await usingFilesOf(file.recordId, () => copyToShare(file));
-    if (copy.kind === "copied") await untilSheetIsUp(offer(copy, file));
+    if (copy.kind === "copied")
+      await untilSheetIsUp(offer(copy, file, onShared));
     else notify(noticeOf(copy, file));
-  } catch {
-    sayItFailed();
+  } catch (error) {
+    await sayItFailed(error);
   }
 }
 
-let linkOffer: Promise<void> | undefined;
+const COPIED = {
+  url: "sharing:linkCopied",
+  text: "sharing:textCopied",
+} as const;
 
-/** Opens the share sheet on a link, and never rejects. A double tap opens one. */
-export function shareLink(url: string): Promise<void> {
-  linkOffer ??= untilSheetIsUp(
-    shareSheet.offerLink(url).then((answer) => {
-      if (answer === "copied") {
-        notify({ tone: "good", text: i18n.t("sharing:linkCopied") });
-      }
+let openTextSheet: Promise<void> | undefined;
+
+/** It never rejects, and a double tap opens one sheet. */
+function offerText(kind: "url" | "text", text: string): Promise<void> {
+  openTextSheet ??= untilSheetIsUp(
+    shareSheet.offerText(kind, text).then((answer) => {
+      if (answer === "copied")
+        notify({ tone: "good", text: i18n.t(COPIED[kind]) });
     }),
-  ).finally(() => (linkOffer = undefined));
-  return linkOffer;
+  ).finally(() => (openTextSheet = undefined));
+  return openTextSheet;
 }
+
+export const shareLink = (url: string) => offerText("url", url);
+export const shareText = (text: string) => offerText("text", text);

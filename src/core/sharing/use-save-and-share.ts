@@ -4,26 +4,25 @@ import { gallery } from "@/core/device/gallery";
 import { useTask } from "@/core/hooks/use-task";
 import { logError } from "@/core/log/error-log";
 import { confirm } from "@/core/notices/confirm";
-import { notify } from "@/core/notices/notify";
 import { i18n } from "@/i18n/i18n";
-import { reachedGallery, wasRefused } from "./outcomes";
+import { reachedGallery, reportFailure, wasRefused } from "./outcomes";
 import type { OutgoingFile } from "./outgoing-file";
 import { saveToGallery } from "./save-to-gallery";
 import { shareFile } from "./share";
 
-interface Subject<Content extends string> {
+/** It names its own `content` if the user took something else instead. */
+export type PreparedFile = OutgoingFile & { readonly content?: string };
+
+interface SaveAndShareOptions {
   /** Names what Save would save now. When it changes, Saved turns back to Save. */
-  readonly content: Content;
-  /**
-   * Makes or finds the file; null when the dancer cancelled. It names its own
-   * `content` if she took something else instead.
-   */
-  readonly prepare: () => Promise<
-    (OutgoingFile & { readonly content?: Content }) | null
-  >;
+  readonly content: string;
+  /** Makes or finds the file; null when the user cancelled. */
+  readonly prepare: () => Promise<PreparedFile | null>;
   /** What reached the gallery before this screen opened. */
-  readonly savedBefore?: readonly Content[];
-  readonly onSaved?: (content: Content) => void;
+  readonly savedBefore?: readonly string[];
+  readonly onSaved?: (content: string) => void;
+  /** A receiver was picked. It can come long after Share has stopped being busy. */
+  readonly onShared?: (content: string) => void;
 }
 
 type Action = "save" | "share";
@@ -44,19 +43,20 @@ const askToSaveAgain = () =>
   });
 
 /** Drives a pair of Save and Share buttons. One runs at a time, and once. */
-export function useSaveAndShare<Content extends string>({
+export function useSaveAndShare({
   content,
   prepare,
   savedBefore = [],
   onSaved,
-}: Subject<Content>): SaveAndShare {
+  onShared,
+}: SaveAndShareOptions): SaveAndShare {
   const [busy, runTask] = useTask<Action>();
-  const [savedHere, setSavedHere] = useState<readonly Content[]>([]);
-  const refused = useRef<Content>(null);
+  const [savedHere, setSavedHere] = useState<readonly string[]>([]);
+  const refused = useRef<string>(null);
 
-  const isSaved = (which: Content) =>
+  const isSaved = (which: string) =>
     savedBefore.includes(which) || savedHere.includes(which);
-  const maySave = async (which: Content) => !isSaved(which) || askToSaveAgain();
+  const maySave = async (which: string) => !isSaved(which) || askToSaveAgain();
 
   async function save() {
     refused.current = null;
@@ -75,22 +75,24 @@ export function useSaveAndShare<Content extends string>({
 
   async function share() {
     const file = await prepare();
-    if (file) await shareFile(file);
+    if (file) await shareFile(file, () => onShared?.(file.content ?? content));
   }
 
   function run(action: Action) {
     runTask(action, () =>
-      (action === "save" ? save() : share()).catch((error: unknown) => {
-        logError(`sharing.${action}`, error);
-        notify({ tone: "problem", text: i18n.t(`sharing:${action}Failed`) });
-      }),
+      (action === "save" ? save() : share()).catch((error: unknown) =>
+        reportFailure(action, error),
+      ),
     );
   }
 
   // Back from the settings with access given, the refused save goes ahead.
   const resumeRefusedSave = useEffectEvent(async () => {
     if (refused.current !== content) return;
-    const allowed = await gallery.hasAccess().catch(() => false);
+    const allowed = await gallery.hasAccess().catch((error: unknown) => {
+      logError("sharing.access", error);
+      return false;
+    });
     if (allowed && refused.current === content) run("save");
   });
   useEffect(() => onAppReturn(() => void resumeRefusedSave()), []);

@@ -1,7 +1,10 @@
 /**
- * The system's share sheet. `closed` tells nothing of delivery: real shares come
- * back as cancelled, and on a phone the promise may never settle.
+ * `picked`: the user chose a receiver, which tells nothing of delivery.
+ * `dismissed` is no proof of the opposite: real shares come back as cancelled.
  */
+export type SheetAnswer = "picked" | "dismissed";
+
+/** The system's share sheet. On a phone its promises may never settle. */
 export interface ShareSheet {
   /**
    * The file must be in a cache folder, and the receiver sees its name. A
@@ -10,9 +13,12 @@ export interface ShareSheet {
   offerFile(
     path: string,
     mimeType: string,
-  ): Promise<"closed" | "noSheet" | "needsTap">;
-  /** A browser without a sheet copies the link. */
-  offerLink(url: string): Promise<"closed" | "copied">;
+  ): Promise<SheetAnswer | "noSheet" | "needsTap">;
+  /** A browser without a sheet copies the link or text. */
+  offerText(
+    kind: "url" | "text",
+    text: string,
+  ): Promise<SheetAnswer | "copied">;
 }
 
 export declare const shareSheet: ShareSheet;

@@ -1,14 +1,17 @@
 import { fileAt } from "@/core/device/files/opfs.web";
-import type { ShareSheet } from "./contract";
+import type { ShareSheet, SheetAnswer } from "./contract";
 
-/** Dismissed by the dancer, or open already. */
+/** Dismissed by the user, or open already. */
 const HARMLESS = ["AbortError", "InvalidStateError"];
 
-async function open(data: ShareData) {
-  await navigator.share(data).catch((error: Error) => {
-    if (!HARMLESS.includes(error.name)) throw error;
-  });
-  return "closed" as const;
+function open(data: ShareData): Promise<SheetAnswer> {
+  return navigator.share(data).then(
+    () => "picked",
+    (error: Error) => {
+      if (!HARMLESS.includes(error.name)) throw error;
+      return "dismissed";
+    },
+  );
 }
 
 export const shareSheet: ShareSheet = {
@@ -24,9 +27,10 @@ export const shareSheet: ShareSheet = {
     });
   },
 
-  async offerLink(url) {
-    if (navigator.canShare?.({ url })) return open({ url });
-    await navigator.clipboard.writeText(url);
+  async offerText(kind, text) {
+    const data = { [kind]: text };
+    if (navigator.canShare?.(data)) return open(data);
+    await navigator.clipboard.writeText(text);
     return "copied";
   },
 };
