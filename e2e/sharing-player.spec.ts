@@ -1,5 +1,7 @@
 import sharp from "sharp";
 import { fitInside } from "@/core/geometry/fit";
+import { fr } from "@/i18n/locales/fr";
+import { ru } from "@/i18n/locales/ru";
 import { button, expect, test } from "./support/app";
 import { storedRecords } from "./support/storage";
 import {
@@ -32,45 +34,106 @@ async function marksAnkle(page, atSec) {
   );
 }
 
-test("the player's lines and reading keep in step through a jump, a seek and play", async ({
+const chip = (page, name) => page.getByRole("radio", { name });
+
+test("the preview draws each version in step with the video, by touch and keys", async ({
   openApp,
 }) => {
   const { session, files } = storedSession();
   const page = await openApp({ records: { sessions: [session] }, files });
-  const reading = page.getByTestId("player-reading");
+  const seekBar = page.getByRole("slider");
+  const poster = page.getByRole("img", { name: "Picture of your best angle" });
+  const jumpToBest = () => button(page, "Jump to the best moment").click();
   await openDetail(page);
+  await expect(poster).toBeVisible();
 
-  await button(page, "Jump to the best moment").click();
-  await expect(reading).toHaveText("92.5°");
-  await expect(page.getByText("Best 92.5°")).toBeVisible();
-  expect(await shownSec(page)).toBeCloseTo(session.bestAtSec);
-  await expect.poll(() => marksAnkle(page, session.bestAtSec)).toBe(true);
+  await test.step("Original has no lines", async () => {
+    await jumpToBest();
+    await expect(poster).toBeHidden();
+    expect(await shownSec(page)).toBeCloseTo(session.bestAtSec);
+    expect(await marksAnkle(page, session.bestAtSec)).toBe(false);
+  });
 
-  const { width } = await page.getByRole("slider").boundingBox();
-  await page.getByRole("slider").click({ position: { x: width * 0.4, y: 20 } });
-  await expect(page.getByText("Best 92.5°")).toBeHidden();
-  const risingSec = await shownSec(page);
-  const readingDeg = parseFloat(await reading.textContent());
-  expect(Math.abs(readingDeg - angleAt(risingSec))).toBeLessThan(2);
-  await expect.poll(() => marksAnkle(page, risingSec)).toBe(true);
-  expect(await marksAnkle(page, session.bestAtSec)).toBe(false);
+  await test.step("With angle plays at once, and its lines follow a seek", async () => {
+    await chip(page, "With angle").click();
+    await expect(button(page, "Pause")).toBeVisible();
+    await jumpToBest();
+    await expect(seekBar).toHaveAttribute("aria-valuetext", /92\.5°$/);
+    await expect.poll(() => marksAnkle(page, session.bestAtSec)).toBe(true);
 
-  await button(page, "Play").click();
-  await expect(page.getByText("Best 92.5°")).toBeVisible();
-  await expect(button(page, "Play")).toBeVisible();
-  expect(await shownSec(page)).toBeGreaterThan(8.9);
+    await seekBar.focus();
+    await page.keyboard.press("ArrowLeft");
+    await page.keyboard.press("ArrowLeft");
+    const risingSec = session.bestAtSec - 2;
+    await expect.poll(() => shownSec(page)).toBeCloseTo(risingSec);
+    const [, reading] = (await seekBar.getAttribute("aria-valuetext")).split(
+      ",",
+    );
+    expect(Math.abs(parseFloat(reading) - angleAt(risingSec))).toBeLessThan(2);
+    await expect.poll(() => marksAnkle(page, risingSec)).toBe(true);
+    expect(await marksAnkle(page, session.bestAtSec)).toBe(false);
+  });
 
-  await button(page, "Go back").click();
-  await expect(page.locator("video")).toHaveCount(0);
+  await test.step("Best moment survives a turn of the phone, and ends on the poster", async () => {
+    await chip(page, "Best moment").click();
+    await jumpToBest();
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect.poll(() => marksAnkle(page, session.bestAtSec)).toBe(true);
+    await button(page, "Play").click();
+    await expect(poster).toBeVisible();
+    await expect(button(page, "Play")).toBeVisible();
+  });
+
+  await test.step("a note is stored key by key", async () => {
+    await page
+      .getByRole("textbox", { name: "Note" })
+      .pressSequentially("<b>Up");
+    await expect
+      .poll(() => storedRecords(page, "sessions"))
+      .toMatchObject([{ note: "<b>Up" }]);
+  });
+
+  await test.step("Back shrinks the enlarged video before it leaves", async () => {
+    await button(page, "Enlarge").click();
+    await expect(button(page, "Share")).toBeHidden();
+    await button(page, "Go back").click();
+    await expect(button(page, "Share")).toBeVisible();
+    await button(page, "Go back").click();
+    await expect(page.locator("video")).toHaveCount(0);
+  });
 });
 
-test("a note is stored key by key", async ({ openApp }) => {
-  const { session, files } = storedSession();
-  const page = await openApp({ records: { sessions: [session] }, files });
-  await openDetail(page);
-  await page.getByRole("textbox", { name: "Note" }).pressSequentially("<b>Up");
-  await page.reload();
-  expect(await storedRecords(page, "sessions")).toMatchObject([
-    { note: "<b>Up" },
-  ]);
-});
+for (const [locale, { common, video }] of Object.entries({ fr, ru })) {
+  test(`in ${locale}, Summary shows result, video and actions without scrolling`, async ({
+    openApp,
+  }) => {
+    const { session, take, files } = storedSession();
+    const page = await openApp({
+      records: { sessions: [session], takes: [take] },
+      files,
+      context: { locale },
+    });
+    const essentials = [
+      page.getByTestId("session-angle"),
+      page.locator("video"),
+      ...Object.values(video.version).map((name) => chip(page, name)),
+      ...[video.player.play, video.saveVideo, common.share, common.done].map(
+        (name) => button(page, name),
+      ),
+    ];
+    for (const [width, height] of [
+      [390, 844],
+      [844, 390],
+      [375, 667],
+      [320, 568],
+    ]) {
+      await page.setViewportSize({ width, height });
+      for (const part of essentials) {
+        await expect(part).toBeInViewport({ ratio: 0.99 });
+      }
+      await expect
+        .poll(async () => (await page.locator("video").boundingBox()).height)
+        .toBeGreaterThan(200);
+    }
+  });
+}

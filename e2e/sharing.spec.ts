@@ -95,7 +95,7 @@ test("Share hands the sheet one file, and copes with a cancel, a stale tap and a
   await expect(page.getByRole("alert")).toContainText("went to your downloads");
 });
 
-test("with videos not kept, a reload keeps the take, and Done spares its download", async ({
+test("with videos not kept, a reload keeps the take, Done asks, and a download is spared", async ({
   openApp,
 }) => {
   const { session, take, files, video } = storedSession();
@@ -111,6 +111,9 @@ test("with videos not kept, a reload keeps the take, and Done spares its downloa
   await expect(warning).toBeVisible();
   await page.reload();
   await expect(warning).toBeVisible();
+  await button(page, "Done").click();
+  await expect(page.getByText("Leave without saving the video?")).toBeVisible();
+  await button(page, "Cancel").click();
 
   const download = await downloadAfter(page, () =>
     button(page, "Share").click(),

@@ -1,9 +1,10 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { existsSync, renameSync } from "node:fs";
-import { encodeRecord } from "@/core/overlay/track-format";
+import { encodeFrame } from "@/core/overlay/track-format";
 import { developpe, poseAt } from "@/testing/dancer/timeline";
 import { aSession } from "@/testing/records";
+import { version1Best } from "@/testing/tracks";
 import { openTab } from "./app";
 import { dancerVideo } from "./dancer-video";
 
@@ -38,22 +39,20 @@ function videoFile(seconds) {
   ]);
 }
 
+/** As format version 1 wrote it, with no hold records. */
 function trackBytes(seconds) {
   const { size, jointsAt, seconds: loopSec } = dancer();
-  const record = (atSec, isBest) => {
+  const record = (atSec, encode) => {
     const { standing, working } = jointsAt(atSec % loopSec);
     const legs = [standing, working].map((leg) => ({ ...leg, end: "ankle" }));
     const angleDeg = angleAt(atSec % loopSec);
-    return encodeRecord(
-      { atMs: atSec * 1000, isBest },
-      { size, legs, angleDeg },
-    );
+    return encode(atSec * 1000, { size, legs, angleDeg });
   };
   return Buffer.concat([
     ...Array.from({ length: seconds * SAMPLES_PER_SEC }, (_, index) =>
-      record(index / SAMPLES_PER_SEC, false),
+      record(index / SAMPLES_PER_SEC, encodeFrame),
     ),
-    record(BEST_AT_SEC, true),
+    record(BEST_AT_SEC, version1Best),
   ]);
 }
 
@@ -88,10 +87,7 @@ export function storedSession(change = {}) {
 
 export async function openDetail(page) {
   await openTab(page, "History");
-  await page
-    .getByRole("radiogroup", { name: "Range" })
-    .getByText("All")
-    .click();
+  await page.getByRole("radio", { name: "All time" }).click();
   await page.getByRole("button").filter({ hasText: "92.5°" }).click();
   await page.getByRole("heading", { name: "Session", exact: true }).waitFor();
 }

@@ -5,13 +5,15 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect } from "react";
-import { takes } from "@/core/records/takes";
+import { drafts } from "@/core/records/drafts";
+import type { StackRoutes } from "@/core/routes";
+import { draftInReview } from "@/core/sessions/review";
+import { TechnicalDetailsScreen } from "@/features/diagnostics/screens/technical-details-screen";
 import { DetailScreen } from "@/features/session/screens/detail-screen";
 import { SummaryScreen } from "@/features/session/screens/summary-screen";
 import { EditorScreen } from "@/features/protractor/screens/editor-screen";
 import { PhotoScreen } from "@/features/protractor/screens/photo-screen";
 import { colors } from "@/theme/tokens";
-import type { StackRoutes } from "@/core/routes";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -21,12 +23,18 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe back starts anywhere, and would take the seek bar's drag.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootStack() {
   const navigation = useNavigationContainerRef<StackRoutes>();
 
   // However a take ended (Stop, a call, a kill), its Summary opens from here.
   const showWaitingSummary = useCallback(() => {
-    const take = takes.all().find(({ stage }) => stage === "review");
+    const take = draftInReview();
     if (!take || !navigation.isReady()) return;
     const routes = navigation.getRootState()?.routes ?? [];
     if (routes.some(({ name }) => name === "SessionSummary")) return;
@@ -34,7 +42,7 @@ export function RootStack() {
   }, [navigation]);
 
   useEffect(
-    () => takes.useAll.subscribe(showWaitingSummary),
+    () => drafts.useAll.subscribe(showWaitingSummary),
     [showWaitingSummary],
   );
 
@@ -46,10 +54,14 @@ export function RootStack() {
       onReady={showWaitingSummary}
       onStateChange={showWaitingSummary}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SessionSummary" component={SummaryScreen} />
         <Stack.Screen name="SessionDetail" component={DetailScreen} />
+        <Stack.Screen
+          name="TechnicalDetails"
+          component={TechnicalDetailsScreen}
+        />
         <Stack.Screen
           name="PhotoCapture"
           component={PhotoScreen}

@@ -14,7 +14,7 @@ export interface VideoSurfaceProps {
   readonly onTime: (seconds: number) => void;
   /** It stopped by itself: at the end, or because the system paused it. */
   readonly onHalt: (reason: "ended" | "interrupted") => void;
-  readonly onError: () => void;
+  readonly onError: (cause: unknown) => void;
 }
 
 /** The whole picture, centred in its parent, with no controls of its own. */

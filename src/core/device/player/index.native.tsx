@@ -5,6 +5,7 @@ import type * as contract from "./contract";
 
 const FRAME_MS = 33;
 
+/** react-native-video, kept off iOS's audio session, which recording needs. */
 export const VideoSurface: typeof contract.VideoSurface = ({
   ref,
   uri,
@@ -25,7 +26,6 @@ export const VideoSurface: typeof contract.VideoSurface = ({
       source={source}
       paused={!playing}
       resizeMode="contain"
-      // Left to manage iOS's audio session, it can silence the next recording.
       disableAudioSessionManagement
       progressUpdateInterval={FRAME_MS}
       onLoad={onReady}
@@ -35,7 +35,7 @@ export const VideoSurface: typeof contract.VideoSurface = ({
       onAudioFocusChanged={({ hasAudioFocus }) => {
         if (!hasAudioFocus) onHalt("interrupted");
       }}
-      onError={onError}
+      onError={({ error }) => onError(JSON.stringify(error))}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import type * as contract from "./contract";
 
+/** A `<video>` element, with each frame's time from `requestVideoFrameCallback`. */
 export const VideoSurface: typeof contract.VideoSurface = ({
   ref,
   uri,
@@ -31,7 +32,7 @@ export const VideoSurface: typeof contract.VideoSurface = ({
     const element = video.current;
     if (!element) return undefined;
     const onFrame: VideoFrameRequestCallback = (_, { mediaTime }) => {
-      frameShown(mediaTime);
+      if (!element.seeking) frameShown(mediaTime);
       request = element.requestVideoFrameCallback(onFrame);
     };
     let request = element.requestVideoFrameCallback(onFrame);
@@ -43,11 +44,12 @@ export const VideoSurface: typeof contract.VideoSurface = ({
       ref={video}
       src={uri}
       playsInline
+      preload="auto"
       onLoadedData={onReady}
       onPause={({ currentTarget: { paused, ended } }) => {
         if (playing && paused) onHalt(ended ? "ended" : "interrupted");
       }}
-      onError={onError}
+      onError={({ currentTarget }) => onError(currentTarget.error?.message)}
       style={FILL}
     />
   );

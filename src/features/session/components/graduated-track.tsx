@@ -8,12 +8,12 @@ const MARK_WIDTH = 32;
 
 /** A slim graduated track from closed legs to a flat split. */
 export function GraduatedTrack({ degrees }: { readonly degrees: number }) {
-  const share = `${(100 * degrees) / FULL_DEG}%` as const;
+  const reached = `${(100 * degrees) / FULL_DEG}%` as const;
   return (
     <View aria-hidden style={styles.scale}>
       <View style={styles.track}>
-        <View style={[styles.reached, { width: share }]} />
-        <View style={[styles.needle, { left: share }]} />
+        <View style={[styles.reached, { width: reached }]} />
+        <View style={[styles.needle, { left: reached }]} />
       </View>
       <View style={styles.marks}>
         {MARKS.map((mark) => (

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
@@ -7,74 +8,80 @@ import { holdsAngle, type Session } from "@/core/records/sessions";
 import { formatClock, formatDateAndTime } from "@/i18n/format";
 import { colors, space } from "@/theme/tokens";
 import { GraduatedTrack } from "./graduated-track";
+import { ModeButton } from "./mode-button";
 
-function Fact({ name, value }: Readonly<Record<"name" | "value", string>>) {
-  return (
-    <View accessible style={styles.fact}>
-      <AppText variant="caption" color={colors.quietText}>
-        {name}
-      </AppText>
-      <AppText variant="strong">{value}</AppText>
-    </View>
-  );
+interface ResultCardProps {
+  readonly session: Session;
+  /** Leaves out the graduated track, to give a short screen's room to the video. */
+  readonly compact: boolean;
+  /** The mode cannot change under a save, whose caption carries it. */
+  readonly locked: boolean;
+  /** Shown under the angle. */
+  readonly remark: ReactNode;
 }
 
-/** A session's best angle, with its mode, duration and date. */
-export function ResultCard({ session }: { readonly session: Session }) {
+/** A session's best angle, with its mode, date and duration. */
+export function ResultCard({
+  session,
+  compact,
+  locked,
+  remark,
+}: ResultCardProps) {
   const { t } = useTranslation(["common", "session"]);
   const angleText = useAngleText();
+  const angle = angleText(session.bestAngleDeg);
+  const duration = formatClock(session.durationSec);
   return (
     <Card style={styles.card}>
       {holdsAngle(session) ? (
-        <View>
-          <View accessible style={styles.headline}>
-            <AppText variant="label" color={colors.secondText}>
-              {t("bestAngle")}
+        <>
+          <View style={styles.row}>
+            <AppText
+              testID="session-angle"
+              aria-label={`${t("bestAngle")} ${angle}`}
+              variant="figure"
+              style={compact && styles.smallFigure}
+            >
+              {angle}
             </AppText>
-            <AppText testID="session-angle" variant="figure">
-              {angleText(session.bestAngleDeg)}
-            </AppText>
+            <ModeButton session={session} disabled={locked} />
           </View>
-          <GraduatedTrack degrees={session.bestAngleDeg} />
-        </View>
+          {remark}
+          {!compact && <GraduatedTrack degrees={session.bestAngleDeg} />}
+        </>
       ) : (
         <View style={styles.noAngle}>
           <AppText variant="heading">{t("session:noAngle.title")}</AppText>
-          <AppText color={colors.secondText}>
+          <AppText variant="caption" color={colors.secondText}>
             {t("session:noAngle.body")}
           </AppText>
         </View>
       )}
-      <View style={styles.facts}>
-        <Fact name={t("modeLabel")} value={t(`mode.${session.mode}`)} />
-        <Fact
-          name={t("session:duration")}
-          value={formatClock(session.durationSec)}
-        />
-        <Fact
-          name={t("session:date")}
-          value={formatDateAndTime(session.startedAt)}
-        />
+      <View style={styles.row}>
+        <AppText variant="caption" color={colors.quietText}>
+          {formatDateAndTime(session.startedAt)}
+        </AppText>
+        <AppText
+          aria-label={`${t("session:duration")} ${duration}`}
+          variant="caption"
+          color={colors.quietText}
+        >
+          {duration}
+        </AppText>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.sm },
-  headline: {
+  card: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.md },
+  row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "baseline",
+    alignItems: "center",
     justifyContent: "space-between",
+    columnGap: space.sm,
   },
+  smallFigure: { fontSize: 44, lineHeight: 52 },
   noAngle: { gap: space.xs, paddingTop: space.sm },
-  facts: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: space.lg,
-    rowGap: space.sm,
-  },
-  fact: { maxWidth: "100%" },
 });

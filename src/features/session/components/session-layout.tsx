@@ -1,47 +1,119 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { space } from "@/theme/tokens";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSize } from "@/components/use-size";
+import { sizes, space } from "@/theme/tokens";
 
 interface SessionLayoutProps {
-  /** Given the height that leaves the result in sight. */
-  readonly picture: (height: number) => ReactNode;
-  /** Gives the picture the whole page, which then has no bottom bar. */
-  readonly enlarged?: boolean;
-  readonly children: ReactNode;
+  readonly twoColumns: boolean;
+  /** Gives one part the whole page. The other parts stay mounted. */
+  readonly only: "preview" | "details" | null;
+  readonly result: ReactNode;
+  /** Given the height that keeps it and the result in sight together. */
+  readonly preview: (maxHeight: number) => ReactNode;
+  readonly details: ReactNode;
+  /** Pinned under the second column. One column uses the page's bottom bar. */
+  readonly actions: ReactNode;
 }
 
-/** The header, the margins and a player's controls. */
-const FRAME_HEIGHT = 130;
-const BAR_HEIGHT = 120;
-const RESULT_HEIGHT = 230;
+const MARGIN = space.md;
+/** Four stacked chips over the controls, at the normal text size. */
+const MIN_PREVIEW_HEIGHT = 250;
+/** What shows of the details under a tall preview, as a cue to scroll. */
+const PEEK_HEIGHT = 30;
 
-/** The picture over the rest, or beside it on a phone that lies on its side. */
-export function SessionLayout({
-  picture,
-  enlarged = false,
-  children,
-}: SessionLayoutProps) {
+/** A phone on its side, or a wide window. */
+export function useTwoColumns(): boolean {
   const { width, height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  const beside = !enlarged && width > height && height < 600;
-  const page = height - top - bottom - FRAME_HEIGHT;
-  const room = page - BAR_HEIGHT - (beside ? 0 : RESULT_HEIGHT);
-  const shown = picture(
-    enlarged ? page : Math.max(beside ? 120 : 200, Math.min(room, 480)),
+  return width > height;
+}
+
+/**
+ * The result over the preview, or beside it. The preview keeps its place in the
+ * tree, so that turning the phone or enlarging does not restart the video.
+ */
+export function SessionLayout({
+  twoColumns,
+  only,
+  result,
+  preview,
+  details,
+  actions,
+}: SessionLayoutProps) {
+  const [page, onPageLayout] = useSize();
+  const [top, onTopLayout] = useSize();
+  const fixed = twoColumns || only === "preview";
+  const pageHeight = (page?.height ?? 0) - 2 * MARGIN;
+  const underResult = pageHeight - (top?.height ?? 0) - MARGIN;
+  const previewHeight = fixed
+    ? pageHeight
+    : Math.max(MIN_PREVIEW_HEIGHT, underResult - PEEK_HEIGHT);
+
+  const resultBlock = (
+    <View onLayout={onTopLayout} style={[styles.stack, only && styles.hidden]}>
+      {result}
+    </View>
   );
   return (
-    <View style={[styles.stack, beside && styles.row]}>
-      {shown && <View style={beside && styles.half}>{shown}</View>}
-      {!enlarged && (
-        <View style={[styles.stack, beside && styles.half]}>{children}</View>
-      )}
-    </View>
+    <ScrollView
+      scrollEnabled={!fixed}
+      keyboardShouldPersistTaps="handled"
+      onLayout={onPageLayout}
+      contentContainerStyle={[
+        styles.content,
+        fixed ? styles.fixed : styles.column,
+      ]}
+    >
+      {!twoColumns && resultBlock}
+      <View
+        style={[
+          fixed && styles.previewColumn,
+          only === "details" && styles.hidden,
+        ]}
+      >
+        {preview(previewHeight)}
+      </View>
+      <View
+        style={[
+          styles.stack,
+          twoColumns && styles.detailsColumn,
+          only === "preview" && styles.hidden,
+        ]}
+      >
+        {twoColumns ? (
+          <>
+            <ScrollView
+              nestedScrollEnabled
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.stack}
+            >
+              {resultBlock}
+              {details}
+            </ScrollView>
+            {actions}
+          </>
+        ) : (
+          details
+        )}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.md },
-  row: { flexDirection: "row", alignItems: "flex-start" },
-  half: { flex: 1 },
+  content: {
+    gap: MARGIN,
+    paddingHorizontal: space.lg,
+    paddingVertical: MARGIN,
+  },
+  column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },
+  fixed: { height: "100%", flexDirection: "row" },
+  previewColumn: { flex: 1 },
+  detailsColumn: { flex: 1, maxWidth: sizes.column },
+  stack: { gap: MARGIN },
+  hidden: { display: "none" },
 });

@@ -1,20 +1,21 @@
-import { useEffect, useEffectEvent } from "react";
+// Session Summary: opens when a take ends. Closing it files the take, and may
+// delete its video.
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Page } from "@/components/page";
-import {
-  closeTake,
-  keepsVideo,
-  useSession,
-} from "@/core/records/session-actions";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/button";
+import { confirm } from "@/core/notices/confirm";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { useSettings } from "@/core/records/settings";
-import { BestFrame } from "@/features/session/components/best-frame";
-import { ResultCard } from "@/features/session/components/result-card";
-import { SessionLayout } from "@/features/session/components/session-layout";
-import { VideoWarning } from "@/features/session/components/video-warning";
-import { SharingBar } from "@/features/video/components/sharing-bar";
-import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
 import type { StackScreenProps } from "@/core/routes";
+import { closeReview, discardReview, keepsVideo } from "@/core/sessions/review";
+import { ComparisonLine } from "@/features/session/components/comparison-line";
+import { SessionView } from "@/features/session/components/session-view";
+import { VideoWarning } from "@/features/session/components/video-warning";
+import { useRouteSession } from "@/features/session/hooks/use-route-session";
+import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
+import { sizes, space } from "@/theme/tokens";
 
 type ScreenProps = StackScreenProps<"SessionSummary">;
 
@@ -23,55 +24,84 @@ interface SummaryProps extends Pick<ScreenProps, "navigation"> {
 }
 
 function Summary({ session, navigation }: SummaryProps) {
-  const { t } = useTranslation("session");
+  const { t } = useTranslation(["session", "common"]);
   const sharing = useSessionSharing(session);
   const keepVideos = useSettings((state) => state.keepVideos);
   const held = holdsAngle(session);
-  const videoGoes = sharing.video.path && !keepsVideo(session, keepVideos);
+  const busy = sharing.busy !== null;
+  const deletesVideo =
+    "path" in sharing.video && !keepsVideo(session, keepVideos);
+  const cause = held ? "setting" : "noAngle";
 
-  // Every way out passes here. An unmount would not do: after a render error
-  // the take must stay, so that its Summary opens again.
-  const close = useEffectEvent(() => {
-    if (!sharing.busy) void closeTake(session.id);
-  });
+  // A stray swipe must not be what deletes a video.
   useEffect(
-    () => navigation.addListener("beforeRemove", () => close()),
-    [navigation],
+    () => navigation.setOptions({ gestureEnabled: !deletesVideo }),
+    [navigation, deletesVideo],
   );
 
+  const question = {
+    title: t("unsavedVideo.title"),
+    body: t(`unsavedVideo.${cause}`),
+    confirmLabel: t("unsavedVideo.confirm"),
+    destructive: true,
+  };
+
+  function showInHistory() {
+    const params = held ? { sessionId: session.id } : undefined;
+    navigation.popTo("Tabs", { screen: "History", params });
+  }
+
+  async function askToDiscard() {
+    const confirmed = await confirm({
+      title: t("discard.title"),
+      body: t("delete.body"),
+      confirmLabel: t("discard.label"),
+      destructive: true,
+    });
+    if (confirmed) await discardReview(session.id);
+  }
+
   return (
-    <Page
+    <SessionView
       title={t("summaryTitle")}
-      onBack={() => navigation.goBack()}
-      actions={
-        <SharingBar
-          sharing={sharing}
-          onDone={() => navigation.popTo("Tabs", { screen: "History" })}
+      session={session}
+      sharing={sharing}
+      leaving={{
+        question: deletesVideo && !sharing.videoSent ? question : null,
+        onLeave: () => void closeReview(session.id),
+      }}
+      headerAction={
+        <Button
+          label={t("common:done")}
+          look="link"
+          disabled={busy}
+          onPress={showInHistory}
+          style={styles.done}
         />
       }
+      remark={<ComparisonLine session={session} />}
+      warning={deletesVideo && <VideoWarning text={t(`videoGoes.${cause}`)} />}
     >
-      {videoGoes ? (
-        <VideoWarning
-          text={t(held ? "videoGoes.setting" : "videoGoes.noAngle")}
-        />
-      ) : null}
-      <SessionLayout
-        picture={(height) =>
-          held && <BestFrame session={session} height={height} />
-        }
-      >
-        <ResultCard session={session} />
-      </SessionLayout>
-      {sharing.sheet}
-    </Page>
+      <Button
+        label={t("discard.label")}
+        icon={Trash2}
+        look="danger"
+        disabled={busy}
+        onPress={() => void askToDiscard()}
+      />
+    </SessionView>
   );
 }
 
 export function SummaryScreen({ route, navigation }: ScreenProps) {
-  const session = useSession(route.params.sessionId);
+  const session = useRouteSession(route.params.sessionId);
   return (
     session && (
       <Summary key={session.id} session={session} navigation={navigation} />
     )
   );
 }
+
+const styles = StyleSheet.create({
+  done: { minHeight: sizes.touch, paddingHorizontal: space.md },
+});

@@ -1,73 +1,45 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { useCallback, useMemo } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/app-text";
 import { Drawing } from "@/components/drawing";
 import type { Size } from "@/core/geometry/point";
-import { legShapes } from "@/core/overlay/leg-shapes";
 import { paintWithSkia } from "@/core/overlay/paint-skia";
-import type { OverlayTrack } from "@/core/overlay/track";
-import { useAngleText } from "@/core/records/angle-text";
-import { useSettings } from "@/core/records/settings";
-import { colors, radii, space } from "@/theme/tokens";
+import type { OverlayTrack, Span } from "@/core/overlay/track";
+import { videoShapes, type OverlayStyle } from "@/core/overlay/video-shapes";
 
 interface PlayerOverlayProps {
   readonly track: OverlayTrack;
-  readonly atSec: number;
+  readonly span: Span;
+  readonly style: OverlayStyle;
+  /** Null draws nothing. The canvas stays, as making one delays the first frame. */
+  readonly atSec: number | null;
 }
 
-const NO_READING = "–°";
-
-/** The lines, the reading and the best so far, as they were at that moment. */
-export function PlayerOverlay({ track, atSec }: PlayerOverlayProps) {
-  const { t } = useTranslation();
-  const angleText = useAngleText();
-  const showSkeleton = useSettings((state) => state.showSkeleton);
-  const { view, bestDeg } = useMemo(() => track.at(atSec), [track, atSec]);
+/** Paints the shapes that an export would burn in over the playing video. */
+export function PlayerOverlay({
+  track,
+  span,
+  style: { showSkeleton, angleText, caption },
+  atSec,
+}: PlayerOverlayProps) {
+  const [title, date] = caption;
+  const drawn = atSec !== null;
+  // Placing the caption reads the whole span, so it must not happen per frame.
+  const shapesAt = useMemo(
+    () =>
+      drawn &&
+      videoShapes(track, span, {
+        showSkeleton,
+        angleText,
+        caption: [title, date],
+      }),
+    [drawn, track, span, showSkeleton, angleText, title, date],
+  );
   const draw = useCallback(
-    (canvas: SkCanvas, target: Size) =>
-      paintWithSkia(
-        canvas,
-        legShapes(view, { target, showSkeleton, angleText }),
-      ),
-    [view, showSkeleton, angleText],
+    (canvas: SkCanvas, target: Size) => {
+      if (shapesAt && atSec !== null)
+        paintWithSkia(canvas, shapesAt(atSec, target));
+    },
+    [shapesAt, atSec],
   );
-  return (
-    <>
-      <Drawing draw={draw} />
-      <View pointerEvents="none" style={styles.figures}>
-        <AppText
-          testID="player-reading"
-          variant="strong"
-          color={view.angleDeg === null ? colors.greyLine : colors.onRoom}
-          style={styles.pill}
-        >
-          {view.angleDeg === null ? NO_READING : angleText(view.angleDeg)}
-        </AppText>
-        {bestDeg !== null && (
-          <AppText variant="label" color={colors.arc} style={styles.pill}>
-            {`${t("best")} ${angleText(bestDeg)}`}
-          </AppText>
-        )}
-      </View>
-    </>
-  );
+  return <Drawing draw={draw} />;
 }
-
-const styles = StyleSheet.create({
-  figures: {
-    position: "absolute",
-    top: space.sm,
-    left: space.sm,
-    alignItems: "flex-start",
-    gap: space.xs,
-  },
-  pill: {
-    overflow: "hidden",
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radii.field,
-    backgroundColor: colors.pill,
-  },
-});

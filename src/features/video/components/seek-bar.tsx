@@ -2,25 +2,32 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { useSize } from "@/components/use-size";
+import { useArrowKeys } from "@/core/device/mouse-and-keys";
 import { formatClock } from "@/i18n/format";
 import { colors, radii, sizes } from "@/theme/tokens";
 
 interface SeekBarProps {
   readonly atSec: number;
   readonly durationSec: number;
-  readonly bestAtSec: number;
+  readonly bestAtSec: number | null;
+  /** Spoken after the time. */
+  readonly reading: string | null;
   readonly onSeek: (seconds: number) => void;
 }
 
 const KNOB = 16;
-const STEP_SEC = 2;
+const STEP_SEC = 1;
 const STEPS = [{ name: "increment" }, { name: "decrement" }];
 
-/** The video's time line, with a mark at the best moment. Tap or drag to seek. */
+/**
+ * The video's time line, with a mark at the best moment. A tap, a drag, the
+ * arrow keys or a screen reader's swipe seeks.
+ */
 export function SeekBar({
   atSec,
   durationSec,
   bestAtSec,
+  reading,
   onSeek,
 }: SeekBarProps) {
   const { t } = useTranslation("video");
@@ -42,15 +49,22 @@ export function SeekBar({
     return true;
   }
 
+  const keysRef = useArrowKeys(({ x, y }) =>
+    onSeek(atSec + (x - y) * STEP_SEC),
+  );
+
   return (
     <View
+      ref={keysRef}
       accessible
-      role="slider"
+      tabIndex={0}
+      // `role="slider"` has no iOS trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={t("player.position")}
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationSec)}
       aria-valuenow={Math.floor(atSec)}
-      aria-valuetext={formatClock(atSec)}
+      aria-valuetext={[formatClock(atSec), reading].filter(Boolean).join(", ")}
       accessibilityActions={STEPS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onSeek(atSec + (actionName === "increment" ? STEP_SEC : -STEP_SEC))
@@ -64,7 +78,9 @@ export function SeekBar({
     >
       <View pointerEvents="none" style={styles.rail}>
         <View style={[styles.played, { width: placeOf(atSec) }]} />
-        <View style={[styles.best, { left: placeOf(bestAtSec) }]} />
+        {bestAtSec !== null && (
+          <View style={[styles.best, { left: placeOf(bestAtSec) }]} />
+        )}
         <View style={[styles.knob, { left: placeOf(atSec) }]} />
       </View>
     </View>

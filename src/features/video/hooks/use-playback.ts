@@ -1,62 +1,83 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useReducer, useRef } from "react";
+import { useEffect, useReducer, useRef, useState } from "react";
 import { useAppInFront } from "@/core/device/app-state";
 import type { Seekable } from "@/core/device/player";
-import { AT_REST, playbackAfter } from "@/features/video/domain/playback";
-
-/** Play from this near the end starts again. */
-const END_SEC = 0.1;
+import { logError } from "@/core/log/error-log";
+import type { Span } from "@/core/overlay/track";
+import {
+  initialPlayback,
+  playbackReducer,
+} from "@/features/video/domain/playback";
+import type { Choice } from "@/features/video/domain/share-options";
 
 /**
- * Drives a `VideoSurface`. The surface is put away whenever it is out of sight
- * or `suspended`, so that it holds neither the sound nor a decoder.
+ * Drives a `VideoSurface` through one span of the take. The surface loads behind
+ * the poster, so that a newly chosen video plays at once. It is released while
+ * out of sight or `suspended`.
  */
-export function usePlayback(durationSec: number, suspended: boolean) {
-  const [playback, happen] = useReducer(playbackAfter, AT_REST);
-  const surface = useRef<Seekable>(null);
+export function usePlayback(
+  span: Span,
+  lastChoice: Choice | null,
+  suspended: boolean,
+) {
+  const [playback, dispatch] = useReducer(
+    playbackReducer,
+    span,
+    initialPlayback,
+  );
+  const { surface, seek } = playback;
+  const playing = playback.state === "playing";
+
   const focused = useIsFocused();
   const inFront = useAppInFront();
-  if ((suspended || !focused || !inFront) && playback.stage !== "poster") {
-    happen({ kind: "putAway" });
+  const wanted = focused && inFront && !suspended;
+  if (wanted === (surface === "released")) {
+    dispatch({ kind: wanted ? "load" : "release" });
   }
 
-  function seek(seconds: number) {
-    const atSec = Math.max(0, Math.min(seconds, durationSec));
-    happen({ kind: "seek", atSec });
-    if (playback.stage === "ready") surface.current?.seek(atSec);
+  const [shownChoice, setShownChoice] = useState(lastChoice);
+  if (lastChoice !== shownChoice) {
+    setShownChoice(lastChoice);
+    dispatch({ kind: "span", span });
+    if (wanted && lastChoice?.variant !== "picture") dispatch({ kind: "play" });
+  } else if (
+    span.start !== playback.span.start ||
+    span.end !== playback.span.end
+  ) {
+    dispatch({ kind: "span", span });
   }
+
+  const ref = useRef<Seekable>(null);
+  useEffect(() => {
+    if (surface === "ready") ref.current?.seek(seek.toSec);
+  }, [surface, seek]);
 
   return {
-    ...playback,
-    seek,
+    surface,
+    playing,
+    atSec: playback.atSec,
+    showsVideo: surface === "ready" && playback.state !== "poster",
+    toggle: () => dispatch({ kind: playing ? "pause" : "play" }),
+    seek: (atSec: number) => dispatch({ kind: "seek", atSec }),
 
-    toggle() {
-      if (playback.playing) return happen({ kind: "pause" });
-      if (playback.atSec >= durationSec - END_SEC) seek(0);
-      happen({ kind: "play" });
-    },
-
-    pauseAt(seconds: number) {
-      happen({ kind: "pause" });
-      seek(seconds);
+    pauseAt(atSec: number) {
+      dispatch({ kind: "pause" });
+      dispatch({ kind: "seek", atSec });
     },
 
     surfaceProps: {
-      ref: surface,
-      playing: playback.playing && playback.stage === "ready",
-      onReady() {
-        if (playback.stage !== "loading") return;
-        if (playback.atSec > 0) surface.current?.seek(playback.atSec);
-        happen({ kind: "ready" });
-      },
-      onTime: (atSec: number) => happen({ kind: "time", atSec }),
+      ref,
+      playing: playing && surface === "ready",
+      onReady: () => dispatch({ kind: "ready" }),
+      onTime: (atSec: number) => dispatch({ kind: "time", atSec }),
       onHalt: (reason: "ended" | "interrupted") =>
-        happen(
-          reason === "ended"
-            ? { kind: "ended", atSec: durationSec }
-            : { kind: "pause" },
-        ),
-      onError: () => happen({ kind: "failed" }),
+        dispatch({ kind: reason === "ended" ? "ended" : "pause" }),
+      onError(cause: unknown) {
+        logError("player.play", cause);
+        dispatch({ kind: "failed" });
+      },
     },
   };
 }
+
+export type PlaybackControls = ReturnType<typeof usePlayback>;

@@ -1,66 +1,113 @@
-import { usePreventRemove } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { notify } from "@/core/notices/notify";
-import { changeSession } from "@/core/records/session-actions";
-import type { Session } from "@/core/records/sessions";
-import { useSettings } from "@/core/records/settings";
+import { useMemo, useState, type ReactNode } from "react";
+import { useAngleText } from "@/core/records/angle-text";
+import { holdsAngle, type Session } from "@/core/records/sessions";
+import { settings, useSettings } from "@/core/records/settings";
+import { changeSession, findSession } from "@/core/sessions/lookup";
 import {
   useSaveAndShare,
+  type PreparedFile,
   type SaveAndShare,
 } from "@/core/sharing/use-save-and-share";
-import { keepsakeFile } from "@/features/video/domain/keepsake-file";
 import {
-  offeringOf,
-  type Keepsake,
-  type Offering,
-} from "@/features/video/domain/offering";
+  chooseOption,
+  shareOptionsOf,
+  type Choice,
+  type ShareOption,
+  type ShareOptions,
+  type ShareVariant,
+  type StoredVideo,
+} from "@/features/video/domain/share-options";
+import { variantFile } from "@/features/video/domain/variant-file";
+import { exportKey } from "@/features/video/export/export-plan";
+import { renderPicture } from "@/features/video/export/render-picture";
 import { useVideoExport } from "@/features/video/export/use-video-export";
-import { useStoredVideo, type StoredVideo } from "./use-stored-video";
+import { useStoredVideo } from "./use-stored-video";
 
-export interface SessionSharing extends SaveAndShare, Offering {
+export interface SessionSharing extends SaveAndShare, ShareOptions {
   readonly video: StoredVideo;
+  /** What the preview shows and Save and Share act on; null when there is nothing. */
+  readonly chosen: ShareOption | null;
+  /** Changes whenever the chosen version's file would. */
+  readonly contentKey: string;
+  /** Null until the user has tapped a version on this screen. */
+  readonly lastChoice: Choice | null;
+  readonly choose: (variant: ShareVariant) => void;
+  /** Whether some version of the video has been saved or shared. */
+  readonly videoSent: boolean;
   /** An export's progress. The screen renders it. */
   readonly sheet: ReactNode;
 }
 
-/** Save and Share for a session. Its screen cannot close while either runs. */
-export function useSessionSharing(session: Session): SessionSharing {
-  const { t } = useTranslation("video");
-  const video = useStoredVideo(session);
-  const wanted = useSettings((state) => state.videoVersion);
-  const offering = offeringOf(session, video.damage, wanted);
-  const exporter = useVideoExport();
+/** What `savedVersions` holds: a drawn file counts as saved only while it would be the same. */
+const contentKeyOf = (session: Session, variant: ShareVariant) =>
+  variant === "original" ? variant : exportKey(session, variant);
 
-  async function fileOf(content: Keepsake) {
-    if (content === "picture" || session.videoPath === null) {
-      return keepsakeFile(session, "picture", session.thumbnailPath);
-    }
-    if (content === "original") {
-      return keepsakeFile(session, content, session.videoPath);
-    }
-    const prepared = await exporter.prepare(session, content);
-    if (prepared.kind === "instead") return fileOf(prepared.choice);
-    return prepared.kind === "ready"
-      ? keepsakeFile(session, content, prepared.path)
-      : null;
+const isVideoKey = (key: string) => !key.startsWith("picture");
+
+/** The choice of version, and Save and Share for it. */
+export function useSessionSharing(session: Session): SessionSharing {
+  const video = useStoredVideo(session);
+  const exporter = useVideoExport();
+  const [lastChoice, setLastChoice] = useState<Choice | null>(null);
+  // Export keys hold the language and the settings, so follow both.
+  useAngleText();
+  const { videoVersion } = useSettings();
+
+  // Finding the spans reads the whole track, so typing a note must not redo it.
+  const { durationSec } = session;
+  const bestAtSec = holdsAngle(session) ? session.bestAtSec : null;
+  const offered = useMemo(
+    () => shareOptionsOf(video, { durationSec, bestAtSec }),
+    [video, durationSec, bestAtSec],
+  );
+  const chosen = chooseOption(
+    offered.options,
+    lastChoice?.variant ?? videoVersion,
+  );
+  const variant = chosen?.variant ?? "picture";
+  const contentKey = contentKeyOf(session, variant);
+
+  async function prepare(wanted: ShareVariant): Promise<PreparedFile | null> {
+    const fileAt = (path: string) => ({
+      ...variantFile(session, wanted, path),
+      content: contentKeyOf(session, wanted),
+    });
+    if (wanted === "picture") return fileAt(await renderPicture(session));
+    if (session.videoPath === null) return null;
+    if (wanted === "original") return fileAt(session.videoPath);
+    const prepared = await exporter.prepare(session, wanted);
+    if (prepared.kind === "instead") return prepare(prepared.choice);
+    return prepared.kind === "ready" ? fileAt(prepared.path) : null;
   }
 
-  const content = offering.chosen ?? "picture";
-  const buttons = useSaveAndShare<Keepsake>({
-    content,
-    prepare: () => fileOf(content),
+  const buttons = useSaveAndShare({
+    content: contentKey,
+    prepare: () => prepare(variant),
     savedBefore: session.savedVersions,
-    onSaved(saved) {
-      const savedVersions = [...new Set([...session.savedVersions, saved])];
-      changeSession(session.id, { savedVersions });
+    onSaved(key) {
+      const earlier = findSession(session.id)?.savedVersions ?? [];
+      const savedVersions = [...new Set([...earlier, key])];
+      void changeSession(session.id, { savedVersions });
+    },
+    onShared(key) {
+      if (isVideoKey(key)) void changeSession(session.id, { shared: true });
     },
   });
 
-  // Closing may delete the video, and the save may yet fail or be refused.
-  usePreventRemove(buttons.busy !== null, () =>
-    notify({ tone: "info", text: t("stillBusy") }),
-  );
-
-  return { ...buttons, ...offering, video, sheet: exporter.sheet };
+  return {
+    ...buttons,
+    ...offered,
+    video,
+    chosen,
+    contentKey,
+    lastChoice,
+    choose(tapped) {
+      setLastChoice({ variant: tapped });
+      // The picture is not remembered: the next take opens on its video.
+      if (tapped !== "picture") settings.change({ videoVersion: tapped });
+    },
+    videoSent:
+      Boolean(session.shared) || session.savedVersions.some(isVideoKey),
+    sheet: exporter.sheet,
+  };
 }

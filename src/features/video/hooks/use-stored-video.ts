@@ -1,41 +1,36 @@
 import { useEffect, useState } from "react";
-import type { OverlayTrack } from "@/core/overlay/track";
 import { openTrack } from "@/core/records/overlay-track";
+import { probeVideo } from "@/core/records/probe-video";
 import { trackPathOf } from "@/core/records/record-files";
 import type { Session } from "@/core/records/sessions";
-import { probeVideo } from "@/core/records/probe-video";
-import type { Damage } from "@/features/video/domain/offering";
+import type { StoredVideo } from "@/features/video/domain/share-options";
 
-export interface StoredVideo {
-  /** Null when the session has no video that opens. */
-  readonly path: string | null;
-  readonly durationSec: number;
-  readonly track: OverlayTrack | null;
-  readonly damage: Damage;
+const NO_VIDEO: StoredVideo = { kind: "none" };
+
+async function inspect(session: Session, path: string): Promise<StoredVideo> {
+  const [probe, track] = await Promise.all([
+    probeVideo(path),
+    openTrack(trackPathOf(session.id)),
+  ]);
+  if (probe.kind === "broken") return { kind: "missing" };
+  if (probe.kind === "unparsed") return { kind: "unparsed", path };
+  // A failed read says nothing about the file, so the record's length stands in.
+  const { durationSec } = probe.kind === "playable" ? probe : session;
+  return { kind: "playable", path, durationSec, track };
 }
 
-/** A session's video and overlay track. They count as whole until looked at. */
+/** Probes a session's video and opens its overlay track, once. */
 export function useStoredVideo(session: Session): StoredVideo {
-  const { id, videoPath, durationSec } = session;
-  const [found, setFound] = useState<Partial<StoredVideo>>({});
+  const [opened] = useState(session);
+  const [video, setVideo] = useState<StoredVideo>(
+    opened.videoPath === null
+      ? NO_VIDEO
+      : { kind: "inspecting", path: opened.videoPath },
+  );
 
   useEffect(() => {
-    if (videoPath === null) return;
-    void Promise.all([probeVideo(videoPath), openTrack(trackPathOf(id))]).then(
-      ([probe, track]) =>
-        setFound(
-          probe.kind === "broken"
-            ? { path: null, damage: "video" }
-            : {
-                track,
-                damage: track ? null : "track",
-                ...(probe.kind === "playable" && {
-                  durationSec: probe.durationSec,
-                }),
-              },
-        ),
-    );
-  }, [id, videoPath]);
+    if (opened.videoPath) void inspect(opened, opened.videoPath).then(setVideo);
+  }, [opened]);
 
-  return { path: videoPath, durationSec, track: null, damage: null, ...found };
+  return session.videoPath === null ? NO_VIDEO : video;
 }

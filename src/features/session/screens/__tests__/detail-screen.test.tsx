@@ -1,22 +1,24 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { files } from "@/core/device/files";
+import { decodeImage } from "@/core/overlay/decode-image";
 import { sessions } from "@/core/records/sessions";
+import { settings } from "@/core/records/settings";
 import { disk } from "@/testing/phone/fake-disk";
 import { fakeGallery } from "@/testing/phone/fake-gallery";
-import { phone } from "@/testing/phone/fake-phone";
-import { fakePlayer } from "@/testing/phone/fake-player";
+import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
 import {
-  navigation,
+  chipNames,
+  choose,
+  currentScreen,
   openScreen,
   press,
   recorded,
   settle,
-} from "./session-stage";
+  storeBestFrame,
+} from "./session-fixture";
 
 const openDetail = () => openScreen("SessionDetail");
-const reading = () => screen.getByTestId("player-reading");
-const playerSays = (name, event) => act(() => fakePlayer.props[name](event));
 
 test("a note is stored as it is typed, with room to type it", async () => {
   await recorded();
@@ -30,8 +32,9 @@ test("a note is stored as it is typed, with room to type it", async () => {
   screen.getByRole("button", { name: "Share" });
   expect(screen.getByLabelText("Note")).toBe(field);
 
+  await settle();
   screen.unmount();
-  sessions.load();
+  await sessions.load();
   expect(sessions.find("take").note).toBe("<b>Left</b> leg 🩰");
 });
 
@@ -60,7 +63,7 @@ test("Delete asks, then removes the record and every file, but not what was save
   await press("Delete");
   await waitFor(() => expect(disk.appPaths()).toEqual([]));
   expect(sessions.all()).toEqual([]);
-  expect(navigation.getCurrentRoute().name).toBe("Tabs");
+  expect(currentScreen()).toBe("Tabs");
   expect(fakeGallery.items).toHaveLength(1);
 });
 
@@ -76,110 +79,69 @@ test("missing files are named, and the session can still be deleted", async () =
   expect(sessions.all()).toEqual([]);
 });
 
-describe("the player", () => {
-  async function playing() {
-    await recorded();
-    await openDetail();
-    expect(fakePlayer.props).toBeNull();
-    await press("Play");
-    await waitFor(() => expect(fakePlayer.props.paused).toBe(false));
-  }
+test("“Delete video, keep result” asks, then leaves the angle, note and picture", async () => {
+  await recorded({ note: "Left leg" });
+  await storeBestFrame();
+  await openDetail();
+  await press("Share");
+  await press("Delete video, keep result");
+  await press("Cancel");
+  expect(disk.appPaths()).toContain("videos/take.mp4");
 
-  test("plays from the app's present folder, and leaves the audio session alone", async () => {
-    await playing();
-    expect(fakePlayer.props.source).toEqual({
-      uri: "file:///documents/data/videos/take.mp4",
-    });
-    expect(fakePlayer.tookAudioSession).toBe(false);
-  });
+  await press("Delete video, keep result");
+  await press("Delete");
+  await screen.findByText("This session has no video.");
+  await waitFor(() =>
+    expect(disk.appPaths().filter((path) => !path.endsWith(".jpg"))).toEqual(
+      [],
+    ),
+  );
+  expect(sessions.all()).toMatchObject([
+    { bestAngleDeg: 92.5, note: "Left leg", videoPath: null },
+  ]);
+  expect(screen.queryByRole("button", { name: /Play|keep result/ })).toBeNull();
+  await press("Save picture");
+  await screen.findByRole("button", { name: "Saved" });
+});
 
-  test("its figures follow the video", async () => {
-    await playing();
-    playerSays("onProgress", { currentTime: 4 });
-    expect(reading()).toHaveTextContent("40.0°");
-    expect(screen.queryByText(/^Best \d/)).toBeNull();
-    playerSays("onProgress", { currentTime: 15 });
-    expect(reading()).toHaveTextContent("–°");
-    screen.getByText("Best 80.0°");
-  });
+test("a video that the parser does not understand is saved and shared as it is", async () => {
+  settings.change({ videoVersion: "withAngle" });
+  const { video } = await recorded();
+  const unparsed = video.slice(0, video.length / 2);
+  await files.write("videos/take.mp4", unparsed);
+  await openDetail();
+  await screen.findByText(/cannot read this video’s format/);
+  expect(chipNames()).toEqual(["Original, 0:20", "Picture"]);
+  await press("Save video to gallery");
+  await screen.findByRole("button", { name: "Saved" });
+  await press("Share");
+  expect(fakeGallery.items).toMatchObject([{ bytes: unparsed }]);
+  expect(disk.files.get(fakeShareSheet.offers[0].file)).toEqual(unparsed);
+});
 
-  test("it jumps to the best moment before it has loaded, and stays there", async () => {
-    await recorded();
-    await openDetail();
-    await press("Jump to the best moment");
-    await waitFor(() => expect(fakePlayer.atSec).toBe(8));
-    playerSays("onProgress", { currentTime: 0 });
-    expect(reading()).toHaveTextContent("80.0°");
-    expect(fakePlayer.props.paused).toBe(true);
-  });
+test("a session with a video offers its picture too, at the camera's size", async () => {
+  await recorded();
+  await storeBestFrame();
+  await openDetail();
+  await choose("Picture");
+  await press("Save picture");
+  await screen.findByRole("button", { name: "Saved" });
+  const picture = decodeImage(fakeGallery.items[0].bytes);
+  expect([picture.width(), picture.height()]).toEqual([720, 1280]);
+  expect(settings.current().videoVersion).toBe("original");
+});
 
-  test("a drag or a screen reader seeks, within the video", async () => {
-    await playing();
-    const bar = screen.getByRole("slider");
-    const send = (name, nativeEvent) =>
-      act(() => void bar.props[name]({ nativeEvent }));
-    send("onLayout", { layout: { width: 216, height: 44 } });
-    send("onResponderGrant", { pageX: 108, locationX: 58 });
-    expect(fakePlayer.atSec).toBeCloseTo(5);
-    expect(reading()).toHaveTextContent("50.0°");
-    send("onResponderMove", { pageX: 900, locationX: 3 });
-    expect(fakePlayer.atSec).toBeCloseTo(20);
-    send("onAccessibilityAction", { actionName: "decrement" });
-    expect(fakePlayer.atSec).toBeCloseTo(18);
-  });
-
-  test("after the end, Play starts again", async () => {
-    await playing();
-    fakePlayer.atSec = 20;
-    playerSays("onEnd");
-    await press("Play");
-    expect([fakePlayer.atSec, fakePlayer.props.paused]).toEqual([0, false]);
-  });
-
-  test("it pauses when the headphones come out", async () => {
-    await playing();
-    playerSays("onAudioBecomingNoisy");
-    expect(fakePlayer.props.paused).toBe(true);
-  });
-
-  test("it plays on while it is enlarged", async () => {
-    await playing();
-    await press("Enlarge the video");
-    expect(screen.queryByRole("button", { name: "Share" })).toBeNull();
-    expect(fakePlayer.props.paused).toBe(false);
-    await press("Shrink the video");
-    screen.getByRole("button", { name: "Share" });
-  });
-
-  test.each([
-    [
-      "its screen is covered",
-      () => navigation.navigate("Other"),
-      () => navigation.goBack(),
-    ],
-    [
-      "the app is in the background",
-      () => phone.setAppState("background"),
-      () => phone.setAppState("active"),
-    ],
-  ])("it is released while %s, and keeps its place", async (_, go, back) => {
-    await playing();
-    playerSays("onProgress", { currentTime: 4 });
-    act(go);
-    expect(fakePlayer.props).toBeNull();
-    act(back);
-    await press("Play");
-    await waitFor(() => expect(fakePlayer.atSec).toBe(4));
-  });
-
-  test("a video that will not play says so, and Play tries again", async () => {
-    await recorded();
-    await openDetail();
-    phone.faultAt = (step) => (step.startsWith("player.") ? "fail" : undefined);
-    await press("Play");
-    await screen.findByText(/could not be played/);
-    phone.revive();
-    await press("Play");
-    await waitFor(() => expect(fakePlayer.props.paused).toBe(false));
-  });
+test("the mode can be corrected, and names the next file", async () => {
+  await recorded();
+  await openDetail();
+  await press("Share");
+  await press("Mode: Side. Change");
+  await press("Back", "radio");
+  screen.getByRole("button", { name: "Mode: Back. Change" });
+  expect(sessions.find("take").mode).toBe("back");
+  await press("Share");
+  expect(fakeShareSheet.offers.map(({ file }) => file)).toEqual([
+    expect.stringContaining("_side_93deg"),
+    expect.stringContaining("_back_93deg"),
+  ]);
 });

@@ -1,37 +1,52 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { files } from "@/core/device/files";
+import { drafts } from "@/core/records/drafts";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
-import { takes } from "@/core/records/takes";
+import { changeMode } from "@/core/sessions/lookup";
+import { exportKey } from "@/features/video/export/export-plan";
 import { disk } from "@/testing/phone/fake-disk";
 import { fakeGallery } from "@/testing/phone/fake-gallery";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
+import { aSession } from "@/testing/records";
 import { fakeVideoBytes } from "@/testing/video-bytes";
 import {
+  chipNames,
+  choose,
+  currentScreen,
   navigation,
   openScreen,
   press,
   recorded,
   settle,
-} from "./session-stage";
+} from "./session-fixture";
 
 const SAVE = "Save video to gallery";
 const WARNING = /The video is deleted when you leave/;
 
 async function inReview(change) {
   const stored = await recorded(change);
-  takes.put({ ...stored.session, stage: "review", earlierId: null });
+  await drafts.put({ ...stored.session, stage: "review", earlierId: null });
   return stored;
 }
 const openSummary = () => openScreen("SessionSummary");
 const chosenVersion = (name) =>
-  screen.getByRole("radio", { name, checked: true });
+  screen.getByRole("radio", { name: new RegExp(`^${name}`), checked: true });
+const nativeScreen = () =>
+  screen.UNSAFE_root.findAll(({ props }) => props.onDismissed).at(-1).props;
+const LEAVE = "Delete video and leave";
 
 test("shows the result, and Done leads to History with the video kept", async () => {
   await inReview();
   await openSummary();
-  for (const text of ["92.5°", "Side", "0:20"]) screen.getByText(text);
+  screen.getByText("Your first session in this mode");
+  for (const label of [
+    "Best angle 92.5°",
+    "Mode: Side. Change",
+    "Duration 0:20",
+  ])
+    screen.getByLabelText(label);
   screen.getByRole("img", { name: "Picture of your best angle" });
   expect(screen.queryByText(WARNING)).toBeNull();
 
@@ -39,8 +54,64 @@ test("shows the result, and Done leads to History with the video kept", async ()
   expect(navigation.getRootState().routes).toMatchObject([
     { name: "Tabs", params: { screen: "History" } },
   ]);
-  expect(takes.all()).toEqual([]);
+  expect(drafts.all()).toEqual([]);
   expect(disk.appPaths()).toContain(sessions.find("take").videoPath);
+});
+
+test("a swipe closes it too, as that deletes nothing", async () => {
+  await inReview();
+  await openSummary();
+  expect(nativeScreen().gestureEnabled).not.toBe(false);
+  await act(async () =>
+    nativeScreen().onDismissed({ nativeEvent: { dismissCount: 1 } }),
+  );
+  await waitFor(() => expect(drafts.all()).toEqual([]));
+});
+
+test("a note typed here is in History afterwards", async () => {
+  await inReview();
+  await openSummary();
+  fireEvent.changeText(screen.getByLabelText("Note"), "Right leg");
+  await press("Done");
+  expect(sessions.all()).toMatchObject([{ note: "Right leg" }]);
+});
+
+test("Discard asks once, then removes the take with its files and closes", async () => {
+  settings.change({ keepVideos: false });
+  await inReview();
+  await openSummary();
+  await press("Discard");
+  await press("Cancel");
+  expect(sessions.all()).toHaveLength(1);
+
+  await press("Discard");
+  await press("Discard");
+  await waitFor(() => expect(disk.appPaths()).toEqual([]));
+  expect([sessions.all(), drafts.all()]).toEqual([[], []]);
+  expect(currentScreen()).toBe("Tabs");
+});
+
+describe("an offer that was open at Stop", () => {
+  beforeEach(async () => {
+    const startedAt = "2027-01-05T18:00:00+09:00";
+    await sessions.put(aSession({ startedAt, bestAngleDeg: 100 }));
+    await sessions.put(aSession({ startedAt, bestAngleDeg: 90, mode: "back" }));
+    await inReview({ suggestedMode: "back" });
+    await openSummary();
+    screen.getByText("7.5° lower than last time");
+  });
+
+  test.each([
+    ["Switch to Back", "back", "Personal best, up 2.5°"],
+    ["Keep in Side", "side", "7.5° lower than last time"],
+  ])("returns, and “%s” answers it", async (answer, mode, comparison) => {
+    screen.getByText(/looked like an arabesque, 92.5°/);
+    await press(answer);
+    expect(screen.queryByText(/looked like/)).toBeNull();
+    screen.getByText(comparison);
+    await press("Done");
+    expect(sessions.find("take").mode).toBe(mode);
+  });
 });
 
 describe("with videos not kept", () => {
@@ -50,23 +121,45 @@ describe("with videos not kept", () => {
     ["Done", () => press("Done")],
     ["the back button", () => press("Go back")],
     ["the system's back", () => act(async () => navigation.goBack())],
-    [
-      "a swipe",
-      () =>
-        act(async () =>
-          screen.UNSAFE_root.findAll(({ props }) => props.onDismissed)
-            .at(-1)
-            .props.onDismissed({ nativeEvent: { dismissCount: 1 } }),
-        ),
-    ],
-  ])("it warns, and %s deletes the video alone", async (_, leave) => {
+  ])(
+    "it warns, and %s asks before it deletes the video alone",
+    async (_, leave) => {
+      await inReview();
+      await openSummary();
+      screen.getByText(WARNING);
+      await leave();
+      await press("Cancel");
+      expect(currentScreen()).toBe("SessionSummary");
+      expect(drafts.all()).toMatchObject([{ stage: "review" }]);
+
+      await leave();
+      await press(LEAVE);
+      expect(currentScreen()).toBe("Tabs");
+      await waitFor(() => expect(disk.appPaths()).toEqual(["thumbs/take.jpg"]));
+      expect(sessions.all()).toMatchObject([{ videoPath: null }]);
+      expect(drafts.all()).toEqual([]);
+    },
+  );
+
+  test("no swipe closes it", async () => {
     await inReview();
     await openSummary();
-    screen.getByText(WARNING);
-    await leave();
-    await waitFor(() => expect(disk.appPaths()).toEqual(["thumbs/take.jpg"]));
-    expect(sessions.all()).toMatchObject([{ videoPath: null }]);
-    expect(takes.all()).toEqual([]);
+    expect(nativeScreen().gestureEnabled).toBe(false);
+  });
+
+  test("neither a saved picture nor a cancelled share spares the question", async () => {
+    fakeShareSheet.answer = "cancel";
+    await inReview();
+    await openSummary();
+    await press("Share");
+    fakeShareSheet.answer = "send";
+    await choose("Picture");
+    await press("Share");
+    await press("Save picture");
+    await screen.findByRole("button", { name: "Saved" });
+    await press("Done");
+    screen.getByRole("button", { name: LEAVE });
+    await press("Cancel");
   });
 
   test("being torn down is not closing: the take and its video wait", async () => {
@@ -74,7 +167,7 @@ describe("with videos not kept", () => {
     await openSummary();
     screen.unmount();
     await settle();
-    expect(takes.all()).toMatchObject([{ stage: "review" }]);
+    expect(drafts.all()).toMatchObject([{ stage: "review" }]);
     expect(disk.appPaths()).toContain("videos/take.mp4");
   });
 
@@ -88,19 +181,20 @@ describe("with videos not kept", () => {
     await press("Done");
     await act(async () => fail(new Error("Photos is busy")));
     await settle();
-    expect(takes.all()).toMatchObject([{ stage: "review" }]);
+    expect(drafts.all()).toMatchObject([{ stage: "review" }]);
 
     fakeGallery.delay = null;
     await press(SAVE);
     await screen.findByRole("button", { name: "Saved" });
     await press("Done");
     expect(fakeGallery.items).toMatchObject([{ bytes: video }]);
-    expect(takes.all()).toEqual([]);
+    expect(drafts.all()).toEqual([]);
   });
 
-  test("a shared video outlives the screen", async () => {
+  test("a shared video outlives the screen, as the warning says", async () => {
     const { video } = await inReview();
     await openSummary();
+    screen.getByText(/copy of what you share stays for a day/);
     await press("Share");
     await press("Done");
     await waitFor(() =>
@@ -125,7 +219,7 @@ test("a take with no angle says so, offers its video, and leaves nothing", async
   expect(fakeGallery.items[0].name).toMatch(/_side_\w{4}\.mp4$/);
   await press("Done");
   await waitFor(() => expect(disk.appPaths()).toEqual([]));
-  expect([sessions.all(), takes.all()]).toEqual([[], []]);
+  expect([sessions.all(), drafts.all()]).toEqual([[], []]);
   expect(settings.current().videoVersion).toBe("bestMoment");
 });
 
@@ -135,9 +229,11 @@ test("without a video it offers the picture, and with neither only Done", async 
   await press("Save picture");
   await screen.findByRole("button", { name: "Saved" });
   expect(fakeGallery.items).toMatchObject([{ kind: "photo" }]);
-  expect(sessions.find("take").savedVersions).toEqual(["picture"]);
+  expect(sessions.find("take").savedVersions).toEqual([
+    expect.stringMatching(/^picture/),
+  ]);
 
-  act(() => void sessions.put({ ...sessions.find("take"), bestAngleDeg: 0 }));
+  await act(() => sessions.put({ ...sessions.find("take"), bestAngleDeg: 0 }));
   expect(screen.queryByRole("button", { name: /Save|Share/ })).toBeNull();
   screen.getByRole("button", { name: "Done" });
 });
@@ -154,12 +250,12 @@ test("a refused save is not marked as saved", async () => {
 describe("versions", () => {
   test("the choice is remembered, and each is saved and marked by itself", async () => {
     const exported = await fakeVideoBytes({ seconds: 19 });
-    await inReview();
-    await files.write("exports/take/withAngle-en-US-1-legs.mp4", exported);
+    const key = exportKey((await inReview()).session, "withAngle");
+    await files.write(`exports/take/${key}.mp4`, exported);
     await openSummary();
     chosenVersion("Original");
 
-    await press("With angle", "radio");
+    await choose("With angle");
     await press(SAVE);
     await screen.findByRole("button", { name: "Saved" });
     expect(fakeGallery.items).toMatchObject([
@@ -167,19 +263,38 @@ describe("versions", () => {
     ]);
     expect(settings.current().videoVersion).toBe("withAngle");
 
-    await press("Original", "radio");
+    await choose("Original");
     screen.getByRole("button", { name: SAVE });
     await press("Done");
-    expect(sessions.find("take").savedVersions).toEqual(["withAngle"]);
+    expect(sessions.find("take").savedVersions).toEqual([key]);
   });
+
+  test.each([
+    ["decimals", () => settings.change({ decimals: 0 })],
+    ["skeleton", () => settings.change({ showSkeleton: false })],
+    ["mode", () => changeMode("take", "back")],
+  ])(
+    "after a change of %s, only the original is still Saved",
+    async (_, change) => {
+      settings.change({ videoVersion: "withAngle" });
+      const key = exportKey(aSession(), "withAngle");
+      await inReview({ savedVersions: ["original", key] });
+      await openSummary();
+      screen.getByRole("button", { name: "Saved" });
+      await act(async () => change());
+      screen.getByRole("button", { name: SAVE });
+      await choose("Original");
+      screen.getByRole("button", { name: "Saved" });
+    },
+  );
 
   test("a damaged track is named, and leaves the original usable", async () => {
     settings.change({ videoVersion: "withAngle" });
     const { video } = await inReview();
     await files.write("videos/take.track", Buffer.alloc(400, 7));
     await openSummary();
-    await screen.findByText(/^Original only/);
-    expect(screen.queryByRole("radio")).toBeNull();
+    await screen.findByText(/leg lines are missing/);
+    expect(chipNames()).toEqual(["Original, 0:20", "Picture"]);
     await press(SAVE);
     await screen.findByRole("button", { name: "Saved" });
     expect(fakeGallery.items).toMatchObject([{ bytes: video }]);

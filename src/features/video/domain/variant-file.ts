@@ -1,8 +1,8 @@
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { anglePart, type OutgoingFile } from "@/core/sharing/outgoing-file";
-import type { Keepsake } from "./offering";
+import type { ShareVariant } from "./share-options";
 
-const NAME_ENDINGS: Record<Keepsake, readonly string[]> = {
+const NAME_ENDINGS: Record<ShareVariant, readonly string[]> = {
   original: [],
   withAngle: ["with-angle"],
   bestMoment: ["best-moment"],
@@ -10,17 +10,16 @@ const NAME_ENDINGS: Record<Keepsake, readonly string[]> = {
 };
 
 /** The file at `path`, named after its session's date, mode and best angle. */
-export function keepsakeFile(
+export function variantFile(
   session: Session,
-  content: Keepsake,
+  variant: ShareVariant,
   path: string,
-): OutgoingFile & { readonly content: Keepsake } {
+): OutgoingFile {
   const angle = holdsAngle(session) ? [anglePart(session.bestAngleDeg)] : [];
   return {
     recordId: session.id,
     path,
     takenAt: session.startedAt,
-    nameParts: [session.mode, ...angle, ...NAME_ENDINGS[content]],
-    content,
+    nameParts: [session.mode, ...angle, ...NAME_ENDINGS[variant]],
   };
 }

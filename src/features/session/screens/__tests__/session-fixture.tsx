@@ -12,12 +12,16 @@ import {
 } from "@testing-library/react-native";
 import { SheetHost } from "@/components/sheet-host";
 import { files } from "@/core/device/files";
-import { encodeRecord } from "@/core/overlay/track-format";
+import { packBestFrame } from "@/core/overlay/best-picture";
+import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
+import { renderJpeg } from "@/core/overlay/render-jpeg";
+import { encodeFrame } from "@/core/overlay/track-format";
 import { openRecords } from "@/core/records/all-records";
-import { trackPathOf } from "@/core/records/record-files";
+import { bestFramePathOf, trackPathOf } from "@/core/records/record-files";
 import { holdsAngle, sessions } from "@/core/records/sessions";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { aSession } from "@/testing/records";
+import { version1Best } from "@/testing/tracks";
 import { fakeVideoBytes } from "@/testing/video-bytes";
 import { DetailScreen } from "../detail-screen";
 import { SummaryScreen } from "../summary-screen";
@@ -25,27 +29,42 @@ import { SummaryScreen } from "../summary-screen";
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
-  await openRecords();
+  await Promise.all([openRecords(), prepareSkiaPainter()]);
   fakePermissions.status.set("PHOTO_LIBRARY_ADD_ONLY", "granted");
 });
 
-/** Reads 10° for each second gone; 80° is held at 8 s, and nothing counts after 12 s. */
+/** She stands from 2 s to 17 s, and lifts her leg to 92.5° between 6 s and 11 s. */
+function viewAt(seconds) {
+  const size = { width: 720, height: 1280 };
+  if (seconds < 2 || seconds > 17) return { size, legs: null, angleDeg: null };
+  const lift = Math.max(0, Math.min(seconds - 6, 1, 11 - seconds));
+  const angleDeg = 12.5 + 80 * lift;
+  const leg = (degrees) => {
+    const radians = (degrees * Math.PI) / 180;
+    const along = (length) => ({
+      x: 300 + length * Math.sin(radians),
+      y: 640 + length * Math.cos(radians),
+    });
+    return { hip: along(0), knee: along(180), ankle: along(360), end: "ankle" };
+  };
+  return { size, legs: [leg(0), leg(angleDeg)], angleDeg };
+}
+
+/** As format version 1 wrote it, with no hold records. */
 function trackBytes() {
-  const joint = { x: 360, y: 640 };
-  const leg = { hip: joint, knee: joint, ankle: joint, end: "ankle" };
-  const record = (second, isBest) =>
-    encodeRecord(
-      { atMs: second * 1000, isBest },
-      {
-        size: { width: 720, height: 1280 },
-        legs: [leg, leg],
-        angleDeg: second > 12 ? null : second * 10,
-      },
-    );
   return Buffer.concat([
-    ...Array.from({ length: 21 }, (_, second) => record(second, false)),
-    record(8, true),
+    ...Array.from({ length: 201 }, (_, at) =>
+      encodeFrame(at * 100, viewAt(at / 10)),
+    ),
+    version1Best(8000, viewAt(8)),
   ]);
+}
+
+/** Stores the best's full-size frame, which version 1 did not. */
+export async function storeBestFrame() {
+  const view = viewAt(8);
+  const jpeg = renderJpeg(view.size, () => {});
+  await files.write(bestFramePathOf("take"), packBestFrame(jpeg, view));
 }
 
 /** Stores a 20 s session with its files, as the end of a recording does. */
@@ -62,7 +81,7 @@ export async function recorded(change = {}) {
   }
   if (holdsAngle(session)) {
     await files.write(session.thumbnailPath, Buffer.from("a picture"));
-    sessions.put(session);
+    await sessions.put(session);
   }
   return { session, video };
 }
@@ -71,8 +90,13 @@ const Stack = createNativeStackNavigator();
 const Blank = () => null;
 
 export const navigation = createNavigationContainerRef();
-export const settle = () =>
-  act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+
+/** Opening a file, loading the player and its answer each need a render of their own. */
+export async function settle() {
+  for (let turn = 0; turn < 4; turn++) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, 5)));
+  }
+}
 
 /** Shows one of the two screens over the tabs, once it has looked at its files. */
 export async function openScreen(name) {
@@ -96,3 +120,11 @@ export async function press(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await settle();
 }
+
+/** Taps a version's chip, whose name goes on to give its length. */
+export const choose = (name) => press(new RegExp(`^${name}`), "radio");
+
+export const chipNames = () =>
+  screen.queryAllByRole("radio").map(({ props }) => props.accessibilityLabel);
+
+export const currentScreen = () => navigation.getCurrentRoute().name;

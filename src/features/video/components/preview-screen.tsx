@@ -1,0 +1,116 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import { AlertText } from "@/components/alert-text";
+import { AppText } from "@/components/app-text";
+import { useFileUri } from "@/components/use-file-uri";
+import { VideoSurface } from "@/core/device/player";
+import type { PlaybackControls } from "@/features/video/hooks/use-playback";
+import { colors, radii, space } from "@/theme/tokens";
+
+interface VideoLayerProps {
+  readonly path: string;
+  readonly playback: PlaybackControls;
+}
+
+function VideoLayer({ path, playback }: VideoLayerProps) {
+  const file = useFileUri(path);
+  return (
+    file.kind === "open" && (
+      <VideoSurface uri={file.uri} {...playback.surfaceProps} />
+    )
+  );
+}
+
+interface PreviewScreenProps {
+  readonly videoPath: string | null;
+  readonly playback: PlaybackControls;
+  /** Whether a video is chosen, and not the picture. */
+  readonly playable: boolean;
+  readonly overlay: ReactNode;
+  /** Covers the video until it plays. Without one, its first frame shows. */
+  readonly poster: ReactNode;
+}
+
+/** The preview's picture area: the video, its overlay and its poster, in layers. */
+export function PreviewScreen({
+  videoPath,
+  playback,
+  playable,
+  overlay,
+  poster,
+}: PreviewScreenProps) {
+  const { t } = useTranslation("video");
+  const { surface, showsVideo } = playback;
+  const holdsPlayer = surface === "loading" || surface === "ready";
+  return (
+    // A tap on the picture doubles for the Play button, so it is not announced.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={playable ? playback.toggle : undefined}
+      style={styles.screen}
+    >
+      {videoPath !== null && holdsPlayer && (
+        <VideoLayer path={videoPath} playback={playback} />
+      )}
+      {overlay}
+      {poster && (
+        <View
+          aria-hidden={showsVideo}
+          style={[styles.poster, showsVideo && styles.lifted]}
+        >
+          {poster}
+          {playable && (
+            <AppText
+              aria-hidden
+              variant="label"
+              color={colors.onRoom}
+              maxFontSizeMultiplier={1.3}
+              style={styles.badge}
+            >
+              {t("bestFrame.badge")}
+            </AppText>
+          )}
+        </View>
+      )}
+      {playable && surface === "failed" && (
+        <AlertText
+          variant="label"
+          color={colors.roomDanger}
+          centered
+          style={styles.failure}
+        >
+          {t("player.failed")}
+        </AlertText>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    justifyContent: "flex-end",
+    overflow: "hidden",
+    backgroundColor: colors.viewfinder,
+  },
+  poster: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    justifyContent: "flex-end",
+    backgroundColor: colors.viewfinder,
+  },
+  lifted: { opacity: 0 },
+  badge: {
+    alignSelf: "center",
+    overflow: "hidden",
+    margin: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radii.field,
+    backgroundColor: colors.pill,
+  },
+  failure: { padding: space.md, backgroundColor: colors.pill },
+});
