@@ -52,3 +52,16 @@ export function launchChromium(profile, options: BrowserOptions = {}) {
     ...options.context,
   });
 }
+
+/** Ends the browser that shows this page as a crash would, with no time to flush. */
+export async function killBrowser(page) {
+  const browser = page.context().browser();
+  const session = await browser.newBrowserCDPSession();
+  const { processInfo } = await session.send("SystemInfo.getProcessInfo");
+  const gone = new Promise((resolve) => browser.once("disconnected", resolve));
+  process.kill(
+    processInfo.find(({ type }) => type === "browser").id,
+    "SIGKILL",
+  );
+  await gone;
+}

@@ -17,6 +17,8 @@ const LONG_HEADER_BYTES = 16;
 /** Far more than a file has before its first picture. */
 const MAX_BOXES = 64;
 
+const NON_MEDIA_BOXES = ["ftyp", "free", "skip", "wide", "moov", "moof"];
+
 const textOf = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
 /** Null when the bytes are not a short, plain run of boxes. */
@@ -81,13 +83,12 @@ export async function certainlyHasNoPicture(
   if (source.bytes < MIN_VIDEO_BYTES) return true;
   const boxes = await boxesIn(source, { start: 0, end: source.bytes });
   if (boxes?.[0]?.type !== "ftyp") return false;
-  const hasMedia = boxes.some(
-    ({ type, start, end }) =>
-      type === "mdat" && Math.min(end, source.bytes) > start,
-  );
-  // A damaged size can swallow the media, so only a file that adds up is believed.
-  const last = boxes[boxes.length - 1];
-  if (!hasMedia) return last.end <= source.bytes || last.type === "mdat";
+  const holdsNoMedia = ({ type, start, end }: Box) =>
+    type === "mdat"
+      ? start >= source.bytes
+      : // A damaged size can swallow the media, so a box must fit to be believed.
+        NON_MEDIA_BOXES.includes(type) && end <= source.bytes;
+  if (boxes.every(holdsNoMedia)) return true;
   const index = boxes.find(({ type }) => type === "moov");
   return index !== undefined && hasOnlySoundTracks(source, index);
 }

@@ -1,5 +1,12 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from "@testing-library/react-native";
+import { files } from "@/core/device/files";
 import { openRecords } from "@/core/records/all-records";
 import { localTimestamp } from "@/core/records/fields";
 import { sessions } from "@/core/records/sessions";
@@ -30,7 +37,7 @@ const listed = () =>
 beforeEach(async () => {
   jest.setSystemTime(inJanuary(30));
   await openRecords();
-  render(<HistoryScreen />, { wrapper: NavigationContainer });
+  render(<HistoryScreen route={{}} />, { wrapper: NavigationContainer });
 });
 
 test("the range moves on while the app is away, and shows what is saved next", async () => {
@@ -64,4 +71,49 @@ test("a filter does not outlive the last session", async () => {
   await settle(() => sessions.remove("only"));
   await save(30, 85, { mode: "side" });
   expect(listed()).toEqual(["85.0°"]);
+});
+
+const chosen = () =>
+  screen
+    .getAllByRole("radio", { checked: true })
+    .map((chip) => within(chip).getByText(/./).props.children);
+
+test("a new session lifts only the part of the filter that would hide it", async () => {
+  await save(29, 70, { mode: "back" });
+  await choose("Back");
+  await choose("30 days");
+  await save(30, 75, { mode: "back" });
+  expect(chosen()).toEqual(["Back", "30 days"]);
+  await save(30, 85, { mode: "side" });
+  expect(chosen()).toEqual(["All modes", "30 days"]);
+  expect(listed()).toEqual(["85.0°", "75.0°", "70.0°"]);
+});
+
+test("after Done the session is first under its mode, and the chips still work", async () => {
+  await save(-40, 70, { id: "done", mode: "front" });
+  await save(30, 85, { mode: "side" });
+  await choose("Side");
+  await choose("30 days");
+  const route = { params: { sessionId: "done" } };
+  await settle(() => screen.rerender(<HistoryScreen route={route} />));
+  expect(chosen()).toEqual(["Front", "All time"]);
+  expect(listed()).toEqual(["70.0°"]);
+  await choose("All modes");
+  expect(listed()).toEqual(["85.0°", "70.0°"]);
+});
+
+test("a row shows its note on one line, and tells a missing video from a kept one", async () => {
+  await files.write("videos/kept.mp4", Uint8Array.of(1));
+  await save(28, 70, { note: "\n Left leg\nat the barre" });
+  await save(29, 75, { videoPath: "videos/kept.mp4" });
+  await save(30, 80, { videoPath: "videos/gone.mp4" });
+  expect(screen.getByText("Left leg at the barre")).toHaveProp(
+    "numberOfLines",
+    1,
+  );
+  const marks = screen.getAllByLabelText(/video/i);
+  expect(marks.map(({ props }) => props["aria-label"])).toEqual([
+    "Video missing",
+    "With video",
+  ]);
 });

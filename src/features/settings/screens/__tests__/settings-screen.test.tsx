@@ -1,22 +1,31 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import Toast from "react-native-toast-message";
 import { SheetHost } from "@/components/sheet-host";
 import { files } from "@/core/device/files";
+import { loggedErrors } from "@/core/log/error-log";
 import { openRecords } from "@/core/records/all-records";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
+import { sizeText } from "@/features/settings/domain/size-text";
 import { STORE_LINK } from "@/features/settings/domain/store-link";
 import { disk } from "@/testing/phone/fake-disk";
 import { phone, PHONE_MODELS } from "@/testing/phone/fake-phone";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
 import { aSession } from "@/testing/records";
+import { watchToasts } from "@/testing/storage";
 import { SettingsScreen } from "../settings-screen";
 
 jest.useFakeTimers();
 
-const toasts = jest.spyOn(Toast, "show");
-const lastToast = () => toasts.mock.lastCall?.[0].props.text;
-const PATHS = ["exports/a/clip.mp4", "share/a/clip.mp4", "thumbs/a.jpg"];
+const toasts = watchToasts();
+const lastToast = () => toasts().at(-1);
+const PATHS = [
+  "exports/a/clip.mp4",
+  "share/a/clip.mp4",
+  "thumbs/a.jpg",
+  "videos/a.mp4",
+];
+const DELETE_VIDEOS = "Delete all videos, keep results";
 
 async function press(name, { role = "button", thenWaitMs = 1000 } = {}) {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -24,16 +33,17 @@ async function press(name, { role = "button", thenWaitMs = 1000 } = {}) {
 }
 
 beforeEach(async () => {
-  toasts.mockClear();
   await openRecords();
-  sessions.put(aSession({ id: "a" }));
-  for (const path of PATHS) await files.write(path, Uint8Array.of(1));
+  await sessions.put(aSession({ id: "a", videoPath: "videos/a.mp4" }));
+  for (const path of PATHS) await files.write(path, new Uint8Array(400_000));
   render(
     <>
       <SettingsScreen />
       <SheetHost />
     </>,
+    { wrapper: NavigationContainer },
   );
+  await act(() => jest.advanceTimersByTimeAsync(0));
 });
 
 test("each choice is stored", async () => {
@@ -86,4 +96,42 @@ test("a deletion that fails says so, and the next try finishes it", async () => 
   for (const name of steps) await press(name);
   expect(lastToast()).toBe("All data deleted");
   expect([...disk.appPaths(), ...disk.values.keys()]).toEqual([]);
+  expect(loggedErrors()).toEqual([]);
+  expect(screen.getByText("0 MB")).toBeOnTheScreen();
+});
+
+test("the space used is shown, and falls when the videos are deleted", async () => {
+  expect(screen.getByText("Videos and their copies: 2 MB")).toBeOnTheScreen();
+  expect(screen.queryByText(/This browser/)).toBeNull();
+  for (const name of [DELETE_VIDEOS, "Cancel"]) await press(name);
+  expect(disk.appPaths()).toEqual(PATHS);
+
+  for (const name of [DELETE_VIDEOS, "Delete videos"]) await press(name);
+  expect(lastToast()).toBe("Videos deleted. Your results are kept.");
+  expect(disk.appPaths()).toEqual(["thumbs/a.jpg"]);
+  expect(sessions.all()).toMatchObject([
+    { bestAngleDeg: 92.5, videoPath: null },
+  ]);
+  expect(screen.getByText("1 MB")).toBeOnTheScreen();
+  expect(screen.getByLabelText(DELETE_VIDEOS)).toBeDisabled();
+});
+
+test("a video that cannot be removed is not reported as deleted", async () => {
+  phone.faultAt = (step) => (/unlink.*videos/.test(step) ? "fail" : undefined);
+  for (const name of [DELETE_VIDEOS, "Delete videos"]) await press(name);
+  expect(lastToast()).toBe("Some videos could not be deleted. Try again.");
+  phone.revive();
+  for (const name of [DELETE_VIDEOS, "Delete videos"]) await press(name);
+  expect(disk.appPaths()).toEqual(["thumbs/a.jpg"]);
+});
+
+test("sizes are rounded up to a megabyte, and long ones read in gigabytes", () => {
+  expect([0, 1, 999e6, 999.5e6, 27.04e9, 1.26e9].map(sizeText)).toEqual([
+    "0 MB",
+    "1 MB",
+    "999 MB",
+    "1 GB",
+    "27 GB",
+    "1.3 GB",
+  ]);
 });

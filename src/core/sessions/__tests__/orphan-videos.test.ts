@@ -1,0 +1,144 @@
+import { files } from "@/core/device/files";
+import { drafts } from "@/core/records/drafts";
+import { localTimestamp } from "@/core/records/fields";
+import { startTrack } from "@/core/records/overlay-track";
+import { sessions } from "@/core/records/sessions";
+import { launch } from "@/navigation/launch";
+import { developpe } from "@/testing/dancer/timeline";
+import { disk } from "@/testing/phone/fake-disk";
+import { phone } from "@/testing/phone/fake-phone";
+import { aSession } from "@/testing/records";
+import { storeVersion1, watchToasts } from "@/testing/storage";
+import { dancerView, version1Best } from "@/testing/tracks";
+import { fakeVideoBytes } from "@/testing/video-bytes";
+
+const toasts = watchToasts();
+const ENDED = new Date(2027, 0, 5, 18, 30, 20);
+const FILES = ["thumbs/lost.x.jpg", "videos/lost.mov", "videos/lost.track"];
+const viewOf = (angleDeg) => ({ ...dancerView(developpe(90), 6), angleDeg });
+
+let video;
+beforeAll(async () => {
+  video = await fakeVideoBytes({ seconds: 20, container: "mov" });
+});
+
+/** A take with two holds, whose record is gone. */
+async function storeOrphan(bytes = video) {
+  await files.write("thumbs/lost.x.jpg", Uint8Array.of(1));
+  await files.write("videos/lost.mov", bytes);
+  disk.modifiedMs.set("/documents/data/videos/lost.mov", ENDED.getTime());
+  const track = startTrack("videos/lost.track", 0);
+  [104.6, 80].forEach((angleDeg, id) =>
+    track.addHold({
+      ...viewOf(angleDeg),
+      id,
+      timestampMs: 6000 * (id + 1),
+      confidence: 0.8,
+      direction: "back",
+      liftStartMs: 0,
+      liftEndMs: null,
+    }),
+  );
+  await track.close();
+}
+
+const RECOVERED = {
+  id: "lost",
+  startedAt: localTimestamp(new Date(2027, 0, 5, 18, 30)),
+  durationSec: 20,
+  mode: "back",
+  bestAngleDeg: 104.6,
+  bestAtSec: 6,
+  confidence: expect.closeTo(0.8),
+  thumbnailPath: "thumbs/lost.x.jpg",
+  videoPath: "videos/lost.mov",
+};
+
+test("a video without a record returns to History with its best, once", async () => {
+  await storeOrphan();
+  await launch();
+  await launch();
+  expect(sessions.all()).toMatchObject([RECOVERED]);
+  expect(disk.appPaths()).toEqual(FILES);
+  expect(toasts()).toEqual([
+    "A video that was missing from History is back: Jan 5, 2027. Check its mode.",
+  ]);
+});
+
+test("a version 1 track names no direction, so the default mode is taken", async () => {
+  storeVersion1("settings", { defaultMode: "front" });
+  await storeOrphan();
+  await files.write("videos/lost.track", version1Best(8400, viewOf(97.5)));
+  await launch();
+  expect(sessions.all()).toMatchObject([
+    { mode: "front", bestAngleDeg: 97.5, bestAtSec: 8.4 },
+  ]);
+});
+
+test("one without a best waits on Summary, where it can be saved", async () => {
+  await files.write("videos/lost.mov", video);
+  await launch();
+  await launch();
+  expect(sessions.all()).toEqual([]);
+  expect(drafts.all()).toMatchObject([
+    { stage: "review", videoPath: "videos/lost.mov", durationSec: 20 },
+  ]);
+});
+
+test("one that the parser cannot open is recovered too", async () => {
+  await storeOrphan(video.subarray(0, 2000));
+  await launch();
+  expect(sessions.all()).toMatchObject([
+    { bestAngleDeg: 104.6, videoPath: "videos/lost.mov" },
+  ]);
+});
+
+test.each([
+  [
+    "has no picture",
+    () => files.write("videos/lost.mov", video.subarray(0, 40)),
+  ],
+  ["has a tombstone", () => storeVersion1("videoDeletions", [{ id: "lost" }])],
+])("one that %s is removed with all its files", async (_, spoil) => {
+  await storeOrphan();
+  await spoil();
+  await launch();
+  expect([sessions.all(), drafts.all(), toasts()]).toEqual([[], [], []]);
+  expect([...disk.appPaths(), ...disk.values.keys()]).toEqual([]);
+});
+
+test("one whose session was kept without it is removed", async () => {
+  storeVersion1("sessions", [aSession({ id: "lost" })]);
+  await storeOrphan();
+  await launch();
+  expect(disk.appPaths()).toEqual(["thumbs/lost.x.jpg"]);
+});
+
+test("one whose record cannot be read is left for that record", async () => {
+  const later = { version: 2, data: [{ id: "lost" }] };
+  disk.values.set("sessions", JSON.stringify(later));
+  await storeOrphan();
+  await launch();
+  expect([sessions.all(), disk.appPaths()]).toEqual([[], FILES]);
+});
+
+test("a kill or a failure at any step of the launch only delays the recovery", async () => {
+  let steps = 0;
+  await storeOrphan();
+  phone.faultAt = () => void steps++;
+  await launch();
+  expect(steps).toBeGreaterThan(20);
+  for (let faulty = 0; faulty < steps; faulty++) {
+    for (const fault of ["kill", "fail"]) {
+      phone.reset();
+      await storeOrphan();
+      let step = 0;
+      phone.faultAt = () => (step++ === faulty ? fault : undefined);
+      await launch().catch(() => {});
+      phone.revive();
+      await launch();
+      expect(sessions.all()).toMatchObject([RECOVERED]);
+      expect(disk.appPaths()).toEqual(FILES);
+    }
+  }
+});
