@@ -1,3 +1,5 @@
+// The browser's entry: waits for Skia, the fonts and any other tab, then starts the app.
+import "@/core/log/log-uncaught-errors";
 import { AppRegistry, type RootTag } from "react-native";
 import { i18n } from "@/i18n/i18n";
 import { fonts } from "@/theme/tokens";

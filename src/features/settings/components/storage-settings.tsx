@@ -4,21 +4,20 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { sizeText } from "@/features/settings/domain/size-text";
 import { useDeleteVideos } from "@/features/settings/hooks/use-delete-videos";
-import { useStorageUse } from "@/features/settings/hooks/use-storage-use";
+import type { StorageUse } from "@/features/settings/hooks/use-storage-use";
 import { colors } from "@/theme/tokens";
 import { SettingsGroup } from "./settings-group";
 import { ValueRow } from "./value-row";
 
 interface StorageSettingsProps {
-  /** All data is being deleted; the space is measured again afterwards. */
-  readonly erasing: boolean;
+  readonly use: StorageUse;
+  readonly onChange: () => void;
 }
 
 /** The space that the app takes, and the way to free most of it. */
-export function StorageSettings({ erasing }: StorageSettingsProps) {
+export function StorageSettings({ use, onChange }: StorageSettingsProps) {
   const { t } = useTranslation("settings");
-  const { deleting, deleteVideos } = useDeleteVideos();
-  const use = useStorageUse(erasing || deleting);
+  const { deleting, deleteVideos } = useDeleteVideos(onChange);
   const known = use.kind === "measured" ? use : null;
   const unknown = use.kind === "failed" ? t("storage.unknown") : "…";
   const videoSize = known ? sizeText(known.videoBytes) : unknown;

@@ -8,7 +8,8 @@ import { eraseEverything } from "@/core/records/all-records";
 /** Both questions have their button in one place: a double tap must not answer both. */
 const PAUSE_MS = 600;
 
-export function useDeleteAll() {
+/** Asks twice, then erases everything. `onEnd` follows any attempt. */
+export function useDeleteAll(onEnd: () => void) {
   const { t } = useTranslation("settings");
   const [deleting, setDeleting] = useState(false);
 
@@ -34,6 +35,7 @@ export function useDeleteAll() {
       notify({ tone: "problem", text: t("deleteAll.failed") });
     } finally {
       setDeleting(false);
+      onEnd();
     }
   }
 

@@ -6,7 +6,8 @@ import { notify } from "@/core/notices/notify";
 import { videoBytes } from "@/core/records/disk-space";
 import { deleteAllVideos } from "@/core/sessions/deletion";
 
-export function useDeleteVideos() {
+/** Asks, then deletes every video. `onEnd` follows any attempt. */
+export function useDeleteVideos(onEnd: () => void) {
   const { t } = useTranslation("settings");
   const [deleting, setDeleting] = useState(false);
 
@@ -29,6 +30,7 @@ export function useDeleteVideos() {
       notify({ tone: "problem", text: t("deleteVideos.failed") });
     } finally {
       setDeleting(false);
+      onEnd();
     }
   }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useReducer, useState } from "react";
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { videoBytes } from "@/core/records/disk-space";
@@ -29,15 +29,16 @@ async function measure(): Promise<StorageUse> {
   }
 }
 
-/** Measured each time the tab comes into view, and each time a deletion ends. */
-export function useStorageUse(deleting: boolean): StorageUse {
+/** Measured each time the tab comes into view, and when asked to. */
+export function useStorageUse() {
   const focused = useIsFocused();
   const [use, setUse] = useState<StorageUse>({ kind: "measuring" });
+  const [requests, measureAgain] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
-    if (!focused || deleting) return;
+    if (!focused) return;
     let current = true;
     void measure().then((measured) => current && setUse(measured));
     return () => void (current = false);
-  }, [focused, deleting]);
-  return use;
+  }, [focused, requests]);
+  return [use, measureAgain] as const;
 }

@@ -15,17 +15,19 @@ import { StorageSettings } from "@/features/settings/components/storage-settings
 import { ValueRow } from "@/features/settings/components/value-row";
 import { STORE_LINK } from "@/features/settings/domain/store-link";
 import { useDeleteAll } from "@/features/settings/hooks/use-delete-all";
+import { useStorageUse } from "@/features/settings/hooks/use-storage-use";
 import { colors, sizes, space } from "@/theme/tokens";
 
 export function SettingsScreen() {
   const { t } = useTranslation(["settings", "common", "diagnostics"]);
   const navigation = useNavigation();
-  const { deleting, deleteAll } = useDeleteAll();
+  const [storageUse, measureStorage] = useStorageUse();
+  const { deleting, deleteAll } = useDeleteAll(measureStorage);
   return (
     <Page title={t("common:tabs.Settings")}>
       <MeasuringSettings />
 
-      <StorageSettings erasing={deleting} />
+      <StorageSettings use={storageUse} onChange={measureStorage} />
 
       <SettingsGroup title={t("groups.app")}>
         <ValueRow
