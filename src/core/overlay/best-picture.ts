@@ -65,17 +65,21 @@ export function packBestFrame(jpeg: Uint8Array, view: LegView): Uint8Array {
   return bytes;
 }
 
-/** A stored best frame at full size, with its overlay and caption. */
+/** The legs of a stored best frame. Null when its write was cut short. */
+export function unpackBestView(packed: Uint8Array): LegView | null {
+  return parseTrack(packed.subarray(-RECORD_BYTES))?.at(0) ?? null;
+}
+
+/** The clean frame at full size, with its overlay and caption. */
 export function drawBestPicture(
-  packed: Uint8Array,
+  jpeg: Uint8Array,
+  view: LegView,
   style: OverlayStyle,
 ): Uint8Array {
-  const view = parseTrack(packed.subarray(-RECORD_BYTES))?.at(0);
-  if (!view) throw new Error("The best frame was stored incompletely");
   const { caption } = style;
   const { corner, covered } = placeCaption(caption, view.size, [view]);
   return render(
-    packed,
+    jpeg,
     (frame) => frame,
     (target) => [
       ...(covered.length > 0

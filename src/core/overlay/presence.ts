@@ -12,10 +12,10 @@ export interface Appearance extends Span {
   readonly frames: readonly CountedFrame[];
 }
 
-/** The model loses her this long in a turn, or behind her own arm. */
-const LONGEST_DROPOUT_SEC = 1;
-/** Anything briefer is the model mistaking furniture, or a torso at the lens, for legs. */
-const SHORTEST_APPEARANCE_SEC = 0.3;
+/** A briefer run is the model taking furniture, or a torso at the lens, for legs. */
+const RUN = { shortestSec: 0.3, gapSec: 1 };
+/** The model can be unsure of her this long in a turn or a deep lunge. */
+const LONGEST_DROPOUT_SEC = 2.5;
 
 const isCounted = (frame: TrackFrame): frame is CountedFrame =>
   frame.legs !== null && frame.angleDeg !== null;
@@ -44,7 +44,11 @@ export const isWithin = (span: Span, seconds: number, slackSec = 0) =>
   seconds >= span.start - slackSec && seconds <= span.end + slackSec;
 
 export function findAppearances(track: OverlayTrack): Appearance[] {
-  return splitAtGaps(track.frames.filter(isCounted), LONGEST_DROPOUT_SEC)
-    .map((frames) => ({ ...spanOf(frames), frames }))
-    .filter(({ start, end }) => end - start >= SHORTEST_APPEARANCE_SEC);
+  const seen = splitAtGaps(track.frames.filter(isCounted), RUN.gapSec).filter(
+    (run) => spanOf(run).end - spanOf(run).start >= RUN.shortestSec,
+  );
+  return splitAtGaps(seen.flat(), LONGEST_DROPOUT_SEC).map((frames) => ({
+    ...spanOf(frames),
+    frames,
+  }));
 }

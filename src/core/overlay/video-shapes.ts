@@ -40,7 +40,13 @@ export function videoShapes(
   return (seconds, target) => {
     const isNow = (stretch: Span) =>
       isWithin(stretch, seconds, FRAME_SLACK_SEC);
-    if (!appearances.some(isNow)) return [];
+    const isInView =
+      appearances.some(isNow) &&
+      // One missed frame must not blink the caption.
+      [0, -FRAME_SLACK_SEC, FRAME_SLACK_SEC].some(
+        (offset) => track.at(seconds + offset).legs,
+      );
+    if (!isInView) return [];
     const legs = legShapes(track.at(seconds), { ...style, target });
     return hidden.some(isNow)
       ? legs

@@ -1,0 +1,216 @@
+import fc from "fast-check";
+import { withWalks } from "@/testing/dancer/timeline";
+import { dancerFrames, dancerView, version1Best } from "@/testing/tracks";
+import * as spans from "../spans";
+import { parseTrack } from "../track";
+import { encodeHold } from "../track-format";
+
+const [dancingSpan, bestMomentSpan] = [
+  spans.dancingSpan,
+  spans.bestMomentSpan,
+].map(
+  (find) => (track, durationSec, bestAtSec) =>
+    find(track, { durationSec, bestAtSec }),
+);
+
+const [stand, hold, lower, away] = ["stand", "hold", "lower", "away"].map(
+  (kind) => (seconds) => ({ kind, seconds }),
+);
+const rise = (toDeg, seconds = 2) => ({ kind: "rise", seconds, toDeg });
+const dance = (...steps) => ({ direction: "back", facing: "right", steps });
+const lift = (toDeg, holdSec = 2) => [rise(toDeg), hold(holdSec), lower(2)];
+
+const holdAt = (atSec, angleDeg, [start, end]) =>
+  encodeHold({
+    id: atSec * 10,
+    atMs: atSec * 1000,
+    angleDeg,
+    confidence: 0.8,
+    direction: null,
+    liftStartMs: start * 1000,
+    liftEndMs: end * 1000,
+  });
+const trackOf = (timeline, options = {}, ...more) =>
+  parseTrack(Buffer.concat([...dancerFrames(timeline, options), ...more]));
+
+const mapJoints = (view, move) => ({
+  ...view,
+  legs: view.legs?.map(({ hip, knee, ankle, end }) => ({
+    hip: move(hip),
+    knee: move(knee),
+    ankle: move(ankle),
+    end,
+  })),
+});
+
+function expectBetween(value, low, high) {
+  expect(value).toBeGreaterThanOrEqual(low - 1e-9);
+  expect(value).toBeLessThanOrEqual(high + 1e-9);
+}
+
+/** Walks until 3 s, lifts 4–10 s and 11–17 s, and walks up from 18 s to 21 s. */
+const PRACTICE = withWalks(
+  dance(stand(1), ...lift(85), stand(1), ...lift(100), stand(1)),
+);
+
+describe("With angle", () => {
+  test("has both lifts and under 1.5 s of walking, whatever the rate and the model's noise", () => {
+    fc.assert(
+      fc.property(
+        fc.constantFrom(5, 8, 15, 30),
+        fc.constantFrom(undefined, { width: 1280, height: 720 }),
+        fc.infiniteStream(fc.noBias(fc.integer({ min: -6, max: 6 }))),
+        (samplesPerSec, size, noise) => {
+          const next = () => noise.next().value;
+          const spoil = (view) =>
+            next() === 6
+              ? { ...view, legs: null, angleDeg: null }
+              : mapJoints(view, ({ x, y }) => ({
+                  x: x + next(),
+                  y: y + next(),
+                }));
+          const track = trackOf(PRACTICE, { samplesPerSec, size, spoil });
+          const { start, end } = dancingSpan(track, 21, 14);
+          expectBetween(start, 1.5, 4);
+          expectBetween(end, 17, 19.5);
+        },
+      ),
+      { numRuns: 40 },
+    );
+  });
+
+  test("version 1's bests from the walk do not hold it open", () => {
+    const stride = { ...dancerView(PRACTICE, 3), angleDeg: 42 };
+    const track = trackOf(PRACTICE, {}, version1Best(500, stride));
+    expectBetween(dancingSpan(track, 21, 14).start, 1.5, 4);
+  });
+
+  test("keeps every hold, however low and wherever it is", () => {
+    const track = trackOf(PRACTICE, {}, holdAt(20, 25, [19.5, 20.4]));
+    expect(dancingSpan(track, 21, 14).end).toBeGreaterThanOrEqual(20);
+  });
+
+  test("drops an empty room, but not a pause between two lifts", () => {
+    const steps = [away(4), ...lift(90), away(5), ...lift(90), away(6)];
+    const { start, end } = dancingSpan(trackOf(dance(...steps)), 27, 7);
+    expectBetween(start, 4, 4.2);
+    expectBetween(end, 20.5, 21);
+  });
+
+  test("drops standing at the phone, even with her legs in view", () => {
+    const timeline = dance(stand(3), away(1), ...lift(90));
+    const spoil = (view, atSec) =>
+      atSec < 3 ? mapJoints(view, ({ x, y }) => ({ x, y: 2 * y })) : view;
+    expectBetween(
+      dancingSpan(trackOf(timeline, { spoil }), 10, 7).start,
+      2.9,
+      4.2,
+    );
+  });
+
+  test.each([
+    ["until she leaves at the side", 3, (sec) => 130 * sec, 8.8],
+    [
+      "that goes on for longer than a walk",
+      20,
+      (sec) => 150 * Math.sin(sec) + 99 * Math.sin(3.3 * sec),
+      19.8,
+    ],
+  ])("keeps travelling %s", (_, seconds, shiftAt, earliestEnd) => {
+    const spoil = (view, atSec) =>
+      mapJoints(view, ({ x, y }) => ({
+        x: x + shiftAt(Math.max(0, atSec - 6)),
+        y,
+      }));
+    const track = trackOf(dance(...lift(90), stand(seconds)), { spoil });
+    expect(dancingSpan(track, 6 + seconds, 3).end).toBeGreaterThan(earliestEnd);
+  });
+
+  test("is the whole video when she was never seen", () => {
+    const track = trackOf(dance(away(9)));
+    expect(dancingSpan(track, 9, null)).toEqual({ start: 0, end: 9 });
+  });
+});
+
+describe("Best moment", () => {
+  test.each([
+    [7, [3.3, 4], [10, 11]],
+    [14, [10.3, 11], [17, 18]],
+  ])("at %d s is its own lift and lowering", (bestAtSec, starts, ends) => {
+    const { start, end } = bestMomentSpan(trackOf(PRACTICE), 21, bestAtSec);
+    expectBetween(start, starts[0] - 0.3, starts[1]);
+    expectBetween(end, ...ends);
+  });
+
+  test("finds the floor when she stands in a wide second between lifts", () => {
+    const spoil = (view) => ({
+      ...view,
+      angleDeg: view.angleDeg && Math.max(view.angleDeg, 42),
+    });
+    const { start, end } = bestMomentSpan(trackOf(PRACTICE, { spoil }), 21, 14);
+    expectBetween(start, 10, 11.2);
+    expectBetween(end, 16.8, 18);
+  });
+
+  test("follows the recorded lift where the frames lost her", () => {
+    const spoil = (view, atSec) =>
+      atSec > 10.5 && atSec < 13.5 ? { ...view, angleDeg: null } : view;
+    const track = trackOf(PRACTICE, { spoil }, holdAt(14, 100, [11.2, 16.7]));
+    expect(bestMomentSpan(track, 21, 14).start).toBeCloseTo(11.2);
+  });
+
+  test.each([
+    ["the lift", 12, { start: 2 }],
+    ["the lowering", 30, { end: 37 }],
+  ])("of a 30 s hold keeps %s", (_, bestAtSec, edge) => {
+    const track = trackOf(dance(stand(2.5), ...lift(90, 30), stand(3)));
+    const span = bestMomentSpan(track, 39.5, bestAtSec);
+    expect(span.end - span.start).toBeCloseTo(15);
+    const [[name, seconds]] = Object.entries(edge);
+    expectBetween(span[name], seconds - 0.6, seconds + 0.6);
+  });
+
+  test("of a quick lift opens on her, not on the empty room", () => {
+    const steps = [away(3), rise(90, 0.4), hold(0.5), lower(0.4), stand(5)];
+    const span = bestMomentSpan(trackOf(dance(...steps)), 9.3, 3.6);
+    expectBetween(span.start, 3, 3.15);
+    expect(span.end - span.start).toBeCloseTo(4);
+  });
+
+  test("is missing when the video was cut off before the best", () => {
+    const track = trackOf(PRACTICE);
+    expect(bestMomentSpan(track, 13.8, 14).end).toBe(13.8);
+    expect(bestMomentSpan(track, 12, 14)).toBeNull();
+    expect(bestMomentSpan(track, 21, null)).toBeNull();
+  });
+});
+
+test("in any take, both spans hold the best and lie in the video", () => {
+  const seconds = fc.integer({ min: 1, max: 16 }).map((n) => n / 2);
+  const step = fc.record({
+    kind: fc.constantFrom(
+      ...["stand", "rise", "hold", "lower", "away", "walkUp", "walkBack"],
+    ),
+    seconds,
+    toDeg: fc.integer({ min: 20, max: 170 }),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(step, { minLength: 1, maxLength: 8 }),
+      fc.integer({ min: 1, max: 80 }).map((n) => n / 2),
+      fc.nat(100),
+      (steps, durationSec, percent) => {
+        const options = { samplesPerSec: 6, seconds: 30 };
+        const track = trackOf(dance(...steps), options);
+        const best = (durationSec * percent) / 100;
+        const moment = bestMomentSpan(track, durationSec, best);
+        for (const span of [moment, dancingSpan(track, durationSec, best)]) {
+          expectBetween(span.start, 0, best);
+          expectBetween(span.end, best, durationSec);
+        }
+        expectBetween(moment.end - moment.start, Math.min(4, durationSec), 15);
+      },
+    ),
+    { numRuns: 300 },
+  );
+});
