@@ -13,12 +13,14 @@ export interface TimedPicture extends Picture {
 const LONG_SIDE = 1280;
 const IMAGE_FRAMES = 12;
 const IMAGE_FPS = 15;
-const VIDEO_FPS = 30;
+export const VIDEO_FPS = 30;
 
 const IMAGES = /\.(avif|gif|heic|heif|jfif|jpe?g|png|tiff?|webp)$/i;
 const VIDEOS = /\.(3gp|avi|m4v|mjpeg|mkv|mov|mp4|mpe?g|mts|webm|y4m)$/i;
 /** sharp cannot read these, but ffmpeg can. */
 const BITMAPS = /\.bmp$/i;
+
+export const isVideo = (file: string) => VIDEOS.test(file);
 
 export function isMedia(file: string): boolean {
   return [IMAGES, VIDEOS, BITMAPS].some((kind) => kind.test(file));
@@ -100,11 +102,15 @@ async function* readWithFfmpeg(
 }
 
 /** An image counts as 12 frames at 15 a second. */
-export async function* framesOf(file: string): AsyncGenerator<TimedPicture> {
-  const isVideo = VIDEOS.test(file);
-  const [fps, repeats] = isVideo ? [VIDEO_FPS, 1] : [IMAGE_FPS, IMAGE_FRAMES];
+export async function* framesOf(
+  file: string,
+  videoFps = VIDEO_FPS,
+): AsyncGenerator<TimedPicture> {
+  const [fps, repeats] = isVideo(file)
+    ? [videoFps, 1]
+    : [IMAGE_FPS, IMAGE_FRAMES];
   const pictures =
-    isVideo || BITMAPS.test(file)
+    isVideo(file) || BITMAPS.test(file)
       ? readWithFfmpeg(file, fps)
       : [await readImage(file)];
   let count = 0;

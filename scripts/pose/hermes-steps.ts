@@ -1,11 +1,15 @@
 // Runs in Hermes, which has no JIT: times our own code on one recorded frame.
 import { bytesToText, textToBytes } from "@/core/device/pose-feed/byte-text";
-import { BLAZEPOSE_SIDE } from "@/core/pose/blazepose";
+import { BLAZEPOSE_SIDE } from "@/core/pose/models/blazepose";
 import { type Crop, sampleCrop } from "@/core/pose/crop";
-import { decodeMoveNet, MOVENET_SIDE } from "@/core/pose/movenet";
-import { follow, formOpinion, startFollowing } from "@/core/pose/opinion";
-import { smoothed } from "@/core/pose/smoothing";
-import { vote } from "@/core/pose/vote";
+import { decodeMoveNet, MOVENET_SIDE } from "@/core/pose/models/movenet";
+import {
+  decodeVerification,
+  startTracking,
+  trackVerification,
+} from "@/core/pose/verification/verification";
+import { smoothed } from "@/core/pose/tracking/smoothing";
+import { fusePoses } from "@/core/pose/tracking/fuse-poses";
 
 /** Buffers are text, a character a byte. */
 export interface Recording {
@@ -36,16 +40,16 @@ const maps = moveNet.outputs.map(floats);
 const outputs = blazePose.outputs.map(floats);
 
 sampleCrop(frame, blazePose.crop, input);
-const question = { input, crop: blazePose.crop, size: frame, askedAtMs: 0 };
-const opinion = formOpinion(question, outputs);
+const request = { input, crop: blazePose.crop, size: frame, timestampMs: 0 };
+const verification = decodeVerification(request, outputs);
 // An exact match would end each search at once, so the frame gets sensor noise.
 const noisy = {
   ...frame,
   words: words.map((word) => word ^ ((Math.random() * 8) << 8)),
 };
-const followed = follow(startFollowing(opinion), noisy);
-const { legs } = opinion.body;
-const ballots = [2, 2, 2, 1].map((weight) => ({ legs, weight }));
+const tracked = trackVerification(startTracking(verification), noisy);
+const { legs } = verification.body;
+const poses = [2, 2, 2, 1].map((weight) => ({ legs, weight }));
 const text = bytesToText(input.buffer);
 
 print(
@@ -57,18 +61,18 @@ print(
       sampleCrop({ ...frame, bgra: true }, moveNet.crop, small),
     ),
     "each frame: decode": msOf(() => decodeMoveNet(maps, moveNet.crop)),
-    "each frame: follow three opinions":
-      3 * msOf(() => follow(followed, noisy)),
-    "each frame: vote and smooth": msOf(() =>
-      smoothed(legs, vote(ballots, frame), 300, 66),
+    "each frame: track three verifications":
+      3 * msOf(() => trackVerification(tracked, noisy)),
+    "each frame: fuse and smooth": msOf(() =>
+      smoothed(legs, fusePoses(poses, frame), 300, 66),
     ),
-    "each opinion, camera thread: sample and send": msOf(() => {
+    "each verification, camera thread: sample and send": msOf(() => {
       sampleCrop(frame, blazePose.crop, input);
       bytesToText(input.buffer);
     }),
-    "each opinion, app thread: receive and decode": msOf(() => {
+    "each verification, app thread: receive and decode": msOf(() => {
       textToBytes(text);
-      formOpinion(question, outputs);
+      decodeVerification(request, outputs);
     }),
   }),
 );

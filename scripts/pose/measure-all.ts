@@ -1,11 +1,27 @@
+// Measures many files on a pool of child processes.
 import { fork } from "node:child_process";
 import { readdirSync, statSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import path from "node:path";
 import { isMedia } from "./frames";
-import type { Measurement } from "./measure-file";
+import {
+  DEFAULT_SPEED,
+  type DeviceSpeed,
+  type Measurement,
+} from "./measure-file";
 
 export type Measurer = "app" | "peer";
+
+export interface MeasureJob {
+  readonly file: string;
+  readonly speed: DeviceSpeed;
+}
+
+interface MeasureOptions {
+  readonly jobs: number;
+  readonly measurer: Measurer;
+  readonly speed?: DeviceSpeed;
+}
 
 const TSCONFIG = path.join(__dirname, "../../tsconfig.json");
 
@@ -30,7 +46,7 @@ export function filesIn(target: string): string[] {
 /** Measures over several processes, and reports in the files' order. */
 export async function measureAll(
   files: readonly string[],
-  { jobs, measurer }: { jobs: number; measurer: Measurer },
+  { jobs, measurer, speed = DEFAULT_SPEED }: MeasureOptions,
   report: (measurement: Measurement) => void,
 ): Promise<void> {
   const done: Measurement[] = [];
@@ -47,7 +63,9 @@ export async function measureAll(
         child.once("exit", () =>
           reject(new Error(`Measuring stopped at ${file}`)),
         );
-        child.once("message", resolve).send(file);
+        child
+          .once("message", resolve)
+          .send({ file, speed } satisfies MeasureJob);
       });
     while (taken < files.length) {
       const index = taken++;

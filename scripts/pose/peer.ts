@@ -5,18 +5,13 @@ import {
   LANDMARK,
   suggestedCrop,
   uprightCrop,
-} from "@/core/pose/blazepose";
+} from "@/core/pose/models/blazepose";
 import { buildLegs, keypoint, keypointsOf } from "@/core/pose/body";
 import { sampleCrop } from "@/core/pose/crop";
-import {
-  createEstimation,
-  cropsFor,
-  inputFor,
-  poseFrom,
-} from "@/core/pose/estimator";
 import { readLegs } from "@/core/pose/leg-angle";
-import { decodeMoveNet } from "@/core/pose/movenet";
-import { cameraFrameOf, type Models } from "@/testing/node-pipeline";
+import { analyseFrame, createPipeline } from "@/core/pose/pipeline";
+import { frameFromRgba } from "@/core/pose/pose-frame";
+import type { Models } from "@/testing/node-pipeline";
 import { framesOf } from "./frames";
 import type { Measurement } from "./measure-file";
 
@@ -24,15 +19,12 @@ const PASSES = 3;
 
 /** MoveNet stands in for MediaPipe's detector, which the npm package does not offer apart. */
 async function firstLook(models: Models, file: string) {
-  const state = createEstimation({ ask() {}, answer: () => null });
+  const pipeline = createPipeline<null>(1);
   for await (const picture of framesOf(file)) {
-    const frame = cameraFrameOf(picture, picture.timestampMs);
-    const found = cropsFor(state, frame).map((crop) =>
-      decodeMoveNet(models.moveNet(inputFor(state, frame, crop)), crop),
-    );
-    poseFrom(state, frame, found);
-    if (state.track?.legs)
-      return { frame, crop: uprightCrop(state.track.body) };
+    const frame = frameFromRgba(picture, picture.timestampMs, "file");
+    analyseFrame(pipeline, frame, models.moveNet, () => null);
+    const { subject } = pipeline.estimator;
+    if (subject?.legs) return { frame, crop: uprightCrop(subject.body) };
   }
   return null;
 }
@@ -57,5 +49,11 @@ export async function measureWithPeer(
       outputs[1][0] < 0.5 ? null : readLegs(keypointsOf(visible)).angleDeg;
     look.crop = suggestedCrop(outputs, look.crop);
   }
-  return { file, angleDeg, bestDeg: angleDeg };
+  return {
+    file,
+    angleDeg,
+    bestDeg: angleDeg,
+    peakDeg: angleDeg,
+    direction: null,
+  };
 }

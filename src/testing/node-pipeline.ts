@@ -1,14 +1,18 @@
-// The app's estimator and rules in Node, for tests, benchmarks and `measure`.
+// The app's pose pipeline in Node, for tests, benchmarks and `measure`.
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { type CameraFrame, createEstimator } from "@/core/pose/estimator";
-import { formOpinion, type Opinion } from "@/core/pose/opinion";
+import type { Hold, LiveSample } from "@/core/pose/live-sample";
 import {
-  createScorekeeper,
-  type Outcome,
-  scoreFrame,
-} from "@/core/pose/scorekeeper";
-import type { Size } from "@/core/geometry/point";
+  acceptVerification,
+  analyseFrame,
+  createPipeline,
+  type PipelineOutput,
+} from "@/core/pose/pipeline";
+import { frameFromRgba, type RgbaImage } from "@/core/pose/pose-frame";
+import {
+  decodeVerification,
+  type VerifyRequest,
+} from "@/core/pose/verification/verification";
 import { loadInNode } from "./litert-in-node";
 
 const MODELS = path.join(__dirname, "../../assets/models");
@@ -17,13 +21,27 @@ export const MODEL_FILES = {
   blazePose: path.join(MODELS, "blazepose-heavy.tflite"),
 };
 
-/** How long a second opinion takes in a desktop browser. */
-const OPINION_DELAY_MS = 190;
+/** How long BlazePose takes in a desktop browser. */
+export const DEFAULT_VERIFY_MS = 190;
+
+export type Picture = RgbaImage;
 
 export type Models = Record<
   keyof typeof MODEL_FILES,
   (input: Int32Array) => Float32Array[]
 >;
+
+/** A still picture gives a model the very same input again, which need not be run. */
+export function skipRepeats(run: Models["moveNet"]): Models["moveNet"] {
+  let lastInput = Buffer.alloc(0);
+  let lastOutput: Float32Array[] = [];
+  return (input) => {
+    const bytes = Buffer.from(input.buffer);
+    if (!bytes.equals(lastInput))
+      [lastInput, lastOutput] = [Buffer.from(bytes), run(input)];
+    return lastOutput;
+  };
+}
 
 export async function loadModels(): Promise<Models> {
   const load = async (file: string) => {
@@ -36,52 +54,58 @@ export async function loadModels(): Promise<Models> {
   };
 }
 
-export interface Picture extends Size {
-  readonly rgba: Uint8Array | Uint8ClampedArray;
+export interface NodePipeline {
+  readonly analyse: (picture: Picture, timestampMs: number) => LiveSample;
+  /** Waits for the holds that are being checked, as Stop does. Returns the best. */
+  readonly finish: () => Hold | null;
+  /** Every hold so far, each as it was last reported. */
+  readonly holds: () => Hold[];
 }
-
-export function cameraFrameOf(
-  { rgba, width, height }: Picture,
-  timestampMs: number,
-): CameraFrame {
-  const words = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);
-  return {
-    words,
-    width,
-    height,
-    stride: width,
-    bgra: false,
-    timestampMs,
-    source: "file",
-  };
-}
-
-type Pipeline = (picture: Picture, timestampMs: number) => Outcome<true>;
 
 /**
- * A cold pipeline. Second opinions come back after a fixed time on the frames'
- * clock, so results do not depend on the machine's speed.
+ * A cold pipeline. BlazePose takes `verifyMs` on the frames' clock, so results do
+ * not depend on the machine's speed.
  */
 export function startPipeline(
   models: Models,
-  opinionDelayMs = OPINION_DELAY_MS,
-): Pipeline {
-  let nowMs = 0;
-  let opinion: Opinion | null = null;
-  const keeper = createScorekeeper<true>();
-  const estimator = createEstimator(models.moveNet, {
-    ask(question) {
-      opinion = formOpinion(question, models.blazePose(question.input));
+  verifyMs = DEFAULT_VERIFY_MS,
+): NodePipeline {
+  const pipeline = createPipeline<true>(1);
+  const holds = new Map<number, Hold>();
+  let running: { request: VerifyRequest; doneAtMs: number } | null = null;
+  let isVerifyingHold = false;
+
+  function take({ report, request }: PipelineOutput<true>, nowMs: number) {
+    for (const { hold } of report.holds) holds.set(hold.id, hold);
+    isVerifyingHold = report.isVerifyingHold;
+    if (request) running = { request, doneAtMs: nowMs + verifyMs };
+    return report.sample;
+  }
+
+  function verify({ request, doneAtMs }: NonNullable<typeof running>) {
+    const result = decodeVerification(request, models.blazePose(request.input));
+    running = null;
+    take(acceptVerification(pipeline, result), doneAtMs);
+  }
+
+  return {
+    analyse(picture, timestampMs) {
+      while (running && running.doneAtMs <= timestampMs) verify(running);
+      const frame = frameFromRgba(picture, timestampMs, "file");
+      const output = analyseFrame<true>(
+        pipeline,
+        frame,
+        models.moveNet,
+        () => true,
+      );
+      return take(output, timestampMs)!;
     },
-    answer: () =>
-      opinion && nowMs - opinion.askedAtMs >= opinionDelayMs ? opinion : null,
-  });
-  return (picture, timestampMs) => {
-    nowMs = timestampMs;
-    const frame = cameraFrameOf(picture, timestampMs);
-    return scoreFrame(keeper, 0, frame, estimator.estimate(frame), {
-      take: () => true,
-      release() {},
-    });
+    finish() {
+      while (running && isVerifyingHold) verify(running);
+      return (
+        [...holds.values()].sort((a, b) => b.angleDeg - a.angleDeg)[0] ?? null
+      );
+    },
+    holds: () => [...holds.values()],
   };
 }

@@ -6,7 +6,6 @@ import type {
   JointName,
   PoseEstimator,
   PoseFrame,
-  SecondLook,
 } from "@/core/pose/pose-frame";
 import { jointsIn } from "./dancer/skeleton";
 
@@ -19,7 +18,6 @@ export interface ScriptedPose {
   /** False for a plié and the like. By default, any pose from 20° up is one. */
   readonly isExtension?: boolean;
   readonly direction?: Mode;
-  readonly secondLook?: SecondLook;
 }
 
 /** One entry a frame: an angle, a pose in detail, or null for an empty room. */
@@ -55,10 +53,9 @@ function poseFrameOf(pose: ScriptedPose, frame: FrameInfo): PoseFrame {
       rightAnkle: scored("rightAnkle", working.ankle),
     },
     person,
-    confirmed,
+    status: confirmed ? "verified" : "unverified",
     isExtension: pose.isExtension ?? angleDeg >= 20,
     direction: direction ?? null,
-    secondLook: pose.secondLook ?? null,
   };
 }
 

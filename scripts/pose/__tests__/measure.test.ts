@@ -57,8 +57,15 @@ test("each file gets a line, however it was saved, and a bad one names its cause
   const read = {
     angleDeg: expect.closeTo(110, -1),
     bestDeg: expect.closeTo(110, -1),
+    peakDeg: expect.closeTo(110, -1),
+    direction: "side",
   };
-  const none = { angleDeg: null, bestDeg: null };
+  const none = {
+    angleDeg: null,
+    bestDeg: null,
+    peakDeg: null,
+    direction: null,
+  };
   expect(
     stdout
       .trim()

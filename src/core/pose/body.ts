@@ -1,3 +1,4 @@
+// The joints that either model finds, and measures taken on them.
 import { bearingDeg, turnDeg } from "@/core/geometry/angles";
 import { distance, midpoint, type Point } from "@/core/geometry/point";
 import type { Keypoint, PoseFrame } from "./pose-frame";
@@ -10,7 +11,7 @@ export interface LegPoints {
 
 export type Legs = readonly [LegPoints, LegPoints];
 
-/** What one look of one model found, in frame pixels, with its raw scores. */
+/** What one run of one model found, in frame pixels, with its raw scores. */
 export interface Body {
   readonly legs: Legs;
   /** Midway between the shoulders. */
@@ -72,21 +73,20 @@ export function reachOf(body: Body): number {
 }
 
 /** The ankle, or a clear knee when the ankle is hidden. */
-export function tipOf({ knee, ankle }: LegPoints): Keypoint {
+export function legEnd({ knee, ankle }: LegPoints): Keypoint {
   "worklet";
   return ankle.score < 0.15 && knee.score > 0.5 ? knee : ankle;
 }
 
 export function spreadDeg(legs: Legs): number {
   "worklet";
-  return Math.abs(turnDeg(hipsOf(legs), tipOf(legs[0]), tipOf(legs[1])));
+  return Math.abs(turnDeg(hipsOf(legs), legEnd(legs[0]), legEnd(legs[1])));
 }
 
-/** Below this clarity, a body may be a shadow or a chair. */
-export const CLEAR = 0.45;
+/** Below this mean score, a body may be a shadow or a chair. */
+export const MIN_CLEAR_SCORE = 0.45;
 
-/** The mean score of all the joints. */
-export function clarityOf({ legs, neck }: Body): number {
+export function meanJointScore({ legs, neck }: Body): number {
   "worklet";
   return (
     legs.reduce(
@@ -97,18 +97,18 @@ export function clarityOf({ legs, neck }: Body): number {
 }
 
 /** The weakest score among the joints that give the angle. */
-export function surenessOf([a, b]: Legs): number {
+export function minJointScore([a, b]: Legs): number {
   "worklet";
-  return Math.min(a.hip.score, b.hip.score, tipOf(a).score, tipOf(b).score);
+  return Math.min(a.hip.score, b.hip.score, legEnd(a).score, legEnd(b).score);
 }
 
 /** The larger of the two legs' differences in direction, leg for leg. */
-export function gapDeg(a: Legs, b: Legs): number {
+export function legGapDeg(a: Legs, b: Legs): number {
   "worklet";
   const gapOf = (side: number) => {
     const turn =
-      bearingDeg(hipsOf(a), tipOf(a[side])) -
-      bearingDeg(hipsOf(b), tipOf(b[side]));
+      bearingDeg(hipsOf(a), legEnd(a[side])) -
+      bearingDeg(hipsOf(b), legEnd(b[side]));
     return Math.abs(turn - 360 * Math.round(turn / 360));
   };
   return Math.max(gapOf(0), gapOf(1));
@@ -118,5 +118,13 @@ export function gapDeg(a: Legs, b: Legs): number {
 export function pairedWith(reference: Legs, legs: Legs): Legs {
   "worklet";
   const swapped: Legs = [legs[1], legs[0]];
-  return gapDeg(reference, swapped) < gapDeg(reference, legs) ? swapped : legs;
+  return legGapDeg(reference, swapped) < legGapDeg(reference, legs)
+    ? swapped
+    : legs;
+}
+
+/** The larger difference in a leg's direction, whichever leg each calls left. */
+export function poseGapDeg(a: Legs, b: Legs): number {
+  "worklet";
+  return legGapDeg(a, pairedWith(a, b));
 }

@@ -1,3 +1,4 @@
+// Square crops of a frame, and resampling them into a model's input.
 import type { Point, Size } from "@/core/geometry/point";
 
 /** An upright camera frame, one 32-bit word a pixel. */

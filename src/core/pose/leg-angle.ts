@@ -1,3 +1,4 @@
+// The spec's leg angle, with its score threshold and its fallback to the knee.
 import { roundToTenth, turnDeg } from "@/core/geometry/angles";
 import { distance, midpoint } from "@/core/geometry/point";
 import type { Leg } from "./live-sample";

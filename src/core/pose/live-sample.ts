@@ -49,6 +49,3 @@ export interface Hold extends TimedLegView {
   /** Null while the leg is still up. */
   readonly liftEndMs: number | null;
 }
-
-/** @deprecated Use `Hold`. */
-export type HeldBest = Omit<Hold, "id" | "liftStartMs" | "liftEndMs">;

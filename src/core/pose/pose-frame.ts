@@ -1,4 +1,6 @@
+// The estimator's input and output: a camera frame, and the pose found in it.
 import type { Point, Size } from "@/core/geometry/point";
+import type { Pixels } from "./crop";
 import type { Mode } from "./live-sample";
 
 export interface Keypoint extends Point {
@@ -8,15 +10,18 @@ export interface Keypoint extends Point {
 
 export type JointName = `${"left" | "right"}${"Hip" | "Knee" | "Ankle"}`;
 
-/** Two looks whose legs differ by less than this show the same pose. */
+/** Two estimates whose legs differ by less than this show the same pose. */
 export const SAME_POSE_DEG = 8;
 
-/** What the second model read in an earlier frame. */
-export interface SecondLook {
-  readonly timestampMs: number;
-  readonly angleDeg: number;
-  readonly direction: Mode | null;
-}
+/**
+ * How far a pose can be believed. Any of them may make a hold, which BlazePose
+ * then checks unless it is `verified`.
+ * - `unknownBody`: it may be furniture, and is not drawn.
+ * - `suspect`: it follows a jump that no leg can make, and is drawn grey.
+ * - `unverified`: MoveNet alone.
+ * - `verified`: BlazePose's joints are part of it.
+ */
+export type PoseStatus = "unknownBody" | "suspect" | "unverified" | "verified";
 
 export interface PoseFrame {
   readonly timestampMs: number;
@@ -24,20 +29,26 @@ export interface PoseFrame {
   readonly keypoints: Readonly<Record<JointName, Keypoint>>;
   /** Changes when the estimator starts on another body. */
   readonly person: number;
-  /** A second model has seen this same pose, so it may set a best. */
-  readonly confirmed: boolean;
-  /** An extension or a split. No other pose sets a best. */
+  readonly status: PoseStatus;
+  /** The dancer in an extension or a split. Nothing else sets a best. */
   readonly isExtension: boolean;
   /** Null unless the pose is clearly an extension in one direction. */
   readonly direction: Mode | null;
-  /** The latest one that was sure of this person's legs. */
-  readonly secondLook: SecondLook | null;
 }
 
 export interface FrameInfo extends Size {
   readonly timestampMs: number;
   /** Names the camera. Nothing carries over from one camera to another. */
   readonly source: string;
+}
+
+export interface CameraFrame extends FrameInfo, Pixels {
+  /** Android's front camera: the preview and pictures mirror these pixels. */
+  readonly isShownMirrored: boolean;
+}
+
+export interface RgbaImage extends Size {
+  readonly rgba: Uint8Array | Uint8ClampedArray;
 }
 
 export interface PoseEstimator<Frame extends FrameInfo> {
@@ -60,20 +71,41 @@ export function continues(last: FrameInfo | null, next: FrameInfo): boolean {
   );
 }
 
-/** The frame without its pixels, which are only on loan. */
+/** The frame without its pixels, which are valid only while it is analysed. */
 export function infoOf(frame: FrameInfo): FrameInfo {
   "worklet";
   const { width, height, timestampMs, source } = frame;
   return { width, height, timestampMs, source };
 }
 
-/** The pose as a mirror shows it. */
-export function mirrored(pose: PoseFrame, width: number): PoseFrame {
+/** Shares the image's memory. */
+export function frameFromRgba(
+  { rgba, width, height }: RgbaImage,
+  timestampMs: number,
+  source: string,
+): CameraFrame {
+  return {
+    words: new Int32Array(rgba.buffer, rgba.byteOffset, width * height),
+    width,
+    height,
+    stride: width,
+    bgra: false,
+    isShownMirrored: false,
+    timestampMs,
+    source,
+  };
+}
+
+/** The keypoints as a mirror shows them. */
+export function mirrorKeypoints(
+  keypoints: PoseFrame["keypoints"],
+  width: number,
+): PoseFrame["keypoints"] {
   "worklet";
-  const keypoints = { ...pose.keypoints };
+  const mirrored = { ...keypoints };
   for (const name of Object.keys(keypoints) as JointName[]) {
     const { x, y, score } = keypoints[name];
-    keypoints[name] = { x: width - x, y, score };
+    mirrored[name] = { x: width - x, y, score };
   }
-  return { ...pose, keypoints };
+  return mirrored;
 }

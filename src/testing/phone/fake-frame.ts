@@ -6,6 +6,7 @@ import type { Picture } from "@/testing/node-pipeline";
 import { phone } from "./fake-phone";
 
 const ROW_PADDING = 64;
+const CAMERA_CLOCK_MS = 7_200_000;
 
 /** Frames and images that have not been disposed. One leaked frame stalls a camera. */
 export const undisposed = new Set<object>();
@@ -34,21 +35,13 @@ class FakeImage {
     if (!undisposed.has(this)) throw new Error("The bitmap has been recycled");
   }
 
-  resize(width: number, height: number) {
-    this.check();
-    const same = width === this.width && height === this.height;
-    return same && Platform.OS === "android"
-      ? this
-      : new FakeImage(this.picture, this.mirrored, width, height);
-  }
-
   toEncodedImageData(_format: "jpg", quality: number) {
     this.check();
     const { width, height } = this;
     const canvas = createCanvas(width, height);
-    const brush = canvas.getContext("2d");
-    if (this.mirrored) brush.setTransform(-1, 0, 0, 1, width, 0);
-    brush.drawImage(canvasOf(this.picture), 0, 0, width, height);
+    const context = canvas.getContext("2d");
+    if (this.mirrored) context.setTransform(-1, 0, 0, 1, width, 0);
+    context.drawImage(canvasOf(this.picture), 0, 0, width, height);
     const { buffer } = new Uint8Array(canvas.toBuffer("image/jpeg", quality));
     return { buffer, width, height, imageFormat: "jpg" };
   }
@@ -100,6 +93,8 @@ export function fakeFrame(scene: Picture, { mirrored = false } = {}): Frame {
     height: scene.height,
     bytesPerRow,
     pixelFormat: ios ? "rgb-bgra-8-bit" : "rgb-rgba-8-bit",
+    // Seconds on iOS and nanoseconds on Android, from an origin of its own.
+    timestamp: (performance.now() + CAMERA_CLOCK_MS) * (ios ? 1e-3 : 1e6),
     isMirrored: mirrored && !ios,
     getPlanes: whileValid(() => (ios ? [] : [plane])),
     getPixelBuffer: whileValid(() => (ios ? words.buffer : new ArrayBuffer(0))),

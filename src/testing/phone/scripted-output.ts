@@ -1,8 +1,7 @@
 // Stands in for `frame-output.native`: the real hold rules on scripted poses.
-import { useEffect, useMemo } from "react";
+import { useEffect, useLayoutEffect, useMemo } from "react";
 import type { Frame } from "react-native-vision-camera";
 import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
-import { setVerifyingHold } from "@/core/device/pose-feed/status";
 import {
   useDelivery,
   type Delivery,
@@ -14,13 +13,15 @@ import {
   type HoldUpdate,
   trackHolds,
 } from "@/core/pose/holds/hold-tracker";
+import type { LiveSample } from "@/core/pose/live-sample";
 import { scriptedEstimator, type Script } from "@/testing/scripted-poses";
 
 const FRAME_MS = 67;
 const SIZE = { width: 720, height: 1280 };
 
 let tracker = createHoldTracker<boolean>(1);
-let round: number | null = null;
+let round = 0;
+let trackedRound: number | null = null;
 let delivery: Delivery | null = null;
 let clockMs = 0;
 let blank: Uint8Array | undefined;
@@ -29,10 +30,10 @@ export function usePoseOutput(feed: PoseFeed, onFrame?: () => void): object {
   const mounted = useDelivery(feed);
   useEffect(() => {
     delivery = mounted;
-    round = null;
-    setVerifyingHold(false);
+    trackedRound = null;
     return () => void (delivery = null);
   }, [mounted]);
+  useLayoutEffect(() => void (round = feed.round), [feed.round]);
   return useMemo(
     () => ({
       onFrame(frame: Frame) {
@@ -47,18 +48,16 @@ export function usePoseOutput(feed: PoseFeed, onFrame?: () => void): object {
 /** A blank frame, as the pipeline hands it over with a hold. */
 export const blankStill = () => (blank ??= renderJpeg(SIZE, () => {})).slice();
 
-const pictures = new Map<number, Uint8Array>();
-
-function send(updates: HoldUpdate<boolean>[]) {
-  for (const { hold, snapshot } of updates) {
-    if (snapshot) pictures.set(hold.id, blankStill());
-    const feed = delivery?.feed();
-    if (feed?.round !== round) continue;
-    feed.onHold?.(hold, pictures.get(hold.id)!);
-    if (snapshot) feed.onBest?.(hold, pictures.get(hold.id)!);
-    if (snapshot && hold.direction) feed.onDirection?.(hold.direction);
-  }
-  setVerifyingHold(tracker.unverified.length > 0);
+function send(sample: LiveSample | null, updates: HoldUpdate<boolean>[]) {
+  delivery?.deliver({
+    round: trackedRound ?? round,
+    sample,
+    holds: updates.map(({ hold, snapshot }) => ({
+      hold,
+      picture: snapshot ? blankStill() : null,
+    })),
+    isVerifyingHold: tracker.unverified.length > 0,
+  });
 }
 
 /**
@@ -69,14 +68,13 @@ export function perform(script: Script): void {
   const estimator = scriptedEstimator(script);
   clockMs = Math.max(clockMs, performance.now());
   for (let left = script.length; left > 0 && delivery; left--) {
-    if (round !== delivery.round()) tracker = createHoldTracker(tracker.nextId);
-    round = delivery.round();
+    if (trackedRound !== round) tracker = createHoldTracker(tracker.nextId);
+    trackedRound = round;
     clockMs += FRAME_MS;
     const frame = { ...SIZE, source: "script", timestampMs: clockMs };
     const pose = estimator.estimate(frame);
     const { sample, updates } = trackHolds(tracker, frame, pose, () => true);
-    delivery.feed()?.onSample(sample);
-    send(updates);
+    send(sample, updates);
   }
 }
 
@@ -84,7 +82,7 @@ export function perform(script: Script): void {
 export function finishChecks(): void {
   while (tracker.unverified.length > 0) {
     const { lift, pose, snapshot } = tracker.unverified[0];
-    send(commitHold(tracker, lift, pose, snapshot));
+    send(null, commitHold(tracker, lift, pose, snapshot));
   }
 }
 

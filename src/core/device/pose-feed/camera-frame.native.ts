@@ -1,14 +1,13 @@
-// What the frame worklet reads from a VisionCamera frame.
-import type { Image } from "react-native-nitro-image";
-import { type Frame, HybridFrameConverter } from "react-native-vision-camera";
-import { withLongSide } from "@/core/geometry/fit";
-import type { CameraFrame } from "@/core/pose/estimator";
-import { STILL_LONG_SIDE } from "./pose-feed";
+// Reads a VisionCamera frame's pixels and capture time, inside the frame worklet.
+import type { Frame } from "react-native-vision-camera";
+import type { CameraFrame } from "@/core/pose/pose-frame";
+import { type CaptureClock, captureTimeMs } from "./capture-clock";
 
-/** Borrows the frame's pixels. Null when CameraX failed to convert it from YUV. */
-export function borrowPixels(
+/** Valid until the frame is disposed. Null when CameraX failed to convert it from YUV. */
+export function readFrame(
   frame: Frame,
   android: boolean,
+  clock: CaptureClock,
 ): CameraFrame | null {
   "worklet";
   const bgra = frame.pixelFormat === "rgb-bgra-8-bit";
@@ -16,25 +15,17 @@ export function borrowPixels(
   // On Android the frame's own buffer may be a hardware one, with other rows.
   const plane = android ? frame.getPlanes()[0] : frame;
   const buffer = plane.getPixelBuffer();
+  // Nanoseconds on Android, seconds on iOS.
+  const cameraMs = android ? frame.timestamp / 1e6 : frame.timestamp * 1000;
   return {
     words: new Int32Array(buffer, 0, buffer.byteLength >> 2),
     width: frame.width,
     height: frame.height,
     stride: plane.bytesPerRow >> 2,
     bgra,
-    timestampMs: Date.now(),
+    isShownMirrored: frame.isMirrored,
+    // A worklet runtime's `performance.now()` reads the same clock as the JS thread's.
+    timestampMs: captureTimeMs(clock, cameraMs, performance.now()),
     source: frame.isMirrored ? "mirrored" : "plain",
   };
-}
-
-/** A small copy that outlives the frame, mirrored as the preview is. */
-export function takeStill(frame: Frame): Image {
-  "worklet";
-  const { width, height } = withLongSide(frame, STILL_LONG_SIDE);
-  const whole = HybridFrameConverter.convertFrameToImage(frame);
-  // Asked for the same size, Android would hand back the same bitmap.
-  if (width === frame.width && height === frame.height) return whole;
-  const still = whole.resize(width, height);
-  whole.dispose();
-  return still;
 }

@@ -1,91 +1,77 @@
-// Takes each camera frame through MoveNet and the rules, off the main thread.
+// The worker that runs MoveNet and the pose pipeline, off the main thread.
 import moveNet from "@assets/models/movenet-lightning.tflite";
 import { expose } from "comlink";
+import { decodeMoveNet } from "@/core/pose/models/movenet";
 import {
-  createEstimation,
-  cropsFor,
-  inputFor,
-  poseFrom,
-} from "@/core/pose/estimator";
-import { decodeMoveNet } from "@/core/pose/movenet";
-import type { Opinion, Question } from "@/core/pose/opinion";
-import { createScorekeeper, scoreFrame } from "@/core/pose/scorekeeper";
+  acceptFrame,
+  acceptVerification,
+  createPipeline,
+  moveNetInputFor,
+  type PipelineOutput,
+  setRound,
+} from "@/core/pose/pipeline";
+import { frameFromRgba } from "@/core/pose/pose-frame";
+import { cropsFor } from "@/core/pose/tracking/estimator";
+import type {
+  Verification,
+  VerifyRequest,
+} from "@/core/pose/verification/verification";
 import { loadModel } from "./model.web";
-import { copyOf, pixelsOf, stillOf } from "./pixels.web";
+import { copyOf, encodeJpeg, pixelsOf } from "./pixels.web";
 import type { Report } from "./use-delivery";
 
-export interface Job {
-  readonly picture: VideoFrame;
+export interface FrameJob {
+  readonly videoFrame: VideoFrame;
   readonly timestampMs: number;
   readonly source: string;
-  /** Names the mounted hook. Another one starts with no best. */
-  readonly owner: string;
   readonly round: number;
-  readonly opinion: Opinion | null;
+}
+
+export interface WorkerOutput {
+  readonly report: Report;
+  readonly request: VerifyRequest | null;
 }
 
 const loading = loadModel(moveNet);
+let pipeline = createPipeline<ImageData>(1);
 
-function createRun(owner: string) {
-  const post = {
-    question: null as Question | null,
-    opinion: null as Opinion | null,
-  };
-  const estimation = createEstimation({
-    ask: (question) => (post.question = question),
-    answer: () => post.opinion,
-  });
-  return {
-    owner,
-    post,
-    estimation,
-    keeper: createScorekeeper<ImageData>(),
-  };
+async function encodePictures({
+  report,
+  request,
+}: PipelineOutput<ImageData>): Promise<WorkerOutput> {
+  const holds = await Promise.all(
+    report.holds.map(async ({ hold, picture }) => ({
+      hold,
+      picture: picture && (await encodeJpeg(picture)),
+    })),
+  );
+  return { report: { ...report, holds }, request };
 }
 
-let run = createRun("");
-
-async function analyse(
-  job: Job,
-): Promise<{ report: Report; question: Question | null }> {
+async function analyse({ videoFrame, timestampMs, source, round }: FrameJob) {
   const runMoveNet = await loading;
-  if (run.owner !== job.owner) run = createRun(job.owner);
-  const { post, estimation, keeper } = run;
-  Object.assign(post, { question: null, opinion: job.opinion });
-  const { picture, timestampMs, source } = job;
-  const pixels = await pixelsOf(picture).finally(() => picture.close());
-  const { width, height } = pixels;
-  const words = new Int32Array(pixels.data.buffer);
-  const frame = {
-    words,
-    width,
-    height,
-    stride: width,
-    bgra: false,
-    timestampMs,
-    source,
-  };
+  const pixels = await pixelsOf(videoFrame).finally(() => videoFrame.close());
+  const { data: rgba, width, height } = pixels;
+  const frame = frameFromRgba({ rgba, width, height }, timestampMs, source);
+  setRound(pipeline, round);
   const found = [];
-  for (const crop of cropsFor(estimation, frame)) {
-    found.push(
-      decodeMoveNet(await runMoveNet(inputFor(estimation, frame, crop)), crop),
-    );
+  for (const crop of cropsFor(pipeline.estimator, frame)) {
+    const maps = await runMoveNet(moveNetInputFor(pipeline, frame, crop));
+    found.push(decodeMoveNet(maps, crop));
   }
-  const pose = poseFrom(estimation, frame, found);
-  const { question } = post;
-  const { best, ...outcome } = scoreFrame(keeper, job.round, frame, pose, {
-    take: () => copyOf(pixels),
-    release() {},
-  });
-  const encoded = best && { held: best.held, still: await stillOf(best.still) };
-  return { report: { ...outcome, best: encoded }, question };
+  return encodePictures(
+    acceptFrame(pipeline, frame, found, () => copyOf(pixels)),
+  );
 }
 
 const frames = {
-  async ready() {
+  async start(firstHoldId: number) {
+    pipeline = createPipeline(firstHoldId);
     await loading;
   },
   analyse,
+  accept: (verification: Verification) =>
+    encodePictures(acceptVerification(pipeline, verification)),
 };
 
 export type FrameWorker = typeof frames;

@@ -1,3 +1,4 @@
+// Runs a .tflite model in the browser, with LiteRT.js on WebAssembly.
 import { loadAndCompile, loadLiteRt, Tensor } from "@litertjs/core";
 
 export type RunModel = (input: Int32Array) => Promise<Float32Array[]>;

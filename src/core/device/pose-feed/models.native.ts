@@ -1,3 +1,4 @@
+// Loads both pose models on a phone, with react-native-fast-tflite.
 import blazePoseAsset from "@assets/models/blazepose-heavy.tflite";
 import moveNetAsset from "@assets/models/movenet-lightning.tflite";
 import {
@@ -5,20 +6,27 @@ import {
   copyFileRes,
   unlink,
 } from "@dr.pogodin/react-native-fs";
+import PQueue from "p-queue";
 import { Image } from "react-native";
 import {
   loadTensorflowModel,
   type TfliteModel,
 } from "react-native-fast-tflite";
-import { BLAZEPOSE_SIDE } from "@/core/pose/blazepose";
-import { MOVENET_SIDE } from "@/core/pose/movenet";
-import { formOpinion, type Opinion, type Question } from "@/core/pose/opinion";
+import { logError } from "@/core/log/error-log";
+import { BLAZEPOSE_SIDE } from "@/core/pose/models/blazepose";
+import { MOVENET_SIDE } from "@/core/pose/models/movenet";
+import {
+  decodeVerification,
+  type Verification,
+  type VerifyRequest,
+} from "@/core/pose/verification/verification";
+import { recordVerifyTime } from "./status";
 
 export interface Models {
   /** For the camera's thread alone. */
   readonly moveNet: TfliteModel;
   /** Runs BlazePose on a background thread. */
-  readonly consider: (question: Question) => Promise<Opinion>;
+  readonly verify: (request: VerifyRequest) => Promise<Verification>;
 }
 
 // Both models run on the CPU. fast-tflite passes on a delegate that failed to
@@ -30,7 +38,10 @@ async function open(asset: BundledAsset): Promise<TfliteModel> {
   const copy = `${CachesDirectoryPath}/${uri}.tflite`;
   await copyFileRes(`${uri}.tflite`, copy);
   return loadTensorflowModel({ url: `file://${copy}` }, []).finally(
-    () => void unlink(copy).catch(() => {}),
+    () =>
+      void unlink(copy).catch((error: unknown) =>
+        logError("pose.removeModelCopy", error),
+      ),
   );
 }
 
@@ -49,23 +60,30 @@ export function asFloats(outputs: readonly ArrayBuffer[]): Float32Array[] {
   return outputs.map((buffer) => new Float32Array(buffer));
 }
 
+/** Creating a model blocks the JS thread, so the screen is drawn first. */
+function afterNextPaint(): Promise<void> {
+  return new Promise((resolve) =>
+    requestAnimationFrame(() => setTimeout(resolve)),
+  );
+}
+
 async function loadBoth(): Promise<Models> {
+  await afterNextPaint();
   const moveNet = await load(moveNetAsset, MOVENET_SIDE);
+  await afterNextPaint();
   const blazePose = await load(blazePoseAsset, BLAZEPOSE_SIDE);
-  // A model has no lock and reuses its outputs, so questions take turns.
-  let queue: Promise<unknown> = Promise.resolve();
+  // A model has no lock and reuses its outputs, so requests run one at a time.
+  const queue = new PQueue({ concurrency: 1 });
   return {
     moveNet,
-    consider(question) {
-      const opinion = queue.then(async () => {
-        const outputs = await blazePose.run([
-          question.input.buffer as ArrayBuffer,
-        ]);
-        return formOpinion(question, asFloats(outputs));
-      });
-      queue = opinion.catch(() => {});
-      return opinion;
-    },
+    verify: (request) =>
+      queue.add(async () => {
+        const startMs = performance.now();
+        const input = request.input.buffer as ArrayBuffer;
+        const outputs = asFloats(await blazePose.run([input]));
+        recordVerifyTime(performance.now() - startMs);
+        return decodeVerification(request, outputs);
+      }),
   };
 }
 

@@ -1,11 +1,11 @@
-import { withLongSide } from "@/core/geometry/fit";
-import { STILL_LONG_SIDE, STILL_QUALITY } from "./pose-feed";
+// Reads a VideoFrame as RGBA pixels, and encodes pixels as a JPEG, in a worker.
+import { PICTURE_QUALITY } from "./pose-feed";
 
 const AS_RGBA = { format: "RGBA" } as const;
 
 let reused = new ImageData(1, 1);
 
-function brushFor(width: number, height: number) {
+function createContext(width: number, height: number) {
   const canvas = new OffscreenCanvas(width, height);
   return canvas.getContext("2d", { willReadFrequently: true })!;
 }
@@ -17,9 +17,9 @@ export async function pixelsOf(
   const { displayWidth: width, displayHeight: height } = frame;
   // A copy is five times faster than a canvas, but it neither turns nor scales.
   if (frame.rotation || frame.allocationSize(AS_RGBA) !== width * height * 4) {
-    const brush = brushFor(width, height);
-    brush.drawImage(frame, 0, 0);
-    return brush.getImageData(0, 0, width, height);
+    const context = createContext(width, height);
+    context.drawImage(frame, 0, 0);
+    return context.getImageData(0, 0, width, height);
   }
   if (reused.width !== width || reused.height !== height)
     reused = new ImageData(width, height);
@@ -31,16 +31,12 @@ export function copyOf({ data, width }: ImageData): ImageData {
   return new ImageData(data.slice(), width);
 }
 
-export async function stillOf(pixels: ImageData): Promise<ArrayBuffer> {
-  const whole = brushFor(pixels.width, pixels.height);
-  whole.putImageData(pixels, 0, 0);
-  const { width, height } = withLongSide(pixels, STILL_LONG_SIDE);
-  const small = brushFor(width, height);
-  small.imageSmoothingQuality = "medium";
-  small.drawImage(whole.canvas, 0, 0, width, height);
-  const jpeg = await small.canvas.convertToBlob({
+export async function encodeJpeg(pixels: ImageData): Promise<Uint8Array> {
+  const context = createContext(pixels.width, pixels.height);
+  context.putImageData(pixels, 0, 0);
+  const jpeg = await context.canvas.convertToBlob({
     type: "image/jpeg",
-    quality: STILL_QUALITY,
+    quality: PICTURE_QUALITY,
   });
-  return jpeg.arrayBuffer();
+  return new Uint8Array(await jpeg.arrayBuffer());
 }

@@ -1,8 +1,7 @@
 // How the app listens to the pose pipeline, which runs off the main thread.
-import type { HeldBest, Hold, LiveSample, Mode } from "@/core/pose/live-sample";
+import type { Hold, LiveSample } from "@/core/pose/live-sample";
 
-export const STILL_LONG_SIDE = 480;
-export const STILL_QUALITY = 0.9;
+export const PICTURE_QUALITY = 0.9;
 
 export interface PoseFeed {
   /**
@@ -10,7 +9,7 @@ export interface PoseFeed {
    * delivered after that. After a model failure, it also loads the models again.
    */
   readonly round: number;
-  /** Every analysed frame. With nobody in view there are only a few a second. */
+  /** Every frame that the pipeline takes. */
   readonly onSample: (sample: LiveSample) => void;
   /**
    * Every hold that counts, best or not. The same `id` comes again when its
@@ -19,11 +18,7 @@ export interface PoseFeed {
    * hold's frame as a clean JPEG at the camera's size, and is the same array for
    * as long as the frame is the same.
    */
-  readonly onHold?: (hold: Hold, picture: Uint8Array) => void;
-  /** @deprecated Use `onHold`. */
-  readonly onBest?: (best: HeldBest, still: Uint8Array) => void;
-  /** @deprecated Use `onHold`. */
-  readonly onDirection?: (direction: Mode) => void;
+  readonly onHold: (hold: Hold, picture: Uint8Array) => void;
   /** A model did not load, or stopped. The cause has been logged. */
   readonly onModelFailure: (cause: unknown) => void;
 }

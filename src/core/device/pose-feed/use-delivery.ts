@@ -1,50 +1,72 @@
-import { useLayoutEffect, useMemo, useRef } from "react";
+// Hands the pipeline's reports to the latest `PoseFeed`, on either platform.
+import { useLayoutEffect, useState } from "react";
 import { logError } from "@/core/log/error-log";
-import type { Outcome } from "@/core/pose/scorekeeper";
+import type { PipelineReport } from "@/core/pose/pipeline";
 import type { PoseFeed } from "./pose-feed";
+import { recordFrame, setVerifyingHold } from "./status";
 
-/** One frame's outcome, with a best's picture as a JPEG. */
-export type Report = Outcome<ArrayBuffer>;
+/** Its pictures are JPEGs. */
+export type Report = PipelineReport<Uint8Array>;
 
 export interface Delivery {
-  readonly feed: () => PoseFeed | null;
-  readonly round: () => number;
   readonly deliver: (report: Report) => void;
-  readonly fail: (cause?: unknown) => void;
+  /** Reports at most one failure a round. */
+  readonly fail: (cause: unknown) => void;
 }
 
-/** Steady functions that reach the latest feed, and go quiet on unmounting. */
+let lastHoldId = 0;
+
+/** Where a new pipeline starts counting, so that no id is used twice. */
+export const nextHoldId = () => lastHoldId + 1;
+
+function createDelivery() {
+  let feed: PoseFeed | null = null;
+  let failedRound: number | null = null;
+  /** Of holds whose lift is under way, which will be reported again. */
+  const pictures = new Map<number, Uint8Array>();
+
+  function deliver({ round, sample, holds, isVerifyingHold }: Report) {
+    if (sample) {
+      recordFrame(sample.size, sample.timestampMs, sample.legs !== null);
+      feed?.onSample(sample);
+    }
+    for (const { hold, picture: newPicture } of holds) {
+      const picture = newPicture ?? pictures.get(hold.id);
+      lastHoldId = Math.max(lastHoldId, hold.id);
+      if (picture && hold.liftEndMs === null) pictures.set(hold.id, picture);
+      else pictures.delete(hold.id);
+      if (picture && round === feed?.round) feed.onHold(hold, picture);
+    }
+    setVerifyingHold(isVerifyingHold && round === feed?.round);
+  }
+
+  function fail(cause: unknown) {
+    setVerifyingHold(false);
+    if (feed && feed.round === failedRound) return;
+    failedRound = feed?.round ?? null;
+    logError("pose.model", cause);
+    feed?.onModelFailure(cause);
+  }
+
+  function setFeed(next: PoseFeed | null) {
+    feed = next;
+  }
+
+  function startRound() {
+    pictures.clear();
+    setVerifyingHold(false);
+  }
+
+  return { deliver, fail, setFeed, startRound };
+}
+
+/** It keeps its identity, and goes quiet on unmounting. */
 export function useDelivery(feed: PoseFeed): Delivery {
-  const latest = useRef<PoseFeed | null>(null);
+  const [delivery] = useState(createDelivery);
   useLayoutEffect(() => {
-    latest.current = feed;
-    return () => {
-      latest.current = null;
-    };
-  });
-  return useMemo(
-    () => ({
-      feed: () => latest.current,
-      round: () => latest.current?.round ?? 0,
-      deliver({ round, sample, best, direction }) {
-        latest.current?.onSample(sample);
-        if (round !== latest.current?.round) return;
-        if (best) {
-          const picture = new Uint8Array(best.still);
-          const liftStartMs = best.held.timestampMs - 2000;
-          latest.current.onBest?.(best.held, picture);
-          latest.current.onHold?.(
-            { ...best.held, id: round, liftStartMs, liftEndMs: null },
-            picture,
-          );
-        }
-        if (direction) latest.current.onDirection?.(direction);
-      },
-      fail(cause) {
-        logError("pose.model", cause);
-        latest.current?.onModelFailure(cause);
-      },
-    }),
-    [],
-  );
+    delivery.setFeed(feed);
+    return () => delivery.setFeed(null);
+  }, [delivery, feed]);
+  useLayoutEffect(() => delivery.startRound(), [delivery, feed.round]);
+  return delivery;
 }

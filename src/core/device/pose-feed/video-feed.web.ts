@@ -1,61 +1,71 @@
-import { useEffect, useState } from "react";
+// Feeds a playing video element's frames to the browser's pose workers.
+import { useEffect } from "react";
 import type { PoseFeed } from "./pose-feed";
 import { type Delivery, useDelivery } from "./use-delivery";
 import { poseWorkers } from "./workers.web";
 
 /** Null for a moment while a stream starts or changes. */
-function pictureOf(video: HTMLVideoElement): VideoFrame | null {
+function currentFrame(video: HTMLVideoElement): VideoFrame | null {
   try {
     return new VideoFrame(video);
-  } catch {
-    return null;
+  } catch (error) {
+    if ((error as Error).name === "InvalidStateError") return null;
+    throw error;
   }
+}
+
+/** Returns a function that waits for an unread frame, and gives its capture time. */
+function watchFrames(video: HTMLVideoElement, stopped: AbortSignal) {
+  let unreadMs: number | null = null;
+  let wake = () => {};
+  const onFrame: VideoFrameRequestCallback = (_now, metadata) => {
+    unreadMs = metadata.captureTime ?? metadata.presentationTime;
+    wake();
+    if (!stopped.aborted) video.requestVideoFrameCallback(onFrame);
+  };
+  video.requestVideoFrameCallback(onFrame);
+  return async () => {
+    while (unreadMs === null)
+      await new Promise<void>((resolve) => (wake = resolve));
+    const captureMs = unreadMs;
+    unreadMs = null;
+    return captureMs;
+  };
 }
 
 /** Analyses the newest frame whenever the last one is done, until `stopped`. */
 async function pump(
   video: HTMLVideoElement,
-  owner: string,
+  round: number,
   delivery: Delivery,
   stopped: AbortSignal,
 ) {
   const analyse = await poseWorkers();
-  const mount = crypto.randomUUID();
-  const nextFrame = () =>
-    new Promise((resolve) => video.requestVideoFrameCallback(resolve));
-  let arrival = nextFrame();
+  const nextFrame = watchFrames(video, stopped);
   for (;;) {
-    await arrival;
+    const timestampMs = await nextFrame();
     if (stopped.aborted) return;
-    arrival = nextFrame();
-    const picture = pictureOf(video);
-    if (!picture) continue;
-    const report = await analyse({
-      picture,
-      owner,
-      timestampMs: performance.now(),
-      round: delivery.round(),
-      source: `${mount} ${(video.srcObject as MediaStream | null)?.id}`,
-    });
-    // In a later task, so that the worker has its next frame before the screen draws this one.
-    setTimeout(() => delivery.deliver(report));
+    const source = (video.srcObject as MediaStream | null)?.id ?? "";
+    const videoFrame = currentFrame(video);
+    if (videoFrame)
+      await analyse({ videoFrame, timestampMs, round, source }, delivery);
   }
 }
 
-/** Feeds a playing video to the pose pipeline. Its coordinates are never mirrored. */
+/** Its coordinates are never mirrored. */
 export function useVideoFeed(
   video: HTMLVideoElement | null,
   feed: PoseFeed,
 ): void {
   const delivery = useDelivery(feed);
-  const [owner] = useState(() => crypto.randomUUID());
+  const { round } = feed;
   useEffect(() => {
     const stop = new AbortController();
     // With no video yet, the models load while the camera starts.
     const work = video
-      ? pump(video, owner, delivery, stop.signal)
+      ? pump(video, round, delivery, stop.signal)
       : poseWorkers();
-    work.catch(() => stop.signal.aborted || delivery.fail());
+    work.catch(delivery.fail);
     return () => stop.abort();
-  }, [video, owner, delivery]);
+  }, [video, round, delivery]);
 }

@@ -2,17 +2,27 @@
 import { distance } from "@/core/geometry/point";
 import { dancerPicture } from "@/testing/dancer/picture";
 import { jointsIn } from "@/testing/dancer/skeleton";
-import { loadModels, startPipeline } from "@/testing/node-pipeline";
+import {
+  loadModels,
+  skipRepeats,
+  startPipeline,
+} from "@/testing/node-pipeline";
 
 const PORTRAIT = { width: 720, height: 1280 };
 const LANDSCAPE = { width: 1280, height: 720 };
 
 let models;
-beforeAll(async () => (models = await loadModels()));
+beforeAll(async () => {
+  const { moveNet, blazePose } = await loadModels();
+  models = { moveNet: skipRepeats(moveNet), blazePose };
+});
 
 function watch(picture, frames = 9) {
   const pipeline = startPipeline(models);
-  return Array.from({ length: frames }, (_, i) => pipeline(picture, i * 67));
+  const samples = Array.from({ length: frames }, (_, i) =>
+    pipeline.analyse(picture, i * 67),
+  );
+  return { samples, sample: samples.at(-1), best: pipeline.finish() };
 }
 
 const cases = [45, 90, 110].flatMap((angleDeg) =>
@@ -25,12 +35,10 @@ test.each(cases)(
   "$angleDeg° to the $facing, $size.width wide, is read and held",
   ({ size, ...stance }) => {
     const pose = { ...stance, direction: "side" };
-    const outcomes = watch(dancerPicture(size, pose));
-    const { sample } = outcomes.at(-1);
-    const { best } = outcomes.findLast((outcome) => outcome.best);
+    const { sample, best } = watch(dancerPicture(size, pose));
     expect(Math.abs(sample.angleDeg - pose.angleDeg)).toBeLessThanOrEqual(4);
-    expect(Math.abs(best.held.angleDeg - pose.angleDeg)).toBeLessThanOrEqual(4);
-    expect(best.held.direction).toBe("side");
+    expect(Math.abs(best.angleDeg - pose.angleDeg)).toBeLessThanOrEqual(4);
+    expect(best.direction).toBe("side");
     for (const leg of Object.values(jointsIn(size, pose))) {
       const off = sample.legs.map((found) =>
         Math.max(
@@ -51,15 +59,11 @@ test.each([
 ])(
   "a %s extension facing %s at %d° is recognised",
   (direction, facing, angleDeg) => {
-    const outcomes = watch(
+    const { sample, best } = watch(
       dancerPicture(PORTRAIT, { direction, facing, angleDeg }),
     );
-    expect(outcomes.flatMap((outcome) => outcome.direction ?? [])).toEqual([
-      direction,
-    ]);
-    expect(
-      Math.abs(outcomes.at(-1).sample.angleDeg - angleDeg),
-    ).toBeLessThanOrEqual(4);
+    expect(best.direction).toBe(direction);
+    expect(Math.abs(sample.angleDeg - angleDeg)).toBeLessThanOrEqual(4);
   },
 );
 
@@ -70,7 +74,8 @@ test("a foot outside the frame falls back to the knee", () => {
     facing: "right",
     across: 0.68,
   };
-  const { sample } = watch(dancerPicture(PORTRAIT, pose)).at(-1);
+  const { sample } = watch(dancerPicture(PORTRAIT, pose));
+  expect(sample.footOutside).toBe(true);
   expect(sample.legs.map((leg) => leg.end).sort()).toEqual(["ankle", "knee"]);
   expect(Math.abs(sample.angleDeg - 90)).toBeLessThanOrEqual(8);
 });
@@ -78,8 +83,8 @@ test("a foot outside the frame falls back to the knee", () => {
 test.each([PORTRAIT, LANDSCAPE])(
   "an empty room $width wide gives nothing",
   (size) => {
-    for (const { sample, best } of watch(dancerPicture(size, null), 8)) {
-      expect([sample.legs, best]).toEqual([null, null]);
-    }
+    const { samples, best } = watch(dancerPicture(size, null), 8);
+    expect(samples.map(({ legs }) => legs)).toEqual(Array(8).fill(null));
+    expect(best).toBeNull();
   },
 );

@@ -1,10 +1,11 @@
+// The hold rule: five frames in a row, each within 3° of their median.
 export const HOLD_FRAMES = 5;
 const HOLD_TOLERANCE_DEG = 3;
 
 /** At most 15 frames a second count, or a glitch would pass for a hold at 60. */
 export const HOLD_STEP_MS = 66;
 
-/** The median of the frames if they make a hold: five, each within 3° of it. */
+/** The median of the frames if they make a hold. */
 export function heldFrame<Frame extends { readonly angleDeg: number }>(
   frames: readonly Frame[],
 ): Frame | null {

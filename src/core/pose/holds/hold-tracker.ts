@@ -101,6 +101,14 @@ export function commitHold<Snapshot>(
   return hold ? [{ hold, snapshot: null }] : [];
 }
 
+export function dropHold<Snapshot>(
+  tracker: HoldTracker<Snapshot>,
+  hold: UnverifiedHold<Snapshot>,
+): void {
+  "worklet";
+  tracker.unverified = tracker.unverified.filter((other) => other !== hold);
+}
+
 /** Of one lift's holds at about the same height, only the highest waits. */
 function enqueue<Snapshot>(
   tracker: HoldTracker<Snapshot>,
@@ -173,7 +181,7 @@ export function trackHolds<Snapshot>(
   tracker: HoldTracker<Snapshot>,
   frame: FrameInfo,
   pose: PoseFrame | null,
-  takeSnapshot: () => Snapshot,
+  takeSnapshot: (pose: PoseFrame) => Snapshot,
 ): { sample: LiveSample; updates: HoldUpdate<Snapshot>[] } {
   "worklet";
   const { timestampMs } = frame;
@@ -183,6 +191,8 @@ export function trackHolds<Snapshot>(
     : { legs: null, angleDeg: null, confidence: 0 };
   const isRaised =
     pose !== null && legs !== null && angleDeg !== null && pose.isExtension;
+  const isBelieved =
+    pose?.status === "unverified" || pose?.status === "verified";
 
   let updates = trackLift(tracker, frame, angleDeg, isRaised);
   const subject = isRaised
@@ -194,6 +204,7 @@ export function trackHolds<Snapshot>(
   tracker.lastFrame = infoOf(frame);
 
   const { lift, recent } = tracker;
+  if (lift && isRaised && isBelieved) lift.isShown = true;
   const countedAtMs = recent[recent.length - 1]?.timestampMs ?? -Infinity;
   if (isRaised && lift && timestampMs - countedAtMs >= HOLD_STEP_MS) {
     const { direction } = pose;
@@ -205,18 +216,21 @@ export function trackHolds<Snapshot>(
         angleDeg,
         confidence,
         direction,
-        isVerified: pose.confirmed,
-        snapshot: isHigher(lift, angleDeg, direction) ? takeSnapshot() : null,
+        isVerified: pose.status === "verified",
+        snapshot: isHigher(lift, angleDeg, direction)
+          ? takeSnapshot(pose)
+          : null,
       }),
     );
   }
+  const isShown = pose !== null && pose.status !== "unknownBody";
   const sample: LiveSample = {
     timestampMs,
     size,
-    legs,
-    angleDeg,
-    lift: lift ? (lift.isHeld ? "held" : "unheld") : "none",
-    footOutside: legs?.some(({ ankle }) => !isInside(size, ankle)) ?? false,
+    legs: isShown ? legs : null,
+    angleDeg: isBelieved ? angleDeg : null,
+    lift: lift?.isShown ? (lift.isHeld ? "held" : "unheld") : "none",
+    footOutside: isShown && !!legs?.some(({ ankle }) => !isInside(size, ankle)),
   };
   return { sample, updates };
 }

@@ -10,6 +10,8 @@ export interface Lift {
   raisedAtMs: number;
   /** The first frame since then that showed another pose. */
   loweredAtMs: number | null;
+  /** False while it has been seen only in poses that are doubted. */
+  isShown: boolean;
   /** The hold rule has been met, though the check may still be under way. */
   isHeld: boolean;
   holds: Hold[];
@@ -29,6 +31,7 @@ export function startLift(nowMs: number, stoodAtMs: number): Lift {
     endMs: null,
     raisedAtMs: nowMs,
     loweredAtMs: null,
+    isShown: false,
     isHeld: false,
     holds: [],
   };

@@ -3,56 +3,70 @@ import sharp from "sharp";
 import { distance } from "@/core/geometry/point";
 import { dancerPicture } from "@/testing/dancer/picture";
 import { jointsIn } from "@/testing/dancer/skeleton";
+import { nativeResources } from "@/testing/phone/fake-camera";
 import { disk } from "@/testing/phone/fake-disk";
 import { fakeFrame, undisposed } from "@/testing/phone/fake-frame";
 import { phone } from "@/testing/phone/fake-phone";
 import { usePoseOutput } from "../frame-output.native";
 import { poseModels } from "../models.native";
+import { holdsVerified, poseStats } from "../status";
 
 const PORTRAIT = { width: 720, height: 1280 };
 const LANDSCAPE = { width: 1280, height: 720 };
 const side = (angleDeg) => ({ angleDeg, direction: "side", facing: "right" });
 
-let nowMs = 1_800_000_000_000;
-beforeEach(() => jest.spyOn(Date, "now").mockImplementation(() => nowMs));
+let nowMs = 1_000_000;
+beforeEach(() =>
+  jest.spyOn(performance, "now").mockImplementation(() => nowMs),
+);
 afterEach(() => jest.restoreAllMocks());
 
 const listener = (round = 0) => ({
   round,
   onSample: jest.fn(),
-  onBest: jest.fn(),
-  onDirection: jest.fn(),
+  onHold: jest.fn(),
   onModelFailure: jest.fn(),
 });
 
+const flush = () => new Promise(setImmediate);
+
 async function mount(feed) {
-  const hook = renderHook(usePoseOutput, { initialProps: feed });
-  await act(() => poseModels().catch(() => {}));
+  const onFrame = jest.fn();
+  const hook = renderHook((props) => usePoseOutput(props, onFrame), {
+    initialProps: feed,
+  });
+  const loaded = () => act(() => poseModels().then(flush, flush));
+  await loaded();
   const deliver = (frame) => hook.result.current.onFrame(frame);
   async function show(size, pose, frames, options?) {
     const picture = dancerPicture(size, pose);
     for (let i = 0; i < frames; i++) {
       nowMs += 67;
       deliver(fakeFrame(picture, options));
-      await new Promise(setImmediate);
+      await flush();
     }
   }
-  return { ...hook, deliver, show };
+  return { ...hook, onFrame, loaded, deliver, show };
 }
 
 // The models stay loaded, so this comes first.
-test("a model that fails to load is reported, and the next mount loads it", async () => {
+test("a model that fails to load is reported with its cause, and a new round loads it", async () => {
   phone.become("android14");
   phone.faultAt = (step) =>
     step.startsWith("tflite.load") ? "fail" : undefined;
   const feed = listener();
-  const broken = await mount(feed);
+  const { show, onFrame, rerender, loaded } = await mount(feed);
+  await show(PORTRAIT, null, 1);
   expect(feed.onModelFailure).toHaveBeenCalledTimes(1);
-  expect(broken.result.current.onFrame).toBeUndefined();
+  expect(String(feed.onModelFailure.mock.lastCall[0])).toMatch("Injected");
+  expect(onFrame).toHaveBeenCalledTimes(1);
+  expect(feed.onSample).not.toHaveBeenCalled();
 
   phone.revive();
-  const { result } = await mount(listener());
-  expect(result.current.onFrame).toBeDefined();
+  rerender({ ...feed, round: 1 });
+  await loaded();
+  await show(PORTRAIT, null, 1);
+  expect(feed.onSample).toHaveBeenCalledTimes(1);
   expect(disk.appPaths()).toEqual([]);
 });
 
@@ -62,7 +76,7 @@ test.each([
   ["android14", false],
   ["android14", true],
 ])(
-  "on %s, mirrored %s, the best and its still match the preview",
+  "on %s, mirrored %s, a hold and its picture match the preview",
   async (model, mirrored) => {
     phone.become(model);
     const feed = listener();
@@ -70,7 +84,7 @@ test.each([
     await show(PORTRAIT, side(110), 7, { mirrored });
 
     expect(feed.onSample).toHaveBeenCalledTimes(7);
-    const [best, still] = feed.onBest.mock.lastCall;
+    const [best, picture] = feed.onHold.mock.lastCall;
     expect(Math.abs(best.angleDeg - 110)).toBeLessThan(4);
     const shown = { ...side(110), facing: mirrored ? "left" : "right" };
     const { ankle, knee } = jointsIn(PORTRAIT, shown).working;
@@ -78,14 +92,19 @@ test.each([
       Math.min(...best.legs.map((leg) => distance(leg.ankle, ankle))),
     ).toBeLessThan(25);
 
-    const { data, info } = await sharp(Buffer.from(still))
+    const { data, info } = await sharp(Buffer.from(picture))
       .raw()
       .toBuffer({ resolveWithObject: true });
-    expect(info).toMatchObject({ width: 270, height: 480 });
-    const [x, y] = [knee.x, knee.y].map((value) => Math.round(value * 0.375));
-    const redOfTights = data[(y * 270 + x) * 3];
+    expect(info).toMatchObject(PORTRAIT);
+    const [x, y] = [knee.x, knee.y].map(Math.round);
+    const redOfTights = data[(y * 720 + x) * 3];
     expect(redOfTights).toBeGreaterThan(210);
-    expect(feed.onDirection.mock.calls).toEqual([["side"]]);
+    expect(best.direction).toBe("side");
+    expect(feed.onSample.mock.lastCall[0].timestampMs).toBeCloseTo(nowMs, 1);
+    expect(poseStats()).toMatchObject({
+      size: PORTRAIT,
+      fps: expect.closeTo(15, 0),
+    });
 
     await show(PORTRAIT, null, 1, { mirrored });
     await show(PORTRAIT, null, 1, { mirrored });
@@ -93,49 +112,74 @@ test.each([
   },
 );
 
-test("turning the phone keeps the best, and a new round drops it", async () => {
-  const first = listener();
-  const { show, rerender, result } = await mount(first);
-  const { onFrame } = result.current;
-  await show(PORTRAIT, side(90), 7);
-  first.onBest.mockClear();
-  await show(LANDSCAPE, side(45), 7);
-  expect(Math.abs(first.onSample.mock.lastCall[0].angleDeg - 45)).toBeLessThan(
-    4,
-  );
-  expect(first.onBest).not.toHaveBeenCalled();
+test.each([false, true])(
+  "mirrored %s, a hold is verified and delivered after the frames have stopped",
+  async (mirrored) => {
+    phone.become("android14");
+    const feed = listener();
+    const { deliver } = await mount(feed);
+    const picture = dancerPicture(PORTRAIT, side(110));
+    // With no pause between these frames, BlazePose answers after the last.
+    for (let i = 0; i < 6; i++) {
+      nowMs += 67;
+      deliver(fakeFrame(picture, { mirrored }));
+    }
+    await Promise.resolve();
+    expect(feed.onHold).not.toHaveBeenCalled();
+    await holdsVerified();
 
-  const second = listener(1);
-  rerender(second);
-  await show(LANDSCAPE, side(45), 4);
-  expect(second.onBest).not.toHaveBeenCalled();
-  await show(LANDSCAPE, side(45), 1);
-  expect(second.onBest).toHaveBeenCalledTimes(1);
-  expect(result.current.onFrame).toBe(onFrame);
-});
+    const [hold] = feed.onHold.mock.lastCall;
+    expect(Math.abs(hold.angleDeg - 110)).toBeLessThan(4);
+    const shown = { ...side(110), facing: mirrored ? "left" : "right" };
+    const { ankle } = jointsIn(PORTRAIT, shown).working;
+    expect(
+      Math.min(...hold.legs.map((leg) => distance(leg.ankle, ankle))),
+    ).toBeLessThan(50);
+  },
+);
 
-test("a best that was on its way when the round changed is not delivered", async () => {
+test("a new round starts the hold again, and drops one that was on its way", async () => {
   const { show, rerender, deliver } = await mount(listener());
-  await show(PORTRAIT, side(90), 5);
+  await show(LANDSCAPE, side(45), 6);
   nowMs += 67;
-  deliver(fakeFrame(dancerPicture(PORTRAIT, side(90))));
+  deliver(fakeFrame(dancerPicture(LANDSCAPE, side(45))));
   const next = listener(1);
   rerender(next);
-  await new Promise(setImmediate);
+  await flush();
   expect(next.onSample).toHaveBeenCalledTimes(1);
-  expect(next.onBest).not.toHaveBeenCalled();
+  await show(LANDSCAPE, side(45), 4);
+  expect(next.onHold).not.toHaveBeenCalled();
+  await show(LANDSCAPE, side(45), 1);
+  expect(next.onHold).toHaveBeenCalledTimes(1);
+});
+
+test("mounting again makes no new runtime, and unmounting leaves no callback or picture", async () => {
+  const first = await mount(listener());
+  const output = first.result.current;
+  first.unmount();
+  const runtimes = nativeResources.workletRuntimes;
+  const second = await mount(listener());
+  await second.show(PORTRAIT, side(90), 3);
+  expect(second.result.current).toBe(output);
+  expect(nativeResources.workletRuntimes).toBe(runtimes);
+  second.unmount();
+  await flush();
+  expect(nativeResources.outputsWithCallbacks.size).toBe(0);
+  expect(undisposed.size).toBe(0);
 });
 
 test("a frame that is not RGB is skipped, and a model that stops is reported once", async () => {
   const feed = listener();
-  const { deliver, show } = await mount(feed);
-  const frame = () => fakeFrame(dancerPicture(PORTRAIT, null));
-  deliver(Object.assign(frame(), { pixelFormat: "yuv-420-8-bit-full" }));
+  const { deliver, show, onFrame } = await mount(feed);
+  const frame = fakeFrame(dancerPicture(PORTRAIT, null));
+  deliver(Object.assign(frame, { pixelFormat: "yuv-420-8-bit-full" }));
   phone.faultAt = (step) =>
     step.startsWith("tflite.run") ? "fail" : undefined;
-  expect(() => deliver(frame())).toThrow("Injected");
   await show(PORTRAIT, null, 2);
   expect(feed.onSample).not.toHaveBeenCalled();
-  expect(feed.onModelFailure).toHaveBeenCalledTimes(1);
+  expect(feed.onModelFailure.mock.calls).toEqual([
+    [expect.stringMatching("Injected")],
+  ]);
+  expect(onFrame).toHaveBeenCalledTimes(2);
   expect(undisposed.size).toBe(0);
 });

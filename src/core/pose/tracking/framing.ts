@@ -1,20 +1,22 @@
 // Where MoveNet looks: the search for a dancer, and the crop that follows her.
 import { distance, type Size } from "@/core/geometry/point";
-import { type Body, clarityOf, hipsOf, reachOf } from "./body";
-import type { Crop } from "./crop";
+import { type Body, meanJointScore, hipsOf, reachOf } from "@/core/pose/body";
+import type { Crop } from "@/core/pose/crop";
 
 /** Room for a straight leg in any direction, so a rising leg never leaves the crop. */
 const CROP_PER_REACH = 2.5;
+
+export const SEARCH_CROPS = 4;
 
 /** The middle, the whole frame, then each end. */
 export function searchCrop({ width, height }: Size, attempt: number): Crop {
   "worklet";
   const short = Math.min(width, height);
-  const end = [0, 0, 1, -1][attempt % 4];
+  const end = [0, 0, 1, -1][attempt % SEARCH_CROPS];
   return {
     x: width / 2 + (end * (width - short)) / 2,
     y: height / 2 + (end * (height - short)) / 2,
-    side: attempt % 4 === 1 ? Math.max(width, height) : short,
+    side: attempt % SEARCH_CROPS === 1 ? Math.max(width, height) : short,
     turn: 0,
     mirrored: false,
   };
@@ -39,11 +41,12 @@ export function cropAround(body: Body, size: Size, last: Crop | null): Crop {
   return { x: hips.x, y: hips.y, side, turn: 0, mirrored: false };
 }
 
-/** Clear and large enough to need no second opinion. A barre's bracket can be as clear. */
-export function isPlainlyPerson(body: Body, { width, height }: Size): boolean {
+/** Clear and large enough to need no verification. A barre's bracket can be as clear. */
+export function isClearlyPerson(body: Body, { width, height }: Size): boolean {
   "worklet";
   return (
-    clarityOf(body) >= 0.7 && reachOf(body) >= 0.08 * Math.max(width, height)
+    meanJointScore(body) >= 0.7 &&
+    reachOf(body) >= 0.08 * Math.max(width, height)
   );
 }
 

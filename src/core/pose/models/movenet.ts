@@ -6,9 +6,9 @@ import {
   keypoint,
   type LegPoints,
   type Legs,
-} from "./body";
-import { type Crop, toFrame } from "./crop";
-import type { Keypoint } from "./pose-frame";
+} from "@/core/pose/body";
+import { type Crop, toFrame } from "@/core/pose/crop";
+import type { Keypoint } from "@/core/pose/pose-frame";
 
 export const MOVENET_SIDE = 192;
 

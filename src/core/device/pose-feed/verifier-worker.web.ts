@@ -1,20 +1,23 @@
 // BlazePose has a worker of its own, so that the overlay never waits for it.
 import blazePose from "@assets/models/blazepose-heavy.tflite";
 import { expose } from "comlink";
-import { formOpinion, type Question } from "@/core/pose/opinion";
+import {
+  decodeVerification,
+  type VerifyRequest,
+} from "@/core/pose/verification/verification";
 import { loadModel } from "./model.web";
 
 const loading = loadModel(blazePose);
 
-const adviser = {
+const verifier = {
   async ready() {
     await loading;
   },
-  async consider(question: Question) {
+  async verify(request: VerifyRequest) {
     const run = await loading;
-    return formOpinion(question, await run(question.input));
+    return decodeVerification(request, await run(request.input));
   },
 };
 
-export type AdviserWorker = typeof adviser;
-expose(adviser);
+export type VerifierWorker = typeof verifier;
+expose(verifier);

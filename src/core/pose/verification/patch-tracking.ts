@@ -1,8 +1,14 @@
-// A second opinion arrives several frames late. Patches of the picture that it
-// saw are found again in each new frame, so its joints move with the dancer
-// and it lapses the moment that she leaves the pose.
+// Template matching by the sum of absolute differences. A verification arrives
+// several frames late, so patches of the frame that it saw are found again in
+// each new one: its joints move with the dancer until she leaves the pose.
 import { distance, type Point, type Size } from "@/core/geometry/point";
-import { type Crop, isInside, type Pixels, toCrop, toFrame } from "./crop";
+import {
+  type Crop,
+  isInside,
+  type Pixels,
+  toCrop,
+  toFrame,
+} from "@/core/pose/crop";
 
 export interface Patch {
   /** Frame x, frame y and brightness of each sample. */
@@ -16,7 +22,7 @@ export interface Patch {
 }
 
 /** A model's input, and where in the frame it came from. */
-export interface Snapshot {
+export interface ModelInput {
   readonly input: Int32Array;
   readonly crop: Crop;
   readonly size: Size;
@@ -28,7 +34,7 @@ const MAX_MISMATCH = 0.5;
 
 /** Samples a band from `from` to `to`. Green is brightness in any byte order. */
 export function cutPatch(
-  { input, crop, size }: Snapshot,
+  { input, crop, size }: ModelInput,
   from: Point,
   to: Point,
   width: number,
@@ -42,8 +48,8 @@ export function cutPatch(
       x: from.x + (to.x - from.x) * along - (to.y - from.y) * scale * across,
       y: from.y + (to.y - from.y) * along + (to.x - from.x) * scale * across,
     });
-    const clamp = (share: number) =>
-      Math.min(n - 1, Math.max(0, Math.floor(share * n)));
+    const clamp = (fraction: number) =>
+      Math.min(n - 1, Math.max(0, Math.floor(fraction * n)));
     return clamp(y) * n + clamp(x);
   };
   const greenAt = (cell: number) => (input[cell] >> 8) & 0xff;

@@ -1,12 +1,13 @@
+// Adaptive exponential smoothing: strong on a still joint, none on a moving one.
 import { distance } from "@/core/geometry/point";
-import { buildLegs, type Legs, pairedWith } from "./body";
+import { buildLegs, type Legs, pairedWith } from "@/core/pose/body";
 
 const SETTLE_MS = 250;
 
-/** A joint that moves this share of her reach is moving, and is not held back. */
+/** A joint that moves this fraction of her reach is moving, and is not held back. */
 const MOVEMENT = 0.07;
 
-/** Evens out the shiver of a still joint, and keeps each leg in its place. */
+/** Also keeps each leg at its index, which the models do not. */
 export function smoothed(
   last: Legs,
   next: Legs,
@@ -19,13 +20,13 @@ export function smoothed(
   return buildLegs((side, joint) => {
     const from = last[side][joint];
     const to = paired[side][joint];
-    const share = Math.min(
+    const weight = Math.min(
       1,
       ease + (distance(from, to) / (MOVEMENT * reach)) ** 2,
     );
     return {
-      x: from.x + (to.x - from.x) * share,
-      y: from.y + (to.y - from.y) * share,
+      x: from.x + (to.x - from.x) * weight,
+      y: from.y + (to.y - from.y) * weight,
       score: to.score,
     };
   });

@@ -1,7 +1,7 @@
 import { buildLegs, keypointsOf } from "../body";
 import { readLegs } from "../leg-angle";
-import { smoothed } from "../smoothing";
-import { carriedOn, vote } from "../vote";
+import { smoothed } from "../tracking/smoothing";
+import { fusePoses, scoreByContinuity } from "../tracking/fuse-poses";
 
 const SIZE = { width: 1000, height: 1000 };
 const LENGTHS = { hip: 0, knee: 150, ankle: 300 };
@@ -18,27 +18,27 @@ function legs(angleDeg, score = 0.8, hipsX = 500) {
 }
 
 const angleOf = (found) => readLegs(keypointsOf(found)).angleDeg;
-const voteOn = (...looks) =>
-  vote(
-    looks.map(([found, weight]) => ({ legs: found, weight })),
+const fuse = (...estimates) =>
+  fusePoses(
+    estimates.map(([found, weight]) => ({ legs: found, weight })),
     SIZE,
   );
 
-test("looks that agree are averaged, whichever leg each calls left", () => {
-  expect(angleOf(voteOn([legs(88), 1], [[...legs(92)].reverse(), 1]))).toBe(90);
+test("estimates that agree are averaged, whichever leg each calls left", () => {
+  expect(angleOf(fuse([legs(88), 1], [[...legs(92)].reverse(), 1]))).toBe(90);
 });
 
-test("a sure second opinion outvotes a look that lost the raised leg", () => {
-  expect(angleOf(voteOn([legs(170), 2], [legs(2, 0.6), 1]))).toBe(170);
+test("a sure verification outweighs an estimate that lost the raised leg", () => {
+  expect(angleOf(fuse([legs(170), 2], [legs(2, 0.6), 1]))).toBe(170);
 });
 
-test("evenly split or weak looks give no reading", () => {
-  expect(angleOf(voteOn([legs(170), 2], [legs(100), 2]))).toBeNull();
-  expect(angleOf(voteOn([legs(90, 0.25), 1]))).toBeNull();
+test("evenly split or weak estimates give no reading", () => {
+  expect(angleOf(fuse([legs(170), 2], [legs(100), 2]))).toBeNull();
+  expect(angleOf(fuse([legs(90, 0.25), 1]))).toBeNull();
 });
 
 test("an ankle outside the frame gives way to its knee", () => {
-  const reading = readLegs(keypointsOf(voteOn([legs(90, 0.8, 800), 1])));
+  const reading = readLegs(keypointsOf(fuse([legs(90, 0.8, 800), 1])));
   expect(reading).toMatchObject({
     angleDeg: 90,
     legs: [{ end: "ankle" }, { end: "knee" }],
@@ -46,7 +46,8 @@ test("an ankle outside the frame gives way to its knee", () => {
 });
 
 test("alone, MoveNet is believed about a faint ankle that carries on, and not about legs that snap shut", () => {
-  const after = (last, found) => angleOf(voteOn([carriedOn(last, found), 1]));
+  const after = (last, found) =>
+    angleOf(fuse([scoreByContinuity(last, found), 1]));
   const faint = (angleDeg) =>
     legs(angleDeg).map((leg) => ({
       ...leg,
@@ -59,7 +60,7 @@ test("alone, MoveNet is believed about a faint ankle that carries on, and not ab
   expect(after(legs(8), legs(1))).toBe(1);
 });
 
-test("smoothing damps a shiver and does not hold back a moving leg", () => {
+test("smoothing damps jitter and does not hold back a moving leg", () => {
   expect(angleOf(smoothed(legs(90), legs(91), 300, 33))).toBeLessThan(90.3);
   expect(angleOf(smoothed(legs(90), legs(95), 300, 33))).toBe(95);
 });

@@ -1,9 +1,16 @@
-// Decodes BlazePose heavy, the second opinion.
+// Decodes BlazePose heavy, the slow model that verifies MoveNet, and refines each
+// landmark on its heatmap.
 import { bearingDeg } from "@/core/geometry/angles";
 import { distance, midpoint } from "@/core/geometry/point";
-import { type Body, buildLegs, hipsOf, keypoint, reachOf } from "./body";
-import { type Crop, toFrame } from "./crop";
-import type { Keypoint } from "./pose-frame";
+import {
+  type Body,
+  buildLegs,
+  hipsOf,
+  keypoint,
+  reachOf,
+} from "@/core/pose/body";
+import { type Crop, toFrame } from "@/core/pose/crop";
+import type { Keypoint } from "@/core/pose/pose-frame";
 
 export const BLAZEPOSE_SIDE = 256;
 
@@ -12,8 +19,6 @@ export type BlazePoseOutputs = readonly Float32Array[];
 
 /** Of a pair, the left landmark is listed, and the right one follows it. */
 export const LANDMARK = {
-  nose: 0,
-  ear: 7,
   shoulder: 11,
   hip: 23,
   knee: 25,

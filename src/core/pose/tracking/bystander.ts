@@ -1,0 +1,70 @@
+// When the dancer steps out, the tracker may find someone at the picture's edge.
+// This tells such a bystander from her, by where she last stood and by walking.
+import { distance, type Point, type Size } from "@/core/geometry/point";
+import { type Body, hipsOf, reachOf } from "@/core/pose/body";
+import { offCentre } from "./subject-selection";
+
+export interface Whereabouts {
+  readonly foundAt: Point;
+  /** Whoever walks to a place has chosen it. */
+  hasWalked: boolean;
+  /** Where the subject has stayed, and since when. */
+  restingAt: Point;
+  restingSinceMs: number;
+}
+
+// From the centre, in frame widths.
+const EDGE = 0.36;
+const OFF_CENTRE = 0.17;
+
+// In leg lengths.
+const SAME_PLACE = 0.6;
+const WALK = 1;
+const SWAY = 0.25;
+
+const REST_MS = 700;
+
+export function createWhereabouts(body: Body, nowMs: number): Whereabouts {
+  "worklet";
+  const at = hipsOf(body.legs);
+  return {
+    foundAt: at,
+    hasWalked: false,
+    restingAt: at,
+    restingSinceMs: nowMs,
+  };
+}
+
+export function updateWhereabouts(
+  state: Whereabouts,
+  body: Body,
+  nowMs: number,
+): void {
+  "worklet";
+  const hips = hipsOf(body.legs);
+  const reach = reachOf(body);
+  if (Math.abs(hips.x - state.foundAt.x) > WALK * reach) state.hasWalked = true;
+  if (distance(hips, state.restingAt) > SWAY * reach) {
+    state.restingAt = hips;
+    state.restingSinceMs = nowMs;
+  }
+}
+
+export function isResting(state: Whereabouts, nowMs: number): boolean {
+  "worklet";
+  return nowMs - state.restingSinceMs >= REST_MS;
+}
+
+/** `dancerAt` is where the dancer last rested, if she has been seen. */
+export function isBystander(
+  { hasWalked }: Whereabouts,
+  body: Body,
+  dancerAt: Point | null,
+  size: Size,
+): boolean {
+  "worklet";
+  if (dancerAt === null) return offCentre(body, size) > EDGE;
+  const isHerPlace =
+    Math.abs(hipsOf(body.legs).x - dancerAt.x) < SAME_PLACE * reachOf(body);
+  return !isHerPlace && offCentre(body, size) > (hasWalked ? EDGE : OFF_CENTRE);
+}

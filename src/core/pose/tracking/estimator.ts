@@ -1,0 +1,132 @@
+// Finds the dancer with MoveNet and tracks her. A frame takes two calls,
+// `cropsFor` and `estimatePose`, so that MoveNet may run between them
+// synchronously or not. Both change the estimator's state.
+import type { Point } from "@/core/geometry/point";
+import { type Body, hipsOf, keypointsOf } from "@/core/pose/body";
+import { isExtensionOrSplit } from "@/core/pose/classify/extension";
+import type { Crop } from "@/core/pose/crop";
+import { readLegs } from "@/core/pose/leg-angle";
+import {
+  type CameraFrame,
+  continues,
+  type FrameInfo,
+  infoOf,
+  mirrorKeypoints,
+  type PoseFrame,
+} from "@/core/pose/pose-frame";
+import { trackVerifications } from "@/core/pose/verification/verification-buffer";
+import { isBystander, isResting } from "./bystander";
+import { isElsewhere, searchCrop } from "./framing";
+import { createIdleSearch, type IdleSearch, nextSearch } from "./idle-search";
+import {
+  createSubject,
+  isLost,
+  type Subject,
+  type SubjectPose,
+  updateSubject,
+} from "./subject";
+import { isSearchDue, shouldSwitch } from "./subject-selection";
+
+export interface Estimator {
+  lastFrame: FrameInfo | null;
+  subject: Subject | null;
+  subjectCount: number;
+  search: IdleSearch;
+  /** Where the dancer last rested. */
+  dancerAt: Point | null;
+}
+
+export function createEstimator(): Estimator {
+  "worklet";
+  return {
+    lastFrame: null,
+    subject: null,
+    subjectCount: 0,
+    search: createIdleSearch(),
+    dancerAt: null,
+  };
+}
+
+/** Where to run MoveNet: nearly always in one place, and in an empty room seldom. */
+export function cropsFor(state: Estimator, frame: CameraFrame): Crop[] {
+  "worklet";
+  if (!continues(state.lastFrame, frame)) {
+    state.subject = null;
+    state.search = createIdleSearch();
+    state.dancerAt = null;
+  }
+  state.lastFrame = infoOf(frame);
+  const { subject } = state;
+  if (!subject) {
+    const attempt = nextSearch(state.search, frame);
+    return attempt === null ? [] : [searchCrop(frame, attempt)];
+  }
+  return isSearchDue(subject.switching, subject.body, frame)
+    ? [subject.crop, searchCrop(frame, 0)]
+    : [subject.crop];
+}
+
+function switchTo(state: Estimator, body: Body | null, frame: FrameInfo) {
+  "worklet";
+  state.subject = body && createSubject(++state.subjectCount, body, frame);
+}
+
+function classify(
+  state: Estimator,
+  subject: Subject,
+  { legs, status, direction }: SubjectPose,
+  frame: CameraFrame,
+): PoseFrame {
+  "worklet";
+  const { timestampMs } = frame;
+  const { body, whereabouts } = subject;
+  const keypoints = keypointsOf(legs);
+  const isDancer = !isBystander(whereabouts, body, state.dancerAt, frame);
+  const isExtension =
+    isDancer && isExtensionOrSplit(readLegs(keypoints).legs, body.neck, frame);
+  if (subject.sureAtMs === timestampMs) {
+    state.search.count = 0;
+    if (isDancer && isResting(whereabouts, timestampMs))
+      state.dancerAt = hipsOf(legs);
+  }
+  if (isExtension && status === "verified")
+    subject.switching.dancedAtMs = timestampMs;
+  return {
+    timestampMs,
+    keypoints: frame.isShownMirrored
+      ? mirrorKeypoints(keypoints, frame.width)
+      : keypoints,
+    person: subject.id,
+    status,
+    isExtension,
+    direction,
+  };
+}
+
+/** The pose as it is shown, from what MoveNet found in each of `cropsFor`'s crops. */
+export function estimatePose(
+  state: Estimator,
+  frame: CameraFrame,
+  found: readonly (Body | null)[],
+): PoseFrame | null {
+  "worklet";
+  const { subject } = state;
+  // A search only places the tracking crop: its own joints are too coarse to read.
+  if (
+    !subject ||
+    (found.length > 1 &&
+      shouldSwitch(subject.switching, subject.body, found[1], frame))
+  ) {
+    switchTo(state, found[found.length - 1] ?? null, frame);
+    return null;
+  }
+  const seen =
+    found[0] && !isElsewhere(subject.crop, found[0]) ? found[0] : null;
+  trackVerifications(subject.verifications, frame, seen);
+  if (isLost(subject, seen, frame.timestampMs)) {
+    switchTo(state, seen ? null : found[0], frame);
+    return null;
+  }
+  const pose = updateSubject(subject, seen, frame);
+  return pose && classify(state, subject, pose, frame);
+}

@@ -1,0 +1,201 @@
+// One person, tracked from frame to frame. Her pose is MoveNet's estimate fused
+// with BlazePose's recent results, then smoothed.
+import {
+  type Body,
+  legGapDeg,
+  type Legs,
+  meanJointScore,
+  MIN_CLEAR_SCORE,
+  minJointScore,
+  reachOf,
+  spreadDeg,
+} from "@/core/pose/body";
+import type { Crop } from "@/core/pose/crop";
+import { MIN_SCORE } from "@/core/pose/leg-angle";
+import type { Mode } from "@/core/pose/live-sample";
+import type { FrameInfo, PoseStatus } from "@/core/pose/pose-frame";
+import { needsVerification } from "@/core/pose/verification/schedule";
+import { agreedDirection } from "@/core/pose/verification/verification";
+import {
+  agreeingWith,
+  bodiesToFuse,
+  createVerificationBuffer,
+  latestSureBody,
+  seesNobody,
+  type VerificationBuffer,
+} from "@/core/pose/verification/verification-buffer";
+import {
+  createWhereabouts,
+  updateWhereabouts,
+  type Whereabouts,
+} from "./bystander";
+import { cropAround, isClearlyPerson } from "./framing";
+import {
+  fusePoses,
+  scoreByContinuity,
+  VERIFICATION_WEIGHT,
+} from "./fuse-poses";
+import { createJumpFilter, isJump, type JumpFilter } from "./jump-filter";
+import { smoothed } from "./smoothing";
+import {
+  createSwitchState,
+  type SubjectSwitchState,
+} from "./subject-selection";
+
+export interface Subject {
+  readonly id: number;
+  readonly verifications: VerificationBuffer;
+  readonly switching: SubjectSwitchState;
+  readonly whereabouts: Whereabouts;
+  readonly jumps: JumpFilter;
+  crop: Crop;
+  /** The last clear detection. */
+  body: Body;
+  /** The last pose. Null until the tracking crop has been analysed. */
+  legs: Legs | null;
+  isVerified: boolean;
+  /** MoveNet sees legs in furniture too, so nothing is shown before this. */
+  isPerson: boolean;
+  needsVerification: boolean;
+  seenAtMs: number;
+  sureAtMs: number;
+}
+
+export interface SubjectPose {
+  readonly legs: Legs;
+  readonly status: PoseStatus;
+  readonly direction: Mode | null;
+}
+
+const UNSEEN_LIMIT_MS = 300;
+const UNSURE_LIMIT_MS = 2000;
+
+/** A leg is moving when it turns faster than this, beyond jitter. */
+const MOVING_DEG_PER_MS = 0.025;
+const JITTER_DEG = 1;
+
+export function createSubject(
+  id: number,
+  body: Body,
+  frame: FrameInfo,
+): Subject {
+  "worklet";
+  const { timestampMs } = frame;
+  return {
+    id,
+    verifications: createVerificationBuffer(),
+    switching: createSwitchState(timestampMs),
+    whereabouts: createWhereabouts(body, timestampMs),
+    jumps: createJumpFilter(),
+    crop: cropAround(body, frame, null),
+    body,
+    legs: null,
+    isVerified: false,
+    isPerson: false,
+    needsVerification: false,
+    seenAtMs: timestampMs,
+    sureAtMs: timestampMs,
+  };
+}
+
+/** She has gone, or there never was anyone. */
+export function isLost(
+  subject: Subject,
+  seen: Body | null,
+  nowMs: number,
+): boolean {
+  "worklet";
+  const { verifications } = subject;
+  if (!seen && !latestSureBody(verifications))
+    return !subject.legs || nowMs - subject.seenAtMs > UNSEEN_LIMIT_MS;
+  // However slow the phone, BlazePose gets two tries first.
+  const staysUnsure =
+    nowMs - subject.sureAtMs > UNSURE_LIMIT_MS && verifications.total >= 2;
+  return staysUnsure || (!subject.isPerson && seesNobody(verifications));
+}
+
+function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
+  "worklet";
+  const poses = bodiesToFuse(subject.verifications).map(({ legs }) => ({
+    legs,
+    weight: VERIFICATION_WEIGHT,
+  }));
+  if (seen) {
+    const legs =
+      poses.length === 0 && subject.legs
+        ? scoreByContinuity(subject.legs, seen.legs)
+        : seen.legs;
+    poses.push({ legs, weight: 1 });
+  }
+  return fusePoses(poses, frame);
+}
+
+/** Her pose in this frame, from what MoveNet has `seen` and the verifications. */
+export function updateSubject(
+  subject: Subject,
+  seen: Body | null,
+  frame: FrameInfo,
+): SubjectPose | null {
+  "worklet";
+  const { timestampMs } = frame;
+  const { verifications, legs: last } = subject;
+  const body = latestSureBody(verifications) ?? seen;
+  if (!body) {
+    subject.isPerson = false;
+    // MoveNet loses a penché or a tutu that BlazePose can still read.
+    subject.needsVerification = true;
+    return null;
+  }
+  // A vague detection would drag the crop off her.
+  const clearScore = Math.min(MIN_CLEAR_SCORE, meanJointScore(subject.body));
+  if (meanJointScore(body) >= clearScore) {
+    subject.body = body;
+    subject.crop = cropAround(body, frame, subject.crop);
+    updateWhereabouts(subject.whereabouts, body, timestampMs);
+  }
+
+  const elapsedMs = timestampMs - subject.seenAtMs;
+  const fused = fuse(subject, seen, frame);
+  const agreeing = agreeingWith(verifications, fused);
+  const isVerified = agreeing.some(({ shifts }) => shifts !== null);
+  // The first verified pose is not smoothed, as its hold may end soon.
+  const easeMs = isVerified && !subject.isVerified ? Infinity : elapsedMs;
+  const legs = last
+    ? smoothed(last, fused, reachOf(subject.body), easeMs)
+    : fused;
+  const isSure = minJointScore(legs) >= MIN_SCORE;
+  const angleDeg = isSure ? spreadDeg(legs) : null;
+  const isClear = seen !== null && isClearlyPerson(seen, frame);
+  if (isClear || (isSure && verifications.results.length > 0))
+    subject.isPerson = true;
+  const isSuspect = isJump(subject.jumps, {
+    angleDeg,
+    elapsedMs,
+    isVerified: agreeing.length > 0,
+    isClear,
+  });
+  const status = !subject.isPerson
+    ? "unknownBody"
+    : isVerified
+      ? "verified"
+      : isSuspect
+        ? "suspect"
+        : "unverified";
+  const isMoving =
+    last !== null &&
+    legGapDeg(last, legs) > JITTER_DEG + MOVING_DEG_PER_MS * elapsedMs;
+
+  subject.legs = legs;
+  subject.isVerified = isVerified;
+  subject.seenAtMs = timestampMs;
+  if (isSure && subject.isPerson) subject.sureAtMs = timestampMs;
+  subject.needsVerification = needsVerification(
+    verifications,
+    { status, angleDeg, isMoving, seen, agreeing: agreeing.length },
+    timestampMs,
+  );
+  const direction = agreedDirection(
+    agreeing.map(({ verification }) => verification),
+  );
+  return { legs, status, direction };
+}

@@ -1,0 +1,71 @@
+// Judges a hold from BlazePose's results on the hold's own frame.
+import { keypointsOf, type Legs, poseGapDeg } from "@/core/pose/body";
+import { isExtensionOrSplit } from "@/core/pose/classify/extension";
+import type { HeldPose } from "@/core/pose/holds/lift";
+import { readLegs } from "@/core/pose/leg-angle";
+import { mirrorKeypoints } from "@/core/pose/pose-frame";
+import {
+  AGREE_DEG,
+  fusePoses,
+  VERIFICATION_WEIGHT,
+} from "@/core/pose/tracking/fuse-poses";
+import {
+  agreedDirection,
+  isSure,
+  mirrorRequest,
+  type Verification,
+  type VerifyRequest,
+} from "./verification";
+
+export interface HoldCheck {
+  readonly request: VerifyRequest;
+  /** The live pose in that frame. */
+  readonly legs: Legs;
+  readonly isShownMirrored: boolean;
+  readonly results: Verification[];
+}
+
+/** The crop, then its mirror image. */
+const MAX_ATTEMPTS = 2;
+
+export function nextRequest({ request, results }: HoldCheck): VerifyRequest {
+  "worklet";
+  return results.length === 0 ? request : mirrorRequest(request);
+}
+
+/** The sure results that agree with the live pose or, failing that, with each other. */
+function trustedResults({ legs, results }: HoldCheck): Verification[] {
+  "worklet";
+  const sure = results.filter(({ body }) => isSure(body));
+  const agreeWith = (other: Legs) =>
+    sure.filter(({ body }) => poseGapDeg(other, body.legs) < AGREE_DEG);
+  return sure.length > 1 && agreeWith(sure[0].body.legs).length > 1
+    ? sure
+    : agreeWith(legs);
+}
+
+/** The hold's value comes from BlazePose alone, as MoveNet reads a few degrees low. */
+export function judgeHold(check: HoldCheck): HeldPose | "retry" | "refused" {
+  "worklet";
+  const trusted = trustedResults(check);
+  if (trusted.length === 0)
+    return check.results.length < MAX_ATTEMPTS ? "retry" : "refused";
+  const { size, timestampMs } = check.request;
+  const keypoints = keypointsOf(
+    fusePoses(
+      trusted.map(({ body }) => ({
+        legs: body.legs,
+        weight: VERIFICATION_WEIGHT,
+      })),
+      size,
+    ),
+  );
+  if (!isExtensionOrSplit(readLegs(keypoints).legs, trusted[0].body.neck, size))
+    return "refused";
+  const { legs, angleDeg, confidence } = readLegs(
+    check.isShownMirrored ? mirrorKeypoints(keypoints, size.width) : keypoints,
+  );
+  if (angleDeg === null) return "refused";
+  const direction = agreedDirection(trusted);
+  return { timestampMs, size, legs, angleDeg, confidence, direction };
+}
