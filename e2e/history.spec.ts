@@ -96,7 +96,7 @@ test("check 7: 70° and 85° on one day are one point at 85, and two rows", asyn
   await expect.poll(() => drawnPeak(page, 80, 90)).toBeCloseTo(85, 0);
 });
 
-test("mode and range filter both the chart and the list", async ({
+test("mode and range filter both the chart and the list, and a deletion redraws them", async ({
   openApp,
 }) => {
   const page = await openHistory(openApp, [
@@ -119,26 +119,30 @@ test("mode and range filter both the chart and the list", async ({
   await expect(chart(page)).toBeHidden();
   await button(page, "Show all sessions").click();
   await expectShown(page, ["94.0°", "83.0°", "72.0°", "61.0°"]);
-});
 
-test("a row opens its session, and the chart is redrawn once that is deleted", async ({
-  openApp,
-}) => {
-  const page = await openHistory(openApp, [daysAgo(3, 86), daysAgo(0, 125)]);
   await rows(page).first().click();
   await button(page, "Delete").click();
   await button(page.getByRole("dialog"), "Delete").click();
-  await expectShown(page, ["86.0°"]);
-  await expect.poll(() => drawnPeak(page, 80, 90)).toBeCloseTo(86, 0);
+  await expectShown(page, ["83.0°", "72.0°", "61.0°"]);
+  await expect.poll(() => drawnPeak(page, 70, 90)).toBeCloseTo(83, 0);
 });
 
-test("a long list keeps few rows alive, and scrolls to its end", async ({
+test("after Done the session is in view on a short screen, and a long list scrolls to its end", async ({
   openApp,
 }) => {
   const sessions = Array.from({ length: 150 }, (_, day) =>
     daysAgo(day, 170 - day),
   );
-  const page = await openHistory(openApp, sessions);
+  const take = { ...daysAgo(0, 99), stage: "review", earlierId: null };
+  const page = await openApp({
+    records: { sessions, takes: [take] },
+    context: { viewport: { width: 844, height: 390 } },
+  });
+  await button(page, "Done").click();
+  await expect(rows(page).first()).toContainText("99.0°");
+  await expect(rows(page).first()).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("radio", { name: "Side" })).toBeChecked();
+
   await rows(page).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);

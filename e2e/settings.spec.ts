@@ -17,7 +17,12 @@ function textsIn(language) {
     .flatMap((name) => leaves(JSON.parse(readFileSync(`${folder}/${name}`))));
 }
 
-test("choices take effect, and are there after a restart", async ({
+function fakeShareSheet() {
+  navigator.canShare = () => true;
+  navigator.share = async (data) => void (window.shared = data);
+}
+
+test("choices take effect and outlast a restart; check 12: Share this app offers the link", async ({
   openApp,
 }) => {
   let page = await openApp({ records: { sessions: [aSession()] } });
@@ -31,12 +36,21 @@ test("choices take effect, and are there after a restart", async ({
   await openTab(page, "History");
   await expect(page.getByText("93°", { exact: true })).toBeVisible();
 
-  page = await openApp();
+  page = await openApp({ initScript: fakeShareSheet });
   await openTab(page, "Settings");
   await expect(radio(page, "Back")).toBeChecked();
   await expect(toggle(page, "Keep session videos")).not.toBeChecked();
   await expect(toggle(page, "Show skeleton")).not.toBeChecked();
   await expect(radio(page, "0 (92°)")).toBeChecked();
+
+  await button(page, "Share this app").click();
+  await expect
+    .poll(() => page.evaluate(() => window.shared))
+    .toEqual({ url: STORE_LINK });
+  await button(page, "Technical details").click();
+  await expect(
+    page.getByRole("heading", { name: "Technical details" }),
+  ).toBeVisible();
 });
 
 test("the default mode is the mode of the next session", async ({
@@ -130,20 +144,4 @@ test("check 11: a French device shows French, a German one English", async ({
   await expect(
     page.getByRole("button", { name: /92\.5°.*Jan 6, 2027/ }),
   ).toBeVisible();
-});
-
-test("check 12: Share this app opens the share sheet with the link", async ({
-  openApp,
-}) => {
-  const page = await openApp({
-    initScript: () => {
-      navigator.canShare = () => true;
-      navigator.share = async (data) => void (window.shared = data);
-    },
-  });
-  await openTab(page, "Settings");
-  await button(page, "Share this app").click();
-  await expect
-    .poll(() => page.evaluate(() => window.shared))
-    .toEqual({ url: STORE_LINK });
 });

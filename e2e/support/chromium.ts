@@ -9,6 +9,8 @@ export interface BrowserOptions {
    */
   readonly camera?: string;
   readonly microphone?: "granted" | "denied";
+  /** More command-line switches. */
+  readonly flags?: readonly string[];
   /** Such as `locale`, `timezoneId` or `viewport`. */
   readonly context?: BrowserContextOptions;
 }
@@ -41,6 +43,7 @@ export function launchChromium(profile, options: BrowserOptions = {}) {
       "--enable-precise-memory-info",
       ...(camera === "none" ? [] : ["--use-fake-device-for-media-stream"]),
       ...(isFile ? [`--use-file-for-fake-video-capture=${camera}`] : []),
+      ...(options.flags ?? []),
     ],
     permissions: [
       ...(camera === "denied" ? [] : ["camera"]),

@@ -6,6 +6,7 @@ import {
   sweepSessionFiles,
   sweepUnsavedWork,
 } from "@/core/records/sweep";
+import { finishDeletions } from "@/core/sessions/deletion";
 import { recoverOrphanVideos } from "@/core/sessions/orphan-videos";
 import { recoverDrafts } from "@/core/sessions/recovery";
 import { sweepShareCopies } from "@/core/sharing/share-copies";
@@ -24,6 +25,7 @@ export async function expireCopies(): Promise<void> {
 export async function launch(showScreens = () => {}): Promise<void> {
   await Promise.all([openRecords(), prepareSkiaPainter()]);
   await attempt("sweepUnsavedWork", sweepUnsavedWork);
+  await attempt("finishDeletions", finishDeletions);
   await attempt("recoverDrafts", recoverDrafts);
   await attempt("recoverVideos", recoverOrphanVideos);
   showScreens();

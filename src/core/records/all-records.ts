@@ -1,16 +1,16 @@
 // Opens and erases all the record stores together.
 import { files } from "@/core/device/files";
 import { CACHE_FOLDERS, LASTING_FOLDERS } from "@/core/device/files/folders";
+import { deletions } from "./deletions";
 import { drafts } from "./drafts";
 import { measurements } from "./measurements";
 import { clearProbeCache } from "./probe-video";
 import { sessions } from "./sessions";
 import { settings } from "./settings";
 import { forgetUnreadWarnings, warnOfUnread } from "./unread";
-import { videoDeletions } from "./video-deletions";
 
 // Drafts come before sessions: one that outlived an erase would return to History.
-const STORES = [drafts, sessions, measurements, videoDeletions, settings];
+const STORES = [drafts, sessions, measurements, deletions, settings];
 
 export async function openRecords(): Promise<void> {
   await files.prepare();

@@ -1,7 +1,12 @@
+// Deleting sessions and videos: tombstone first, then records, then files. Nothing
+// changes on screen until the tombstone has committed, and from then on the next
+// launch finishes whatever a kill cuts short.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { notify } from "@/core/notices/notify";
+import { deletions, type Deletion } from "@/core/records/deletions";
 import { reportWriteFailure } from "@/core/records/disk-space";
+import { drafts } from "@/core/records/drafts";
 import {
   bestFramePathOf,
   exportFolderOf,
@@ -13,87 +18,89 @@ import {
 } from "@/core/records/record-files";
 import type { RecordList } from "@/core/records/record-list";
 import { sessions, type Session } from "@/core/records/sessions";
-import { drafts } from "@/core/records/drafts";
-import { videoDeletions } from "@/core/records/video-deletions";
 import { i18n } from "@/i18n/i18n";
-
-// Every deletion goes tombstone, records, files. After a kill at any step the
-// session is either whole or gone, and the next launch removes what is left.
 
 interface DeletionOptions {
   /** Leaves the copies that were shared, which another app may still be reading. */
   readonly keepSharedCopies?: boolean;
 }
 
-interface Deletion {
-  /** Each video that goes, with its track and exports. */
-  readonly videos: readonly { readonly id: string; readonly path: string }[];
-  /** Rejects on failure, and can be repeated. */
-  readonly changeRecords: () => Promise<void>;
+interface Target extends Deletion {
+  readonly videoPath: string | null;
+}
+
+function targetOf(id: string, scope: Deletion["scope"]): Target {
+  const videoPath = sessions.find(id)?.videoPath ?? drafts.find(id)?.videoPath;
+  return { id, scope, videoPath: videoPath ?? null };
+}
+
+function applyTo<T extends Session>(
+  list: RecordList<T>,
+  wanted: readonly Deletion[],
+): Promise<void> {
+  const put: T[] = [];
+  const remove: string[] = [];
+  for (const { id, scope } of wanted) {
+    const record = list.find(id);
+    if (record && scope === "session") remove.push(id);
+    else if (record?.videoPath) put.push({ ...record, videoPath: null });
+  }
+  return list.commit({ put, remove });
+}
+
+/** Idempotent. Drafts go first: one left alone would be added to History again. */
+async function changeRecords(wanted: readonly Deletion[]): Promise<void> {
+  await applyTo(drafts, wanted);
+  await applyTo(sessions, wanted);
+}
+
+/** Call at launch, before anything is recovered. The sweeps then take the files. */
+export const finishDeletions = () => changeRecords(deletions.all());
+
+async function storeDeletions(targets: readonly Target[]): Promise<void> {
+  await deletions.commit({
+    put: targets.map(({ id, scope }) => ({ id, scope })),
+  });
+  await changeRecords(targets);
+}
+
+async function removeVideoFiles(targets: readonly Target[]): Promise<void> {
+  for (const { id, videoPath } of targets) {
+    await removeFilesOf(id, [videoPath, trackPathOf(id), exportFolderOf(id)]);
+  }
+}
+
+/** Withdraws the tombstones, so that what is still listed stays, and says what is gone. */
+async function giveUp(targets: readonly Target[], error: unknown) {
+  await deletions
+    .commit({ remove: targets.map(({ id }) => id) })
+    .catch((cause: unknown) => logError("sessions.withdrawDeletion", cause));
+  const sizes = await Promise.allSettled(
+    targets.flatMap(({ videoPath }) =>
+      videoPath ? files.size(videoPath) : [],
+    ),
+  );
+  if (sizes.some((size) => "value" in size && size.value === null)) {
+    logError("sessions.delete", error);
+    notify({ tone: "problem", text: i18n.t("storage:delete.onlyVideo") });
+  } else await reportWriteFailure("sessions.delete", error, "delete");
 }
 
 /** True once the records have committed. Otherwise the user is told what happened. */
-async function carryOut({ videos, changeRecords }: Deletion): Promise<boolean> {
-  async function removeVideos(): Promise<void> {
-    for (const { id, path } of videos) {
-      await removeFilesOf(id, [path, trackPathOf(id), exportFolderOf(id)]);
-    }
-  }
-  async function record(): Promise<void> {
-    await videoDeletions.commit({ put: videos.map(({ id }) => ({ id })) });
-    await changeRecords();
-  }
-
+async function carryOut(targets: readonly Target[]): Promise<boolean> {
   try {
-    await record().catch(async (error: unknown) => {
+    await storeDeletions(targets).catch(async (error: unknown) => {
       // A full disk refuses even these writes until the videos have made room.
       logError("sessions.delete", error);
-      await removeVideos();
-      await record();
+      await removeVideoFiles(targets);
+      await storeDeletions(targets);
     });
   } catch (error) {
-    await reportFailure(videos, error);
+    await giveUp(targets, error);
     return false;
   }
-  await removeVideos();
+  await removeVideoFiles(targets);
   return true;
-}
-
-async function reportFailure(videos: Deletion["videos"], error: unknown) {
-  const sizes = await Promise.allSettled(
-    videos.map(({ path }) => files.size(path)),
-  );
-  const gone = sizes.some((size) => "value" in size && size.value === null);
-  if (!gone) return reportWriteFailure("sessions.delete", error, "delete");
-  logError("sessions.delete", error);
-  notify({ tone: "problem", text: i18n.t("storage:delete.onlyVideo") });
-}
-
-function videosOf(id: string): Deletion["videos"] {
-  const path = sessions.find(id)?.videoPath ?? drafts.find(id)?.videoPath;
-  return path ? [{ id, path }] : [];
-}
-
-function clearVideoPaths<T extends Session>(
-  list: RecordList<T>,
-  ids: readonly string[],
-): Promise<void> {
-  const filmed = ids.flatMap((id) => {
-    const record = list.find(id);
-    return record?.videoPath ? [{ ...record, videoPath: null }] : [];
-  });
-  return list.commit({ put: filmed });
-}
-
-function deleteVideos(videos: Deletion["videos"]): Promise<boolean> {
-  const ids = videos.map(({ id }) => id);
-  return carryOut({
-    videos,
-    async changeRecords() {
-      await clearVideoPaths(drafts, ids);
-      await clearVideoPaths(sessions, ids);
-    },
-  });
 }
 
 /** Deletes a session, or the draft of one, with all its files. */
@@ -101,15 +108,7 @@ export async function deleteSession(
   { id, thumbnailPath }: Session,
   { keepSharedCopies }: DeletionOptions = {},
 ): Promise<boolean> {
-  const deleted = await carryOut({
-    videos: videosOf(id),
-    async changeRecords() {
-      // The draft first: left alone, it would be added to History again.
-      await drafts.commit({ remove: [id] });
-      await sessions.commit({ remove: [id] });
-    },
-  });
-  if (!deleted) return false;
+  if (!(await carryOut([targetOf(id, "session")]))) return false;
   await removeFilesOf(id, [
     thumbnailPath,
     bestFramePathOf(id),
@@ -123,7 +122,7 @@ export async function deleteVideo(
   { id }: Session,
   { keepSharedCopies }: DeletionOptions = {},
 ): Promise<boolean> {
-  if (!(await deleteVideos(videosOf(id)))) return false;
+  if (!(await carryOut([targetOf(id, "video")]))) return false;
   if (!keepSharedCopies) await removeFilesOf(id, [shareFolderOf(id)]);
   return true;
 }
@@ -134,18 +133,21 @@ export async function deleteVideo(
  * videos cannot be listed.
  */
 export async function deleteAllVideos(): Promise<boolean> {
-  const stored = (await files.list("videos")).map((name) => ({
-    id: ownerOf(name),
-    path: `videos/${name}`,
+  const paths = new Map<string, string | null>();
+  for (const name of await files.list("videos")) {
+    const [id, path] = [ownerOf(name), `videos/${name}`];
+    if (drafts.find(id) && !sessions.find(id)) continue;
+    paths.set(id, path === trackPathOf(id) ? (paths.get(id) ?? null) : path);
+  }
+  for (const { id, videoPath } of sessions.all()) {
+    if (videoPath) paths.set(id, videoPath);
+  }
+  const targets = [...paths].map(([id, videoPath]): Target => ({
+    id,
+    scope: "video",
+    videoPath,
   }));
-  const videos = [
-    ...sessions.all().flatMap(({ id }) => videosOf(id)),
-    ...stored,
-  ]
-    .filter(({ id, path }) => path !== trackPathOf(id))
-    .filter(({ id }) => sessions.find(id) ?? !drafts.find(id));
-  const distinct = new Map(videos.map((video) => [video.path, video]));
-  if (!(await deleteVideos([...distinct.values()]))) return false;
+  if (!(await carryOut(targets))) return false;
   await removeFiles(["exports", "share"]);
   return true;
 }

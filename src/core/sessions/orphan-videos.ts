@@ -5,6 +5,7 @@ import { files, type FileInfo } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { notify } from "@/core/notices/notify";
 import { parseTrack } from "@/core/overlay/track";
+import { deletions, type Deletion } from "@/core/records/deletions";
 import { drafts } from "@/core/records/drafts";
 import { localTimestamp } from "@/core/records/fields";
 import { probeVideo } from "@/core/records/probe-video";
@@ -23,7 +24,6 @@ import {
 } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
 import { mayBeUnread } from "@/core/records/unread";
-import { videoDeletions } from "@/core/records/video-deletions";
 import { formatDate } from "@/i18n/format";
 import { i18n } from "@/i18n/i18n";
 
@@ -70,10 +70,10 @@ type Outcome = "kept" | "removed" | Session;
 async function settle(id: string, stored: FileInfo[]): Promise<Outcome> {
   const records = [sessions.find(id), drafts.find(id)];
   if (records.some((record) => record?.videoPath)) return "kept";
-  if (mayBeUnread([sessions, drafts, videoDeletions], id)) return "kept";
+  if (mayBeUnread([sessions, drafts, deletions], id)) return "kept";
 
   // A record that has lost its `videoPath` is a recorded deletion too.
-  const deleted = videoDeletions.find(id) ?? records.find(Boolean);
+  const deleted = deletions.find(id) ?? records.find(Boolean);
   const video = stored.find(({ path }) => path !== trackPathOf(id));
   const probe = video && !deleted ? await probeVideo(video.path) : null;
   if (!video || !probe || probe.kind === "broken") {
@@ -85,6 +85,13 @@ async function settle(id: string, stored: FileInfo[]): Promise<Outcome> {
   const probedSec = probe.kind === "playable" ? probe.durationSec : null;
   const session = await rebuildSession(id, video, probedSec);
   return (await store(session)) ? session : "kept";
+}
+
+function recordsAgreeWith({ id, scope }: Deletion): boolean {
+  const left = [sessions.find(id), drafts.find(id)].some((record) =>
+    scope === "session" ? record : record?.videoPath,
+  );
+  return !left && !mayBeUnread([sessions, drafts], id);
 }
 
 function announce(recovered: readonly Session[]): void {
@@ -119,10 +126,8 @@ export async function recoverOrphanVideos(): Promise<void> {
   }
   announce(recovered);
 
-  // A tombstone is needed only while its files exist and no record claims them.
-  const spent = videoDeletions
+  const finished = deletions
     .all()
-    .map(({ id }) => id)
-    .filter((id) => !filesById.has(id) || sessions.find(id)?.videoPath);
-  await videoDeletions.commit({ remove: spent });
+    .filter((each) => !filesById.has(each.id) && recordsAgreeWith(each));
+  await deletions.commit({ remove: finished.map(({ id }) => id) });
 }

@@ -70,6 +70,22 @@ test("all videos go, also one without a record, but not a take that is not in Hi
   expectFiles(pictures("a"), pictures("b"), "videos/c.mp4");
 });
 
+test.each([
+  [deleteSession, [b]],
+  [deleteVideo, [{ ...a, videoPath: null }, b]],
+])(
+  "%p holds after a kill at the moment that it shows",
+  async (remove, left) => {
+    const stop = sessions.useAll.subscribe(() => (phone.dead = true));
+    await remove(a);
+    stop();
+    phone.revive();
+    await launch();
+    expect(sessions.all()).toEqual(left);
+    expect(disk.appPaths()).not.toContain("videos/a.mp4");
+  },
+);
+
 test("a video stays until a save of it has ended", async () => {
   let endSave;
   void usingFilesOf("a", () => new Promise((end) => (endSave = end)));
@@ -90,6 +106,15 @@ test("on a disk too full for any record, the video makes the room", async () => 
   expect(await deleteVideo(a)).toBe(true);
   await launch();
   expect([sessions.find("a").videoPath, toasts()]).toEqual([null, []]);
+});
+
+test("a deletion that was reported as failed is not made at the next launch", async () => {
+  await deleteVideo(a);
+  phone.faultAt = (step) => (step === "mmkv.set sessions" ? "fail" : undefined);
+  expect(await deleteSession(a)).toBe(false);
+  phone.revive();
+  await launch();
+  expect(sessions.all()).toHaveLength(2);
 });
 
 test("when no record can be written, the message says what is gone", async () => {

@@ -98,7 +98,10 @@ test.each([
     "has no picture",
     () => files.write("videos/lost.mov", video.subarray(0, 40)),
   ],
-  ["has a tombstone", () => storeVersion1("videoDeletions", [{ id: "lost" }])],
+  [
+    "has a tombstone",
+    () => storeVersion1("deletions", [{ id: "lost", scope: "session" }]),
+  ],
 ])("one that %s is removed with all its files", async (_, spoil) => {
   await storeOrphan();
   await spoil();
