@@ -238,9 +238,7 @@ test("when frames stop, the reading goes and Try again brings it back", async ()
   await screen.findByText(/picture has stopped/, {}, { timeout: 15_000 });
   const hidden = { includeHiddenElements: true };
   expect(screen.queryByText("88", hidden)).toBeNull();
-  expect(
-    screen.getByRole("button", { name: "Record", ...hidden }),
-  ).toBeDisabled();
+  expect(screen.getByLabelText("Record", hidden)).toBeDisabled();
   fakeCamera.frozen = false;
   await tap("Try again");
   await hold(45);

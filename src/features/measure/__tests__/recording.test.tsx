@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
 import { drafts } from "@/core/records/drafts";
@@ -26,8 +27,11 @@ jest.mock("@/core/device/pose-feed/frame-output.native", () =>
   require("@/testing/phone/scripted-output"),
 );
 
+// Android opens the microphone only for a recorder, and iOS for the output.
 const microphoneIsOpen = () =>
-  fakeCamera.session.props.outputs.some((output) => output.withSound);
+  Platform.OS === "android"
+    ? fakeCamera.recording?.withSound === true
+    : fakeCamera.session.props.outputs.some((output) => output.withSound);
 const onlyVideo = () => probeVideo(sessions.all()[0].videoPath);
 const picturesOnly = () => picturesOf(sessions.all()[0]).sort();
 

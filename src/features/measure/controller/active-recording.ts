@@ -64,7 +64,7 @@ export async function openRecording(
     stopReason ??= "stopped";
     clearInterval(spaceCheck);
     clearTimeout(closeTimer);
-    return { reason, soundExpected: withSound };
+    return { reason, soundExpected: withSound, failure: recording.failure() };
   });
 
   return {
