@@ -9,7 +9,7 @@ import {
 } from "./support/export-app";
 import {
   CASES,
-  expectBest,
+  expectCaption,
   expectFaithfulExport,
   lagsIn,
 } from "./support/export-cases";
@@ -20,7 +20,7 @@ import { storedFile, storedPaths, storedRecords } from "./support/storage";
 for (const { name, ...options } of CASES) {
   test(`the app exports ${name}`, async ({ openApp }) => {
     const take = aTake(options);
-    const page = await openTake(openApp, take, take.version);
+    const page = await openTake(openApp, take);
     expectFaithfulExport(await downloadOf(page), take);
   });
 }
@@ -59,22 +59,33 @@ test("a take recorded in the app has its lines on her legs", async ({
   const mean = drawn.reduce((sum, lag) => sum + lag) / drawn.length;
   expect(Math.abs(mean)).toBeLessThan(100);
   const [session] = await storedRecords(page, "sessions");
-  expectBest(frames.at(-1), session.bestAngleDeg);
+  const date = new Date(`${session.startedAt.slice(0, 10)}T12:00`);
+  expectCaption(frames[0], [
+    `Side · Best ${session.bestAngleDeg.toFixed(1)}°`,
+    date.toLocaleDateString("en-US", { dateStyle: "medium" }),
+  ]);
 });
 
 test("the app finds the best moment deep in a browser's long take", async ({
   openApp,
 }) => {
-  const take = aTake({ ...CASES[0], noisy: true, seconds: 60, best: 52 });
-  const page = await openTake(openApp, take, "bestMoment");
-  // The take is one round of 6 s played ten times, and its stamps start anew each time.
+  const take = aTake({
+    ...CASES[3],
+    recorder: "browser",
+    noisy: true,
+    seconds: 54,
+    best: 49.37,
+  });
+  const page = await openTake(openApp, take);
+  // The take is one round of 9 s played six times, and its stamps start anew each time.
   const frames = framesIn(await downloadOf(page));
-  expect(frames.at(-1).atSec).toBeGreaterThan(5.7);
+  expect(frames.at(-1).stampSec).toBeGreaterThan(7);
   for (const { atSec, stampSec } of frames) {
-    const rounds = (49 + atSec - stampSec) / 6;
-    expect(6 * Math.abs(rounds - Math.round(rounds))).toBeLessThan(0.04);
+    expect(Math.abs(take.span.start + atSec - 45 - stampSec)).toBeLessThan(
+      0.04,
+    );
   }
-  expectBest(frames.at(-1), take.session.bestAngleDeg);
+  expectCaption(frames.at(-1), take.caption);
 });
 
 async function expectOnlyTheTake(page, take) {
@@ -85,7 +96,7 @@ async function expectOnlyTheTake(page, take) {
 
 async function startLongExport(openApp) {
   const take = aTake({ ...CASES[0], seconds: 120 });
-  const page = await openTake(openApp, take, "withAngle");
+  const page = await openTake(openApp, take);
   await tapSave(page);
   await expect(
     page.getByRole("progressbar", { name: "Progress" }),
@@ -118,7 +129,7 @@ test("a browser without an encoder says so, and offers the original", async ({
   openApp,
 }) => {
   const take = aTake(CASES[0]);
-  const page = await openTake(openApp, take, "withAngle", {
+  const page = await openTake(openApp, take, {
     initScript: "delete VideoEncoder",
   });
   await tapSave(page);
@@ -126,6 +137,8 @@ test("a browser without an encoder says so, and offers the original", async ({
     page.getByText("This device cannot draw on this video"),
   ).toBeVisible();
   await expect(button(page, "Use the best-frame picture")).toBeVisible();
+  await button(page, "Details").click();
+  await expect(page.getByText("No H.264 encoder for 720×1280")).toBeVisible();
   const path = await downloadOf(page, () =>
     button(page, "Use the original video").click(),
   );

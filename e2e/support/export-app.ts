@@ -3,10 +3,10 @@ import { button, openTab } from "./app";
 const CHIPS = { withAngle: "With angle", bestMoment: "Best moment" };
 
 export const chooseVersion = (page, version) =>
-  page.getByRole("radio", { name: CHIPS[version] }).click();
+  page.getByRole("radio", { name: new RegExp(`^${CHIPS[version]}`) }).click();
 
-/** Opens the app on the take's Detail, with a version chosen. */
-export async function openTake(openApp, take, version, options = {}) {
+/** Opens the app on the take's Detail, with its version chosen. */
+export async function openTake(openApp, take, options = {}) {
   const page = await openApp({
     records: { sessions: [take.session] },
     files: take.files,
@@ -14,7 +14,7 @@ export async function openTake(openApp, take, version, options = {}) {
   });
   await openTab(page, "History");
   await page.getByRole("button", { name: /°/ }).click();
-  await chooseVersion(page, version);
+  await chooseVersion(page, take.version);
   return page;
 }
 

@@ -4,14 +4,16 @@ import { join } from "node:path";
 import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import { bearingDeg, turnDeg } from "@/core/geometry/angles";
 import { distance } from "@/core/geometry/point";
-import { paintOnCanvas } from "@/core/overlay/paint-canvas";
-import { videoShapes } from "@/core/overlay/video-shapes";
-import { fonts } from "@/theme/tokens";
+import { captionShapes } from "@/core/overlay/caption";
+import { FONT_FAMILIES, paintOnCanvas } from "@/core/overlay/paint-canvas";
 import { FPS, STAMP } from "./export-takes";
 
-GlobalFonts.registerFromPath(
-  join(__dirname, `../../assets/fonts/${fonts.bold}.ttf`),
-  fonts.bold,
+["fonts/SourceSans3-Bold", "overlay/caption-ja", "overlay/caption-ko"].forEach(
+  (name, index) =>
+    GlobalFonts.registerFromPath(
+      join(__dirname, `../../assets/${name}.ttf`),
+      FONT_FAMILIES[index],
+    ),
 );
 
 const ffmpeg = (path, ...args) =>
@@ -31,11 +33,14 @@ export function probe(path) {
 export const isLegLine = ([r, g, b]) => r < 110 && g > 165 && b > 190;
 export const isGreyLine = ([r, g, b]) =>
   Math.hypot(r - 163, g - 173, b - 178) < 30;
-const isYellow = ([r, g, b]) => r > 150 && g > 135 && r - b > 50;
+const isWhite = (rgb) => rgb.every((level) => level > 160);
 
 /** Every fifth frame, with its time in the file and the time that its stamp names. */
 export function framesIn(path) {
-  const { width, height } = probe(path).video;
+  const { video } = probe(path);
+  const sides = [video.width, video.height];
+  const isTurned = video.side_data_list?.[0].rotation % 180;
+  const [width, height] = isTurned ? sides.reverse() : sides;
   const { stdout, stderr } = ffmpeg(
     path,
     ...["-vf", "select='not(mod(n,5))',showinfo", "-vsync", "passthrough"],
@@ -89,10 +94,10 @@ export function lineLagMs(frame, dancer) {
   if (Math.abs(degPerMs) < 0.04 || lift < 40) return null;
 
   let [sum, count] = [0, 0];
-  for (let share = 0.6; share < 0.9; share += 0.01) {
+  for (let along = 0.6; along < 0.9; along += 0.01) {
     for (let offDeg = -25; offDeg <= 25; offDeg += 0.25) {
       const radians = ((bearingDeg(hip, ankle) + offDeg) * Math.PI) / 180;
-      const reach = share * distance(hip, ankle);
+      const reach = along * distance(hip, ankle);
       const x = hip.x + reach * Math.cos(radians);
       const y = hip.y + reach * Math.sin(radians);
       if (isLegLine(frame.pixel({ x, y })))
@@ -102,28 +107,35 @@ export function lineLagMs(frame, dancer) {
   return -sum / count / degPerMs;
 }
 
-/** Which of the texts the frame shows as its best, or null when it is none of them. */
-export function bestShownIn(frame, texts) {
-  const { width, height } = frame.size;
-  const scores = texts.map((text) => {
-    const context = createCanvas(width, height).getContext("2d");
-    const view = { size: frame.size, legs: null, angleDeg: null };
-    const style = { target: frame.size, angleText: () => "", bestLabel: "" };
-    const label = videoShapes({ view, bestDeg: 0 }, style).at(-1);
-    paintOnCanvas(context, [{ ...label, text }]);
-    const { data } = context.getImageData(0, 0, width, height);
-    let [both, either] = [0, 0];
-    for (let at = 0; at < width * height; at++) {
-      if (data[4 * at + 3] === 0) continue;
-      const wanted = isYellow(data.subarray(4 * at));
-      const found = isYellow(
-        frame.pixel({ x: at % width, y: Math.floor(at / width) }),
-      );
-      both += Number(wanted && found);
-      either += Number(wanted || found);
-    }
-    return both / either;
-  });
-  const top = Math.max(...scores);
-  return top > 0.6 ? texts[scores.indexOf(top)] : null;
+/** From 0 to 1: the overlap of the frame's white pixels with this caption's letters. */
+function captionMatch({ size, pixel }, caption, corner) {
+  const context = createCanvas(size.width, size.height).getContext("2d");
+  paintOnCanvas(context, captionShapes(caption, corner, size, size));
+  const { data } = context.getImageData(0, 0, size.width, size.height);
+  let [both, either] = [0, 0];
+  for (let at = 0; at < size.width * size.height; at++) {
+    if (data[4 * at + 3] < 200) continue;
+    const wanted = isWhite(data.subarray(4 * at, 4 * at + 3));
+    const found = isWhite(
+      pixel({ x: at % size.width, y: Math.floor(at / size.width) }),
+    );
+    both += Number(wanted && found);
+    either += Number(wanted || found);
+  }
+  return both / either;
+}
+
+/** Which of the captions the frame shows in any corner, or null when it is none of them. */
+export function captionShownIn(frame, captions) {
+  const corners = ["bottom", "top"].flatMap((edge) =>
+    ["left", "right"].map((side) => ({ edge, side })),
+  );
+  const corner = corners.find(
+    (each) => captionMatch(frame, captions[0], each) > 0.5,
+  );
+  if (!corner) return null;
+  const scores = captions.map((caption) =>
+    captionMatch(frame, caption, corner),
+  );
+  return captions[scores.indexOf(Math.max(...scores))];
 }

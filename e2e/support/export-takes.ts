@@ -1,16 +1,20 @@
+// Recorded takes of the drawn dancer, made with ffmpeg as each recorder stores them.
 import { execFileSync } from "node:child_process";
 import { createHash, randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { encodeRecord } from "@/core/overlay/track-format";
+import { bestMomentSpan, dancingSpan } from "@/core/overlay/spans";
+import { parseTrack } from "@/core/overlay/track";
+import { encodeFrame, encodeHold } from "@/core/overlay/track-format";
 import { poseAt } from "@/testing/dancer/timeline";
 import { aSession } from "@/testing/records";
+import { dancerView, version1Best } from "@/testing/tracks";
 import { dancerVideo } from "./dancer-video";
 
 export const FPS = 30;
 
-/** Each frame carries its own number along its foot, in cells of this share of its width. */
+/** Each frame carries its own number along its foot, in cells of this fraction of its width. */
 export const STAMP = { bits: 10, cell: 1 / 20, height: 24 };
 
 const cellAt = (bit) =>
@@ -108,40 +112,37 @@ function videoOf(dancer, { recorder, silent, noisy, seconds }) {
 }
 
 /** Her true joints at half the video's size, with left and right often swapped. */
-function trackOf(dancer, timeline, { seconds, best, unsure, samplesPerSec }) {
-  const half = ({ x, y }) => ({ x: x / 2, y: y / 2 });
+function trackOf(dancer, timeline, take) {
+  const { seconds, best, lift, unsure, samplesPerSec } = take;
   const size = { width: dancer.size.width / 2, height: dancer.size.height / 2 };
-  function record(atSec, isBest, swapped) {
-    const joints = dancer.jointsAt(atSec);
-    const legs =
-      joints &&
-      [joints.standing, joints.working].map((leg) => ({
-        hip: half(leg.hip),
-        knee: half(leg.knee),
-        ankle: half(leg.ankle),
-        end: "ankle",
-      }));
-    const counts = legs && !(atSec >= unsure?.[0] && atSec <= unsure?.[1]);
-    return encodeRecord(
-      { atMs: atSec * 1000, isBest },
-      {
-        size,
-        legs: swapped ? legs?.reverse() : legs,
-        angleDeg: counts ? poseAt(timeline, atSec).angleDeg : null,
-      },
-    );
-  }
-  return Buffer.concat([
-    ...Array.from({ length: seconds * samplesPerSec }, (_, index) =>
-      record(index / samplesPerSec, false, index % 3 === 0),
-    ),
-    record(best, true, false),
-  ]);
+  const frames = Array.from({ length: seconds * samplesPerSec }, (_, index) => {
+    const atSec = index / samplesPerSec;
+    const { legs, angleDeg } = dancerView(timeline, atSec, size);
+    return encodeFrame(atSec * 1000, {
+      size,
+      legs: index % 3 === 0 ? legs?.toReversed() : legs,
+      angleDeg: atSec >= unsure?.[0] && atSec <= unsure?.[1] ? null : angleDeg,
+    });
+  });
+  const view = dancerView(timeline, best, size);
+  const hold = lift
+    ? encodeHold({
+        id: 1,
+        atMs: best * 1000,
+        angleDeg: view.angleDeg,
+        confidence: 0.8,
+        direction: null,
+        liftStartMs: lift[0] * 1000,
+        liftEndMs: lift[1] * 1000,
+      })
+    : version1Best(best * 1000, view);
+  return Buffer.concat([...frames, hold]);
 }
 
 /**
  * A session of the drawn dancer with its video and track, as a recorder leaves
- * them. `best` is the time of her best, and `unsure` a span of grey lines.
+ * them. `best` is the time of her best, and `unsure` a span of grey lines. Without
+ * a `lift` the track is version 1's. `span` and `caption` are what `version` shows.
  */
 export function aTake({ id, timeline, size, best, ...options }) {
   const dancer = dancerVideo(timeline, size);
@@ -163,5 +164,14 @@ export function aTake({ id, timeline, size, best, ...options }) {
       ...["-frames:v", "1", "-vf", "scale=-2:480"],
     ]),
   };
-  return { ...take, session, dancer, video, track, files };
+  const findSpan = take.version === "bestMoment" ? bestMomentSpan : dancingSpan;
+  const span = findSpan(parseTrack(track), {
+    durationSec: take.seconds,
+    bestAtSec: best,
+  });
+  const caption = [
+    `Side · Best ${session.bestAngleDeg.toFixed(1)}°`,
+    "Jan 6, 2027",
+  ];
+  return { ...take, session, dancer, video, track, files, span, caption };
 }
