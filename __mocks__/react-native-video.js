@@ -23,7 +23,7 @@ function Video({ ref, ...props }) {
       phone.step(`player.load ${uri}`);
       if (!disk.files.has(uri.replace(/^file:\/\//, ""))) throw new Error(uri);
     } catch (error) {
-      return props.onError({ error });
+      return props.onError({ error: { errorString: error.message } });
     }
     fakePlayer.atSec = 0;
     props.onLoad({ currentTime: 0 });

@@ -57,7 +57,7 @@ export async function makeCopy(
   const bytes = await usableBytes(file);
   if (!bytes) return { kind: "missing" };
 
-  // The launch sweeps too, but a phone may keep the app alive for weeks.
+  // Old copies make room for this one.
   await sweepShareCopies().catch((error: unknown) =>
     logError("sharing.sweep", error),
   );

@@ -16,7 +16,7 @@ interface ResultCardProps {
   readonly compact: boolean;
   /** The mode cannot change under a save, whose caption carries it. */
   readonly locked: boolean;
-  /** Shown under the angle. */
+  /** Shown under the angle, in place of its name. */
   readonly remark: ReactNode;
 }
 
@@ -30,7 +30,6 @@ export function ResultCard({
   const { t } = useTranslation(["common", "session"]);
   const angleText = useAngleText();
   const angle = angleText(session.bestAngleDeg);
-  const duration = formatClock(session.durationSec);
   return (
     <Card style={styles.card}>
       {holdsAngle(session) ? (
@@ -46,7 +45,11 @@ export function ResultCard({
             </AppText>
             <ModeButton session={session} disabled={locked} />
           </View>
-          {remark}
+          {remark ?? (
+            <AppText aria-hidden variant="label" color={colors.secondText}>
+              {t("bestAngle")}
+            </AppText>
+          )}
           {!compact && <GraduatedTrack degrees={session.bestAngleDeg} />}
         </>
       ) : (
@@ -61,12 +64,8 @@ export function ResultCard({
         <AppText variant="caption" color={colors.quietText}>
           {formatDateAndTime(session.startedAt)}
         </AppText>
-        <AppText
-          aria-label={`${t("session:duration")} ${duration}`}
-          variant="caption"
-          color={colors.quietText}
-        >
-          {duration}
+        <AppText variant="caption" color={colors.quietText}>
+          {`${t("session:duration")} ${formatClock(session.durationSec)}`}
         </AppText>
       </View>
     </Card>

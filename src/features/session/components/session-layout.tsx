@@ -23,8 +23,16 @@ interface SessionLayoutProps {
 const MARGIN = space.md;
 /** Four stacked chips over the controls, at the normal text size. */
 const MIN_PREVIEW_HEIGHT = 250;
-/** What shows of the details under a tall preview, as a cue to scroll. */
-const PEEK_HEIGHT = 30;
+/** One line of the details always shows under the preview. */
+const LINE_PEEK = 30;
+/** Under a preview this tall, the top of the next part shows too, as a cue to scroll. */
+const TALL_PREVIEW = { height: 360, peek: 72 };
+
+function stackedPreviewHeight(room: number): number {
+  const tall = room - TALL_PREVIEW.peek >= TALL_PREVIEW.height;
+  const peek = tall ? TALL_PREVIEW.peek : LINE_PEEK;
+  return Math.max(MIN_PREVIEW_HEIGHT, room - peek);
+}
 
 /** A phone on its side, or a wide window. */
 export function useTwoColumns(): boolean {
@@ -49,9 +57,7 @@ export function SessionLayout({
   const fixed = twoColumns || only === "preview";
   const pageHeight = (page?.height ?? 0) - 2 * MARGIN;
   const underResult = pageHeight - (top?.height ?? 0) - MARGIN;
-  const previewHeight = fixed
-    ? pageHeight
-    : Math.max(MIN_PREVIEW_HEIGHT, underResult - PEEK_HEIGHT);
+  const previewHeight = fixed ? pageHeight : stackedPreviewHeight(underResult);
 
   const resultBlock = (
     <View onLayout={onTopLayout} style={[styles.stack, only && styles.hidden]}>

@@ -2,12 +2,14 @@ import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
+import { Touchable } from "@/components/touchable";
 import type { Span } from "@/core/overlay/track";
 import type { PlaybackControls } from "@/features/video/hooks/use-playback";
 import { formatClock } from "@/i18n/format";
-import { colors } from "@/theme/tokens";
+import { colors, radii } from "@/theme/tokens";
 import { SeekBar } from "./seek-bar";
 
 interface PlayerControlsProps {
@@ -28,14 +30,18 @@ export function PlayerControls({
 }: PlayerControlsProps) {
   const { t } = useTranslation("video");
   const atSec = playback.atSec - span.start;
+  const Icon = playback.playing ? Pause : Play;
   return (
     <>
-      <IconButton
-        label={t(playback.playing ? "player.pause" : "player.play")}
-        icon={playback.playing ? Pause : Play}
-        color={colors.onRoom}
+      <Touchable
+        aria-label={t(playback.playing ? "player.pause" : "player.play")}
         onPress={playback.toggle}
-      />
+        style={styles.centered}
+      >
+        <View style={[styles.centered, styles.disc]}>
+          <Icon color={colors.room} fill={colors.room} size={16} />
+        </View>
+      </Touchable>
       <SeekBar
         atSec={atSec}
         durationSec={span.end - span.start}
@@ -62,3 +68,13 @@ export function PlayerControls({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { alignItems: "center", justifyContent: "center" },
+  disc: {
+    width: 34,
+    height: 34,
+    borderRadius: radii.round,
+    backgroundColor: colors.onRoom,
+  },
+});

@@ -1,3 +1,4 @@
+import ImageIcon from "lucide-react-native/icons/image";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
@@ -32,6 +33,7 @@ export function VariantChips({
   const { t } = useTranslation("video");
   const chips = options.map(({ variant, span }) => {
     const checked = variant === chosen;
+    const quiet = checked ? colors.room : colors.onRoomQuiet;
     const name = t(`version.${variant}`);
     const length = span && formatClock(Math.round(span.end - span.start));
     return (
@@ -45,6 +47,7 @@ export function VariantChips({
         style={[
           styles.chip,
           vertical && styles.stackedChip,
+          !vertical && variant === "bestMoment" && styles.longChip,
           checked && styles.checked,
         ]}
       >
@@ -56,14 +59,16 @@ export function VariantChips({
         >
           {name}
         </AppText>
-        {length && (
+        {length ? (
           <AppText
             variant="caption"
-            color={checked ? colors.room : colors.onRoomQuiet}
+            color={quiet}
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
             {length}
           </AppText>
+        ) : (
+          <ImageIcon color={quiet} size={16} style={styles.icon} />
         )}
       </Touchable>
     );
@@ -100,7 +105,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingBottom: space.sm,
   },
-  rail: { flexGrow: 0, flexShrink: 0, maxWidth: "46%" },
+  rail: { flexGrow: 0, flexShrink: 0, maxWidth: "50%" },
   railContent: { flexGrow: 1 },
   column: {
     flexGrow: 1,
@@ -119,5 +124,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.roomControl,
   },
   stackedChip: { minWidth: 96, maxHeight: 76 },
+  // The longest name takes two lines before the row would take two.
+  longChip: { flexBasis: 64, flexGrow: 20, maxWidth: 132 },
+  icon: { marginVertical: 1 },
   checked: { backgroundColor: colors.bright },
 });

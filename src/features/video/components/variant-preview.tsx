@@ -170,7 +170,7 @@ const styles = StyleSheet.create({
   card: {
     overflow: "hidden",
     borderRadius: radii.card,
-    backgroundColor: colors.room,
+    backgroundColor: colors.viewfinder,
   },
   main: { flexDirection: "row", flexShrink: 1 },
   controls: {

@@ -40,12 +40,9 @@ const LEAVE = "Delete video and leave";
 test("shows the result, and Done leads to History with the video kept", async () => {
   await inReview();
   await openSummary();
+  screen.getByText("Duration 0:20");
   screen.getByText("Your first session in this mode");
-  for (const label of [
-    "Best angle 92.5°",
-    "Mode: Side. Change",
-    "Duration 0:20",
-  ])
+  for (const label of ["Best angle 92.5°", "Mode: Side. Change"])
     screen.getByLabelText(label);
   screen.getByRole("img", { name: "Picture of your best angle" });
   expect(screen.queryByText(WARNING)).toBeNull();
