@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { formatDegrees } from "@/i18n/format";
 import { settings, useSettings } from "./settings";
 
-/** An angle as the dancer has chosen to see it, such as 92.5° or 92,5°. */
+/** An angle with the user's decimals and language, such as 92.5° or 92,5°. */
 export function angleText(degrees: number): string {
   return formatDegrees(degrees, settings.current().decimals);
 }

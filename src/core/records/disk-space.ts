@@ -1,3 +1,4 @@
+// Free space, the space that videos take, and recognising a full disk.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { notify } from "@/core/notices/notify";

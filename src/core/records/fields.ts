@@ -1,3 +1,4 @@
+// Ids, timestamps, and the valibot fields that all record schemas share.
 import { formatISO } from "date-fns/formatISO";
 import { v4 } from "uuid";
 import * as v from "valibot";

@@ -1,3 +1,4 @@
+// Finds out whether a stored video plays, and how long it is, from its index.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { certainlyHasNoPicture } from "@/core/video-file/mp4-boxes";

@@ -1,3 +1,4 @@
+// A list of records as a zustand store, written through a queue to paged storage.
 import PQueue from "p-queue";
 import type * as v from "valibot";
 import { create, type StoreApi, type UseBoundStore } from "zustand";

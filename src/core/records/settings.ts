@@ -1,3 +1,5 @@
+// The settings: a zustand store, kept as one stored value. A field that is
+// missing or invalid takes its default.
 import PQueue from "p-queue";
 import * as v from "valibot";
 import { create } from "zustand";

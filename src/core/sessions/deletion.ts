@@ -71,7 +71,7 @@ async function removeVideoFiles(targets: readonly Target[]): Promise<void> {
 }
 
 /** Withdraws the tombstones, so that what is still listed stays, and says what is gone. */
-async function giveUp(targets: readonly Target[], error: unknown) {
+async function abandonDeletion(targets: readonly Target[], error: unknown) {
   await deletions
     .commit({ remove: targets.map(({ id }) => id) })
     .catch((cause: unknown) => logError("sessions.withdrawDeletion", cause));
@@ -87,7 +87,7 @@ async function giveUp(targets: readonly Target[], error: unknown) {
 }
 
 /** True once the records have committed. Otherwise the user is told what happened. */
-async function carryOut(targets: readonly Target[]): Promise<boolean> {
+async function runDeletion(targets: readonly Target[]): Promise<boolean> {
   try {
     await storeDeletions(targets).catch(async (error: unknown) => {
       // A full disk refuses even these writes until the videos have made room.
@@ -96,7 +96,7 @@ async function carryOut(targets: readonly Target[]): Promise<boolean> {
       await storeDeletions(targets);
     });
   } catch (error) {
-    await giveUp(targets, error);
+    await abandonDeletion(targets, error);
     return false;
   }
   await removeVideoFiles(targets);
@@ -108,7 +108,7 @@ export async function deleteSession(
   { id, thumbnailPath }: Session,
   { keepSharedCopies }: DeletionOptions = {},
 ): Promise<boolean> {
-  if (!(await carryOut([targetOf(id, "session")]))) return false;
+  if (!(await runDeletion([targetOf(id, "session")]))) return false;
   await removeFilesOf(id, [
     thumbnailPath,
     bestFramePathOf(id),
@@ -122,7 +122,7 @@ export async function deleteVideo(
   { id }: Session,
   { keepSharedCopies }: DeletionOptions = {},
 ): Promise<boolean> {
-  if (!(await carryOut([targetOf(id, "video")]))) return false;
+  if (!(await runDeletion([targetOf(id, "video")]))) return false;
   if (!keepSharedCopies) await removeFilesOf(id, [shareFolderOf(id)]);
   return true;
 }
@@ -147,7 +147,7 @@ export async function deleteAllVideos(): Promise<boolean> {
     scope: "video",
     videoPath,
   }));
-  if (!(await carryOut(targets))) return false;
+  if (!(await runDeletion(targets))) return false;
   await removeFiles(["exports", "share"]);
   return true;
 }

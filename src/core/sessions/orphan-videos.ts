@@ -66,8 +66,11 @@ const store = (session: Session) =>
 
 type Outcome = "kept" | "removed" | Session;
 
-/** Decides about the files of one id, and acts on it. */
-async function settle(id: string, stored: FileInfo[]): Promise<Outcome> {
+/** Deals with all the files of one id. A recovery gives the new session. */
+async function keepRemoveOrRecover(
+  id: string,
+  stored: FileInfo[],
+): Promise<Outcome> {
   const records = [sessions.find(id), drafts.find(id)];
   if (records.some((record) => record?.videoPath)) return "kept";
   if (mayBeUnread([sessions, drafts, deletions], id)) return "kept";
@@ -117,10 +120,12 @@ export async function recoverOrphanVideos(): Promise<void> {
 
   const recovered: Session[] = [];
   for (const [id, stored] of filesById) {
-    const outcome = await settle(id, stored).catch((error: unknown) => {
-      logError("sessions.recoverVideo", error);
-      return "kept" as const;
-    });
+    const outcome = await keepRemoveOrRecover(id, stored).catch(
+      (error: unknown) => {
+        logError("sessions.recoverVideo", error);
+        return "kept" as const;
+      },
+    );
     if (outcome === "removed") filesById.delete(id);
     else if (outcome !== "kept") recovered.push(outcome);
   }

@@ -1,3 +1,4 @@
+// The phone's files, through react-native-fs, which passes bytes as base64.
 import * as fs from "@dr.pogodin/react-native-fs";
 import { fromByteArray, toByteArray } from "base64-js";
 import type { FileInfo, FileStore } from "./contract";

@@ -1,3 +1,4 @@
+// The browser's files, in the origin-private file system. A worker does the writing.
 import { wrap } from "comlink";
 import type { FileInfo, FileStore } from "./contract";
 import { fileAt, folderAt, whenMissing } from "./opfs.web";

@@ -1,3 +1,4 @@
+// Turns the app's relative paths into absolute ones on a phone.
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,

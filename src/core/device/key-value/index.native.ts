@@ -1,3 +1,4 @@
+// The phone's key-value store: one MMKV file.
 import { createMMKV, type MMKV } from "react-native-mmkv";
 import { absolutePath, RECORDS_FOLDER } from "@/core/device/files/paths.native";
 import type { KeyValueStore } from "./contract";

@@ -1,3 +1,4 @@
+// The progress chart: drawn with Skia, with its axis labels as text over it.
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +20,7 @@ import { colors, space } from "@/theme/tokens";
 import { chartShapes } from "./chart-shapes";
 
 /** A screen reader cannot skip through a label, so it names only these days. */
-const MOST_NAMED_DAYS = 30;
+const MAX_NAMED_DAYS = 30;
 const LABEL_HEIGHT = 16;
 
 const DAY_LABELS = {
@@ -88,7 +89,7 @@ export function BestChart(props: BestChartProps) {
   const { t } = useTranslation("history");
   const angleText = useAngleText();
   const [size, onLayout] = useSize();
-  const named = props.bests.slice(-MOST_NAMED_DAYS);
+  const named = props.bests.slice(-MAX_NAMED_DAYS);
   const points = named
     .map(({ day, angleDeg }) => `${formatDate(day)}: ${angleText(angleDeg)}`)
     .join("; ");

@@ -4,6 +4,7 @@ import { colors } from "@/theme/tokens";
 
 const TICK_LENGTH = 5;
 
+/** The chart's grid, dots and line as overlay shapes, back to front. */
 export function chartShapes(layout: ChartLayout): Shape[] {
   const { left, right, angleTicks, dayTicks, dots, line, peak } = layout;
   const floor = angleTicks[0].y;

@@ -16,7 +16,7 @@ import { formatDate } from "@/i18n/format";
 import { colors, radii, space } from "@/theme/tokens";
 import { BestChart } from "./best-chart";
 
-const MOST_DAYS_WITHOUT_YEAR = 300;
+const MAX_DAYS_WITHOUT_YEAR = 300;
 
 interface ProgressCardProps {
   /** At least one, all within the range. */
@@ -39,7 +39,7 @@ export const ProgressCard = memo(function ProgressCard({
     [bests, range, today],
   );
   const peak = peakOf(bests);
-  const withYear = daysBetween(span.first, today) > MOST_DAYS_WITHOUT_YEAR;
+  const withYear = daysBetween(span.first, today) > MAX_DAYS_WITHOUT_YEAR;
   return (
     <Card>
       <View>

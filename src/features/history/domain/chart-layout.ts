@@ -1,3 +1,4 @@
+// Lays out the progress chart in pixels: axes, ticks, dots and line.
 import type { Point, Size } from "@/core/geometry/point";
 import { peakOf, type DailyBest } from "./daily-bests";
 import { daysBetween, shiftDay, type Day } from "./days";
@@ -7,9 +8,9 @@ import type { DaySpan } from "./history-filter";
 export const PLOT_INSET = { left: 44, right: 10, top: 10, bottom: 28 };
 
 const ANGLE_STEPS = [10, 20, 30, 45];
-const MOST_ANGLE_STEPS = 4;
-/** Above this many days, a line through each one would be a scribble. */
-const MOST_JOINED_DAYS = 90;
+const MAX_ANGLE_STEPS = 4;
+/** Above this many days, a line through each one would be unreadable. */
+const MAX_JOINED_DAYS = 90;
 const CROWDED_LINE_POINTS = 30;
 
 export interface ChartLayout {
@@ -20,7 +21,7 @@ export interface ChartLayout {
   /** One for each day. */
   readonly dots: readonly Point[];
   readonly peak: Point;
-  /** Through every dot, or when `crowded` through each stretch's highest. */
+  /** Through every dot, or when `crowded` through the highest of each bucket of days. */
   readonly line: readonly Point[];
   readonly crowded: boolean;
 }
@@ -47,7 +48,7 @@ function angleAxis(bests: readonly DailyBest[]): number[] {
     const length = Math.ceil(high / step) - first + 1;
     return Array.from({ length }, (_, index) => (first + index) * step);
   });
-  return axes.filter(({ length }) => length <= MOST_ANGLE_STEPS + 1)[0];
+  return axes.filter(({ length }) => length <= MAX_ANGLE_STEPS + 1)[0];
 }
 
 /** Evenly spaced days, counted back from the last, with `gaps` gaps at most. */
@@ -64,11 +65,11 @@ function dayAxis({ first, last }: DaySpan, gaps: number): Day[] {
   ).reverse();
 }
 
-function highestOfStretches(dots: readonly Point[]): Point[] {
-  const stretch = Math.ceil(dots.length / CROWDED_LINE_POINTS);
-  return Array.from({ length: Math.ceil(dots.length / stretch) }, (_, index) =>
+function bucketPeaks(dots: readonly Point[]): Point[] {
+  const bucket = Math.ceil(dots.length / CROWDED_LINE_POINTS);
+  return Array.from({ length: Math.ceil(dots.length / bucket) }, (_, index) =>
     dots
-      .slice(index * stretch, (index + 1) * stretch)
+      .slice(index * bucket, (index + 1) * bucket)
       .reduce((top, dot) => (dot.y < top.y ? dot : top)),
   );
 }
@@ -98,7 +99,7 @@ export function layOutChart(
     y: yOf(angleDeg),
   });
   const dots = bests.map(place);
-  const crowded = dots.length > MOST_JOINED_DAYS;
+  const crowded = dots.length > MAX_JOINED_DAYS;
   return {
     left,
     right: left + width,
@@ -109,7 +110,7 @@ export function layOutChart(
     })),
     dots,
     peak: place(peakOf(bests)),
-    line: crowded ? highestOfStretches(dots) : dots,
+    line: crowded ? bucketPeaks(dots) : dots,
     crowded,
   };
 }

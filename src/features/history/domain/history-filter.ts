@@ -1,3 +1,4 @@
+// Filters History by mode and date range, and sorts it.
 import { MODES } from "@/core/pose/live-sample";
 import type { Session } from "@/core/records/sessions";
 import { dayOf, shiftDay, type Day } from "./days";

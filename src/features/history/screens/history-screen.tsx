@@ -1,3 +1,4 @@
+// The History tab: filter chips and the progress chart over a virtualised list.
 import { useNavigation, type RouteProp } from "@react-navigation/native";
 import ChartIcon from "lucide-react-native/icons/chart-line";
 import ListFilter from "lucide-react-native/icons/list-filter";
@@ -107,7 +108,7 @@ export function HistoryScreen({ route }: HistoryScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  // The list sizes its off-screen stretches from its rows, and knows no `gap`.
+  // FlatList sizes its off-screen spacers from its rows alone, ignoring `gap`.
   list: { gap: 0 },
   header: { gap: space.md },
   row: { paddingTop: space.md },
