@@ -1,8 +1,19 @@
+import type { Point } from "@/core/geometry/point";
 import type { Shape } from "@/core/overlay/shapes";
 import type { ChartLayout } from "@/features/history/domain/chart-layout";
 import { colors } from "@/theme/tokens";
 
 const TICK_LENGTH = 5;
+const CROWDED_RADIUS = 1.25;
+
+/** One dot for each grid cell of a dot's size, so that drawing costs no more as years pass. */
+function thinned(dots: readonly Point[]): Point[] {
+  const cell = (value: number) => Math.round(value / (2 * CROWDED_RADIUS));
+  const byCell = dots.map(
+    (dot) => [`${cell(dot.x)} ${cell(dot.y)}`, dot] as const,
+  );
+  return [...new Map(byCell).values()];
+}
 
 /** The chart's grid, dots and line as overlay shapes, back to front. */
 export function chartShapes(layout: ChartLayout): Shape[] {
@@ -10,7 +21,7 @@ export function chartShapes(layout: ChartLayout): Shape[] {
   const floor = angleTicks[0].y;
   const rule = { kind: "line", width: 1, color: colors.outline } as const;
   const dot = layout.crowded
-    ? { radius: 1.25, color: colors.bright }
+    ? { radius: CROWDED_RADIUS, color: colors.bright }
     : { radius: dots.length > 31 ? 2 : 3.5, color: colors.accent };
   return [
     ...angleTicks.map(({ y }) => ({
@@ -23,7 +34,11 @@ export function chartShapes(layout: ChartLayout): Shape[] {
       from: { x, y: floor },
       to: { x, y: floor + TICK_LENGTH },
     })),
-    ...dots.map((center): Shape => ({ kind: "dot", center, ...dot })),
+    ...(layout.crowded ? thinned(dots) : dots).map((center): Shape => ({
+      kind: "dot",
+      center,
+      ...dot,
+    })),
     ...line.slice(1).map((to, index): Shape => ({
       kind: "line",
       from: line[index],

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { chartShapes } from "@/features/history/components/chart-shapes";
 import { aSession } from "@/testing/records";
 import { chartSpan, layOutChart, PLOT_INSET } from "../chart-layout";
 import { dailyBests } from "../daily-bests";
@@ -91,4 +92,14 @@ test("every dot is inside the plot and reads as its day's best", () => {
     ),
     { numRuns: 500 },
   );
+});
+
+test("decades of days are drawn as few dots, with one beside each day's place", () => {
+  const days = Array.from({ length: 5000 }, (_, day) => [day, 80 + (day % 3)]);
+  const chart = chartOf(days);
+  const drawn = chartShapes(chart).filter(({ kind }) => kind === "dot");
+  expect(drawn.length).toBeLessThan(500);
+  const isCovered = ({ x, y }) =>
+    drawn.some(({ center }) => Math.hypot(center.x - x, center.y - y) < 4);
+  expect(chart.dots.every(isCovered)).toBe(true);
 });
