@@ -54,6 +54,8 @@ export interface Pipeline<Picture> {
   /** What BlazePose is working on: the live pose of a person, or a hold of hers. */
   verifying: {
     readonly person: number;
+    /** MoveNet's own angle in the frame that was cropped. */
+    readonly moveNetDeg: number;
     readonly hold: UnverifiedHold<Snapshot<Picture>> | null;
   } | null;
   /** Those that have not been handed back as `unusedPictures`. */
@@ -104,7 +106,11 @@ function requestHoldCheck<Picture>(
   "worklet";
   const hold = state.holds.unverified[0];
   if (state.verifying || !hold?.snapshot.check) return null;
-  state.verifying = { person: hold.snapshot.person, hold };
+  state.verifying = {
+    person: hold.snapshot.person,
+    moveNetDeg: hold.pose.angleDeg,
+    hold,
+  };
   return nextRequest(hold.snapshot.check);
 }
 
@@ -115,7 +121,11 @@ function requestLiveCheck<Picture>(
   "worklet";
   const { subject } = state.estimator;
   if (state.verifying || !subject?.needsVerification) return null;
-  state.verifying = { person: subject.id, hold: null };
+  state.verifying = {
+    person: subject.id,
+    moveNetDeg: subject.verifications.moveNetDeg,
+    hold: null,
+  };
   return createRequest(frame, nextCrop(subject.verifications, subject.body));
 }
 
@@ -176,7 +186,7 @@ export function setRound<Picture>(
   if (round === state.round) return;
   state.round = round;
   state.holds = createHoldTracker(state.holds.nextId);
-  state.verifying &&= { person: state.verifying.person, hold: null };
+  state.verifying &&= { ...state.verifying, hold: null };
 }
 
 /** MoveNet's input for a crop, valid until the next call. */
@@ -242,7 +252,11 @@ export function acceptVerification<Picture>(
   "worklet";
   const { subject } = state.estimator;
   if (subject && subject.id === state.verifying?.person)
-    addVerification(subject.verifications, verification);
+    addVerification(
+      subject.verifications,
+      verification,
+      state.verifying.moveNetDeg,
+    );
   const hold = state.verifying?.hold;
   const check = hold?.snapshot.check;
   state.verifying = null;

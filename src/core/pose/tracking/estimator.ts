@@ -17,8 +17,16 @@ import {
 import { trackVerifications } from "@/core/pose/verification/verification-buffer";
 import { isBystander, isResting } from "./bystander";
 import { isElsewhere, searchCrop } from "./framing";
-import { createIdleSearch, type IdleSearch, nextSearch } from "./idle-search";
 import {
+  createIdleSearch,
+  type IdleSearch,
+  isWorthTracking,
+  nextSearch,
+  rememberDecoy,
+  wakeSearch,
+} from "./idle-search";
+import {
+  canSkipFrame,
   createSubject,
   isLost,
   type Subject,
@@ -61,6 +69,7 @@ export function cropsFor(state: Estimator, frame: CameraFrame): Crop[] {
     const attempt = nextSearch(state.search, frame);
     return attempt === null ? [] : [searchCrop(frame, attempt)];
   }
+  if (canSkipFrame(subject, frame.timestampMs)) return [];
   return isSearchDue(subject.switching, subject.body, frame)
     ? [subject.crop, searchCrop(frame, 0)]
     : [subject.crop];
@@ -68,7 +77,10 @@ export function cropsFor(state: Estimator, frame: CameraFrame): Crop[] {
 
 function switchTo(state: Estimator, body: Body | null, frame: FrameInfo) {
   "worklet";
-  state.subject = body && createSubject(++state.subjectCount, body, frame);
+  state.subject =
+    body && isWorthTracking(state.search, body, frame.timestampMs)
+      ? createSubject(++state.subjectCount, body, frame)
+      : null;
 }
 
 function classify(
@@ -84,8 +96,8 @@ function classify(
   const isDancer = !isBystander(whereabouts, body, state.dancerAt, frame);
   const isExtension =
     isDancer && isExtensionOrSplit(readLegs(keypoints).legs, body.neck, frame);
-  if (subject.sureAtMs === timestampMs) {
-    state.search.count = 0;
+  if (subject.hasReading && subject.sureAtMs === timestampMs) {
+    wakeSearch(state.search);
     if (isDancer && isResting(whereabouts, timestampMs))
       state.dancerAt = hipsOf(legs);
   }
@@ -111,19 +123,22 @@ export function estimatePose(
 ): PoseFrame | null {
   "worklet";
   const { subject } = state;
+  if (found.length === 0) return null;
   // A search only places the tracking crop: its own joints are too coarse to read.
   if (
     !subject ||
     (found.length > 1 &&
       shouldSwitch(subject.switching, subject.body, found[1], frame))
   ) {
-    switchTo(state, found[found.length - 1] ?? null, frame);
+    switchTo(state, found[found.length - 1], frame);
     return null;
   }
   const seen =
     found[0] && !isElsewhere(subject.crop, found[0]) ? found[0] : null;
   trackVerifications(subject.verifications, frame, seen);
   if (isLost(subject, seen, frame.timestampMs)) {
+    if (!subject.hasReading && subject.verifications.total > 0)
+      rememberDecoy(state.search, subject.body, frame.timestampMs);
     switchTo(state, seen ? null : found[0], frame);
     return null;
   }

@@ -1,9 +1,11 @@
 // Fuses the models' estimates by weighted consensus. Those that agree on where the
 // legs point are averaged, and the others lower the joints' scores.
+import { turnDeg } from "@/core/geometry/angles";
 import type { Size } from "@/core/geometry/point";
 import {
   buildLegs,
   poseGapDeg,
+  hipsOf,
   keypoint,
   type Legs,
   pairedWith,
@@ -26,6 +28,7 @@ const DISAGREEMENT_PENALTY = 0.5;
 const CONTINUITY_BONUS = 0.2;
 const STEP_DEG = 15;
 const COLLAPSED_DEG = 5;
+const ANKLES_APART_DEG = 40;
 
 /** The support at which a joint scores 0.5. A knee misleads when the leg is bent. */
 const TRUSTED = { hip: 0.3, knee: 0.7, ankle: 0.33 };
@@ -66,6 +69,19 @@ function strengthOf(poses: readonly WeightedPose[]): number {
   );
 }
 
+/** With the ankles apart and the knees together, one knee is on the wrong leg. */
+function distrustSharedKnee(legs: Legs): Legs {
+  "worklet";
+  const hips = hipsOf(legs);
+  const apartDeg = (joint: "knee" | "ankle") =>
+    Math.abs(turnDeg(hips, legs[0][joint], legs[1][joint]));
+  if (apartDeg("knee") > AGREE_DEG || apartDeg("ankle") < ANKLES_APART_DEG)
+    return legs;
+  return buildLegs((side, joint) =>
+    joint === "knee" ? keypoint(legs[side].knee, 0) : legs[side][joint],
+  );
+}
+
 /** The mean of the strongest cluster, with calibrated scores. */
 export function fusePoses(poses: readonly WeightedPose[], size: Size): Legs {
   "worklet";
@@ -81,7 +97,7 @@ export function fusePoses(poses: readonly WeightedPose[], size: Size): Legs {
   const paired = strongest.map(({ legs }) =>
     pairedWith(strongest[0].legs, legs),
   );
-  return buildLegs((side, joint) => {
+  const legs = buildLegs((side, joint) => {
     let support = 0;
     let x = 0;
     let y = 0;
@@ -100,4 +116,5 @@ export function fusePoses(poses: readonly WeightedPose[], size: Size): Legs {
     );
     return { x, y, score: isInside(size, { x, y }) ? score : 0 };
   });
+  return distrustSharedKnee(legs);
 }

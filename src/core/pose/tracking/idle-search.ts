@@ -1,5 +1,13 @@
 // Paces the search while nobody is tracked. Frame differencing on a coarse grid
 // wakes it, so that a still, empty room costs little and an entrance is not missed.
+import { distance, type Point } from "@/core/geometry/point";
+import {
+  type Body,
+  hipsOf,
+  meanJointScore,
+  MIN_CLEAR_SCORE,
+  reachOf,
+} from "@/core/pose/body";
 import type { CameraFrame } from "@/core/pose/pose-frame";
 import { SEARCH_CROPS } from "./framing";
 
@@ -11,6 +19,8 @@ export interface IdleSearch {
   reference: number[];
   /** Searches since that change. */
   sinceChange: number;
+  /** Where MoveNet saw a body that never gave a reading. */
+  decoys: { readonly at: Point; readonly untilMs: number }[];
 }
 
 const GRID = 32;
@@ -20,9 +30,19 @@ const MIN_CHANGED_CELLS = 6;
 const CHANGING_INTERVAL_MS = 160;
 const STILL_INTERVAL_MS = 1500;
 
+const DECOY_MS = 10_000;
+/** A body this clear is tracked even where a decoy stands. */
+const OVERRIDE_SCORE = 0.6;
+
 export function createIdleSearch(): IdleSearch {
   "worklet";
-  return { count: 0, lastAtMs: -Infinity, reference: [], sinceChange: 0 };
+  return {
+    count: 0,
+    lastAtMs: -Infinity,
+    reference: [],
+    sinceChange: 0,
+    decoys: [],
+  };
 }
 
 /** Each cell is the mean green of two pixels, which evens out sensor noise. */
@@ -47,6 +67,13 @@ function hasChanged(reference: number[], cells: number[]): boolean {
   return reference.length === 0 || changed.length >= MIN_CHANGED_CELLS;
 }
 
+/** Someone is about: the next search starts afresh. */
+export function wakeSearch(state: IdleSearch): void {
+  "worklet";
+  state.count = 0;
+  state.sinceChange = 0;
+}
+
 /** Which search crop to try in this frame, or null to leave the frame out. */
 export function nextSearch(
   state: IdleSearch,
@@ -55,7 +82,7 @@ export function nextSearch(
   "worklet";
   const cells = sampleGrid(frame);
   if (hasChanged(state.reference, cells)) {
-    if (state.sinceChange >= SEARCH_CROPS) state.count = 0;
+    if (state.sinceChange >= SEARCH_CROPS) wakeSearch(state);
     state.reference = cells;
     state.sinceChange = 0;
   }
@@ -69,4 +96,32 @@ export function nextSearch(
   state.lastAtMs = frame.timestampMs;
   state.sinceChange++;
   return state.count++;
+}
+
+export function rememberDecoy(
+  state: IdleSearch,
+  body: Body,
+  nowMs: number,
+): void {
+  "worklet";
+  state.decoys = state.decoys
+    .filter(({ untilMs }) => untilMs > nowMs)
+    .concat({ at: hipsOf(body.legs), untilMs: nowMs + DECOY_MS });
+}
+
+/** Once the room is known to hold a decoy, a vague body is more likely another. */
+export function isWorthTracking(
+  state: IdleSearch,
+  body: Body,
+  nowMs: number,
+): boolean {
+  "worklet";
+  const score = meanJointScore(body);
+  const decoys = state.decoys.filter(({ untilMs }) => untilMs > nowMs);
+  const isAtDecoy = decoys.some(
+    ({ at }) => distance(at, hipsOf(body.legs)) < reachOf(body),
+  );
+  if (isAtDecoy || decoys.length > 1) return score >= OVERRIDE_SCORE;
+  const isStill = state.sinceChange > SEARCH_CROPS;
+  return score >= MIN_CLEAR_SCORE || (decoys.length === 0 && !isStill);
 }

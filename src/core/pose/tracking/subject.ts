@@ -8,20 +8,25 @@ import {
   MIN_CLEAR_SCORE,
   minJointScore,
   reachOf,
-  spreadDeg,
+  keypointsOf,
 } from "@/core/pose/body";
 import type { Crop } from "@/core/pose/crop";
-import { MIN_SCORE } from "@/core/pose/leg-angle";
+import { MIN_SCORE, readLegs } from "@/core/pose/leg-angle";
 import type { Mode } from "@/core/pose/live-sample";
 import type { FrameInfo, PoseStatus } from "@/core/pose/pose-frame";
 import { needsVerification } from "@/core/pose/verification/schedule";
-import { agreedDirection } from "@/core/pose/verification/verification";
+import {
+  agreedDirection,
+  isPerson,
+  isSure,
+} from "@/core/pose/verification/verification";
 import {
   agreeingWith,
   bodiesToFuse,
   createVerificationBuffer,
   latestSureBody,
-  seesNobody,
+  hasGivenUp,
+  hasNewResult,
   type VerificationBuffer,
 } from "@/core/pose/verification/verification-buffer";
 import {
@@ -56,6 +61,8 @@ export interface Subject {
   isVerified: boolean;
   /** MoveNet sees legs in furniture too, so nothing is shown before this. */
   isPerson: boolean;
+  /** Whether any frame has had a reading. */
+  hasReading: boolean;
   needsVerification: boolean;
   seenAtMs: number;
   sureAtMs: number;
@@ -69,6 +76,7 @@ export interface SubjectPose {
 
 const UNSEEN_LIMIT_MS = 300;
 const UNSURE_LIMIT_MS = 2000;
+const DOUBTFUL_INTERVAL_MS = 190;
 
 /** A leg is moving when it turns faster than this, beyond jitter. */
 const MOVING_DEG_PER_MS = 0.025;
@@ -92,10 +100,24 @@ export function createSubject(
     legs: null,
     isVerified: false,
     isPerson: false,
+    hasReading: false,
     needsVerification: false,
     seenAtMs: timestampMs,
     sureAtMs: timestampMs,
   };
+}
+
+/** A body that may be furniture, and gives no reading, can wait for BlazePose. */
+export function canSkipFrame(subject: Subject, nowMs: number): boolean {
+  "worklet";
+  const { hasReading, legs, verifications, seenAtMs } = subject;
+  return (
+    !hasReading &&
+    !hasNewResult(verifications) &&
+    legs !== null &&
+    meanJointScore(subject.body) < MIN_CLEAR_SCORE &&
+    nowMs - seenAtMs < DOUBTFUL_INTERVAL_MS
+  );
 }
 
 /** She has gone, or there never was anyone. */
@@ -111,7 +133,11 @@ export function isLost(
   // However slow the phone, BlazePose gets two tries first.
   const staysUnsure =
     nowMs - subject.sureAtMs > UNSURE_LIMIT_MS && verifications.total >= 2;
-  return staysUnsure || (!subject.isPerson && seesNobody(verifications));
+  const isDecoy =
+    !subject.hasReading &&
+    hasGivenUp(verifications) &&
+    !latestSureBody(verifications);
+  return staysUnsure || isDecoy;
 }
 
 function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
@@ -128,6 +154,24 @@ function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
     poses.push({ legs, weight: 1 });
   }
   return fusePoses(poses, frame);
+}
+
+/** MoveNet by itself must be very clear. BlazePose must be sure, or MoveNet fairly clear. */
+function showsPerson(
+  { verifications }: Subject,
+  seen: Body | null,
+  isReadable: boolean,
+  frame: FrameInfo,
+): boolean {
+  "worklet";
+  if (seen && isClearlyPerson(seen, frame)) return true;
+  const isClear = seen !== null && meanJointScore(seen) >= MIN_CLEAR_SCORE;
+  return (
+    isReadable &&
+    verifications.results.some(
+      ({ body }) => isSure(body) || (isClear && isPerson(body)),
+    )
+  );
 }
 
 /** Her pose in this frame, from what MoveNet has `seen` and the verifications. */
@@ -163,16 +207,14 @@ export function updateSubject(
   const legs = last
     ? smoothed(last, fused, reachOf(subject.body), easeMs)
     : fused;
-  const isSure = minJointScore(legs) >= MIN_SCORE;
-  const angleDeg = isSure ? spreadDeg(legs) : null;
-  const isClear = seen !== null && isClearlyPerson(seen, frame);
-  if (isClear || (isSure && verifications.results.length > 0))
-    subject.isPerson = true;
+  const isReadable = minJointScore(legs) >= MIN_SCORE;
+  const { angleDeg } = readLegs(keypointsOf(legs));
+  subject.isPerson ||= showsPerson(subject, seen, isReadable, frame);
   const isSuspect = isJump(subject.jumps, {
     angleDeg,
-    elapsedMs,
+    timestampMs,
     isVerified: agreeing.length > 0,
-    isClear,
+    seen,
   });
   const status = !subject.isPerson
     ? "unknownBody"
@@ -188,10 +230,19 @@ export function updateSubject(
   subject.legs = legs;
   subject.isVerified = isVerified;
   subject.seenAtMs = timestampMs;
-  if (isSure && subject.isPerson) subject.sureAtMs = timestampMs;
+  if (angleDeg !== null && subject.isPerson) {
+    subject.sureAtMs = timestampMs;
+    subject.hasReading = true;
+  }
   subject.needsVerification = needsVerification(
     verifications,
-    { status, angleDeg, isMoving, seen, agreeing: agreeing.length },
+    {
+      status,
+      angleDeg: isReadable ? angleDeg : null,
+      isMoving,
+      seen,
+      agreeing: agreeing.length,
+    },
     timestampMs,
   );
   const direction = agreedDirection(

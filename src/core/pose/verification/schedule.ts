@@ -1,6 +1,6 @@
 // Decides when the live pose is worth a run of BlazePose, which costs as much as
 // seven frames of MoveNet.
-import { type Body, meanJointScore } from "@/core/pose/body";
+import { type Body, minJointScore } from "@/core/pose/body";
 import type { PoseStatus } from "@/core/pose/pose-frame";
 import { MAX_RESULTS, type VerificationBuffer } from "./verification-buffer";
 
@@ -16,8 +16,8 @@ export interface LivePose {
 }
 
 const STANDING_DEG = 24;
-/** A raised leg that MoveNet has lost also looks like standing, but scores lower. */
-const CLEARLY_STANDING_SCORE = 0.55;
+/** A raised leg that MoveNet has lost also looks like standing, but its ankle scores lower. */
+const CLEARLY_STANDING_SCORE = 0.45;
 /** MoveNet confuses a leg this high with the torso or an arm. */
 const HIGH_LIFT_DEG = 130;
 const ENOUGH_AGREEING = 2;
@@ -41,7 +41,7 @@ export function needsVerification(
     return !hasEnough;
   if (angleDeg < STANDING_DEG) {
     const isClear =
-      seen !== null && meanJointScore(seen) >= CLEARLY_STANDING_SCORE;
+      seen !== null && minJointScore(seen.legs) >= CLEARLY_STANDING_SCORE;
     return !isClear && !isMoving && agreeing === 0 && !hasEnough;
   }
   return !hasEnough && (!isMoving || angleDeg >= HIGH_LIFT_DEG);

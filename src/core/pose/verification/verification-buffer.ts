@@ -1,5 +1,5 @@
 // The latest verifications of the current subject, kept while they still show her pose.
-import { type Body, type Legs, poseGapDeg } from "@/core/pose/body";
+import { type Body, type Legs, poseGapDeg, spreadDeg } from "@/core/pose/body";
 import type { Crop } from "@/core/pose/crop";
 import { uprightCrop } from "@/core/pose/models/blazepose";
 import { type CameraFrame, SAME_POSE_DEG } from "@/core/pose/pose-frame";
@@ -12,30 +12,51 @@ import {
   type Verification,
 } from "./verification";
 
+interface BufferedResult extends TrackedVerification {
+  /** MoveNet's own angle in the result's frame. */
+  readonly moveNetDeg: number;
+}
+
 export interface VerificationBuffer {
   /** Oldest first. */
-  results: TrackedVerification[];
+  results: BufferedResult[];
+  /** MoveNet's own angle in the latest frame in which it saw her. */
+  moveNetDeg: number;
   /** How many there have been for this subject. */
   total: number;
+  /** Whether any of those found a person. */
+  hasSeenPerson: boolean;
 }
 
 export const MAX_RESULTS = 3;
 const MAX_AGE_MS = 4000;
+const TOGETHER_DEG = 20;
 
 export function createVerificationBuffer(): VerificationBuffer {
   "worklet";
-  return { results: [], total: 0 };
+  return { results: [], moveNetDeg: 0, total: 0, hasSeenPerson: false };
 }
 
 export function addVerification(
   buffer: VerificationBuffer,
   verification: Verification,
+  moveNetDeg: number,
 ): void {
   "worklet";
   buffer.results = buffer.results
-    .concat(startTracking(verification))
+    .concat({ ...startTracking(verification), moveNetDeg })
     .slice(-MAX_RESULTS);
   buffer.total++;
+  buffer.hasSeenPerson ||= isPerson(verification.body);
+}
+
+/** Legs that were together leave both patches on the one that stays, so MoveNet must tell. */
+function haveLegsParted(result: BufferedResult, moveNetDeg: number): boolean {
+  "worklet";
+  return (
+    spreadDeg(result.verification.body.legs) < TOGETHER_DEG &&
+    moveNetDeg > result.moveNetDeg + TOGETHER_DEG
+  );
 }
 
 /**
@@ -48,12 +69,14 @@ export function trackVerifications(
   seen: Body | null,
 ): void {
   "worklet";
+  if (seen) buffer.moveNetDeg = spreadDeg(seen.legs);
   buffer.results = buffer.results
+    .filter((result) => !haveLegsParted(result, buffer.moveNetDeg))
     .filter(
       ({ verification }) =>
         frame.timestampMs - verification.timestampMs < MAX_AGE_MS,
     )
-    .map((result) => trackVerification(result, frame))
+    .map((result) => ({ ...result, ...trackVerification(result, frame) }))
     .filter(
       ({ shifts, body }) =>
         shifts !== null ||
@@ -76,13 +99,19 @@ export function bodiesToFuse(buffer: VerificationBuffer): Body[] {
   return bodies.some(isSure) ? bodies.filter(isPerson) : bodies;
 }
 
-/** Two results, and nobody in either. */
-export function seesNobody(buffer: VerificationBuffer): boolean {
+/** Enough tries to give up on a body that has given no reading. */
+export function hasGivenUp({
+  total,
+  hasSeenPerson,
+}: VerificationBuffer): boolean {
   "worklet";
-  return (
-    buffer.results.length >= 2 &&
-    !buffer.results.some(({ body }) => isPerson(body))
-  );
+  return total >= (hasSeenPerson ? MAX_RESULTS : 2);
+}
+
+/** A result has arrived since the last frame that was analysed. */
+export function hasNewResult({ results }: VerificationBuffer): boolean {
+  "worklet";
+  return results.some(({ shifts }) => shifts?.length === 0);
 }
 
 /** The latest result that is sure of both legs in this frame. */
