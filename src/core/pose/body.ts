@@ -53,7 +53,7 @@ export function hipsOf(legs: Legs): Point {
   return midpoint(legs[0].hip, legs[1].hip);
 }
 
-function torsoOf(body: Body): number {
+export function torsoOf(body: Body): number {
   "worklet";
   return distance(hipsOf(body.legs), body.neck);
 }

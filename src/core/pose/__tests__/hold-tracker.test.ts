@@ -134,6 +134,11 @@ test("a leg carried to another direction makes another hold, even a lower one", 
   ]);
 });
 
+test("a verification that corrects the reading by 6° does not restart the hold", () => {
+  const early = times(2, { angleDeg: 114, confirmed: false });
+  expect(play([...early, ...times(3, 120)]).angles).toEqual([120]);
+});
+
 test("unverified holds wait with their frames, highest first, and keep their lifts' spans", () => {
   const unverified = (angleDeg) => lift({ angleDeg, confirmed: false });
   const { tracker, holds } = play([...unverified(90), ...unverified(120)]);

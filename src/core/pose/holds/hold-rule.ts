@@ -6,16 +6,18 @@ const HOLD_TOLERANCE_DEG = 3;
 export const HOLD_STEP_MS = 66;
 
 /** The median of the frames if they make a hold. */
-export function heldFrame<Frame extends { readonly angleDeg: number }>(
+export function heldFrame<Frame extends { readonly correctedDeg: number }>(
   frames: readonly Frame[],
 ): Frame | null {
   "worklet";
   if (frames.length < HOLD_FRAMES) return null;
-  const sorted = frames.slice().sort((a, b) => a.angleDeg - b.angleDeg);
+  const sorted = frames.slice().sort((a, b) => a.correctedDeg - b.correctedDeg);
   const median = sorted[sorted.length >> 1];
   // Angles have one decimal, and 93.4 - 90.4 is a little over 3 in binary.
   const limit = HOLD_TOLERANCE_DEG + 1e-9;
-  return sorted.every((f) => Math.abs(f.angleDeg - median.angleDeg) <= limit)
+  return sorted.every(
+    (f) => Math.abs(f.correctedDeg - median.correctedDeg) <= limit,
+  )
     ? median
     : null;
 }

@@ -30,6 +30,8 @@ export interface HoldUpdate<Snapshot> {
 
 interface CountedFrame<Snapshot> extends HeldPose {
   readonly isVerified: boolean;
+  /** Its angle for the hold rule: see `correctEarlierFrames`. */
+  correctedDeg: number;
   /** Null for a frame too low to matter, or that has been used. */
   snapshot: Snapshot | null;
 }
@@ -131,12 +133,26 @@ function enqueue<Snapshot>(
     .slice(0, MAX_UNVERIFIED);
 }
 
+/** A verification moves the reading by MoveNet's error, which is no movement of hers. */
+function correctEarlierFrames<Snapshot>(
+  recent: readonly CountedFrame<Snapshot>[],
+  next: CountedFrame<Snapshot>,
+) {
+  "worklet";
+  const last = recent[recent.length - 1];
+  if (!last || last.isVerified || !next.isVerified) return;
+  const errorDeg = next.angleDeg - last.angleDeg;
+  if (Math.abs(errorDeg) < SAME_POSE_DEG)
+    for (const frame of recent) frame.correctedDeg += errorDeg;
+}
+
 function countFrame<Snapshot>(
   tracker: HoldTracker<Snapshot>,
   lift: Lift,
   frame: CountedFrame<Snapshot>,
 ): HoldUpdate<Snapshot>[] {
   "worklet";
+  correctEarlierFrames(tracker.recent, frame);
   tracker.recent = tracker.recent.concat(frame).slice(-HOLD_FRAMES);
   const median = heldFrame(tracker.recent);
   if (!median) return [];
@@ -216,6 +232,7 @@ export function trackHolds<Snapshot>(
         angleDeg,
         confidence,
         direction,
+        correctedDeg: angleDeg,
         isVerified: pose.status === "verified",
         snapshot: isHigher(lift, angleDeg, direction)
           ? takeSnapshot(pose)

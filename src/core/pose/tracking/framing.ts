@@ -1,6 +1,12 @@
 // Where MoveNet looks: the search for a dancer, and the crop that follows her.
 import { distance, type Size } from "@/core/geometry/point";
-import { type Body, meanJointScore, hipsOf, reachOf } from "@/core/pose/body";
+import {
+  type Body,
+  meanJointScore,
+  hipsOf,
+  reachOf,
+  torsoOf,
+} from "@/core/pose/body";
 import type { Crop } from "@/core/pose/crop";
 
 /** Room for a straight leg in any direction, so a rising leg never leaves the crop. */
@@ -47,6 +53,17 @@ export function isClearlyPerson(body: Body, { width, height }: Size): boolean {
   return (
     meanJointScore(body) >= 0.7 &&
     reachOf(body) >= 0.08 * Math.max(width, height)
+  );
+}
+
+/** As she walks up to the phone, the models squeeze legs into the picture's bottom edge. */
+export function isCutOffAtHips(body: Body, { height }: Size): boolean {
+  "worklet";
+  const hips = hipsOf(body.legs);
+  const torso = torsoOf(body);
+  return (
+    height - hips.y < 0.5 * torso &&
+    body.legs.every(({ ankle }) => distance(hips, ankle) < 0.8 * torso)
   );
 }
 

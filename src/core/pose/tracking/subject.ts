@@ -2,6 +2,8 @@
 // with BlazePose's recent results, then smoothed.
 import {
   type Body,
+  buildLegs,
+  keypoint,
   legGapDeg,
   type Legs,
   meanJointScore,
@@ -34,7 +36,7 @@ import {
   updateWhereabouts,
   type Whereabouts,
 } from "./bystander";
-import { cropAround, isClearlyPerson } from "./framing";
+import { cropAround, isClearlyPerson, isCutOffAtHips } from "./framing";
 import {
   fusePoses,
   scoreByContinuity,
@@ -153,7 +155,10 @@ function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
         : seen.legs;
     poses.push({ legs, weight: 1 });
   }
-  return fusePoses(poses, frame);
+  const legs = fusePoses(poses, frame);
+  return isCutOffAtHips({ legs, neck: subject.body.neck }, frame)
+    ? buildLegs((side, joint) => keypoint(legs[side][joint], 0))
+    : legs;
 }
 
 /** MoveNet by itself must be very clear. BlazePose must be sure, or MoveNet fairly clear. */
