@@ -6,6 +6,7 @@ import { offCentre } from "./subject-selection";
 
 export interface Whereabouts {
   readonly foundAt: Point;
+  readonly foundReach: number;
   /** Whoever walks to a place has chosen it. */
   hasWalked: boolean;
   /** Where the subject has stayed, and since when. */
@@ -22,6 +23,8 @@ const SAME_PLACE = 0.6;
 const WALK = 1;
 const SWAY = 0.25;
 
+/** Walking back from the phone, she shrinks to less than this. */
+const WALK_AWAY_SCALE = 0.65;
 const REST_MS = 700;
 
 export function createWhereabouts(body: Body, nowMs: number): Whereabouts {
@@ -29,6 +32,7 @@ export function createWhereabouts(body: Body, nowMs: number): Whereabouts {
   const at = hipsOf(body.legs);
   return {
     foundAt: at,
+    foundReach: reachOf(body),
     hasWalked: false,
     restingAt: at,
     restingSinceMs: nowMs,
@@ -43,7 +47,9 @@ export function updateWhereabouts(
   "worklet";
   const hips = hipsOf(body.legs);
   const reach = reachOf(body);
-  if (Math.abs(hips.x - state.foundAt.x) > WALK * reach) state.hasWalked = true;
+  state.hasWalked ||=
+    Math.abs(hips.x - state.foundAt.x) > WALK * reach ||
+    reach < WALK_AWAY_SCALE * state.foundReach;
   if (distance(hips, state.restingAt) > SWAY * reach) {
     state.restingAt = hips;
     state.restingSinceMs = nowMs;

@@ -32,6 +32,7 @@ import {
   type Subject,
   type SubjectPose,
   updateSubject,
+  wasDecoy,
 } from "./subject";
 import { isSearchDue, shouldSwitch } from "./subject-selection";
 
@@ -137,7 +138,7 @@ export function estimatePose(
     found[0] && !isElsewhere(subject.crop, found[0]) ? found[0] : null;
   trackVerifications(subject.verifications, frame, seen);
   if (isLost(subject, seen, frame.timestampMs)) {
-    if (!subject.hasReading && subject.verifications.total > 0)
+    if (wasDecoy(subject))
       rememberDecoy(state.search, subject.body, frame.timestampMs);
     switchTo(state, seen ? null : found[0], frame);
     return null;

@@ -24,8 +24,10 @@ export interface Reading {
   readonly seen: Body | null;
 }
 
-/** A real kick nearly always scores this much, and a misplaced ankle less. */
-const CONFIDENT_SCORE = 0.5;
+// A real kick nearly always scores this much, and a misplaced ankle less.
+const CONFIDENT_MIN_SCORE = 0.5;
+const CONFIDENT_MEAN_SCORE = 0.77;
+
 const NOISE_DEG = 15;
 
 // The caps matter on a slow phone, where any angle is within reach of a frame.
@@ -47,7 +49,9 @@ function isPlausible(
 ): boolean {
   "worklet";
   if (!seen || meanJointScore(seen) < MIN_CLEAR_SCORE) return false;
-  const isConfident = minJointScore(seen.legs) >= CONFIDENT_SCORE;
+  const isConfident =
+    minJointScore(seen.legs) >= CONFIDENT_MIN_SCORE &&
+    meanJointScore(seen) >= CONFIDENT_MEAN_SCORE;
   if (believedDeg === null && !isDoubting && isConfident) return true;
   const elapsedMs = timestampMs - believedAtMs;
   const stepDeg = angleDeg - (believedDeg ?? 0);

@@ -142,6 +142,13 @@ export function isLost(
   return staysUnsure || isDecoy;
 }
 
+/** Of a lost subject: BlazePose has tried, and there was nothing to read. */
+export function wasDecoy({ hasReading, verifications }: Subject): boolean {
+  "worklet";
+  const { total, hasSeenPerson } = verifications;
+  return !hasReading && (hasSeenPerson ? hasGivenUp(verifications) : total > 0);
+}
+
 function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
   "worklet";
   const poses = bodiesToFuse(subject.verifications).map(({ legs }) => ({

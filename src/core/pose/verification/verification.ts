@@ -13,6 +13,7 @@ import {
   hipsOf,
   reachOf,
   legEnd,
+  legGapDeg,
   minJointScore,
 } from "@/core/pose/body";
 import { type Crop, type Pixels, sampleCrop } from "@/core/pose/crop";
@@ -52,6 +53,8 @@ export interface TrackedVerification {
 }
 
 const MIN_SURE_SCORE = 0.4;
+/** A patch can slide on to an arm, so a result is not carried further than this. */
+const MAX_DRIFT_DEG = 7;
 
 /** BlazePose's neck carries its score for there being a person in the crop. */
 export function isPerson(body: Body): boolean {
@@ -160,9 +163,8 @@ export function trackVerification(
     const isTip = joint === "ankle" || legEnd(leg) === leg.knee;
     return moved(leg[joint], isTip ? shin : midpoint(shifts[0], shin));
   });
-  return {
-    verification,
-    shifts,
-    body: { legs, neck: moved(verification.body.neck, shifts[0]) },
-  };
+  const body = { legs, neck: moved(verification.body.neck, shifts[0]) };
+  return legGapDeg(verification.body.legs, legs) > MAX_DRIFT_DEG
+    ? { verification, shifts: null, body: tracked.body }
+    : { verification, shifts, body };
 }
