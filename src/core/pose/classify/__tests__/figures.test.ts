@@ -8,7 +8,8 @@ import {
 
 const SIZE = { width: 720, height: 1280 };
 const FRAME_MS = 67;
-const FRAMES = 12;
+/** A hold of one second. */
+const FRAMES = 16;
 
 let models;
 beforeAll(async () => {
