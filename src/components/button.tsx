@@ -53,7 +53,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={ink} />
       ) : (
-        Icon && <Icon color={ink} size={20} />
+        Icon && <Icon color={ink} size={20} style={styles.icon} />
       )}
       <AppText variant="button" color={ink} centered style={styles.label}>
         {label}
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

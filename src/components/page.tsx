@@ -60,7 +60,9 @@ export function Page({
             <AppText variant="heading" centered style={styles.pushedTitle}>
               {title}
             </AppText>
-            <View style={styles.headerEnd}>{headerAction}</View>
+            <View style={styles.headerEnd}>
+              {headerAction ?? <View style={styles.noAction} />}
+            </View>
           </View>
         ) : (
           <AppText variant="title" style={styles.tabTitle}>
@@ -95,9 +97,6 @@ const column = {
   alignSelf: "center",
 } as const;
 
-/** Both sides grow alike, which keeps the title near the middle. */
-const headerSide = { flexGrow: 1, minWidth: sizes.touch };
-
 export const pageContent = {
   ...column,
   flexGrow: 1,
@@ -122,8 +121,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     padding: space.xs,
   },
-  headerStart: { ...headerSide, alignItems: "flex-start" },
-  headerEnd: { ...headerSide, alignItems: "flex-end" },
+  headerStart: { flexGrow: 1, alignItems: "flex-start" },
+  headerEnd: { flexGrow: 1, alignItems: "flex-end" },
+  noAction: { width: sizes.touch },
   pushedTitle: { flexShrink: 1 },
   body: { flex: 1 },
   bar: {
