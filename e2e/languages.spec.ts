@@ -138,12 +138,12 @@ for (const [locale, words] of Object.entries({
       name: new RegExp(`^${common.bestAngle} \\d`),
     });
     await best.waitFor();
-    await look("measure", measure.gotIt);
+    await look("measure", measure.firstHint);
     await tap(measure.gotIt);
     await tap(measure.record);
     await expect(page.getByRole("timer")).toHaveText(/0:0[2-9]/);
     await best.waitFor();
-    await look("recording", measure.resetBest);
+    await look("recording", /^\d:\d\d$/);
     await tap(measure.stop);
     await look("summary", video.version.bestMoment);
     await tap(common.done);
@@ -171,6 +171,8 @@ for (const [locale, words] of Object.entries({
       buffer: photoOf(100, 900, 1200),
     });
     await look("editor", protractor.flip);
+    for (const name of [words.sharing.saveToGallery, common.share])
+      await expect(button(page, name)).toBeInViewport({ ratio: 1 });
     const fix = page.getByRole("switch", { name: protractor.topDown.label });
     await fix.tap();
     await look("corners", protractor.corners.square);
@@ -180,6 +182,9 @@ for (const [locale, words] of Object.entries({
 
     await tab(common.tabs.Settings);
     await look("settings", settings.defaultMode);
+    await tap(words.diagnostics.title);
+    await look("technical-details", words.diagnostics.errors);
+    await tap(common.goBack);
     await tap(settings.deleteAll.label);
     await look("delete-all", settings.deleteAll.first.title);
   });

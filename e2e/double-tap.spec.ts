@@ -1,0 +1,204 @@
+// Every control on every screen is double-tapped, 60 to 400 ms apart. Each must
+// act once, and the test fails if it meets a control that it leaves out.
+import { button, expect, test } from "./support/app";
+import { doubleTapper } from "./support/double-tap";
+import { bestAngle, holding } from "./support/measuring";
+import {
+  dragHandle,
+  editorOpens,
+  middleOf,
+  reading,
+} from "./support/protractor";
+import { storedPaths, storedRecords } from "./support/storage";
+import { storedSession } from "./support/stored-session";
+
+test("a double tap acts once and loses nothing", async ({ openApp }) => {
+  test.slow();
+  const { doubleTap, neverTapped } = doubleTapper();
+  let page;
+  const downloads = [];
+  const control = (role, name) =>
+    page.getByRole(role, { name, exact: true }).last();
+  const tap = (name, role = "button") => doubleTap(control(role, name));
+  const shows = (text) =>
+    expect(
+      page.getByText(text).filter({ visible: true }).first(),
+    ).toBeVisible();
+  const isOn = (title) => expect(control("heading", title)).toBeVisible();
+  const hasStored = (name, count) =>
+    expect.poll(() => storedRecords(page, name)).toHaveLength(count);
+  const videos = async () =>
+    (await storedPaths(page)).filter((path) => /^videos.*mp4$/.test(path));
+  async function choose(...names) {
+    for (const name of names) {
+      await tap(name, "radio");
+      await expect(control("radio", name)).toBeChecked();
+    }
+  }
+  async function open(options) {
+    page = await openApp(options);
+    page.on("download", (file) => downloads.push(file.suggestedFilename()));
+  }
+
+  await test.step("Measure and Summary", async () => {
+    await open({ camera: holding(100).path });
+    await tap("Got it");
+    await tap("Flip camera");
+    await expect
+      .poll(() => storedRecords(page, "settings"))
+      .toMatchObject({ facing: "back" });
+    await choose("Front", "Back");
+    await tap("Switch to Side");
+    await choose("Back");
+    await tap("Keep in Back");
+    await choose("Side");
+    await tap("Reset best");
+
+    await tap("Record");
+    await expect(page.getByRole("timer")).toHaveText(/0:0[2-9]|0:[1-5]/);
+    await bestAngle(page);
+    await tap("Stop");
+    await isOn("Session summary");
+    await tap("Discard");
+    await isOn("Discard this take?");
+    await tap("Cancel");
+    await tap("Done");
+    await isOn("History");
+    expect(await videos()).toHaveLength(1);
+  });
+
+  await test.step("the protractor", async () => {
+    await tap("Protractor", "tab");
+    const chooser = page.waitForEvent("filechooser");
+    await tap("Choose from gallery");
+    await (await chooser).setFiles([]);
+    await tap("Take photo");
+    await shows("For turnout");
+    await tap("Take photo");
+    await editorOpens(page);
+    await hasStored("measurements", 0);
+    await tap("Flip");
+    await expect(reading(page)).toHaveText("270.0°");
+
+    await tap("Top-down fix", "switch");
+    await choose("Rectangle", "Square");
+    for (const number of [1, 2, 3, 4]) {
+      const { x, y } = await middleOf(button(page, `Corner ${number}`));
+      await dragHandle(page, `Corner ${number}`, { x: x + 9, y: y + 9 });
+    }
+    await tap("Straighten");
+    await shows("Straightened by four corners");
+    await tap("Move the corners");
+    await tap("Cancel");
+    await hasStored("measurements", 0);
+    await tap("Go back");
+    await isOn("Leave without saving?");
+    await tap("Cancel");
+    await tap("Save to gallery");
+    await expect.poll(() => downloads).toHaveLength(1);
+    await tap("Save");
+    await isOn("Protractor");
+    await hasStored("measurements", 1);
+    await tap(/°/);
+    await tap("Delete");
+    await isOn("Delete this measurement?");
+    await tap("Delete");
+    await hasStored("measurements", 0);
+  });
+
+  await test.step("History and Detail", async () => {
+    // The seed replaces the records, and the first take would be recovered.
+    await page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      await root.removeEntry("videos", { recursive: true });
+    });
+    const { session, files } = storedSession();
+    const other = storedSession({ id: "other", bestAngleDeg: 70 });
+    await open({
+      records: { sessions: [session, other.session] },
+      files: { ...files, ...other.files },
+    });
+    downloads.length = 0;
+    await tap("Open Settings");
+    await tap("History", "tab");
+    await choose("90 days", "30 days", "Back");
+    await tap("Show all sessions");
+    await choose("Side", "All modes", "30 days", "All time");
+    await tap(/92\.5°/);
+    await isOn("Session");
+
+    await tap("Play");
+    await tap("Pause");
+    await tap("Jump to the best moment");
+    await tap("Enlarge");
+    await tap("Shrink");
+    await tap(/^Mode: Side/);
+    await tap("Front", "radio");
+    await tap(/^Mode: Front/);
+    await tap("Side", "radio");
+    await choose(/^With angle/);
+    await tap("Save video to gallery");
+    await isOn("Adding the angle to your video");
+    await tap("Cancel");
+    await isOn("Session");
+    await choose(/^Best moment/);
+    await tap("Share");
+    await expect.poll(() => downloads, { timeout: 90_000 }).toHaveLength(1);
+    await choose("Picture");
+    await tap("Save picture");
+    await expect.poll(() => downloads).toHaveLength(2);
+    await choose(/^Original/);
+    await tap("Save video to gallery");
+    await expect.poll(() => downloads).toHaveLength(3);
+    await tap("Saved");
+    await isOn("Save another copy?");
+    await tap("Save again");
+    await expect.poll(() => downloads).toHaveLength(4);
+
+    await tap("Delete video, keep result");
+    await isOn("Delete this video?");
+    expect(await videos()).toHaveLength(2);
+    await tap("Delete");
+    await expect.poll(videos).toEqual([other.session.videoPath]);
+    await tap("Delete");
+    await isOn("Delete this session?");
+    await hasStored("sessions", 2);
+    await tap("Delete");
+    await isOn("History");
+    await hasStored("sessions", 1);
+  });
+
+  await test.step("Settings", async () => {
+    await tap("Settings", "tab");
+    await choose(/^0 /, /^1 /);
+    await tap("Keep session videos", "switch");
+    await tap("Show skeleton", "switch");
+    await expect
+      .poll(() => storedRecords(page, "settings"))
+      .toMatchObject({ keepVideos: false, showSkeleton: false });
+    await tap("Share this app");
+    await tap("Technical details");
+    await tap("Go back");
+    await tap("Delete all videos, keep results");
+    await isOn("Delete all videos?");
+    expect(await videos()).toHaveLength(1);
+    await tap("Delete videos");
+    await expect.poll(videos).toEqual([]);
+    await tap("History", "tab");
+    await tap(/70\.0°/);
+    await isOn("Session");
+    await tap("Go back");
+    await tap("Settings", "tab");
+    await tap("Delete all data");
+    await tap("Delete");
+    await isOn("Are you sure?");
+    await hasStored("sessions", 1);
+    await tap("Delete everything");
+    await hasStored("sessions", 0);
+    await tap("Measure", "tab");
+  });
+
+  expect(downloads).toHaveLength(4);
+  const isDragHandle = (name) => /^(Vertex|Arm|Corner)/.test(name);
+  expect(neverTapped().filter((name) => !isDragHandle(name))).toEqual([]);
+});
