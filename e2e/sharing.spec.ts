@@ -32,67 +32,68 @@ async function downloadAfter(page, tap) {
 const holds = async (download, path) =>
   readFileSync(await download.path()).equals(readFileSync(path));
 
-test("Save makes one whole, named download, and asks before another", async ({
-  openApp,
-}) => {
-  const { session, files, video } = storedSession();
-  const page = await openApp({ records: { sessions: [session] }, files });
-  const downloads = [];
-  page.on("download", (download) => downloads.push(download));
-  await openDetail(page);
-
-  const first = await downloadAfter(page, () =>
-    button(page, SAVE).evaluate((save) => [save.click(), save.click()]),
-  );
-  expect(first.suggestedFilename()).toMatch(NAME);
-  expect(await holds(first, video)).toBe(true);
-  await expect(button(page, "Saved")).toBeEnabled();
-
-  await page.reload();
-  await openDetail(page);
-  await button(page, "Saved").click();
-  await expect(page.getByText("Save another copy?")).toBeVisible();
-  expect(downloads).toHaveLength(1);
-  await downloadAfter(page, () => button(page, "Save again").click());
-});
-
-test("Share hands the sheet one file, and copes with a cancel, a stale tap and a refusal", async ({
-  openApp,
-}) => {
+test("Save and Share each send one whole, named file", async ({ openApp }) => {
   const { session, files, video } = storedSession();
   const page = await openApp({
     records: { sessions: [session] },
     files,
     initScript: fakeShareSheet,
   });
-  const sheetsOpened = () => page.evaluate(() => window.shared.length);
-  const share = button(page, "Share").first();
+  const downloads = [];
+  page.on("download", (download) => downloads.push(download));
   await openDetail(page);
 
-  await page.evaluate(() => (window.refusal = "AbortError"));
-  await share.click();
-  await expect.poll(sheetsOpened).toBe(1);
-  await expect(share).toBeEnabled();
-  await expect(page.getByRole("alert")).toBeHidden();
-  expect(
-    await page.evaluate(() => {
-      const [{ files, ...rest }] = window.shared;
-      return [rest, ...files.map(({ name, type, size }) => [name, type, size])];
-    }),
-  ).toEqual([
-    {},
-    [expect.stringMatching(NAME), "video/mp4", readFileSync(video).length],
-  ]);
+  await test.step("Save makes one download, and asks before another", async () => {
+    const first = await downloadAfter(page, () =>
+      button(page, SAVE).evaluate((save) => [save.click(), save.click()]),
+    );
+    expect(first.suggestedFilename()).toMatch(NAME);
+    expect(await holds(first, video)).toBe(true);
+    await expect(button(page, "Saved")).toBeEnabled();
 
-  await page.evaluate(() => (window.staleTaps = 1));
-  await share.click();
-  await button(page.getByRole("alert"), "Share").click();
-  await expect.poll(sheetsOpened).toBe(2);
+    await expect
+      .poll(() => storedRecords(page, "sessions"))
+      .toMatchObject([{ savedVersions: ["original"] }]);
+    await page.reload();
+    await openDetail(page);
+    await button(page, "Saved").click();
+    await expect(page.getByText("Save another copy?")).toBeVisible();
+    expect(downloads).toHaveLength(1);
+    await downloadAfter(page, () => button(page, "Save again").click());
+  });
 
-  await page.evaluate(() => (window.refusal = "NotAllowedError"));
-  const download = await downloadAfter(page, () => share.click());
-  expect(await holds(download, video)).toBe(true);
-  await expect(page.getByRole("alert")).toContainText("went to your downloads");
+  await test.step("Share copes with a cancel, a stale tap and a refusal", async () => {
+    const sheetsOpened = () => page.evaluate(() => window.shared.length);
+    const share = button(page, "Share").first();
+    const toast = page.getByRole("alert");
+    await page.evaluate(() => (window.refusal = "AbortError"));
+    await share.click();
+    await expect.poll(sheetsOpened).toBe(1);
+    await expect(share).toBeEnabled();
+    await expect(toast.filter({ hasText: /share/i })).toBeHidden();
+    expect(
+      await page.evaluate(() => {
+        const [{ files, ...rest }] = window.shared;
+        return [
+          rest,
+          ...files.map(({ name, type, size }) => [name, type, size]),
+        ];
+      }),
+    ).toEqual([
+      {},
+      [expect.stringMatching(NAME), "video/mp4", readFileSync(video).length],
+    ]);
+
+    await page.evaluate(() => (window.staleTaps = 1));
+    await share.click();
+    await button(toast, "Share").click();
+    await expect.poll(sheetsOpened).toBe(2);
+
+    await page.evaluate(() => (window.refusal = "NotAllowedError"));
+    const download = await downloadAfter(page, () => share.click());
+    expect(await holds(download, video)).toBe(true);
+    await expect(toast).toContainText("went to your downloads");
+  });
 });
 
 test("with videos not kept, a reload keeps the take, Done asks, and a download is spared", async ({

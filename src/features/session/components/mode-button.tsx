@@ -19,7 +19,7 @@ interface ModeButtonProps {
 
 /** Shows a session's mode, and opens a sheet to correct it. */
 export function ModeButton({ session, disabled }: ModeButtonProps) {
-  const { t } = useTranslation(["common", "session"]);
+  const { t } = useTranslation(["common", "session", "measure"]);
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   const mode = t(`mode.${session.mode}`);
@@ -42,6 +42,7 @@ export function ModeButton({ session, disabled }: ModeButtonProps) {
             label={t("modeLabel")}
             options={MODES}
             labelOf={(option) => t(`mode.${option}`)}
+            captionOf={(option) => t(`measure:term.${option}`)}
             value={session.mode}
             onChange={(option) => {
               close();
