@@ -10,6 +10,7 @@ import {
   type CountedFrame,
 } from "@/core/overlay/presence";
 import type { OverlayTrack, Span } from "@/core/overlay/track";
+import type { LegView } from "@/core/pose/live-sample";
 import { movementAt } from "./movement";
 import type { TakeTimes } from "./take-times";
 
@@ -24,6 +25,8 @@ const EDGE_SEC = 0.5;
 const SETTLED = { windowSec: 1.2, travel: 0.1, growth: 0.04 };
 /** At this many times her size while dancing, she is on her way to the phone. */
 const NEAR_PHONE_SCALE = 1.4;
+/** Hips below this fraction of the picture's height are at the lens, or on the floor. */
+const LOW_HIPS = 0.72;
 /** Her hips are this near a side of the picture, in leg lengths, as she leaves it. */
 const EXIT_MARGIN = 0.5;
 /** Whatever she does in view for longer than this is not the walk, and is kept. */
@@ -65,6 +68,23 @@ function firstSettled(frames: readonly CountedFrame[], maxSize: number) {
   return [];
 }
 
+/**
+ * At the lens her legs leave the picture, and the model squeezes a small, wide
+ * pair into its foot. Drops such frames, unless she also holds poses down there.
+ */
+function withoutCloseUps(
+  appearances: readonly Appearance[],
+  held: readonly LegView[],
+): readonly Appearance[] {
+  const isLow = ({ legs, size }: LegView) =>
+    legs !== null && hipCenter(legs).y > LOW_HIPS * size.height;
+  if (held.length === 0 || held.some(isLow)) return appearances;
+  return appearances.map((stay) => ({
+    ...stay,
+    frames: stay.frames.filter((frame) => !isLow(frame)),
+  }));
+}
+
 function leavesSideways({ frames }: Appearance, maxSize: number): boolean {
   const { x, size } = placeIn(frames.slice(-3));
   const toSide = Math.min(x, frames[0].size.width - x);
@@ -82,23 +102,27 @@ export function dancingSpan(
 ): Span {
   const whole = { start: 0, end: durationSec };
   const appearances = findAppearances(track);
-  const frames = appearances.flatMap((stay) => stay.frames);
+  const heldSec = track.holds
+    // Version 1 has no lifts, and took standing and walking for holds too.
+    .filter(({ lift }) => lift !== null)
+    .map(({ atSec }) => atSec)
+    .concat(bestAtSec ?? []);
+  const trusted = withoutCloseUps(
+    appearances,
+    heldSec.map((atSec) => track.at(atSec)),
+  );
+  const frames = trusted.flatMap((stay) => stay.frames);
   if (frames.length === 0) return whole;
 
-  const wide = appearances.flatMap((stay) =>
+  const wide = trusted.flatMap((stay) =>
     stay.frames.filter(
       ({ angleDeg, atSec }) =>
         angleDeg >= WIDE_DEG && isWithin(stay, atSec, -EDGE_SEC),
     ),
   );
-  const peaks = [
-    ...splitAtGaps(wide, EDGE_SEC).map((run) =>
-      run.reduce((a, b) => (b.angleDeg > a.angleDeg ? b : a)),
-    ),
-    // Version 1 has no lifts, and took standing and walking for holds too.
-    ...track.holds.filter(({ lift }) => lift !== null),
-  ].map(({ atSec }) => atSec);
-  if (bestAtSec !== null) peaks.push(bestAtSec);
+  const peaks = splitAtGaps(wide, EDGE_SEC)
+    .map((run) => run.reduce((a, b) => (b.angleDeg > a.angleDeg ? b : a)).atSec)
+    .concat(heldSec);
   const outerPeaks =
     peaks.length > 0 ? [Math.min(...peaks), Math.max(...peaks)] : [];
 
@@ -108,7 +132,7 @@ export function dancingSpan(
     ...outerPeaks
       .map((atSec) => movementAt(track, appearances, atSec))
       .flatMap(({ start, end }) => [start, end]),
-    ...appearances.flatMap((stay) => [
+    ...trusted.flatMap((stay) => [
       ...firstSettled(stay.frames, maxSize),
       ...firstSettled([...stay.frames].reverse(), maxSize),
     ]),
