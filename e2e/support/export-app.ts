@@ -1,4 +1,9 @@
-import { button, openTab } from "./app";
+// Drives the browser build's exports.
+import { button, expect, openTab } from "./app";
+import { dancerVideo, PORTRAIT } from "./dancer-video";
+import { lagsIn } from "./export-cases";
+import { framesIn } from "./export-frames";
+import { stampedCamera } from "./export-takes";
 
 const CHIPS = { withAngle: "With angle", bestMoment: "Best moment" };
 
@@ -25,4 +30,34 @@ export async function downloadOf(page, step = tapSave) {
   const download = page.waitForEvent("download", { timeout: 0 });
   await step(page);
   return (await download).path();
+}
+
+/** Records the drawn dancer, exports With angle, and reads how far its lines trail her leg. */
+export async function recordAndExport(openApp) {
+  const timeline = {
+    direction: "side",
+    facing: "right",
+    steps: [
+      { kind: "rise", seconds: 2, toDeg: 115 },
+      { kind: "hold", seconds: 3 },
+      { kind: "lower", seconds: 2 },
+    ],
+  };
+  const page = await openApp({
+    camera: stampedCamera(timeline, PORTRAIT),
+    records: { settings: { firstRunDone: true } },
+  });
+  await expect(page.getByRole("img", { name: /^Leg angle \d/ })).toBeVisible();
+  await button(page, "Record").click();
+  await expect(page.getByRole("timer")).toContainText(/0:(0[89]|[1-5]\d)/);
+  await expect(
+    page.getByRole("img", { name: /^Best angle 1\d\d/ }),
+  ).toBeVisible();
+  await button(page, "Stop").click();
+  await chooseVersion(page, "withAngle");
+  const path = await downloadOf(page);
+
+  const frames = framesIn(path);
+  const lags = lagsIn(frames, dancerVideo(timeline, PORTRAIT));
+  return { page, path, frames, lags };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AlertText } from "@/components/alert-text";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
+import { describeError } from "@/core/log/describe-error";
 import { colors } from "@/theme/tokens";
 import type { ExportStep } from "./export-flow";
 
@@ -18,7 +19,7 @@ export function ExportFailure({ step }: ExportFailureProps) {
   const details = [
     t("details.stage", { stage: t(`stage.${stage}`) }),
     t("details.encoder", { encoder: encoder ?? t("details.noEncoder") }),
-    t("details.cause", { cause: String(step.cause) }),
+    t("details.cause", { cause: describeError(step.cause) }),
   ];
   return (
     <>

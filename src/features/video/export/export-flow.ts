@@ -90,12 +90,13 @@ export function startExportFlow(
     }
     const result = await makeExport(session, version, async (job, paths) => {
       if (cancelled) return CANCELLED;
+      onStatus({ ...status, stage: "loading" });
       running = await startExport(job, paths, {
         onStatus,
         onEncoderError: (cause) => logError("export.encoder", cause),
       });
       if (cancelled) running.stop(CANCELLED);
-      else onStatus({ ...status, stage: "loading" });
+      else onStatus(status);
       const outcome = await running.ended;
       if (outcome.kind === "written") status = { ...status, stage: "checking" };
       return outcome;
@@ -116,8 +117,9 @@ export function startExportFlow(
     const { result, status } = await attempt();
     if (cancelled) return CANCELLED;
     if (result.kind !== "failed") return result;
-    const where = [result.fault, status.encoder ?? "no encoder"].join("; ");
-    logError(`export.${status.stage} (${where})`, result.cause);
+    const summary = `${result.fault}, with ${status.encoder ?? "no encoder"}`;
+    const error = new Error(summary, { cause: result.cause });
+    logError(`export.${status.stage}`, error);
     const choice = await askAfter(result, status);
     if (choice === "retry") return run();
     return choice ? { kind: "instead", choice } : CANCELLED;
