@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
-import { button, expect, test } from "./support/app";
+import { button, expect, openTab, test } from "./support/app";
 import {
   downloadOf,
+  openDetail,
   openTake,
   recordAndExport,
   tapSave,
@@ -15,13 +16,22 @@ import { framesIn, probe } from "./support/export-frames";
 import { aTake } from "./support/export-takes";
 import { storedFile, storedPaths, storedRecords } from "./support/storage";
 
-for (const { name, ...options } of CASES) {
-  test(`the app exports ${name}`, async ({ openApp }) => {
-    const take = aTake(options);
-    const page = await openTake(openApp, take);
-    expectFaithfulExport(await downloadOf(page), take);
+test("the app exports each recorder's take", async ({ openApp }) => {
+  test.slow();
+  const takes = CASES.map(aTake);
+  const page = await openApp({
+    records: { sessions: takes.map(({ session }) => session) },
+    files: Object.assign({}, ...takes.map(({ files }) => files)),
   });
-}
+  await openTab(page, "History");
+  for (const take of takes) {
+    await test.step(take.name, async () => {
+      await openDetail(page, take);
+      expectFaithfulExport(await downloadOf(page), take);
+      await button(page, "Go back").click();
+    });
+  }
+});
 
 test("a take recorded in the app has its lines on her legs", async ({
   openApp,
@@ -68,28 +78,27 @@ async function expectOnlyTheTake(page, take) {
   expect(video.equals(readFileSync(take.video))).toBe(true);
 }
 
-async function startLongExport(openApp) {
+test("neither Cancel nor a disk that fills leaves a partial file", async ({
+  openApp,
+}) => {
   const take = aTake({ ...CASES[0], seconds: 120 });
   const page = await openTake(openApp, take);
-  await tapSave(page);
-  await expect(
-    page.getByRole("progressbar", { name: "Progress" }),
-  ).toHaveAttribute("aria-valuenow", /^([3-9]|\d\d)$/);
-  return { page, take };
-}
+  async function startExport() {
+    await tapSave(page);
+    await expect(
+      page.getByRole("progressbar", { name: "Progress" }),
+    ).toHaveAttribute("aria-valuenow", /^([3-9]|\d\d)$/);
+  }
 
-test("Cancel leaves no partial file", async ({ openApp }) => {
-  const { page, take } = await startLongExport(openApp);
+  await startExport();
   expect(await storedPaths(page)).toContainEqual(
     expect.stringMatching(/^scratch\//),
   );
   await button(page, "Cancel").click();
   await expect(button(page, "Save video to gallery")).toBeEnabled();
   await expectOnlyTheTake(page, take);
-});
 
-test("a disk that fills leaves no partial file", async ({ openApp }) => {
-  const { page, take } = await startLongExport(openApp);
+  await startExport();
   const devTools = await page.context().newCDPSession(page);
   await devTools.send("Storage.overrideQuotaForOrigin", {
     origin: new URL(page.url()).origin,

@@ -10,6 +10,13 @@ const CHIPS = { withAngle: "With angle", bestMoment: "Best moment" };
 export const chooseVersion = (page, version) =>
   page.getByRole("radio", { name: new RegExp(`^${CHIPS[version]}`) }).click();
 
+/** From History. Takes are told apart by their best angle. */
+export async function openDetail(page, { session, version }) {
+  const name = `${session.bestAngleDeg.toFixed(1)}°`;
+  await page.getByRole("button", { name }).click();
+  await chooseVersion(page, version);
+}
+
 /** Opens the app on the take's Detail, with its version chosen. */
 export async function openTake(openApp, take, options = {}) {
   const page = await openApp({
@@ -18,8 +25,7 @@ export async function openTake(openApp, take, options = {}) {
     ...options,
   });
   await openTab(page, "History");
-  await page.getByRole("button", { name: /°/ }).click();
-  await chooseVersion(page, take.version);
+  await openDetail(page, take);
   return page;
 }
 

@@ -1,8 +1,6 @@
-// What each version of a session shows. The preview and the export both start
-// from here, so that she watches exactly what is sent.
+// A session's caption and overlay style, which the preview and the export share,
+// and the key that tells one export from another.
 import type { Caption } from "@/core/overlay/caption";
-import { bestMomentSpan, dancingSpan } from "@/core/overlay/spans";
-import type { OverlayTrack, Span } from "@/core/overlay/track";
 import type { OverlayStyle } from "@/core/overlay/video-shapes";
 import { angleText } from "@/core/records/angle-text";
 import {
@@ -15,21 +13,6 @@ import { formatDate } from "@/i18n/format";
 import { i18n } from "@/i18n/i18n";
 
 export type DrawnVersion = Exclude<VideoVersion, "original">;
-
-/**
- * The part of the video that a version shows, given the probed length of that
- * video. Null when there is no best moment in it.
- */
-export function versionSpan(
-  session: Session,
-  version: DrawnVersion,
-  track: OverlayTrack,
-  durationSec: number,
-): Span | null {
-  const bestAtSec = holdsAngle(session) ? session.bestAtSec : null;
-  const find = version === "bestMoment" ? bestMomentSpan : dancingSpan;
-  return find(track, { durationSec, bestAtSec });
-}
 
 function captionOf(session: Session): Caption {
   const mode = i18n.t(`mode.${session.mode}`);

@@ -2,12 +2,13 @@
 // the file whole before it is cached.
 import { files } from "@/core/device/files";
 import type { ExportPaths } from "@/core/device/video-export";
+import { bestMomentSpan, dancingSpan } from "@/core/overlay/spans";
 import { angleText } from "@/core/records/angle-text";
 import { isDiskFull, spaceShortfall } from "@/core/records/disk-space";
 import { openTrack } from "@/core/records/overlay-track";
 import { probeVideo } from "@/core/records/probe-video";
 import { trackPathOf } from "@/core/records/record-files";
-import type { Session } from "@/core/records/sessions";
+import { holdsAngle, type Session } from "@/core/records/sessions";
 import {
   failure,
   type ExportJob,
@@ -16,7 +17,7 @@ import {
 } from "@/core/video-export/job";
 import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import { cachedExport } from "./export-cache";
-import { overlayStyleOf, versionSpan, type DrawnVersion } from "./export-plan";
+import { overlayStyleOf, type DrawnVersion } from "./export-plan";
 
 export type ExportResult =
   { readonly kind: "ready"; readonly path: string } | ExportStop;
@@ -55,7 +56,11 @@ async function prepareJob(session: Session, version: DrawnVersion) {
   const trackBytes = await files.size(trackPath);
   if (!track || !trackBytes) fail("noTrack", "The track does not open");
 
-  const span = versionSpan(session, version, track, video.durationSec);
+  const findSpan = version === "bestMoment" ? bestMomentSpan : dancingSpan;
+  const span = findSpan(track, {
+    durationSec: video.durationSec,
+    bestAtSec: holdsAngle(session) ? session.bestAtSec : null,
+  });
   if (!span) fail("noMoment", "The video ends before the best");
   const bytes = ((span.end - span.start) * VIDEO_BITS_PER_SECOND) / 8;
   const shortfall = await spaceShortfall(bytes * SIZE_MARGIN);
