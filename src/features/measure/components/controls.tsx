@@ -55,7 +55,7 @@ export function MeasuringControls({ screen }: ScreenProps) {
 
   return (
     <View style={styles.controls}>
-      {!(screen.compact && prompting) && (
+      {screen.settingUp && !(screen.compact && prompting) && (
         <AppText
           variant="caption"
           color={colors.onRoomQuiet}
@@ -108,11 +108,22 @@ export function MeasuringControls({ screen }: ScreenProps) {
 /** What a take locks is left out, so that the picture has its room. */
 export function TakeControls({ screen }: ScreenProps) {
   const { t } = useTranslation(["common", "measure"]);
-  const { controller, phase, mode } = screen;
+  const { controller, phase, mode, landscape } = screen;
+  const modeName = (
+    <AppText
+      variant="label"
+      color={colors.onRoomQuiet}
+      centered
+      maxFontSizeMultiplier={1.3}
+    >
+      {t(`mode.${mode}`)}
+    </AppText>
+  );
   return (
     <View style={styles.row}>
       <View style={styles.side}>
         {isTake(phase) && <RecordingTimer zeroMs={phase.recording.zeroMs} />}
+        {landscape && modeName}
       </View>
       <Shutter
         label={t("measure:stop")}
@@ -120,16 +131,7 @@ export function TakeControls({ screen }: ScreenProps) {
         disabled={phase.kind !== "recording"}
         onPress={controller.stop}
       />
-      <View style={styles.side}>
-        <AppText
-          variant="label"
-          color={colors.onRoomQuiet}
-          centered
-          maxFontSizeMultiplier={1.3}
-        >
-          {t(`mode.${mode}`)}
-        </AppText>
-      </View>
+      {!landscape && <View style={styles.side}>{modeName}</View>}
     </View>
   );
 }

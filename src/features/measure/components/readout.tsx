@@ -12,7 +12,8 @@ import { colors, radii, space } from "@/theme/tokens";
 
 const NO_ANGLE = "–";
 
-const FIGURE_SIZE = { regular: 96, compact: 72 };
+/** The largest at which three digits stay clear of the best beside them. */
+const FIGURE_SIZE = { regular: 96, besideChips: 86, compact: 72 };
 
 /** iOS keeps a font's whole descent and cuts the top of a line lower than this. */
 const LINE_HEIGHT_EM = 1.11;
@@ -69,8 +70,9 @@ export function Readout({ screen }: ScreenProps) {
     useShallow((view) => readingOf(view, latestHold)),
   );
 
-  const size = FIGURE_SIZE[compact ? "compact" : "regular"];
   const stacked = landscape && inTake;
+  const roomy = landscape && !inTake ? "besideChips" : "regular";
+  const size = FIGURE_SIZE[compact ? "compact" : roomy];
   const ink = (color: string) => (isNewBest ? colors.room : color);
   const textOf = (degrees: number | null) =>
     degrees === null ? NO_ANGLE : angleText(degrees);
@@ -82,19 +84,17 @@ export function Readout({ screen }: ScreenProps) {
       testID={isNewBest ? "new-best" : undefined}
       style={[styles.readout, isNewBest && styles.newBest]}
     >
-      <View style={styles.line}>
-        <AppText
-          variant="button"
-          role="status"
-          numberOfLines={1}
-          color={ink(isLive ? colors.onRoomQuiet : colors.arc)}
-          allowFontScaling={false}
-          style={compact ? styles.compactStatus : styles.status}
-        >
-          {t(`measure:status.${kind === "unsure" ? "live" : kind}`)}
-        </AppText>
-      </View>
-      <View style={!stacked && styles.line}>
+      <AppText
+        variant="button"
+        role="status"
+        numberOfLines={1}
+        color={ink(isLive ? colors.onRoomQuiet : colors.arc)}
+        allowFontScaling={false}
+        style={compact ? styles.compactStatus : styles.status}
+      >
+        {t(`measure:status.${kind === "unsure" ? "live" : kind}`)}
+      </AppText>
+      <View>
         <Figure
           label={t(`measure:status.${kind === "held" ? "held" : "live"}`)}
           text={textOf(angleDeg)}
@@ -140,10 +140,13 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   newBest: { backgroundColor: colors.arc },
-  line: { flexDirection: "row" },
   status: { fontSize: 24, lineHeight: 30, marginBottom: -space.sm },
   compactStatus: { fontSize: 19, lineHeight: 24, marginBottom: -space.xs },
-  figure: { flexDirection: "row", alignItems: "baseline" },
+  figure: {
+    alignSelf: "flex-start",
+    flexDirection: "row",
+    alignItems: "baseline",
+  },
   // Out of the flow, so that a second line of label does not move the picture.
   bestBeside: {
     position: "absolute",

@@ -52,7 +52,7 @@ function PrivacyStrip() {
 }
 
 export function Viewfinder({ screen }: ScreenProps) {
-  const { controller, facing, inTake, compact } = screen;
+  const { controller, facing, settingUp, compact } = screen;
   const [room, onLayout] = useSize();
   const frame = useStore(
     controller.liveView,
@@ -61,7 +61,7 @@ export function Viewfinder({ screen }: ScreenProps) {
   const box = room && frame && fitInside(frame, room);
   return (
     <View style={styles.viewfinder}>
-      {!inTake && !compact && <PrivacyStrip />}
+      {settingUp && !compact && <PrivacyStrip />}
       <View onLayout={onLayout} style={styles.room}>
         <View
           style={[

@@ -66,6 +66,8 @@ export function useMeasureScreen(controller: MeasureController) {
     latestHold: group.latest,
     /** The newest; the next shows when it has been answered. */
     offer: offers.at(-1),
+    /** Advice on setting up gives its room to the picture once she has a hold. */
+    settingUp: !inTake && group.drafts.length === 0,
     showsFirstHint: !firstRunDone && !inTake,
     dismissFirstHint: () => settings.change({ firstRunDone: true }),
     flip: () =>

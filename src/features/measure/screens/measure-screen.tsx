@@ -15,6 +15,12 @@ import { useMeasureController } from "@/features/measure/hooks/use-measure-contr
 import { useMeasureScreen } from "@/features/measure/hooks/use-measure-screen";
 import { space } from "@/theme/tokens";
 
+/** Of the panel beside the picture, in landscape. */
+const PANEL_WIDTH = {
+  regular: { chips: 330, take: 240 },
+  compact: { chips: 296, take: 190 },
+};
+
 interface MeasureViewProps {
   readonly controller: MeasureController;
 }
@@ -30,7 +36,8 @@ function MeasureView({ controller }: MeasureViewProps) {
       : null;
   const error = cameraError ?? modelError;
   const readout = <Readout screen={screen} />;
-  const panelWidth = (inTake ? 236 : 330) - (compact ? 50 : 0);
+  const panelWidth =
+    PANEL_WIDTH[compact ? "compact" : "regular"][inTake ? "take" : "chips"];
 
   // The viewfinder keeps its place in the tree in every layout, so that the
   // camera is mounted once.
