@@ -107,6 +107,9 @@ test("a held best is in History with its thumbnail, also after a restart", async
     width: 270,
     height: 480,
   });
+  const frame = await storedFile(page, `frames/${session.id}.jpg`);
+  expect(await sharp(frame).metadata()).toMatchObject(PORTRAIT);
+  expect(await bonesUnderLines(frame, video, false)).toBe(0);
   expect(await bonesUnderLines(thumbnail, video, false)).toBe(4);
   expect(await storedRecords(page, "settings")).toMatchObject({
     firstRunDone: true,
@@ -123,6 +126,9 @@ test("check 4: when she leaves the frame, the best does not change", async ({
   const best = await bestAngle(page);
   await page.waitForTimeout(2000);
   await expect(page.getByText("Step fully into frame")).toBeVisible();
+  await expect(
+    page.getByRole("img", { name: /^(Last h|H)eld \d/ }),
+  ).toBeVisible();
   expect(await bestAngle(page)).toBe(best);
 });
 
@@ -144,6 +150,11 @@ test("an arabesque under the Side chip is offered a correction", async ({
   });
   await expectBestNear(page, 95);
   await expect(page.getByRole("radio", { name: "Side" })).toBeChecked();
+  const offer = await page
+    .getByText("That looked like an arabesque")
+    .boundingBox();
+  const picture = await page.locator("video").boundingBox();
+  expect(offer.y).toBeGreaterThan(picture.y + picture.height);
   await button(page, "Switch to Back").click();
   await openTab(page, "History");
   await expect

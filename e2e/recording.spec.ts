@@ -52,7 +52,9 @@ test("checks 5 and 6: a 20 s take, made offline, is one session and an upright H
   await openTab(page, "Measure");
   await expectBestNear(page, 110);
   await startRecording(page);
-  await expect(page.getByRole("radio", { name: "Back" })).toBeDisabled();
+  await expect(page.getByRole("radio")).toHaveCount(0);
+  const { width, height } = await page.locator("video").boundingBox();
+  expect((width * height) / (390 * 844)).toBeGreaterThan(0.5);
   await expect(page.getByRole("timer")).toHaveText(/0:2\d/, {
     timeout: 40_000,
   });
@@ -124,6 +126,9 @@ test("a disk that fills during a take keeps what was written", async ({
   });
 
   await expect(summary(page)).toBeVisible();
+  await expect(
+    page.getByRole("alert").filter({ hasText: /full/ }),
+  ).toBeVisible();
   const [session] = await storedRecords(page, "sessions");
   expect(await storedPaths(page)).toContain(session.videoPath);
   expect(session.durationSec).toBeGreaterThanOrEqual(1);

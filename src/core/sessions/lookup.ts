@@ -23,8 +23,8 @@ export async function changeSession(
   const saved = sessions.find(id);
   const draft = drafts.find(id);
   const writes = [
-    !saved || sessions.put({ ...saved, ...change }),
-    !draft || drafts.put({ ...draft, ...change }),
+    ...(saved ? [sessions.put({ ...saved, ...change })] : []),
+    ...(draft ? [drafts.put({ ...draft, ...change })] : []),
   ];
   return (await Promise.all(writes)).every(Boolean);
 }

@@ -80,6 +80,12 @@ describe("one practice", () => {
     await expectTidy();
   });
 
+  test("of two arabesques, only the higher is offered", async () => {
+    await app.hold(86, "back");
+    await app.hold(87, "back");
+    expect(openOffers()).toMatchObject([{ bestAngleDeg: 87 }]);
+  });
+
   test("the video goes with the chip's best, and the other directions are kept", async () => {
     const id = await take([90, "side"], [115, "front"], [70, "back"]);
     await acceptOffer(openOffers()[0].id);

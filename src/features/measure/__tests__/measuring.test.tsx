@@ -76,7 +76,7 @@ test("a held best is saved once on leaving, with a 480 px thumbnail", async () =
 test("check 4: unsure joints grey the reading and leave the best alone", async () => {
   await openMeasure();
   await hold(70);
-  await hold({ angleDeg: 150, scores: { leftHip: 0.49 } });
+  await dance(Array(12).fill({ angleDeg: 150, scores: { leftHip: 0.49 } }));
   expect(screen.getByText("Step fully into frame")).toBeTruthy();
   expect(shownBest()).toBe("70.0°");
 });
@@ -196,7 +196,7 @@ test("every hold shows until the next lift, and only a new best lights up", asyn
 
   // A kick is not held, and must not pass for the hold before it.
   await dance([50, 90, 130, 90, 50, ...STAND]);
-  expect(screen.getByLabelText("Leg angle 10.0°")).toBeTruthy();
+  expect(screen.getByLabelText("Last held 70.0°")).toBeTruthy();
 });
 
 test("a foot outside the picture asks her to step back", () => {

@@ -33,6 +33,8 @@ const microphoneIsOpen = () =>
     ? fakeCamera.recording?.withSound === true
     : fakeCamera.session.props.outputs.some((output) => output.withSound);
 const onlyVideo = () => probeVideo(sessions.all()[0].videoPath);
+const lastingFiles = () =>
+ disk.appPaths().filter((path) => !path.startsWith("exports/"));
 const picturesOnly = () => picturesOf(sessions.all()[0]).sort();
 
 async function takeWith(degrees) {
@@ -117,7 +119,7 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
       { bestAngleDeg: 90, videoPath: null },
     ]);
     expect(said()).toEqual([expect.stringMatching(/could not be written/)]);
-    expect(disk.appPaths()).toEqual(picturesOnly());
+    expect(lastingFiles()).toEqual(picturesOnly());
   });
 
   test("after a kill the take gets its Summary, with the video if that opens", async () => {
@@ -130,9 +132,11 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
     await mountApp();
     await summary();
     expect(history()).toEqual(["side 90"]);
-    expect(sessions.all()[0].videoPath !== null).toBe(ios);
+    const keptVideo = sessions.all()[0].videoPath !== null;
+expect(keptVideo).toBe(KEPT);
     await tap("Done");
-    expect(disk.appPaths()).toEqual(picturesOnly());
+    if (keptVideo) await tap("Delete video and leave");
+    expect(lastingFiles()).toEqual(picturesOnly());
   });
 });
 
@@ -168,6 +172,7 @@ test("a take without a held angle offers its video, then leaves nothing", async 
     screen.getByRole("button", { name: "Save video to gallery" }),
   ).toBeEnabled();
   await tap("Done");
+  await tap("Delete video and leave");
   expect([history(), disk.appPaths()]).toEqual([[], []]);
 });
 

@@ -77,7 +77,8 @@ export function Readout({ screen }: ScreenProps) {
   const textOf = (degrees: number | null) =>
     degrees === null ? NO_ANGLE : angleText(degrees);
   const bestLabel = t(isNewBest ? "measure:newBest" : "best");
-  const isLive = kind !== "held" && kind !== "keepHolding";
+  const showsHold = kind === "held" || kind === "lastHeld";
+  const urgent = kind === "held" || kind === "keepHolding";
 
   return (
     <View
@@ -88,7 +89,7 @@ export function Readout({ screen }: ScreenProps) {
         variant="button"
         role="status"
         numberOfLines={1}
-        color={ink(isLive ? colors.onRoomQuiet : colors.arc)}
+        color={ink(urgent ? colors.arc : colors.onRoomQuiet)}
         allowFontScaling={false}
         style={compact ? styles.compactStatus : styles.status}
       >
@@ -96,7 +97,7 @@ export function Readout({ screen }: ScreenProps) {
       </AppText>
       <View>
         <Figure
-          label={t(`measure:status.${kind === "held" ? "held" : "live"}`)}
+          label={t(`measure:status.${showsHold ? kind : "live"}`)}
           text={textOf(angleDeg)}
           size={size}
           color={ink(kind === "unsure" ? colors.greyLine : colors.onRoom)}

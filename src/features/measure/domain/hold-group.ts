@@ -76,26 +76,30 @@ export function addHold(
     ...bestFields(hold, zeroMs),
   };
 
-  // The hold in hand may yet turn out to be another direction, so it displaces
-  // nothing until a later hold is reported.
   const isLatest = hold.id >= (group.latest?.hold.id ?? hold.id);
   const rest = group.drafts.filter((other) => other !== stored);
-  const { kept, dropped } = isLatest
-    ? bestPerDirection(rest)
-    : { kept: rest, dropped: [] };
   const isBest =
     holdsAngle(draft) &&
-    kept.every(
+    rest.every(
       (other) =>
         !competes(other, draft) || other.bestAngleDeg < draft.bestAngleDeg,
     );
   const report = { hold, draft, isBest };
+  const all = isBest ? [...rest, draft] : rest;
+
+  // Until a later hold comes, the latest may yet be recognised as another
+  // direction. It must not displace a best meanwhile.
+  const latest = isLatest ? report : group.latest;
+  const undecidedId = latest?.hold.direction === null && latest.draft.id;
+  const { dropped } = bestPerDirection(
+    all.filter(({ id }) => id !== undecidedId),
+  );
   return {
     group: {
       ...group,
-      drafts: isBest ? [...kept, draft] : kept,
+      drafts: all.filter((other) => !dropped.includes(other)),
       reported: { ...group.reported, [hold.id]: report },
-      latest: isLatest ? report : group.latest,
+      latest,
     },
     changed: isBest ? [draft] : [],
     removed: stored && !isBest ? [...dropped, stored] : dropped,

@@ -3,7 +3,7 @@ import type { LiveSample } from "@/core/pose/live-sample";
 import type { ReportedHold } from "./hold-group";
 
 /** One unsure frame greys the number; only a longer loss takes it away. */
-const LOST_AFTER_MS = 300;
+const LOST_AFTER_MS = 700;
 
 export interface LiveView {
   /** Null until the first frame. */
@@ -37,7 +37,8 @@ export function nextView(view: LiveView, sample: LiveSample): LiveView {
 }
 
 export interface Reading {
-  readonly kind: "waiting" | "live" | "unsure" | "keepHolding" | "held";
+  readonly kind:
+    "waiting" | "live" | "unsure" | "keepHolding" | "held" | "lastHeld";
   readonly angleDeg: number | null;
   readonly isNewBest: boolean;
 }
@@ -50,8 +51,10 @@ export function readingOf(
   if (!sample) return { kind: "waiting", angleDeg: null, isNewBest: false };
   const ofLastLift = latest !== null && latest.hold.timestampMs >= liftStartMs;
   const isNewBest = ofLastLift && latest.isBest;
-  if (ofLastLift && sample.lift === "none") {
-    return { kind: "held", angleDeg: latest.draft.bestAngleDeg, isNewBest };
+  if (latest && sample.lift === "none") {
+    // A lift that was not held may be a kick, or only a wobble on the way down.
+    const kind = ofLastLift ? "held" : "lastHeld";
+    return { kind, angleDeg: latest.draft.bestAngleDeg, isNewBest };
   }
   const angleDeg = counted?.angleDeg ?? null;
   if (stale || angleDeg === null)

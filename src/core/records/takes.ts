@@ -1,1 +1,0 @@
-export { drafts as takes, type SessionDraft as Take } from "./drafts";
