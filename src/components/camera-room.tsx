@@ -1,39 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
-import type { ComponentProps, ReactNode } from "react";
-import { ScrollView, StatusBar, StyleSheet } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
-import { colors } from "@/theme/tokens";
-import { Message } from "./message";
-
-interface CameraRoomProps {
-  /** Under a tab, the tab bar keeps clear of the home bar. */
-  readonly underTab?: boolean;
-  readonly children: ReactNode;
-}
-
-/** The dark ground of a screen that shows the camera. */
-export function CameraRoom({ underTab = false, children }: CameraRoomProps) {
-  return (
-    <SafeAreaView
-      edges={underTab ? ["top", "left", "right"] : undefined}
-      style={styles.room}
-    >
-      {useIsFocused() && <StatusBar barStyle="light-content" />}
-      {children}
-    </SafeAreaView>
-  );
-}
-
-/** A message that fills the camera room, and scrolls in landscape. */
-export function RoomMessage(props: ComponentProps<typeof Message>) {
-  return (
-    <ScrollView contentContainerStyle={styles.fill}>
-      <Message look="room" {...props} />
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  room: { flex: 1, backgroundColor: colors.room },
-  fill: { flexGrow: 1 },
-});
+export {
+  CameraLayout as CameraRoom,
+  CameraMessage as RoomMessage,
+} from "./camera-layout";

@@ -1,3 +1,4 @@
+// The round button that takes a photo, or starts or stops a recording.
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes } from "@/theme/tokens";
 import { Touchable } from "./touchable";

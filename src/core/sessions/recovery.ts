@@ -7,7 +7,7 @@ import { finishRecording } from "./finish-recording";
 const atStage = (stage: SessionDraft["stage"]) =>
   drafts.all().filter((draft) => draft.stage === stage);
 
-/** A take without a video or holds beside it is filed like any single hold. */
+/** A pending draft is a closed take or a hold. A hold has no video and no holds of its own. */
 const isClosedTake = (draft: SessionDraft) =>
   draft.groupId === undefined &&
   (draft.videoPath !== null ||

@@ -34,7 +34,7 @@ const microphoneIsOpen = () =>
     : fakeCamera.session.props.outputs.some((output) => output.withSound);
 const onlyVideo = () => probeVideo(sessions.all()[0].videoPath);
 const lastingFiles = () =>
- disk.appPaths().filter((path) => !path.startsWith("exports/"));
+  disk.appPaths().filter((path) => !path.startsWith("exports/"));
 const picturesOnly = () => picturesOf(sessions.all()[0]).sort();
 
 async function takeWith(degrees) {
@@ -122,7 +122,7 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
     expect(lastingFiles()).toEqual(picturesOnly());
   });
 
-  test("after a kill the take gets its Summary, with the video if that opens", async () => {
+  test("after a kill the take gets its Summary, with its video", async () => {
     await takeWith(90);
     act(() => settings.change({ keepVideos: false }));
     phone.dead = true;
@@ -132,10 +132,9 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
     await mountApp();
     await summary();
     expect(history()).toEqual(["side 90"]);
-    const keptVideo = sessions.all()[0].videoPath !== null;
-expect(keptVideo).toBe(KEPT);
+    expect((await onlyVideo()).kind).toBe("playable");
     await tap("Done");
-    if (keptVideo) await tap("Delete video and leave");
+    await tap("Delete video and leave");
     expect(lastingFiles()).toEqual(picturesOnly());
   });
 });
@@ -204,6 +203,16 @@ test("a full disk is named when it ends a take", async () => {
   act(() => void fakeCamera.recording.end("diskFull"));
   await summary();
   expect(said()).toEqual([expect.stringMatching(/Storage is full/)]);
+});
+
+test("Record waits while frames have stopped", async () => {
+  await openMeasure();
+  await settle(1100);
+  await tap("Record");
+  await settle(300);
+  expect([fakeCamera.recording, drafts.all()]).toEqual([null, []]);
+  await dance([null]);
+  expect(await screen.findByRole("button", { name: "Stop" })).toBeEnabled();
 });
 
 test("Record is disabled under 200 MB", async () => {

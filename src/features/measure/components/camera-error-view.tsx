@@ -4,7 +4,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
-import { RoomMessage } from "@/components/camera-room";
+import { CameraMessage } from "@/components/camera-layout";
 import type { CameraFault } from "@/core/device/camera";
 import { openSystemSettings } from "@/core/notices/notify";
 import { colors } from "@/theme/tokens";
@@ -29,7 +29,7 @@ export function CameraErrorView({
       : [t("cameraUnavailable"), t(`cameraFault.${fault}`)];
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
-      <RoomMessage
+      <CameraMessage
         icon={TriangleAlert}
         title={title}
         body={`${cause} ${t("measure:useProtractor")}`}
@@ -49,7 +49,7 @@ export function CameraErrorView({
         {(fault === "failed" || fault === "neverOpened") && (
           <Button label={t("measure:flip")} look="room" onPress={onFlip} />
         )}
-      </RoomMessage>
+      </CameraMessage>
     </View>
   );
 }

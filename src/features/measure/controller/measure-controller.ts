@@ -73,7 +73,7 @@ export function createMeasureController() {
         await holdsVerified();
         return dispatch({ type: "left" });
       case "startRecording":
-        dispatch(await startTake(store, effect.take));
+        dispatch(await startTake(store, liveView.store, effect.take));
         return checkSpace();
       case "trackHold":
         return effect.recording.addHold(effect.hold);
@@ -133,10 +133,10 @@ export function createMeasureController() {
 
     /** For a chip and for an offer's button: both accept that mode's offers. */
     chooseMode: async (mode: Mode) => {
-      const filed = filedOffersOfToday(sessions.all());
-      for (const { id, direction } of isTake(store.getState().phase)
-        ? []
-        : filed) {
+      // A take shows only its own offers.
+      const inTake = isTake(store.getState().phase);
+      const filed = inTake ? [] : filedOffersOfToday(sessions.all());
+      for (const { id, direction } of filed) {
         if (direction === mode) void acceptOffer(id);
       }
       // A hold that is still being checked belongs to the mode that it was danced in.

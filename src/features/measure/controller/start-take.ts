@@ -17,6 +17,7 @@ import {
   type MeasureEvent,
   type MeasureState,
 } from "@/features/measure/domain/measure-state";
+import type { LiveView } from "@/features/measure/domain/reading";
 import { hasRoomToRecord } from "@/features/measure/domain/recording-limits";
 import { i18n } from "@/i18n/i18n";
 import { openRecording } from "./active-recording";
@@ -48,12 +49,15 @@ function waitForRecorder(store: StoreApi<MeasureState>) {
 /** Resolves with the event that ends the `starting` phase. It never rejects. */
 export async function startTake(
   store: StoreApi<MeasureState>,
+  liveView: StoreApi<LiveView>,
   blank: SessionDraft,
 ): Promise<MeasureEvent> {
   try {
     const withSound = await microphoneAllowed();
     // A hold from before Record must not be lost when tracking restarts.
     await holdsVerified();
+    // Frames that have stopped would give an empty take.
+    await until(liveView, ({ stale }) => !stale || null, CAMERA_TIMEOUT_MS);
     const recorder = await waitForRecorder(store);
     const freeBytes = await files.freeBytes();
     if (recorder === "left" || !hasRoomToRecord(freeBytes)) {

@@ -1,7 +1,7 @@
 // The Measure tab: lays out the figures, the camera and the controls.
 import { ScrollView, StyleSheet, View } from "react-native";
 import { CameraGate } from "@/components/camera-gate";
-import { CameraRoom } from "@/components/camera-room";
+import { CameraLayout } from "@/components/camera-layout";
 import { CameraErrorView } from "@/features/measure/components/camera-error-view";
 import {
   MeasuringControls,
@@ -81,11 +81,11 @@ function MeasureView({ controller }: MeasureViewProps) {
 export function MeasureScreen() {
   const controller = useMeasureController();
   return (
-    <CameraRoom underTab>
+    <CameraLayout underTab>
       <CameraGate>
         <MeasureView controller={controller} />
       </CameraGate>
-    </CameraRoom>
+    </CameraLayout>
   );
 }
 
