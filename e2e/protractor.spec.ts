@@ -7,6 +7,7 @@ import {
   choosePhoto,
   chooseShape,
   degreesShown,
+  discard,
   dragHandle,
   editorOpens,
   heldAt,
@@ -63,35 +64,99 @@ async function takePhoto(openApp, scene, info, context = SHARP) {
   return page;
 }
 
-test("checks 1 and 8: the list starts empty; a right angle reads 90.0, and 270.0 flipped", async ({
-  openApp,
-}) => {
+test("checks 1 and 8: measuring by hand", async ({ openApp }) => {
   const page = await openApp();
-  await openTab(page, "Protractor");
-  await expect(page.getByText("No measurements yet")).toBeVisible();
-  await expect(button(page, "Take photo")).toBeVisible();
-  await choosePhoto(page, await jpegOf(aScene()));
-  await editorOpens(page);
-  await expect(reading(page)).toHaveText("90.0°");
 
-  const { x, y } = await middleOf(button(page, "Vertex"));
-  await dragHandle(page, "Arm B", { x: x - 40, y: y - 90 });
-  await dragHandle(page, "Arm A", { x: x + 90, y: y - 40 });
-  await expect(reading(page)).toHaveText("90.0°");
-  await button(page, "Flip").click();
-  await expect(reading(page)).toHaveText("270.0°");
-  await button(page, "Flip").click();
+  await test.step("the list starts empty; a right angle reads 90.0, and 270.0 flipped", async () => {
+    await openTab(page, "Protractor");
+    await expect(page.getByText("No measurements yet")).toBeVisible();
+    await expect(button(page, "Take photo")).toBeVisible();
+    await choosePhoto(page, await jpegOf(aScene()));
+    await editorOpens(page);
+    await expect(reading(page)).toHaveText("90.0°");
 
-  // A right angle would survive a stretched picture; these would not.
-  await dragHandle(page, "Arm A", { x: x + 100, y });
-  await dragHandle(page, "Arm B", { x: x + 80, y: y - 80 });
-  await expect(reading(page)).toHaveText("45.0°");
-  await dragHandle(page, "Arm B", { x: x - 60, y: y + 60 });
-  await expect(reading(page)).toHaveText("225.0°");
+    const { x, y } = await middleOf(button(page, "Vertex"));
+    await dragHandle(page, "Arm B", { x: x - 40, y: y - 90 });
+    await dragHandle(page, "Arm A", { x: x + 90, y: y - 40 });
+    await expect(reading(page)).toHaveText("90.0°");
+    await button(page, "Flip").click();
+    await expect(reading(page)).toHaveText("270.0°");
+    await button(page, "Flip").click();
 
-  await dragHandle(page, "Arm B", { x: x + 2, y });
-  await expect(reading(page)).toHaveText(/Drag the arms longer/);
-  await expect(button(page, "Save")).toBeDisabled();
+    // A right angle would survive a stretched picture; these would not.
+    await dragHandle(page, "Arm A", { x: x + 100, y });
+    await dragHandle(page, "Arm B", { x: x + 80, y: y - 80 });
+    await expect(reading(page)).toHaveText("45.0°");
+    await dragHandle(page, "Arm B", { x: x - 60, y: y + 60 });
+    await expect(reading(page)).toHaveText("225.0°");
+
+    await dragHandle(page, "Arm B", { x: x + 2, y });
+    await expect(reading(page)).toHaveText(/Drag the arms longer/);
+    await expect(button(page, "Save")).toBeDisabled();
+  });
+  await discard(page);
+
+  await test.step("fingers, a wheel and the arrow keys zoom the photo and move the handles", async () => {
+    await choosePhoto(page, await jpegOf(aScene()));
+    await editorOpens(page);
+    const at = (name) => middleOf(button(page, name));
+    const armLength = async () =>
+      (await at("Arm A")).x - (await at("Vertex")).x;
+    const whole = await armLength();
+
+    const { x, y } = await middleOf(page.getByTestId("stage"));
+    const fingers = (gap) => [-gap, gap].map((dx) => ({ x: x + dx, y }));
+    await touch(page, [30, 40, 50, 60, 70, 80, 90].map(fingers));
+    const pinched = await armLength();
+    expect(pinched / whole).toBeGreaterThan(1.3);
+    // The middle of the photo, halfway between the arms' ends, stayed put.
+    const ends = [await at("Arm A"), await at("Arm B")];
+    expect(Math.abs((ends[0].y + ends[1].y) / 2 - y)).toBeLessThan(3);
+
+    const before = await at("Vertex");
+    await touch(
+      page,
+      [0, 20, 40, 60].map((dy) => [{ x, y: y - dy }]),
+    );
+    expect((await at("Vertex")).y).toBeLessThan(before.y - 15);
+    await expect(reading(page)).toHaveText("90.0°");
+
+    await page.mouse.move(x, y);
+    await page.mouse.wheel(0, 3000);
+    await expect.poll(armLength).toBeCloseTo(whole, 0);
+
+    const end = await at("Arm A");
+    const grip = (dy) => [{ x: end.x + 9, y: end.y + 9 - dy }];
+    await touch(page, [0, 30, 60, whole].map(grip));
+    expect(await degreesShown(page)).toBeCloseTo(45, 0);
+
+    const vertex = await at("Vertex");
+    await button(page, "Vertex").press("Shift+ArrowLeft");
+    await button(page, "Vertex").press("ArrowDown");
+    const moved = await at("Vertex");
+    expect(moved.x - vertex.x).toBeCloseTo(-10, 1);
+    expect(moved.y - vertex.y).toBeCloseTo(1, 1);
+
+    // A pinch with one finger on a handle zooms, and leaves the V alone.
+    const angle = await degreesShown(page);
+    const length = await armLength();
+    const onVertex = (gap) => [
+      { x: moved.x - gap, y: moved.y },
+      { x: moved.x + 50 + 2 * gap, y: moved.y },
+    ];
+    await touch(page, [[moved], ...[0, 10, 20, 30, 40, 50, 60].map(onVertex)]);
+    expect(await degreesShown(page)).toBe(angle);
+    expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
+    const zoomed = await page.getByLabel("Arm A").boundingBox();
+    expect(zoomed.x - (await at("Vertex")).x).toBeGreaterThan(1.5 * length);
+
+    await toggle(page, "Top-down fix").click();
+    for (const number of [1, 2, 3, 4]) {
+      await expect(button(page, `Corner ${number}`)).toBeInViewport({
+        ratio: 1,
+      });
+    }
+  });
 });
 
 test("check 9: a tile corner shot at 40° measures 90 with the fix, and not without", async ({
@@ -116,8 +181,7 @@ test("check 9: a tile corner shot at 40° measures 90 with the fix, and not with
   await toggle(page, "Top-down fix").click();
   expect(await degreesShown(page)).toBe(slanted);
 
-  await button(page, "Go back").click();
-  await button(page, "Discard").click();
+  await discard(page);
   await expect(page.getByText("No measurements yet")).toBeVisible();
   expect(await storedPaths(page)).toEqual([]);
 });
@@ -139,131 +203,68 @@ test("past 60° the fix warns in sight on a small phone, and offers four corners
   await expect(page.getByText("Too steep")).toBeVisible();
 });
 
-test("check 9: a gallery photo is straightened by the corners of a 2:1 mat", async ({
-  openApp,
-}) => {
+test("check 9: four corners", async ({ openApp }) => {
   const page = await openApp({ context: SHARP });
-  const scene = aScene({ angleDeg: 120, focal35Mm: 24, turnDeg: -30 });
-  await choosePhoto(page, await jpegOf(scene));
-  await editorOpens(page);
-  await toggle(page, "Top-down fix").click();
 
-  await button(page, "Straighten").click();
-  await expect(page.getByRole("alert")).toHaveText(/Drag all four points/);
+  await test.step("a gallery photo is straightened by the corners of a 2:1 mat", async () => {
+    const scene = aScene({ angleDeg: 120, focal35Mm: 24, turnDeg: -30 });
+    await choosePhoto(page, await jpegOf(scene));
+    await editorOpens(page);
+    await toggle(page, "Top-down fix").click();
 
-  const inside = await middleOf(button(page, "Corner 3"));
-  await dragHandle(page, "Corner 1", { x: inside.x - 35, y: inside.y - 40 });
-  await expect(page.getByText("must form a convex shape")).toBeVisible();
+    await button(page, "Straighten").click();
+    await expect(page.getByRole("alert")).toHaveText(/Drag all four points/);
 
-  const marks = await marksOnScreen(page);
-  for (const number of [1, 2, 3, 4]) {
-    await dragHandle(page, `Corner ${number}`, marks[`corner${number}`]);
-  }
-  await toggle(page, "Top-down fix").click();
-  await toggle(page, "Top-down fix").click();
-  await chooseShape(page, "Rectangle");
-  await button(page, "Straighten").click();
-  await editorOpens(page);
-  await placeVee(page);
-  expect(Math.abs((await degreesShown(page)) - 120)).toBeLessThan(1);
-});
+    const inside = await middleOf(button(page, "Corner 3"));
+    await dragHandle(page, "Corner 1", { x: inside.x - 35, y: inside.y - 40 });
+    await expect(page.getByText("must form a convex shape")).toBeVisible();
 
-test("far feet, a crop and an unnamed lens measure within 3°, and keep their V", async ({
-  openApp,
-}) => {
-  const page = await openApp({ context: SHARP });
-  const far = { tiltDeg: 50, spinDeg: 0, turnDeg: 0, feet: { x: 0, y: 1.4 } };
-  const whole = { left: 0, top: 0, width: 768, height: 1024 };
-  for (const [setting, window, namesLens, asksForSides] of [
-    [{ ...far, aspect: 1 }, whole, true, false],
-    [
-      { tiltDeg: 45 },
-      { left: 150, top: 330, width: 600, height: 520 },
-      true,
-      true,
-    ],
-    [{ tiltDeg: 45, focal35Mm: 14 }, whole, false, true],
-  ]) {
-    const scene = aScene({ ...setting, angleDeg: 130 });
-    const cropped = sharp(await jpegOf(scene)).extract(window);
-    const file = await (namesLens ? cropped.keepExif() : cropped).toBuffer();
-    const [vertex, armA, armB, ...corners] = Object.values(
-      markPoints(scene),
-    ).map(({ x, y }) => ({
-      x: (x * whole.width - window.left) / window.width,
-      y: (y * whole.height - window.top) / window.height,
-    }));
-    const truth = { vertex, armA, armB, corners, aspect: scene.aspect };
-    const { degrees, askedForSides } = await measureByCorners(
-      page,
-      file,
-      truth,
-    );
-    expect(Math.abs(degrees - 130)).toBeLessThan(3);
-    expect(askedForSides).toBe(asksForSides);
-  }
-});
+    const marks = await marksOnScreen(page);
+    for (const number of [1, 2, 3, 4]) {
+      await dragHandle(page, `Corner ${number}`, marks[`corner${number}`]);
+    }
+    await toggle(page, "Top-down fix").click();
+    await toggle(page, "Top-down fix").click();
+    await chooseShape(page, "Rectangle");
+    await button(page, "Straighten").click();
+    await editorOpens(page);
+    await placeVee(page);
+    expect(Math.abs((await degreesShown(page)) - 120)).toBeLessThan(1);
+  });
+  await discard(page);
 
-test("fingers, a wheel and the arrow keys zoom the photo and move the handles", async ({
-  openApp,
-}) => {
-  const page = await openApp();
-  await choosePhoto(page, await jpegOf(aScene()));
-  await editorOpens(page);
-  const at = (name) => middleOf(button(page, name));
-  const armLength = async () => (await at("Arm A")).x - (await at("Vertex")).x;
-  const whole = await armLength();
-
-  const { x, y } = await middleOf(page.getByTestId("stage"));
-  const fingers = (gap) => [-gap, gap].map((dx) => ({ x: x + dx, y }));
-  await touch(page, [30, 40, 50, 60, 70, 80, 90].map(fingers));
-  const pinched = await armLength();
-  expect(pinched / whole).toBeGreaterThan(1.3);
-  // The middle of the photo, halfway between the arms' ends, stayed put.
-  const ends = [await at("Arm A"), await at("Arm B")];
-  expect(Math.abs((ends[0].y + ends[1].y) / 2 - y)).toBeLessThan(3);
-
-  const before = await at("Vertex");
-  await touch(
-    page,
-    [0, 20, 40, 60].map((dy) => [{ x, y: y - dy }]),
-  );
-  expect((await at("Vertex")).y).toBeLessThan(before.y - 15);
-  await expect(reading(page)).toHaveText("90.0°");
-
-  await page.mouse.move(x, y);
-  await page.mouse.wheel(0, 3000);
-  await expect.poll(armLength).toBeCloseTo(whole, 0);
-
-  const end = await at("Arm A");
-  const grip = (dy) => [{ x: end.x + 9, y: end.y + 9 - dy }];
-  await touch(page, [0, 30, 60, whole].map(grip));
-  expect(await degreesShown(page)).toBeCloseTo(45, 0);
-
-  const vertex = await at("Vertex");
-  await button(page, "Vertex").press("Shift+ArrowLeft");
-  await button(page, "Vertex").press("ArrowDown");
-  const moved = await at("Vertex");
-  expect(moved.x - vertex.x).toBeCloseTo(-10, 1);
-  expect(moved.y - vertex.y).toBeCloseTo(1, 1);
-
-  // A pinch with one finger on a handle zooms, and leaves the V alone.
-  const angle = await degreesShown(page);
-  const length = await armLength();
-  const onVertex = (gap) => [
-    { x: moved.x - gap, y: moved.y },
-    { x: moved.x + 50 + 2 * gap, y: moved.y },
-  ];
-  await touch(page, [[moved], ...[0, 10, 20, 30, 40, 50, 60].map(onVertex)]);
-  expect(await degreesShown(page)).toBe(angle);
-  expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
-  const zoomed = await page.getByLabel("Arm A").boundingBox();
-  expect(zoomed.x - (await at("Vertex")).x).toBeGreaterThan(1.5 * length);
-
-  await toggle(page, "Top-down fix").click();
-  for (const number of [1, 2, 3, 4]) {
-    await expect(button(page, `Corner ${number}`)).toBeInViewport({ ratio: 1 });
-  }
+  await test.step("far feet, a crop and an unnamed lens measure within 3°, and keep their V", async () => {
+    const far = { tiltDeg: 50, spinDeg: 0, turnDeg: 0, feet: { x: 0, y: 1.4 } };
+    const whole = { left: 0, top: 0, width: 768, height: 1024 };
+    for (const [setting, window, namesLens, asksForSides] of [
+      [{ ...far, aspect: 1 }, whole, true, false],
+      [
+        { tiltDeg: 45 },
+        { left: 150, top: 330, width: 600, height: 520 },
+        true,
+        true,
+      ],
+      [{ tiltDeg: 45, focal35Mm: 14 }, whole, false, true],
+    ]) {
+      const scene = aScene({ ...setting, angleDeg: 130 });
+      const cropped = sharp(await jpegOf(scene)).extract(window);
+      const file = await (namesLens ? cropped.keepExif() : cropped).toBuffer();
+      const [vertex, armA, armB, ...corners] = Object.values(
+        markPoints(scene),
+      ).map(({ x, y }) => ({
+        x: (x * whole.width - window.left) / window.width,
+        y: (y * whole.height - window.top) / window.height,
+      }));
+      const truth = { vertex, armA, armB, corners, aspect: scene.aspect };
+      const { degrees, askedForSides } = await measureByCorners(
+        page,
+        file,
+        truth,
+      );
+      expect(Math.abs(degrees - 130)).toBeLessThan(3);
+      expect(askedForSides).toBe(asksForSides);
+    }
+  });
 });
 
 test("check 6: offline, a measurement is saved, shared, reopened and deleted", async ({

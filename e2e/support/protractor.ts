@@ -80,14 +80,19 @@ export async function pagePointOf(page, size, { x, y }) {
   };
 }
 
+export async function discard(page) {
+  await button(page, "Go back").click();
+  await button(page, "Discard").click();
+}
+
 export const chooseShape = (page, name) =>
   page.getByRole("radio", { name, exact: true }).click();
 
 /**
  * Measures a gallery photo as the app leads: the V on the feet, the fix on, the
- * corners, the shape, and the side lengths only if it asks. Points are
- * normalized, and `aspect` is the side from corner 1 to 2 over the next. It checks that turning the
- * fix off gives the same V back, and then leaves the editor.
+ * corners, the shape, and the side lengths only if it asks. `aspect` is the side
+ * from corner 1 to 2 over the next. It checks that turning the fix off gives the
+ * same V back, and then leaves the editor.
  */
 export async function measureByCorners(page, file, truth) {
   const { vertex, armA, armB, corners, aspect } = truth;
@@ -131,8 +136,7 @@ export async function measureByCorners(page, file, truth) {
 
   await toggle(page, "Top-down fix").click();
   await expect.poll(veeOnPage).toEqual(placed);
-  await button(page, "Go back").click();
-  await button(page, "Discard").click();
+  await discard(page);
   return { degrees, askedForSides };
 }
 

@@ -1,5 +1,6 @@
 import { readFile, unlink } from "@dr.pogodin/react-native-fs";
 import { toByteArray } from "base64-js";
+import { logError } from "@/core/log/error-log";
 
 // The picker and the camera leave their files outside the app's folders, where
 // no sweep would find them.
@@ -9,6 +10,9 @@ export async function readLooseFile(path: string): Promise<Uint8Array> {
 }
 
 export async function removeLooseFiles(paths: readonly string[]) {
-  // eslint-disable-next-line no-restricted-syntax -- clean-up: the system empties these folders too
-  await Promise.allSettled(paths.map((path) => unlink(path)));
+  for (const path of paths) {
+    await unlink(path).catch((error: unknown) =>
+      logError("photo.removeCopy", error),
+    );
+  }
 }

@@ -236,6 +236,18 @@ test("too steep means the lens axis is over 60° from straight down", () => {
   expect(isTooSteep({ pitchDeg: 50, rollDeg: 50 })).toBe(true);
 });
 
+test("far feet are in view also when the fix is turned on before the V is placed", () => {
+  const scene = aScene({ tiltDeg: 45, turnDeg: 0, feet: { x: 0, y: 1.2 } });
+  const photo = takenInApp(scene);
+  const { view } = applyActions(
+    initialEditorState(photo, initialDraft(photo.size)),
+    ON,
+  );
+  const feet = veeOf(markPoints(scene));
+  expect(Math.max(...feet.map(({ y }) => y))).toBeLessThan(0.3);
+  expect(feet.every((at) => isInView(view, at))).toBe(true);
+});
+
 test("feet far beyond a small tile get a warning", () => {
   const scene = aScene({ tiltDeg: 60, turnDeg: 0, feet: { x: 0, y: 6 } });
   const marks = markPoints(scene);

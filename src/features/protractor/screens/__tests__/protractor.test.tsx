@@ -40,7 +40,7 @@ const LONG_WAIT = { timeout: 8_000 };
 
 let jpeg;
 beforeAll(async () => {
-  const scene = aScene({ focal35Mm: 24, size: { width: 300, height: 400 } });
+  const scene = aScene({ focal35Mm: 24, size: { width: 480, height: 640 } });
   jpeg = await floorPhoto(scene).jpeg().toBuffer();
 });
 
@@ -331,7 +331,7 @@ test("exports carry no location, and deleting removes every file", async () => {
   const shared = disk.files.get(fakeShareSheet.offers[0].file);
   for (const bytes of [fakeGallery.items[0].bytes, shared]) {
     const { width, exif, xmp } = await sharp(bytes).metadata();
-    expect({ width, exif, xmp }).toEqual({ width: 300 });
+    expect({ width, exif, xmp }).toEqual({ width: 480 });
   }
 
   await press("Delete");
