@@ -3,7 +3,9 @@
 const { disk } = require("@/testing/phone/fake-disk");
 
 async function cropImage(uri, { displaySize: { width, height } }) {
-  const source = require("sharp")(disk.files.get(uri.replace("file://", "")));
+  const source = require("sharp")(disk.files.get(uri.replace("file://", "")), {
+    failOn: "none",
+  });
   const { orientation } = await source.metadata();
   const isSideways = orientation === 6 || orientation === 8;
   const bytes = await source

@@ -11,7 +11,7 @@ export type PickerChoice =
       readonly path?: string;
     };
 
-/** What she does when the photo picker opens. */
+/** What the user does when the photo picker opens. */
 export const fakePicker = { choice: "cancel" as PickerChoice };
 
 phone.onReset(() => {

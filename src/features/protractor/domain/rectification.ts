@@ -96,7 +96,7 @@ export function shapeFromLens(photo: PhotoInfo, corners: Quad) {
   };
 }
 
-/** The first side over the second as the user gave it, or null if she did not. */
+/** The first side over the second as the user gave it, or null if not given. */
 export function statedAspect({ square, sideLengths }: TopDownFix) {
   return square ? 1 : sideLengths && sideLengths[0] / sideLengths[1];
 }

@@ -3,34 +3,34 @@ import type { Point, Size } from "@/core/geometry/point";
 
 /** Zoom and pan, as ratios, so that they stay valid when the stage is resized. */
 export interface Zoom {
-  /** 1 shows the whole picture. */
+  /** 1 shows the whole view. */
   readonly factor: number;
-  /** The point of the picture in the middle of the stage, from 0 to 1. */
+  /** The point of the view in the middle of the stage, from 0 to 1. */
   readonly middle: Point;
 }
 
 export interface StageLayout {
-  readonly picture: Size;
+  readonly content: Size;
   readonly stage: Size;
 }
 
 export const FIT_TO_STAGE: Zoom = { factor: 1, middle: { x: 0.5, y: 0.5 } };
 
 const MAX_FACTOR = 12;
-/** Room for a handle at the picture's edge. */
+/** Room for a handle at the view's edge. */
 const MARGIN = 12;
 
 export function placementOf(zoom: Zoom, layout: StageLayout): Placement {
   "worklet";
-  const { picture, stage } = layout;
+  const { content, stage } = layout;
   const room = {
     width: Math.max(1, stage.width - 2 * MARGIN),
     height: Math.max(1, stage.height - 2 * MARGIN),
   };
-  const scale = fitInside(picture, room).scale * zoom.factor;
-  const width = picture.width * scale;
-  const height = picture.height * scale;
-  // The picture stays centred until it overflows, and then leaves no gap.
+  const scale = fitInside(content, room).scale * zoom.factor;
+  const width = content.width * scale;
+  const height = content.height * scale;
+  // The view stays centred until it overflows, and then leaves no gap.
   const start = (middle: number, length: number, visible: number) => {
     const slack = Math.max(0, length - visible) / 2;
     const shift = Math.max(-slack, Math.min((0.5 - middle) * length, slack));

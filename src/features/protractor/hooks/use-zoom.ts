@@ -28,7 +28,7 @@ export function useZoom(
   stage: Size,
   isPanLocked: SharedValue<boolean>,
 ) {
-  const layout = useMemo(() => ({ picture: view.size, stage }), [view, stage]);
+  const layout = useMemo(() => ({ content: view.size, stage }), [view, stage]);
   const live = useSharedValue(FIT_TO_STAGE);
   const [zoom, setZoom] = useState(FIT_TO_STAGE);
   useAnimatedReaction(

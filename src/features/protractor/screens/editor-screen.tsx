@@ -110,7 +110,7 @@ export function EditorScreen({
 const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySide: { flexDirection: "row" },
-  // Fixed shares, so that the picture holds still when the controls change.
+  // Fixed proportions, so that the photo holds still when the controls change.
   stage: { flex: 11 },
   panel: { flex: 9 },
   sidePanel: { width: 320 },

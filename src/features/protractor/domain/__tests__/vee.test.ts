@@ -58,7 +58,7 @@ test("a handle stops at the photo's edge", () => {
 });
 
 describe("zoom", () => {
-  const layout = { picture: view.size, stage: { width: 390, height: 430 } };
+  const layout = { content: view.size, stage: { width: 390, height: 430 } };
   const under = (zoom, { x, y }) => {
     const placed = placementOf(zoom, layout);
     return [(x - placed.x) / placed.scale, (y - placed.y) / placed.scale];
