@@ -17,7 +17,7 @@ const RUN = { shortestSec: 0.3, gapSec: 1 };
 /** The model can be unsure of her this long in a turn or a deep lunge. */
 const LONGEST_DROPOUT_SEC = 2.5;
 
-const isCounted = (frame: TrackFrame): frame is CountedFrame =>
+export const isCounted = (frame: TrackFrame): frame is CountedFrame =>
   frame.legs !== null && frame.angleDeg !== null;
 
 /** Splits items, which are in time order, wherever two are over `gapSec` apart. */
@@ -43,7 +43,7 @@ export const spanOf = (run: readonly { readonly atSec: number }[]): Span => ({
 export const isWithin = (span: Span, seconds: number, slackSec = 0) =>
   seconds >= span.start - slackSec && seconds <= span.end + slackSec;
 
-export function findAppearances(track: OverlayTrack): Appearance[] {
+function appearancesIn(track: OverlayTrack): Appearance[] {
   const seen = splitAtGaps(track.frames.filter(isCounted), RUN.gapSec).filter(
     (run) => spanOf(run).end - spanOf(run).start >= RUN.shortestSec,
   );
@@ -51,4 +51,13 @@ export function findAppearances(track: OverlayTrack): Appearance[] {
     ...spanOf(frames),
     frames,
   }));
+}
+
+const found = new WeakMap<OverlayTrack, readonly Appearance[]>();
+
+/** Computed once a track, as both spans and the overlay start from it. */
+export function findAppearances(track: OverlayTrack): readonly Appearance[] {
+  const appearances = found.get(track) ?? appearancesIn(track);
+  found.set(track, appearances);
+  return appearances;
 }

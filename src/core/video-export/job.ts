@@ -28,7 +28,7 @@ export interface ExportDisk<Data> {
 export type ExportStage =
   "preparing" | "loading" | "opening" | "encoding" | "finishing" | "checking";
 
-export interface ExportStatus {
+export interface ExporterStatus {
   readonly stage: ExportStage;
   /** The encoder setting in use, once there is one. */
   readonly encoder: string | null;
@@ -37,7 +37,7 @@ export interface ExportStatus {
 }
 
 export interface ExportListener {
-  onStatus(status: ExportStatus): void;
+  onStatus(status: ExporterStatus): void;
   /** The exporter goes on with its next encoder setting, if it has one. */
   onEncoderError(cause: string): void;
 }

@@ -80,7 +80,7 @@ describe("With angle", () => {
   });
 
   test("version 1's bests from the walk do not hold it open", () => {
-    const stride = { ...dancerView(PRACTICE, 3), angleDeg: 42 };
+    const stride = { ...dancerView(PRACTICE, 0.5), angleDeg: 42 };
     const track = trackOf(PRACTICE, {}, version1Best(500, stride));
     expectBetween(dancingSpan(track, 21, 14).start, 1.5, 4);
   });
@@ -145,6 +145,33 @@ describe("With angle", () => {
     expect(dancingSpan(track, 6 + seconds, 3).end).toBeGreaterThan(earliestEnd);
   });
 
+  test.each([
+    ["runs at 2 frames a second", 2, (sec) => sec >= 2 && sec < 4],
+    [
+      "only glimpses her at the ends",
+      15,
+      (sec) => (sec >= 2 && sec < 4) || sec === 0 || sec > 5.8,
+    ],
+  ])(
+    "keeps it all when she never leaves and the model %s",
+    (_, samplesPerSec, seesAt) => {
+      const spoil = (view, atSec) =>
+        seesAt(atSec) ? view : { ...view, legs: null, angleDeg: null };
+      const track = trackOf(dance(rise(110, 0), hold(6)), {
+        samplesPerSec,
+        spoil,
+      });
+      const { start, end } = dancingSpan(track, 6, null);
+      expect(start).toBe(0);
+      expect(end).toBeGreaterThan(5.7);
+    },
+  );
+
+  test("keeps the video beyond the end of a track that was cut short", () => {
+    const track = trackOf(PRACTICE, { seconds: 11 });
+    expect(dancingSpan(track, 21, 7).end).toBe(21);
+  });
+
   test("is the whole video when she was never seen", () => {
     const track = trackOf(dance(away(9)));
     expect(dancingSpan(track, 9, null)).toEqual({ start: 0, end: 9 });
@@ -204,7 +231,7 @@ describe("Best moment", () => {
   });
 });
 
-test("in any take, both spans hold the best and lie in the video", () => {
+test("in any take, With angle holds Best moment, and that holds the best", () => {
   const seconds = fc.integer({ min: 1, max: 16 }).map((n) => n / 2);
   const step = fc.record({
     kind: fc.constantFrom(
@@ -223,7 +250,10 @@ test("in any take, both spans hold the best and lie in the video", () => {
         const track = trackOf(dance(...steps), options);
         const best = (durationSec * percent) / 100;
         const moment = bestMomentSpan(track, durationSec, best);
-        for (const span of [moment, dancingSpan(track, durationSec, best)]) {
+        const dancing = dancingSpan(track, durationSec, best);
+        expectBetween(dancing.start, 0, moment.start);
+        expectBetween(dancing.end, moment.end, durationSec);
+        for (const span of [moment, dancing]) {
           expectBetween(span.start, 0, best);
           expectBetween(span.end, best, durationSec);
         }

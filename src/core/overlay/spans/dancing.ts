@@ -1,7 +1,7 @@
 // Chooses the stretch of a take that "With angle" shows, by telling dancing from
 // the walks: her hips stay put and her apparent size is steady, or a leg is up.
 import { distance } from "@/core/geometry/point";
-import { hipCenter, legLength } from "@/core/overlay/body-extent";
+import { hipCenter } from "@/core/overlay/body-extent";
 import {
   findAppearances,
   isWithin,
@@ -11,7 +11,10 @@ import {
 } from "@/core/overlay/presence";
 import type { OverlayTrack, Span } from "@/core/overlay/track";
 import type { LegView } from "@/core/pose/live-sample";
+import { bestMomentSpan } from "./best-moment";
+import { withDoubtfulEnds } from "./doubtful-ends";
 import { movementAt } from "./movement";
+import { placeIn } from "./place";
 import type { TakeTimes } from "./take-times";
 
 /** A brisk stride seen from the side reaches 55°. */
@@ -27,25 +30,7 @@ const SETTLED = { windowSec: 1.2, travel: 0.1, growth: 0.04 };
 const NEAR_PHONE_SCALE = 1.4;
 /** Hips below this fraction of the picture's height are at the lens, or on the floor. */
 const LOW_HIPS = 0.72;
-/** Her hips are this near a side of the picture, in leg lengths, as she leaves it. */
-const EXIT_MARGIN = 0.5;
-/** Whatever she does in view for longer than this is not the walk, and is kept. */
-const LONGEST_WALK_SEC = 6;
 const SHORTEST_SPAN_SEC = 1;
-
-function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1];
-}
-
-/** Her median hip position and leg length. */
-function placeIn(frames: readonly CountedFrame[]) {
-  const hips = frames.map(({ legs }) => hipCenter(legs));
-  return {
-    x: median(hips.map(({ x }) => x)),
-    y: median(hips.map(({ y }) => y)),
-    size: median(frames.map(({ legs }) => legLength(legs))),
-  };
-}
 
 /** The first window of the frames, in their order, in which she stays on the spot. */
 function firstSettled(frames: readonly CountedFrame[], maxSize: number) {
@@ -70,7 +55,7 @@ function firstSettled(frames: readonly CountedFrame[], maxSize: number) {
 
 /**
  * At the lens her legs leave the picture, and the model squeezes a small, wide
- * pair into its foot. Drops such frames, unless she also holds poses down there.
+ * pair in at the bottom. Drops such frames, unless she holds poses there too.
  */
 function withoutCloseUps(
   appearances: readonly Appearance[],
@@ -85,28 +70,19 @@ function withoutCloseUps(
   }));
 }
 
-function leavesSideways({ frames }: Appearance, maxSize: number): boolean {
-  const { x, size } = placeIn(frames.slice(-3));
-  const toSide = Math.min(x, frames[0].size.width - x);
-  return size < maxSize && toSide < EXIT_MARGIN * size;
-}
-
 /**
  * From when she is settled until she leaves the picture or walks up to the
- * phone. It has every hold and every wide movement, and is the whole video when
- * the track shows neither those nor her standing still.
+ * phone. It has every hold, every wide movement and the best moment. It is the
+ * whole video when the track shows none of those, nor her standing still.
  */
-export function dancingSpan(
-  track: OverlayTrack,
-  { durationSec, bestAtSec }: TakeTimes,
-): Span {
-  const whole = { start: 0, end: durationSec };
+export function dancingSpan(track: OverlayTrack, take: TakeTimes): Span {
+  const whole = { start: 0, end: take.durationSec };
   const appearances = findAppearances(track);
   const heldSec = track.holds
     // Version 1 has no lifts, and took standing and walking for holds too.
     .filter(({ lift }) => lift !== null)
     .map(({ atSec }) => atSec)
-    .concat(bestAtSec ?? []);
+    .concat(take.bestAtSec ?? []);
   const trusted = withoutCloseUps(
     appearances,
     heldSec.map((atSec) => track.at(atSec)),
@@ -139,16 +115,9 @@ export function dancingSpan(
   ];
   if (keptSec.length === 0) return whole;
 
-  let [start, end] = [Math.min(...keptSec), Math.max(...keptSec)];
-  for (const stay of appearances) {
-    if (stay.start <= end && leavesSideways(stay, maxSize)) {
-      end = Math.max(end, stay.end);
-    }
-    if (stay.end - stay.start > LONGEST_WALK_SEC) {
-      start = Math.min(start, stay.start + LONGEST_WALK_SEC);
-      end = Math.max(end, stay.end - LONGEST_WALK_SEC);
-    }
-  }
-  const span = { start: Math.max(0, start), end: Math.min(end, durationSec) };
+  const moment = bestMomentSpan(track, take);
+  if (moment) keptSec.push(moment.start, moment.end);
+  const certain = { start: Math.min(...keptSec), end: Math.max(...keptSec) };
+  const span = withDoubtfulEnds(certain, track, maxSize, take.durationSec);
   return span.end - span.start >= SHORTEST_SPAN_SEC ? span : whole;
 }

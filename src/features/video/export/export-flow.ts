@@ -8,7 +8,7 @@ import type { Session } from "@/core/records/sessions";
 import type {
   ExportFailure,
   ExportFault,
-  ExportStatus,
+  ExporterStatus,
   ExportStop,
 } from "@/core/video-export/job";
 import type { DrawnVersion } from "./export-plan";
@@ -32,7 +32,7 @@ export type ExportStep =
     }
   | (ExportFailure & {
       /** How far it had come. */
-      readonly status: ExportStatus;
+      readonly status: ExporterStatus;
       readonly choices: readonly Choice[];
       readonly choose: (choice: Choice) => void;
     });
@@ -76,13 +76,13 @@ export function startExportFlow(
   let dismissFailure: (() => void) | undefined;
 
   async function attempt() {
-    let status: ExportStatus = {
+    let status: ExporterStatus = {
       stage: "preparing",
       encoder: null,
       progress: 0,
     };
     running = undefined;
-    function onStatus(next: ExportStatus): void {
+    function onStatus(next: ExporterStatus): void {
       status = next;
       if (!running) return;
       const { preview } = running;
@@ -104,7 +104,7 @@ export function startExportFlow(
     return { result, status };
   }
 
-  async function askAfter(failed: ExportFailure, status: ExportStatus) {
+  async function askAfter(failed: ExportFailure, status: ExporterStatus) {
     const choices = await choicesAfter(failed.fault, session);
     if (cancelled) return null;
     return new Promise<Choice | null>((choose) => {

@@ -19,7 +19,7 @@ import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import { cachedExport } from "./export-cache";
 import { overlayStyleOf, type DrawnVersion } from "./export-plan";
 
-export type ExportResult =
+export type AttemptOutcome =
   { readonly kind: "ready"; readonly path: string } | ExportStop;
 
 type RunExporter = (
@@ -102,7 +102,7 @@ export async function makeExport(
   session: Session,
   version: DrawnVersion,
   run: RunExporter,
-): Promise<ExportResult> {
+): Promise<AttemptOutcome> {
   try {
     const path = await cachedExport(session, version, async (output) => {
       const { job, inputs } = await prepareJob(session, version);
