@@ -12,11 +12,11 @@ function contents(path) {
   return disk.files.get(path);
 }
 
-function store(path, bytes) {
+function store(path, bytes, put = disk.put) {
   if (!disk.folders.has(path.slice(0, path.lastIndexOf("/")))) {
     throw missing(path);
   }
-  disk.put(path, bytes);
+  put(path, bytes);
 }
 
 function refuseExistingOnIos(path) {
@@ -60,7 +60,11 @@ const calls = {
 
   copyFile(from, to) {
     refuseExistingOnIos(bare(to));
-    store(bare(to), contents(from));
+    store(
+      bare(to),
+      contents(from),
+      Platform.OS === "ios" ? disk.clone : disk.put,
+    );
   },
 
   copyFileRes(name, to) {

@@ -13,7 +13,8 @@ export const disk = {
 
   freeBytes(): number {
     let used = 0;
-    for (const bytes of disk.files.values()) used += bytes.length;
+    // Clones share their bytes.
+    for (const bytes of new Set(disk.files.values())) used += bytes.length;
     return disk.capacity - used;
   },
 
@@ -23,6 +24,12 @@ export const disk = {
     disk.files.set(path, bytes.subarray(0, Math.max(0, room)));
     disk.modifiedMs.set(path, Date.now());
     if (bytes.length > room) throw new Error("ENOSPC: no space left on device");
+  },
+
+  /** As APFS copies a file: it takes no space. */
+  clone(path: string, bytes: Buffer): void {
+    disk.files.set(path, bytes);
+    disk.modifiedMs.set(path, Date.now());
   },
 
   makeFolder(path: string): void {

@@ -31,6 +31,8 @@ export interface FileStore {
   append(path: string, bytes: Uint8Array): Promise<void>;
   /** Keeps the rest of the file. The first write to a file must be at 0. */
   writeAt(path: string, position: number, bytes: Uint8Array): Promise<void>;
+  /** False on iOS, where a copy is an APFS clone. */
+  readonly copyTakesSpace: boolean;
   copy(from: string, to: string): Promise<void>;
   move(from: string, to: string): Promise<void>;
   /** A file, or a folder with all that it holds. A missing one is ignored. */

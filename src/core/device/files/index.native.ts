@@ -1,6 +1,7 @@
 // The phone's files, through react-native-fs, which passes bytes as base64.
 import * as fs from "@dr.pogodin/react-native-fs";
 import { fromByteArray, toByteArray } from "base64-js";
+import { Platform } from "react-native";
 import type { FileInfo, FileStore } from "./contract";
 import { CACHE_FOLDERS, LASTING_FOLDERS } from "./folders";
 import {
@@ -53,6 +54,10 @@ export const files: FileStore = {
   async writeAt(path, position, bytes) {
     const file = await writablePath(path);
     await fs.write(file, fromByteArray(bytes), position, "base64");
+  },
+
+  get copyTakesSpace() {
+    return Platform.OS !== "ios";
   },
 
   async copy(from, to) {

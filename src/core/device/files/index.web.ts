@@ -55,6 +55,7 @@ export const files: FileStore = {
   write: (path, bytes) => writer.write(path, bytes),
   append: (path, bytes) => writer.append(path, bytes),
   writeAt: (path, position, bytes) => writer.writeAt(path, position, bytes),
+  copyTakesSpace: true,
   copy: (from, to) => writer.copy(from, to),
   move: (from, to) => writer.move(from, to),
   remove: (path) => writer.remove(path),
