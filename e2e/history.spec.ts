@@ -142,6 +142,8 @@ test("after Done the session is in view on a short screen, and a long list scrol
   await expect(rows(page).first()).toContainText("99.0°");
   await expect(rows(page).first()).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole("radio", { name: "Side" })).toBeChecked();
+  // No further than needed: the row lies at the foot of the list, under the chart.
+  await expect(chart(page)).toBeInViewport();
 
   await rows(page).first().hover();
   await expect(async () => {

@@ -2,22 +2,15 @@
 import { useNavigation, type RouteProp } from "@react-navigation/native";
 import ChartIcon from "lucide-react-native/icons/chart-line";
 import ListFilter from "lucide-react-native/icons/list-filter";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo,
-} from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import { Message } from "@/components/message";
-import { Page, pageContent } from "@/components/page";
-import type { Session } from "@/core/records/sessions";
+import { Page } from "@/components/page";
 import type { TabRoutes } from "@/core/routes";
 import { FilterChips } from "@/features/history/components/filter-chips";
 import { ProgressCard } from "@/features/history/components/progress-card";
-import { SessionRow } from "@/features/history/components/session-row";
+import { SessionList } from "@/features/history/components/session-list";
 import { NO_FILTER } from "@/features/history/domain/history-filter";
 import { useHistory } from "@/features/history/hooks/use-history";
 import { space } from "@/theme/tokens";
@@ -31,29 +24,6 @@ export function HistoryScreen({ route }: HistoryScreenProps) {
   const navigation = useNavigation();
   const { isEmpty, shown, newId, today, filter, setFilter } = useHistory(
     route.params?.sessionId,
-  );
-  const list = useRef<FlatList<Session>>(null);
-  const scrolledTo = useRef<string>(undefined);
-
-  /** On a short screen the chart pushes even the first row out of view. */
-  function scrollToNew(session: Session): void {
-    if (session.id !== newId || scrolledTo.current === newId) return;
-    scrolledTo.current = newId;
-    // The list notes the row's place in this same frame.
-    requestAnimationFrame(() =>
-      list.current?.scrollToItem({
-        item: session,
-        viewPosition: 1,
-        viewOffset: -space.md,
-        animated: false,
-      }),
-    );
-  }
-
-  const renderRow = ({ item }: ListRenderItemInfo<Session>) => (
-    <View style={styles.row} onLayout={() => scrollToNew(item)}>
-      <SessionRow session={item} />
-    </View>
   );
 
   if (isEmpty) {
@@ -71,17 +41,12 @@ export function HistoryScreen({ route }: HistoryScreenProps) {
 
   return (
     <Page title={t("common:tabs.History")} scrolls={false}>
-      <FlatList
+      <SessionList
         // A new session starts the list afresh, at its top.
         key={newId}
-        ref={list}
-        onScrollToIndexFailed={() => (scrolledTo.current = undefined)}
-        data={shown}
-        renderItem={renderRow}
-        initialNumToRender={6}
-        windowSize={7}
-        contentContainerStyle={[pageContent, styles.list]}
-        ListHeaderComponent={
+        newId={newId}
+        sessions={shown}
+        header={
           <View style={styles.header}>
             <FilterChips filter={filter} onChange={setFilter} />
             {shown.length > 0 && (
@@ -93,7 +58,7 @@ export function HistoryScreen({ route }: HistoryScreenProps) {
             )}
           </View>
         }
-        ListEmptyComponent={
+        whenEmpty={
           <Message icon={ListFilter} title={t("noMatch.title")}>
             <Button
               label={t("noMatch.action")}
@@ -108,8 +73,5 @@ export function HistoryScreen({ route }: HistoryScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  // FlatList sizes its off-screen spacers from its rows alone, ignoring `gap`.
-  list: { gap: 0 },
-  header: { gap: space.md },
-  row: { paddingTop: space.md },
+  header: { gap: space.md, paddingBottom: space.md / 2 },
 });
