@@ -56,10 +56,12 @@ export interface PoseEstimator<Frame extends FrameInfo> {
   estimate(frame: Frame): PoseFrame | null;
 }
 
-const MAX_GAP_MS = 700;
-
-/** False after a pause, a rotation or a change of camera. */
-export function continues(last: FrameInfo | null, next: FrameInfo): boolean {
+/** False after a longer pause than `maxGapMs`, a rotation or a change of camera. */
+export function continues(
+  last: FrameInfo | null,
+  next: FrameInfo,
+  maxGapMs: number,
+): boolean {
   "worklet";
   return (
     last !== null &&
@@ -67,7 +69,7 @@ export function continues(last: FrameInfo | null, next: FrameInfo): boolean {
     last.width === next.width &&
     last.height === next.height &&
     next.timestampMs >= last.timestampMs &&
-    next.timestampMs - last.timestampMs <= MAX_GAP_MS
+    next.timestampMs - last.timestampMs <= maxGapMs
   );
 }
 

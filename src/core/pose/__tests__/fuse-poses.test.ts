@@ -20,7 +20,11 @@ function legs(angleDeg, score = 0.8, hipsX = 500) {
 const angleOf = (found) => readLegs(keypointsOf(found)).angleDeg;
 const fuse = (...estimates) =>
   fusePoses(
-    estimates.map(([found, weight]) => ({ legs: found, weight })),
+    estimates.map(([found, weight]) => ({
+      legs: found,
+      weight,
+      hipWeight: weight,
+    })),
     SIZE,
   );
 

@@ -33,7 +33,8 @@ function camera(verifyMs?) {
   let nowMs = 0;
   const show = (picture, frames) =>
     Array.from({ length: frames }, () => analyse(picture, (nowMs += STEP_MS)));
-  return { show, runs, bestDeg: () => finish()?.angleDeg ?? null };
+  const stall = (ms) => (nowMs += ms);
+  return { show, stall, runs, bestDeg: () => finish()?.angleDeg ?? null };
 }
 
 const angles = (samples) => samples.map(({ angleDeg }) => angleDeg);
@@ -85,6 +86,14 @@ test("a verification lapses in the very frame in which she leaves its pose", () 
   show(dancerPicture(SIZE, side(130)), 8);
   expect(angles(show(dancerPicture(SIZE, side(80)), 1))).toEqual([near(80)]);
   expect(angles(show(dancerPicture(SIZE, null), 1))).toEqual([null]);
+});
+
+test("a stall of a second does not lose her", () => {
+  const { show, stall } = camera();
+  const picture = dancerPicture(SIZE, side(90));
+  show(picture, 3);
+  stall(1000);
+  expect(angles(show(picture, 1))).toEqual([near(90)]);
 });
 
 test("a distant dancer is read even when verifications take longer than the search waits", () => {

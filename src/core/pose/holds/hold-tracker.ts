@@ -56,6 +56,8 @@ export interface HoldTracker<Snapshot> {
 }
 
 const STANDING_DEG = 20;
+/** In a longer gap between frames, the leg could have gone down and up. */
+const MAX_GAP_MS = 700;
 /** Each keeps a whole frame in memory. */
 const MAX_UNVERIFIED = 6;
 
@@ -178,7 +180,7 @@ function trackLift<Snapshot>(
   const leg = isRaised ? "raised" : angleDeg === null ? "unseen" : "lowered";
   let ended: Hold[] = [];
   if (lift) {
-    const endMs = continues(tracker.lastFrame, frame)
+    const endMs = continues(tracker.lastFrame, frame, MAX_GAP_MS)
       ? advanceLift(lift, nowMs, leg)
       : lift.raisedAtMs;
     if (endMs !== null) {
@@ -214,7 +216,10 @@ export function trackHolds<Snapshot>(
   const subject = isRaised
     ? `${pose.person} ${legs[0].end} ${legs[1].end}`
     : "";
-  if (subject !== tracker.subject || !continues(tracker.lastFrame, frame))
+  if (
+    subject !== tracker.subject ||
+    !continues(tracker.lastFrame, frame, MAX_GAP_MS)
+  )
     tracker.recent = [];
   tracker.subject = subject;
   tracker.lastFrame = infoOf(frame);

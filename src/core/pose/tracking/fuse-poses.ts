@@ -19,10 +19,14 @@ import { MIN_SCORE } from "@/core/pose/leg-angle";
 export interface WeightedPose {
   readonly legs: Legs;
   readonly weight: number;
+  /** In place of `weight`, for where the hips are. */
+  readonly hipWeight: number;
 }
 
-/** BlazePose heavy is the better model, and counts double. */
-export const VERIFICATION_WEIGHT = 2;
+// BlazePose heavy is the better model, but its hips make the angle about 3° high.
+export const BLAZEPOSE_WEIGHTS = { weight: 2, hipWeight: 2 };
+export const MOVENET_WEIGHTS = { weight: 1, hipWeight: 3 };
+
 export const AGREE_DEG = 12;
 const DISAGREEMENT_PENALTY = 0.5;
 const CONTINUITY_BONUS = 0.2;
@@ -99,17 +103,20 @@ export function fusePoses(poses: readonly WeightedPose[], size: Size): Legs {
   );
   const legs = buildLegs((side, joint) => {
     let support = 0;
+    let sum = 0;
     let x = 0;
     let y = 0;
     for (let i = 0; i < strongest.length; i++) {
+      const { weight, hipWeight } = strongest[i];
       const point = paired[i][side][joint];
-      const weight = strongest[i].weight * point.score + 1e-6;
-      support += weight;
-      x += weight * point.x;
-      y += weight * point.y;
+      const pull = (joint === "hip" ? hipWeight : weight) * point.score + 1e-6;
+      support += weight * point.score;
+      sum += pull;
+      x += pull * point.x;
+      y += pull * point.y;
     }
-    x /= support;
-    y /= support;
+    x /= sum;
+    y /= sum;
     const score = calibrated(
       Math.min(1, (support - penalty) / totalWeight),
       TRUSTED[joint],

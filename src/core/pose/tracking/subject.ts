@@ -4,7 +4,6 @@ import {
   type Body,
   buildLegs,
   keypoint,
-  legGapDeg,
   type Legs,
   meanJointScore,
   MIN_CLEAR_SCORE,
@@ -16,7 +15,11 @@ import type { Crop } from "@/core/pose/crop";
 import { MIN_SCORE, readLegs } from "@/core/pose/leg-angle";
 import type { Mode } from "@/core/pose/live-sample";
 import type { FrameInfo, PoseStatus } from "@/core/pose/pose-frame";
-import { needsVerification } from "@/core/pose/verification/schedule";
+import {
+  createSchedule,
+  needsVerification,
+  type Schedule,
+} from "@/core/pose/verification/schedule";
 import {
   agreedDirection,
   isPerson,
@@ -40,7 +43,8 @@ import { cropAround, isClearlyPerson, isCutOffAtHips } from "./framing";
 import {
   fusePoses,
   scoreByContinuity,
-  VERIFICATION_WEIGHT,
+  BLAZEPOSE_WEIGHTS,
+  MOVENET_WEIGHTS,
 } from "./fuse-poses";
 import { createJumpFilter, isJump, type JumpFilter } from "./jump-filter";
 import { smoothed } from "./smoothing";
@@ -52,6 +56,7 @@ import {
 export interface Subject {
   readonly id: number;
   readonly verifications: VerificationBuffer;
+  readonly schedule: Schedule;
   readonly switching: SubjectSwitchState;
   readonly whereabouts: Whereabouts;
   readonly jumps: JumpFilter;
@@ -80,10 +85,6 @@ const UNSEEN_LIMIT_MS = 300;
 const UNSURE_LIMIT_MS = 2000;
 const DOUBTFUL_INTERVAL_MS = 190;
 
-/** A leg is moving when it turns faster than this, beyond jitter. */
-const MOVING_DEG_PER_MS = 0.025;
-const JITTER_DEG = 1;
-
 export function createSubject(
   id: number,
   body: Body,
@@ -94,6 +95,7 @@ export function createSubject(
   return {
     id,
     verifications: createVerificationBuffer(),
+    schedule: createSchedule(),
     switching: createSwitchState(timestampMs),
     whereabouts: createWhereabouts(body, timestampMs),
     jumps: createJumpFilter(),
@@ -151,16 +153,16 @@ export function wasDecoy({ hasReading, verifications }: Subject): boolean {
 
 function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
   "worklet";
-  const poses = bodiesToFuse(subject.verifications).map(({ legs }) => ({
+  const poses = bodiesToFuse(subject.verifications, seen).map(({ legs }) => ({
     legs,
-    weight: VERIFICATION_WEIGHT,
+    ...BLAZEPOSE_WEIGHTS,
   }));
   if (seen) {
     const legs =
       poses.length === 0 && subject.legs
         ? scoreByContinuity(subject.legs, seen.legs)
         : seen.legs;
-    poses.push({ legs, weight: 1 });
+    poses.push({ legs, ...MOVENET_WEIGHTS });
   }
   const legs = fusePoses(poses, frame);
   return isCutOffAtHips({ legs, neck: subject.body.neck }, frame)
@@ -235,9 +237,6 @@ export function updateSubject(
       : isSuspect
         ? "suspect"
         : "unverified";
-  const isMoving =
-    last !== null &&
-    legGapDeg(last, legs) > JITTER_DEG + MOVING_DEG_PER_MS * elapsedMs;
 
   subject.legs = legs;
   subject.isVerified = isVerified;
@@ -247,11 +246,12 @@ export function updateSubject(
     subject.hasReading = true;
   }
   subject.needsVerification = needsVerification(
+    subject.schedule,
     verifications,
     {
       status,
       angleDeg: isReadable ? angleDeg : null,
-      isMoving,
+      legs,
       seen,
       agreeing: agreeing.length,
     },

@@ -7,7 +7,7 @@ import { mirrorKeypoints } from "@/core/pose/pose-frame";
 import {
   AGREE_DEG,
   fusePoses,
-  VERIFICATION_WEIGHT,
+  BLAZEPOSE_WEIGHTS,
 } from "@/core/pose/tracking/fuse-poses";
 import {
   agreedDirection,
@@ -27,6 +27,8 @@ export interface HoldCheck {
 
 /** The crop, then its mirror image. */
 const MAX_ATTEMPTS = 2;
+/** MoveNet reads a raised leg a few degrees low, but places the hips well. */
+const LIVE_HIPS_ONLY = { weight: 0, hipWeight: 2 };
 
 export function nextRequest({ request, results }: HoldCheck): VerifyRequest {
   "worklet";
@@ -44,22 +46,17 @@ function trustedResults({ legs, results }: HoldCheck): Verification[] {
     : agreeWith(legs);
 }
 
-/** The hold's value comes from BlazePose alone, as MoveNet reads a few degrees low. */
+/** An accepted hold takes its legs, and so its angle, from BlazePose. */
 export function judgeHold(check: HoldCheck): HeldPose | "retry" | "refused" {
   "worklet";
   const trusted = trustedResults(check);
   if (trusted.length === 0)
     return check.results.length < MAX_ATTEMPTS ? "retry" : "refused";
   const { size, timestampMs } = check.request;
-  const keypoints = keypointsOf(
-    fusePoses(
-      trusted.map(({ body }) => ({
-        legs: body.legs,
-        weight: VERIFICATION_WEIGHT,
-      })),
-      size,
-    ),
-  );
+  const poses = trusted
+    .map(({ body }) => ({ legs: body.legs, ...BLAZEPOSE_WEIGHTS }))
+    .concat({ legs: check.legs, ...LIVE_HIPS_ONLY });
+  const keypoints = keypointsOf(fusePoses(poses, size));
   if (!isExtensionOrSplit(readLegs(keypoints).legs, trusted[0].body.neck, size))
     return "refused";
   const { legs, angleDeg, confidence } = readLegs(

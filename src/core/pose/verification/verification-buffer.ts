@@ -1,5 +1,11 @@
 // The latest verifications of the current subject, kept while they still show her pose.
-import { type Body, type Legs, poseGapDeg, spreadDeg } from "@/core/pose/body";
+import {
+  type Body,
+  type Legs,
+  minJointScore,
+  poseGapDeg,
+  spreadDeg,
+} from "@/core/pose/body";
 import type { Crop } from "@/core/pose/crop";
 import { uprightCrop } from "@/core/pose/models/blazepose";
 import { type CameraFrame, SAME_POSE_DEG } from "@/core/pose/pose-frame";
@@ -31,6 +37,7 @@ export interface VerificationBuffer {
 export const MAX_RESULTS = 3;
 const MAX_AGE_MS = 4000;
 const TOGETHER_DEG = 20;
+const VERY_SURE_SCORE = 0.7;
 
 export function createVerificationBuffer(): VerificationBuffer {
   "worklet";
@@ -92,11 +99,22 @@ function trackedBodies(buffer: VerificationBuffer): Body[] {
     .map(({ body }) => body);
 }
 
-/** If one result is sure, another that found nobody had a bad crop and is left out. */
-export function bodiesToFuse(buffer: VerificationBuffer): Body[] {
+/**
+ * An unsure result counts against the pose, unless its crop was evidently bad:
+ * another result is sure, or it stands alone and MoveNet is very sure.
+ */
+export function bodiesToFuse(
+  buffer: VerificationBuffer,
+  seen: Body | null,
+): Body[] {
   "worklet";
   const bodies = trackedBodies(buffer);
-  return bodies.some(isSure) ? bodies.filter(isPerson) : bodies;
+  const isOverruled =
+    bodies.some(isSure) ||
+    (bodies.length === 1 &&
+      seen !== null &&
+      minJointScore(seen.legs) >= VERY_SURE_SCORE);
+  return isOverruled ? bodies.filter(isSure) : bodies;
 }
 
 /** Enough tries to give up on a body that has given no reading. */
