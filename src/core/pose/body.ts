@@ -83,6 +83,20 @@ export function spreadDeg(legs: Legs): number {
   return Math.abs(turnDeg(hipsOf(legs), legEnd(legs[0]), legEnd(legs[1])));
 }
 
+const MIN_RAY_RATIO = 0.38;
+const MAX_RETIRE_DEG = 70;
+
+/** An ankle found beside the hips, and not below them as in retiré, can give any angle. */
+export function hasShortRay(legs: Legs): boolean {
+  "worklet";
+  const [a, b] = legs.map(({ ankle }) => distance(hipsOf(legs), ankle));
+  return (
+    legs.every((leg) => legEnd(leg) === leg.ankle) &&
+    Math.min(a, b) < MIN_RAY_RATIO * Math.max(a, b) &&
+    spreadDeg(legs) > MAX_RETIRE_DEG
+  );
+}
+
 /** Below this mean score, a body may be a shadow or a chair. */
 export const MIN_CLEAR_SCORE = 0.45;
 

@@ -56,12 +56,11 @@ export interface PoseEstimator<Frame extends FrameInfo> {
   estimate(frame: Frame): PoseFrame | null;
 }
 
-/** False after a longer pause than `maxGapMs`, a rotation or a change of camera. */
-export function continues(
-  last: FrameInfo | null,
-  next: FrameInfo,
-  maxGapMs: number,
-): boolean {
+/** A busy phone can stall for this long between frames. */
+const MAX_GAP_MS = 2000;
+
+/** False after a pause, a rotation or a change of camera. */
+export function continues(last: FrameInfo | null, next: FrameInfo): boolean {
   "worklet";
   return (
     last !== null &&
@@ -69,7 +68,7 @@ export function continues(
     last.width === next.width &&
     last.height === next.height &&
     next.timestampMs >= last.timestampMs &&
-    next.timestampMs - last.timestampMs <= maxGapMs
+    next.timestampMs - last.timestampMs <= MAX_GAP_MS
   );
 }
 

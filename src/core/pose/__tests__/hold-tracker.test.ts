@@ -66,6 +66,10 @@ test("a 200 ms glitch is no hold at 60 frames a second, though every frame is re
   expect(samples.every(({ angleDeg }) => angleDeg !== null)).toBe(true);
 });
 
+test("a hold counts on a phone that manages one frame a second", () => {
+  expect(play(times(5, 90), { stepMs: 1000 }).angles).toEqual([90]);
+});
+
 test("hidden joints grey the frame out and leave the hold alone", () => {
   const hidden = { angleDeg: 120, scores: { leftHip: 0.3 } };
   const { angles, samples } = play([
@@ -88,7 +92,7 @@ test.each([
 });
 
 test.each([
-  ["a gap", (i) => ({ timestampMs: i * 67 + 1000 })],
+  ["a gap", (i) => ({ timestampMs: i * 67 + 2500 })],
   ["a clock set back", (i) => ({ timestampMs: i * 67 - 9000 })],
   ["a rotation", () => ({ width: 1280, height: 720 })],
   ["another camera", () => ({ source: "back" })],

@@ -56,8 +56,6 @@ export interface HoldTracker<Snapshot> {
 }
 
 const STANDING_DEG = 20;
-/** In a longer gap between frames, the leg could have gone down and up. */
-const MAX_GAP_MS = 700;
 /** Each keeps a whole frame in memory. */
 const MAX_UNVERIFIED = 6;
 
@@ -113,14 +111,14 @@ export function dropHold<Snapshot>(
   tracker.unverified = tracker.unverified.filter((other) => other !== hold);
 }
 
-/** Of one lift's holds at about the same height, only the highest waits. */
+/** Of one lift's holds at about the same height, only the highest and newest waits. */
 function enqueue<Snapshot>(
   tracker: HoldTracker<Snapshot>,
   hold: UnverifiedHold<Snapshot>,
 ) {
   "worklet";
-  tracker.unverified = tracker.unverified
-    .concat(hold)
+  tracker.unverified = [hold]
+    .concat(tracker.unverified)
     .sort((a, b) => b.pose.angleDeg - a.pose.angleDeg)
     .filter(
       ({ lift, pose }, index, all) =>
@@ -180,7 +178,7 @@ function trackLift<Snapshot>(
   const leg = isRaised ? "raised" : angleDeg === null ? "unseen" : "lowered";
   let ended: Hold[] = [];
   if (lift) {
-    const endMs = continues(tracker.lastFrame, frame, MAX_GAP_MS)
+    const endMs = continues(tracker.lastFrame, frame)
       ? advanceLift(lift, nowMs, leg)
       : lift.raisedAtMs;
     if (endMs !== null) {
@@ -216,10 +214,7 @@ export function trackHolds<Snapshot>(
   const subject = isRaised
     ? `${pose.person} ${legs[0].end} ${legs[1].end}`
     : "";
-  if (
-    subject !== tracker.subject ||
-    !continues(tracker.lastFrame, frame, MAX_GAP_MS)
-  )
+  if (subject !== tracker.subject || !continues(tracker.lastFrame, frame))
     tracker.recent = [];
   tracker.subject = subject;
   tracker.lastFrame = infoOf(frame);

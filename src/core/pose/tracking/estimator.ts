@@ -45,9 +45,6 @@ export interface Estimator {
   dancerAt: Point | null;
 }
 
-/** A busy phone can stall for this long, and she is still where she was. */
-const MAX_GAP_MS = 2000;
-
 export function createEstimator(): Estimator {
   "worklet";
   return {
@@ -62,7 +59,7 @@ export function createEstimator(): Estimator {
 /** Where to run MoveNet: nearly always in one place, and in an empty room seldom. */
 export function cropsFor(state: Estimator, frame: CameraFrame): Crop[] {
   "worklet";
-  if (!continues(state.lastFrame, frame, MAX_GAP_MS)) {
+  if (!continues(state.lastFrame, frame)) {
     state.subject = null;
     state.search = createIdleSearch();
     state.dancerAt = null;

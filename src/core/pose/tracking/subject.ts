@@ -3,6 +3,7 @@
 import {
   type Body,
   buildLegs,
+  hasShortRay,
   keypoint,
   type Legs,
   meanJointScore,
@@ -165,7 +166,8 @@ function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
     poses.push({ legs, ...MOVENET_WEIGHTS });
   }
   const legs = fusePoses(poses, frame);
-  return isCutOffAtHips({ legs, neck: subject.body.neck }, frame)
+  return hasShortRay(legs) ||
+    isCutOffAtHips({ legs, neck: subject.body.neck }, frame)
     ? buildLegs((side, joint) => keypoint(legs[side][joint], 0))
     : legs;
 }

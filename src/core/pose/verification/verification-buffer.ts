@@ -101,7 +101,7 @@ function trackedBodies(buffer: VerificationBuffer): Body[] {
 
 /**
  * An unsure result counts against the pose, unless its crop was evidently bad:
- * another result is sure, or it stands alone and MoveNet is very sure.
+ * another result is sure, or it saw a person of whose legs MoveNet is very sure.
  */
 export function bodiesToFuse(
   buffer: VerificationBuffer,
@@ -111,7 +111,7 @@ export function bodiesToFuse(
   const bodies = trackedBodies(buffer);
   const isOverruled =
     bodies.some(isSure) ||
-    (bodies.length === 1 &&
+    (bodies.every(isPerson) &&
       seen !== null &&
       minJointScore(seen.legs) >= VERY_SURE_SCORE);
   return isOverruled ? bodies.filter(isSure) : bodies;
