@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { RoomMessage } from "@/components/camera-room";
+import { CameraMessage } from "@/components/camera-layout";
 import { Shutter } from "@/components/shutter";
 import { useAppInFront } from "@/core/device/app-state";
 import { PhotoCamera } from "@/core/device/photo-camera";
@@ -27,7 +27,7 @@ export function PhotoViewfinder({ onTaken }: { readonly onTaken: () => void }) {
         )}
         {camera.kind === "unavailable" && (
           <View style={styles.cover}>
-            <RoomMessage
+            <CameraMessage
               icon={CameraOff}
               title={t("common:cameraUnavailable")}
               body={t(`common:cameraFault.${camera.fault}`)}
@@ -36,7 +36,7 @@ export function PhotoViewfinder({ onTaken }: { readonly onTaken: () => void }) {
                 label={t("common:tryAgain")}
                 onPress={() => setAttempt(attempt + 1)}
               />
-            </RoomMessage>
+            </CameraMessage>
           </View>
         )}
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { CameraGate } from "@/components/camera-gate";
-import { CameraRoom } from "@/components/camera-room";
+import { CameraLayout } from "@/components/camera-layout";
 import { IconButton } from "@/components/icon-button";
 import type { StackScreenProps } from "@/core/routes";
 import { PhotoViewfinder } from "@/features/protractor/components/photo-viewfinder";
@@ -18,7 +18,7 @@ export function PhotoScreen({ navigation }: StackScreenProps<"PhotoCapture">) {
   }
 
   return (
-    <CameraRoom>
+    <CameraLayout>
       <View style={styles.header}>
         <IconButton
           label={t("common:goBack")}
@@ -38,7 +38,7 @@ export function PhotoScreen({ navigation }: StackScreenProps<"PhotoCapture">) {
       <CameraGate>
         <PhotoViewfinder onTaken={edit} />
       </CameraGate>
-    </CameraRoom>
+    </CameraLayout>
   );
 }
 
