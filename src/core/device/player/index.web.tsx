@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
+import { flushSync } from "react-dom";
 import type * as contract from "./contract";
 
 /** A `<video>` element, with each frame's time from `requestVideoFrameCallback`. */
@@ -32,7 +33,8 @@ export const VideoSurface: typeof contract.VideoSurface = ({
     const element = video.current;
     if (!element) return undefined;
     const onFrame: VideoFrameRequestCallback = (_, { mediaTime }) => {
-      if (!element.seeking) frameShown(mediaTime);
+      // Rendered at once, the overlay is painted with this frame and not the next.
+      if (!element.seeking) flushSync(() => frameShown(mediaTime));
       request = element.requestVideoFrameCallback(onFrame);
     };
     let request = element.requestVideoFrameCallback(onFrame);
