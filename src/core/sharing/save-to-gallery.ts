@@ -9,8 +9,8 @@ async function save(file: OutgoingFile): Promise<SaveOutcome> {
   const access = await gallery.requestAccess();
   if (access !== "granted") return { kind: access };
 
-  // One copy to carry the name, and the gallery's own.
-  const copy = await makeCopy(file, 2);
+  // Ours carries the name, and the gallery makes one of its own.
+  const copy = await makeCopy(file, 1);
   if (copy.kind !== "copied") return copy;
 
   const outcome = await gallery.add(copy.path, formatOf(file).kind).then(

@@ -49,10 +49,13 @@ async function usableBytes(file: OutgoingFile): Promise<number | null> {
 export const removeCopy = ({ path }: Copy) =>
   removeFiles([path.slice(0, path.lastIndexOf("/"))]);
 
-/** Makes one copy, if there is room for `roomFor` of them. A failure leaves none. */
+/**
+ * Makes one copy, if there is room for it and for `laterCopies`, such as the
+ * gallery's own. A failure leaves none.
+ */
 export async function makeCopy(
   file: OutgoingFile,
-  roomFor: number,
+  laterCopies = 0,
 ): Promise<Copy | CopyRefusal> {
   const bytes = await usableBytes(file);
   if (!bytes) return { kind: "missing" };
@@ -61,7 +64,9 @@ export async function makeCopy(
   await sweepShareCopies().catch((error: unknown) =>
     logError("sharing.sweep", error),
   );
-  const shortBytes = await spaceShortfall(bytes * roomFor);
+  // On iOS a copy is a clone, so a take can be shared off a phone that is full.
+  const needed = bytes * (laterCopies + (files.copyTakesSpace ? 1 : 0));
+  const shortBytes = needed > 0 ? await spaceShortfall(needed) : 0;
   if (shortBytes > 0) return { kind: "noSpace", shortBytes };
 
   const tag = newId().slice(0, 4);
@@ -92,7 +97,7 @@ const lastCopies = new Map<string, { copy: Copy; madeAt: number }>();
 export async function copyToShare(
   file: OutgoingFile,
 ): Promise<Copy | CopyRefusal> {
-  if (formatOf(file).kind === "photo") return makeCopy(file, 1);
+  if (formatOf(file).kind === "photo") return makeCopy(file);
   const key = [
     file.path,
     await files.size(file.path),
@@ -102,7 +107,7 @@ export async function copyToShare(
   const recent = last && Math.abs(Date.now() - last.madeAt) < REUSE_MS;
   if (recent && (await files.size(last.copy.path))) return last.copy;
 
-  const copy = await makeCopy(file, 1);
+  const copy = await makeCopy(file);
   if (copy.kind === "copied") lastCopies.set(key, { copy, madeAt: Date.now() });
   return copy;
 }

@@ -101,6 +101,7 @@ test("forty saves of one video get names of their own, so Android never throws",
 });
 
 test("a copy that fills the disk is named, and leaves no partial file", async () => {
+  phone.become("android14");
   const { file, bytes } = await storedFile();
   phone.faultAt = (step) => {
     if (step.startsWith("fs.copyFile")) disk.capacity = bytes.length + 100;

@@ -74,7 +74,16 @@ test.each(["fs.copyFile", "share.open"])(
   },
 );
 
-test("no sheet opens on a full disk or a missing file", async () => {
+test("an iPhone that is full still shares, as its copy takes no space", async () => {
+  phone.become("ios");
+  const { file, bytes } = await storedFile();
+  disk.capacity = bytes.length + 1000;
+  await shareFile(file);
+  expect(disk.files.get(fakeShareSheet.offers[0].file)).toEqual(bytes);
+});
+
+test("no sheet opens on a full Android or a missing file", async () => {
+  phone.become("android14");
   const { file } = await storedFile();
   disk.capacity = 1e6;
   await shareFile(file);

@@ -2,23 +2,16 @@
 // played from the recorded file, with the export's own span and shapes.
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import Minimize2 from "lucide-react-native/icons/minimize-2";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
 import { useSize } from "@/components/use-size";
-import type { OverlayStyle } from "@/core/overlay/video-shapes";
 import { holdsAngle, type Session } from "@/core/records/sessions";
-import type { ShareOption } from "@/features/video/domain/share-options";
 import { overlayStyleOf } from "@/features/video/export/export-plan";
-import { usePlayback } from "@/features/video/hooks/use-playback";
 import type { SessionSharing } from "@/features/video/hooks/use-session-sharing";
-import { colors, radii, space } from "@/theme/tokens";
+import { colors, radii } from "@/theme/tokens";
 import { BestFrame } from "./best-frame";
-import { PlayerControls } from "./player-controls";
-import { PlayerOverlay } from "./player-overlay";
-import { PreviewScreen } from "./preview-screen";
+import { Player } from "./player";
 import { VariantChips } from "./variant-chips";
 
 interface VariantPreviewProps {
@@ -29,77 +22,6 @@ interface VariantPreviewProps {
   readonly suspended: boolean;
   readonly enlarged: boolean;
   readonly onEnlarge: (enlarged: boolean) => void;
-}
-
-/** It renders for every video frame, so the parts that do not change come as props. */
-interface PlayerProps {
-  readonly sharing: SessionSharing;
-  readonly chosen: ShareOption;
-  readonly bestAtSec: number | null;
-  readonly overlayStyle: OverlayStyle;
-  readonly suspended: boolean;
-  readonly screenHeight: number;
-  readonly poster: ReactNode;
-  readonly beside: ReactNode;
-  readonly enlargeButton: ReactNode;
-}
-
-const NO_SPAN = { start: 0, end: 0 };
-
-function Player({
-  sharing: { video, lastChoice },
-  chosen: { variant, span },
-  bestAtSec,
-  overlayStyle,
-  suspended,
-  screenHeight,
-  poster,
-  beside,
-  enlargeButton,
-}: PlayerProps) {
-  const { t } = useTranslation("video");
-  const playback = usePlayback(span ?? NO_SPAN, lastChoice, suspended);
-  const track = video.kind === "playable" ? video.track : null;
-  const drawn = span !== null && variant !== "original";
-  const angleDeg = drawn ? track?.at(playback.atSec).angleDeg : null;
-  return (
-    <>
-      <View style={[styles.main, { height: screenHeight }]}>
-        <PreviewScreen
-          videoPath={"path" in video ? video.path : null}
-          playback={playback}
-          playable={span !== null}
-          poster={poster}
-          overlay={
-            track && (
-              <PlayerOverlay
-                track={track}
-                span={span ?? NO_SPAN}
-                style={overlayStyle}
-                atSec={drawn && playback.showsVideo ? playback.atSec : null}
-              />
-            )
-          }
-        />
-        {beside}
-      </View>
-      <View style={styles.controls}>
-        {span ? (
-          <PlayerControls
-            playback={playback}
-            span={span}
-            bestAtSec={bestAtSec}
-            reading={angleDeg ? overlayStyle.angleText(angleDeg) : null}
-          />
-        ) : (
-          <AppText variant="label" color={colors.onRoom} style={styles.title}>
-            {t("bestFrame.badge")}
-          </AppText>
-        )}
-        {enlargeButton}
-      </View>
-    </>
-  );
 }
 
 export function VariantPreview({
@@ -172,11 +94,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.viewfinder,
   },
-  main: { flexDirection: "row", flexShrink: 1 },
-  controls: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingHorizontal: space.xs,
-  },
-  title: { flex: 1, paddingHorizontal: space.md },
 });

@@ -22,7 +22,7 @@ function VideoLayer({ path, playback }: VideoLayerProps) {
   );
 }
 
-interface PreviewScreenProps {
+interface PlayerLayersProps {
   readonly videoPath: string | null;
   readonly playback: PlaybackControls;
   /** Whether a video is chosen, and not the picture. */
@@ -33,13 +33,13 @@ interface PreviewScreenProps {
 }
 
 /** The preview's picture area: the video, its overlay and its poster, in layers. */
-export function PreviewScreen({
+export function PlayerLayers({
   videoPath,
   playback,
   playable,
   overlay,
   poster,
-}: PreviewScreenProps) {
+}: PlayerLayersProps) {
   const { t } = useTranslation("video");
   const { surface, showsVideo } = playback;
   const holdsPlayer = surface === "loading" || surface === "ready";
