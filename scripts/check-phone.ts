@@ -57,6 +57,7 @@ function checkBundle(platform: string, out: string): void {
     "bundle",
     `--platform=${platform}`,
     "--entry-file=index.js",
+    `--config=${path.join(__dirname, "phone/metro.config.js")}`,
     "--dev=false",
     "--minify=false",
     "--max-workers=2",
@@ -117,6 +118,7 @@ function checkLinking(): void {
 }
 
 const out = fs.mkdtempSync(path.join(os.tmpdir(), "check-phone-"));
+process.env.SHARED_TRANSFORMS = fs.mkdtempSync(path.join(out, "transforms-"));
 try {
   for (const platform of ["android", "ios"]) {
     checkBundle(platform, out);
