@@ -4,6 +4,7 @@ import { act, screen } from "@testing-library/react-native";
 import sharp from "sharp";
 import { files } from "@/core/device/files";
 import { poseModels } from "@/core/device/pose-feed/models.native";
+import { loggedErrors } from "@/core/log/error-log";
 import { openTrack } from "@/core/records/overlay-track";
 import { trackPathOf } from "@/core/records/record-files";
 import { sessions } from "@/core/records/sessions";
@@ -17,8 +18,10 @@ import { mountApp, settle, tap } from "@/testing/phone/mount-app";
 
 const SIZE = { width: 720, height: 1280 };
 
-let nowMs = Date.now();
-beforeEach(() => jest.spyOn(Date, "now").mockImplementation(() => nowMs));
+let nowMs = 0;
+beforeEach(() =>
+  jest.spyOn(performance, "now").mockImplementation(() => nowMs),
+);
 
 async function film(angleDeg, frames) {
   const pose = angleDeg && { angleDeg, direction: "side", facing: "right" };
@@ -47,7 +50,7 @@ test.each([
     for (let tries = 0; tries < 50 && !fakeCamera.recording; tries++)
       await film(null, 1);
     await settle();
-    await film(110, 12);
+    await film(110, 18);
     await film(null, 2);
     await tap("Stop");
     await tap("Save video to gallery");
@@ -73,7 +76,7 @@ test.each([
       height: 480,
     });
     const track = await openTrack(trackPathOf(session.id));
-    expect(track.at(session.bestAtSec).view.angleDeg).toBeCloseTo(
+    expect(track.at(session.bestAtSec).angleDeg).toBeCloseTo(
       session.bestAngleDeg,
       0,
     );
@@ -86,6 +89,7 @@ test.each([
     ).toBe(true);
     expect(fakeShareSheet.offers).toMatchObject([{ type }]);
     expect(undisposed.size).toBe(0);
+    expect(loggedErrors()).toEqual([]);
   },
 );
 
@@ -97,6 +101,9 @@ test("a render error shows a way back", async () => {
   });
   await tap("History", "tab");
   expect(screen.getByText("Something went wrong")).toBeTruthy();
+  expect(loggedErrors()).toMatchObject([
+    { source: "app.crash", message: "Error: A fault in a screen" },
+  ]);
 
   broken.mockRestore();
   await tap("Try again");

@@ -50,16 +50,18 @@ export function fakeRecorder(
         // The file is closed some time after `stopRecording` has answered.
         await new Promise((resolve) => setTimeout(resolve, 0));
         let reason = REPORTS[why][Platform.OS];
+        let cause: unknown;
         try {
           phone.step("recorder.close");
           if (why === "diskFull")
             disk.put(path, Buffer.from(video.subarray(0, 40)));
           else disk.put(path, Buffer.from(video));
-        } catch {
+        } catch (error) {
+          cause = error;
           reason = null;
         }
         if (reason) onFinished(path, reason);
-        else onError(new Error(`Recording error: ${why}`));
+        else onError(new Error(`Recording error: ${why}`, { cause }));
       };
       const { codec, withSound } = output;
       fakeCamera.recording = { path, settings, codec, withSound, end };
