@@ -164,7 +164,7 @@ describe("the Xcode project", () => {
     );
   });
 
-  test("has Android's id and version, and the Podfile's iOS version", () => {
+  test("has Android's id, the package's version and the Podfile's iOS version", () => {
     const gradle = read("android/app/build.gradle");
     const targets = all("XCBuildConfiguration")
       .map(({ buildSettings }) => buildSettings)
@@ -175,6 +175,9 @@ describe("the Xcode project", () => {
         `applicationId "${settings.PRODUCT_BUNDLE_IDENTIFIER}"`,
       );
       expect(gradle).toContain(`versionName "${settings.MARKETING_VERSION}"`);
+      expect(String(settings.MARKETING_VERSION)).toBe(
+        JSON.parse(read("package.json")).version,
+      );
       expect(read("ios/Podfile")).toContain(
         `deployment_target = '${settings.IPHONEOS_DEPLOYMENT_TARGET}'`,
       );
