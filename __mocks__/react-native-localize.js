@@ -1,3 +1,4 @@
+// Reports the fake phone's languages.
 const { phone } = require("@/testing/phone/fake-phone");
 
 exports.getLocales = () =>

@@ -12,10 +12,7 @@ const { disk } = require("@/testing/phone/fake-disk");
 const { fakePermissions } = require("@/testing/phone/fake-permissions");
 const { phone } = require("@/testing/phone/fake-phone");
 const { fakeRecorder } = require("@/testing/phone/fake-recorder");
-const {
-  acrossThreads,
-  nativeObject,
-} = require("@/testing/phone/worklet-runtime");
+const { nativeObject } = require("@/testing/phone/worklet-runtime");
 
 exports.CommonResolutions = {
   HD_16_9: { width: 720, height: 1280 },
@@ -77,19 +74,6 @@ function createFrameOutput({ targetResolution, ...options }) {
 
 exports.VisionCamera = { createFrameOutput };
 
-// Each mount makes an output and a runtime, and clears neither callback.
-exports.useFrameOutput = ({ onFrame, ...options }) => {
-  const [output] = useState(() => {
-    nativeResources.workletRuntimes++;
-    return createFrameOutput(options);
-  });
-  useEffect(() => output.setOnFrameDroppedCallback(() => {}), [output]);
-  useEffect(() => {
-    output.setOnFrameCallback(onFrame && acrossThreads(onFrame));
-  }, [output, onFrame]);
-  return output;
-};
-
 exports.usePhotoOutput = ({ targetResolution, containerFormat } = {}) =>
   useMemo(
     () => ({
@@ -102,16 +86,6 @@ exports.usePhotoOutput = ({ targetResolution, containerFormat } = {}) =>
         const filePath = "/caches/VisionCamera_photo.jpg";
         disk.put(filePath, Buffer.from(fakeCamera.photo));
         return { filePath };
-      },
-      async capturePhoto() {
-        connected(this);
-        phone.step("camera.photo");
-        const bytes = () => Uint8Array.from(fakeCamera.photo).buffer;
-        return {
-          getFileData: bytes,
-          getFileDataAsync: async () => bytes(),
-          dispose() {},
-        };
       },
     }),
     [targetResolution, containerFormat],
@@ -206,7 +180,7 @@ function createSession(latest) {
           () => this.deliver(idleFrame()),
           IDLE_FRAME_MS,
         );
-        latest.current.onStarted?.();
+        if (!fakeCamera.neverStarts) latest.current.onStarted?.();
       }
       this.deliver(idleFrame());
     },

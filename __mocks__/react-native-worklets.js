@@ -1,3 +1,4 @@
+// Runs worklets on the test's thread, copying values as the library does.
 const {
   acrossThreads,
   nativeObject,
@@ -21,16 +22,4 @@ exports.scheduleOnRN = nativeObject((callback, ...args) => {
 exports.scheduleOnRuntime = (_runtime, worklet, ...args) => {
   const [copy, ...sent] = acrossThreads([worklet, ...args]);
   void Promise.resolve().then(() => copy(...sent));
-};
-
-exports.createSynchronizable = (initial) => {
-  let value = acrossThreads(initial);
-  const get = () => acrossThreads(value);
-  return nativeObject({
-    getDirty: get,
-    getBlocking: get,
-    setBlocking(next) {
-      value = acrossThreads(typeof next === "function" ? next(get()) : next);
-    },
-  });
 };

@@ -1,3 +1,4 @@
+// Splits a Metro bundle into its files, and parses each with Babel on demand.
 import path from "node:path";
 import { parseSync, traverse, type NodePath, type types } from "@babel/core";
 

@@ -1,3 +1,4 @@
+// Checks which files and assets a release bundle holds.
 import type { Bundle } from "./bundle";
 
 const NOT_FOR_RELEASE = [

@@ -1,3 +1,4 @@
+// Checks that autolinking finds each native library on both platforms.
 type ByPlatform = Partial<Record<"android" | "ios", object | null>>;
 
 /** The part of `react-native config` that Gradle and CocoaPods link from. */

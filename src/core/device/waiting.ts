@@ -1,3 +1,4 @@
+// Awaits a condition on a zustand store, with a timeout.
 import type { StoreApi } from "zustand";
 
 /** The first thing that `pick` finds in the store. Rejects if none comes in time. */

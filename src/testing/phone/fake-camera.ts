@@ -1,3 +1,4 @@
+// What a test sets on, and reads from, the VisionCamera fake.
 import type { Frame, InterruptionReason } from "react-native-vision-camera";
 import { phone } from "./fake-phone";
 
@@ -36,6 +37,8 @@ const initial = () => ({
   onCall: false,
   /** No session gives frames, restarted or not. */
   frozen: false,
+  /** No session reports that it has started. */
+  neverStarts: false,
   /** How often outputs were bound, each of which restarts the camera. */
   configurations: 0,
   /** The length of the next video that is written. */

@@ -1,3 +1,4 @@
+// What a test sets on, and reads from, the camera-roll fake.
 import { phone } from "./fake-phone";
 
 export interface GalleryItem {

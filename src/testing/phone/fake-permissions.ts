@@ -1,3 +1,4 @@
+// What a test sets on, and reads from, the permissions fake.
 import type { PermissionStatus } from "react-native-permissions";
 import { phone } from "./fake-phone";
 

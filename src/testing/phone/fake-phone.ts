@@ -1,3 +1,4 @@
+// The fake phone under every Jest test: its system, app state and injected faults.
 import { AppState, Platform, type AppStateStatus } from "react-native";
 
 export type PhoneModel = "ios" | "android9" | "android14";

@@ -1,3 +1,4 @@
+// VisionCamera's recorder, writing a small real video to the fake disk.
 import { Platform } from "react-native";
 import type {
   RecorderSettings,

@@ -1,3 +1,4 @@
+// Imitates the boundary between the JS thread and a worklet runtime.
 type Callable = (...args: unknown[]) => unknown;
 
 interface Worklet extends Callable {

@@ -1,3 +1,4 @@
+// A browser camera's preview: a video element that plays its stream.
 import { useCallback } from "react";
 
 interface StreamViewProps {

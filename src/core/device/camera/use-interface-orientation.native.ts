@@ -1,3 +1,4 @@
+// Works around VisionCamera missing changes of the screen's orientation on iOS.
 import { useDeferredValue } from "react";
 import { useWindowDimensions } from "react-native";
 import { useAppActive } from "@/core/device/app-state";

@@ -1,7 +1,9 @@
 // The protractor's camera on a phone: a VisionCamera session with a photo output.
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { Camera, usePhotoOutput } from "react-native-vision-camera";
+import type { CameraFault } from "@/core/device/camera";
+import { OPEN_TIMEOUT_MS } from "@/core/device/camera/camera-monitor";
 import { useInterfaceOrientationSource } from "@/core/device/camera/use-interface-orientation.native";
 import {
   readLooseFile,
@@ -22,7 +24,18 @@ export function PhotoCamera({ onState }: PhotoCameraProps) {
   const outputs = useMemo(() => [output], [output]);
   const orientationSource = useInterfaceOrientationSource();
 
-  useEffect(() => () => onState({ kind: "opening" }), [onState]);
+  const openTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => {
+    openTimeout.current = setTimeout(() => {
+      logError("photoCamera.neverOpened", `No start in ${OPEN_TIMEOUT_MS} ms`);
+      onState({ kind: "unavailable", fault: "neverOpened" });
+    }, OPEN_TIMEOUT_MS);
+    return () => {
+      clearTimeout(openTimeout.current);
+      onState({ kind: "opening" });
+    };
+  }, [onState]);
 
   async function shoot(onExposure: () => void) {
     // Only the file is sure to carry Android's orientation.
@@ -37,9 +50,13 @@ export function PhotoCamera({ onState }: PhotoCameraProps) {
     }
   }
 
-  const ready = () => onState({ kind: "ready", isBackCamera: true, shoot });
+  function ready() {
+    clearTimeout(openTimeout.current);
+    onState({ kind: "ready", isBackCamera: true, shoot });
+  }
 
-  function fail(fault: "failed" | "busy", cause: unknown) {
+  function fail(fault: CameraFault, cause: unknown) {
+    clearTimeout(openTimeout.current);
     logError(`photoCamera.${fault}`, cause);
     onState({ kind: "unavailable", fault });
   }

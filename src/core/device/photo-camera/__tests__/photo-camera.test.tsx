@@ -26,3 +26,19 @@ test.each(["ios", "android14"])(
     expect(fakeCamera.session.wide).toBe(false);
   },
 );
+
+test.each([
+  [true, { kind: "unavailable", fault: "neverOpened" }],
+  [false, { kind: "ready" }],
+])(
+  "never starting (%s) is reported after a wait",
+  async (neverStarts, state) => {
+    jest.useFakeTimers();
+    fakeCamera.neverStarts = neverStarts;
+    const onState = jest.fn();
+    render(<PhotoCamera onState={onState} />);
+    await act(() => jest.advanceTimersByTimeAsync(11_000));
+    jest.useRealTimers();
+    expect(onState.mock.lastCall[0]).toMatchObject(state);
+  },
+);
