@@ -1,3 +1,4 @@
+// Rewrites MoveNet's TensorFlow.js graph as a TFLite model that ends at its heatmaps.
 import { type Fields, Graph, type Tensor, TYPE } from "./tflite-graph";
 
 interface GraphNode {

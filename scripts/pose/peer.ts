@@ -18,7 +18,7 @@ import type { Measurement } from "./measure-file";
 const PASSES = 3;
 
 /** MoveNet stands in for MediaPipe's detector, which the npm package does not offer apart. */
-async function firstLook(models: Models, file: string) {
+async function firstDetection(models: Models, file: string) {
   const pipeline = createPipeline<null>(1);
   for await (const picture of framesOf(file)) {
     const frame = frameFromRgba(picture, picture.timestampMs, "file");
@@ -34,20 +34,20 @@ export async function measureWithPeer(
   models: Models,
   file: string,
 ): Promise<Measurement> {
-  const look = await firstLook(models, file);
+  const start = await firstDetection(models, file);
   const input = new Int32Array(BLAZEPOSE_SIDE ** 2);
   let angleDeg = null;
-  for (let pass = 0; look && pass < PASSES; pass++) {
-    sampleCrop(look.frame, look.crop, input);
+  for (let pass = 0; start && pass < PASSES; pass++) {
+    sampleCrop(start.frame, start.crop, input);
     const outputs = models.blazePose(input);
-    const { legs } = decodeBlazePose(outputs, look.crop);
+    const { legs } = decodeBlazePose(outputs, start.crop);
     const visible = buildLegs((side, joint) => {
       const logit = outputs[0][(LANDMARK[joint] + side) * 5 + 3];
       return keypoint(legs[side][joint], 1 / (1 + Math.exp(-logit)));
     });
     angleDeg =
       outputs[1][0] < 0.5 ? null : readLegs(keypointsOf(visible)).angleDeg;
-    look.crop = suggestedCrop(outputs, look.crop);
+    start.crop = suggestedCrop(outputs, start.crop);
   }
   return {
     file,

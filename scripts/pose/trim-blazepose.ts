@@ -1,3 +1,4 @@
+// Edits BlazePose's TFLite graph down to what the app feeds it and reads from it.
 import { Graph } from "./tflite-graph";
 
 /** BlazePose with an RGBA input, and without its mask and 3D outputs. */

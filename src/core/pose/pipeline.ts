@@ -54,6 +54,7 @@ export interface Pipeline<Picture> {
   /** What BlazePose is working on: the live pose of a person, or a hold of hers. */
   verifying: {
     readonly person: number;
+    readonly timestampMs: number;
     /** MoveNet's own angle in the frame that was cropped. */
     readonly moveNetDeg: number;
     readonly hold: UnverifiedHold<Snapshot<Picture>> | null;
@@ -108,6 +109,7 @@ function requestHoldCheck<Picture>(
   if (state.verifying || !hold?.snapshot.check) return null;
   state.verifying = {
     person: hold.snapshot.person,
+    timestampMs: hold.pose.timestampMs,
     moveNetDeg: hold.pose.angleDeg,
     hold,
   };
@@ -123,6 +125,7 @@ function requestLiveCheck<Picture>(
   if (state.verifying || !subject?.needsVerification) return null;
   state.verifying = {
     person: subject.id,
+    timestampMs: frame.timestampMs,
     moveNetDeg: subject.verifications.moveNetDeg,
     hold: null,
   };
@@ -250,14 +253,13 @@ export function acceptVerification<Picture>(
   verification: Verification,
 ): PipelineOutput<Picture> {
   "worklet";
+  // One that an earlier pipeline asked for may still arrive.
+  if (state.verifying?.timestampMs !== verification.timestampMs)
+    return outputOf(state, null, [], null);
   const { subject } = state.estimator;
-  if (subject && subject.id === state.verifying?.person)
-    addVerification(
-      subject.verifications,
-      verification,
-      state.verifying.moveNetDeg,
-    );
-  const hold = state.verifying?.hold;
+  const { person, moveNetDeg, hold } = state.verifying;
+  if (subject?.id === person)
+    addVerification(subject.verifications, verification, moveNetDeg);
   const check = hold?.snapshot.check;
   state.verifying = null;
   check?.results.push(verification);

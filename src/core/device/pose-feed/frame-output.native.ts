@@ -99,7 +99,7 @@ export function usePoseOutput(
         scheduleOnRuntime(runtime, startAnalysis, moveNet, round, nextHoldId()),
       )
       .catch(delivery.fail);
-  }, [runtime, delivery, round]);
+  }, [runtime, delivery, onFrame, round]);
 
   return output;
 }

@@ -96,7 +96,7 @@ export function raiseHold(lift: Lift, pose: HeldPose, newId: number): Hold {
   });
 }
 
-/** Gives a hold with no direction that of a later look at the same pose. */
+/** Gives a hold with no direction that of a later frame of the same pose. */
 export function nameHold(lift: Lift, pose: HeldPose): Hold | null {
   "worklet";
   const hold = holdFor(lift, pose.direction);

@@ -1,4 +1,4 @@
-// Where MoveNet looks: the search for a dancer, and the crop that follows her.
+// MoveNet's crops: those that search for a dancer, and the one that tracks her.
 import { distance, type Size } from "@/core/geometry/point";
 import {
   type Body,
