@@ -86,7 +86,7 @@ test("checks 5 and 6: a 20 s take, made offline, is one session and an upright H
 
   await button(page, "Done").click();
   await expect(page.getByRole("button", { name: angle }).first()).toBeVisible();
-  expect(await storedRecords(page, "takes")).toEqual([]);
+  await expect.poll(() => storedRecords(page, "takes")).toEqual([]);
 });
 
 test("a reload in the middle of a take recovers it, silent if the microphone was refused", async ({

@@ -199,6 +199,25 @@ test("every hold shows until the next lift, and only a new best lights up", asyn
   expect(screen.getByLabelText("Last held 70.0°")).toBeTruthy();
 });
 
+test("a new best lights up though its check ends after another lift has begun", async () => {
+  await openMeasure();
+  await dance([...lift({ angleDeg: 85, confirmed: false }), 40, 60, ...STAND]);
+  act(finishChecks);
+  expect(screen.getByLabelText("Held 85.0°")).toBeTruthy();
+  expect(screen.getByTestId("new-best")).toBeTruthy();
+});
+
+test("one lost frame on a very slow phone does not ask her to step in", () => {
+  const hintAfter = (...angles) =>
+    framingHintOf(
+      angles
+        .map((angleDeg, second) => ({ angleDeg, timestampMs: 1000 * second }))
+        .reduce(nextView, EMPTY_VIEW),
+    );
+  expect(hintAfter(80, null)).toBeNull();
+  expect(hintAfter(80, null, null)).toBe("stepIn");
+});
+
 test("a foot outside the picture asks her to step back", () => {
   const sample = { angleDeg: 80, timestampMs: 0, footOutside: true };
   expect(framingHintOf(nextView(EMPTY_VIEW, sample))).toBe("stepBack");

@@ -20,6 +20,7 @@ export function createLiveView() {
         STALE_AFTER_MS,
       );
     },
+    noteHold: () => store.setState({ liftedSinceHold: false }),
     clear(): void {
       clearTimeout(staleTimer);
       store.setState(EMPTY_VIEW);

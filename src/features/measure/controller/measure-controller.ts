@@ -118,8 +118,10 @@ export function createMeasureController() {
         liveView.show(sample);
         if (phase.kind === "recording") phase.recording.addSample(sample);
       },
-      onHold: (hold, picture) =>
-        dispatch({ type: "holdReported", resetToken, hold, picture }),
+      onHold(hold, picture) {
+        liveView.noteHold();
+        dispatch({ type: "holdReported", resetToken, hold, picture });
+      },
       onModelFailure() {
         liveView.clear();
         dispatch({ type: "modelFailed" });

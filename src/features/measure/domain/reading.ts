@@ -10,8 +10,10 @@ export interface LiveView {
   readonly sample: LiveSample | null;
   /** The last frame that counted, unless she has been lost since. */
   readonly counted: LiveSample | null;
-  /** When her latest lift began. */
-  readonly liftStartMs: number;
+  /** When the frames stopped counting; null while they count. */
+  readonly lostAtMs: number | null;
+  /** A lift has begun since a hold was last reported. */
+  readonly liftedSinceHold: boolean;
   /** Frames have stopped coming, so `sample` is no longer live. */
   readonly stale: boolean;
 }
@@ -19,19 +21,24 @@ export interface LiveView {
 export const EMPTY_VIEW: LiveView = {
   sample: null,
   counted: null,
-  liftStartMs: -Infinity,
+  lostAtMs: null,
+  liftedSinceHold: false,
   stale: false,
 };
 
 export function nextView(view: LiveView, sample: LiveSample): LiveView {
-  const last = sample.angleDeg === null ? view.counted : sample;
-  const recent = last && sample.timestampMs - last.timestampMs < LOST_AFTER_MS;
+  // Timed from the first lost frame, so that one alone never counts, however slow.
+  const { timestampMs: nowMs } = sample;
+  const lostAtMs = sample.angleDeg === null ? (view.lostAtMs ?? nowMs) : null;
+  const lost = lostAtMs !== null && nowMs - lostAtMs >= LOST_AFTER_MS;
+  const last = lostAtMs === null ? sample : view.counted;
   const liftBegins =
     sample.lift !== "none" && (view.sample?.lift ?? "none") === "none";
   return {
     sample,
-    counted: recent ? last : null,
-    liftStartMs: liftBegins ? sample.timestampMs : view.liftStartMs,
+    counted: lost ? null : last,
+    lostAtMs,
+    liftedSinceHold: view.liftedSinceHold || liftBegins,
     stale: false,
   };
 }
@@ -45,11 +52,11 @@ export interface Reading {
 
 /** She may not see the screen with her leg up, so a hold shows until her next lift. */
 export function readingOf(
-  { sample, counted, liftStartMs, stale }: LiveView,
+  { sample, counted, liftedSinceHold, stale }: LiveView,
   latest: ReportedHold | null,
 ): Reading {
   if (!sample) return { kind: "waiting", angleDeg: null, isNewBest: false };
-  const ofLastLift = latest !== null && latest.hold.timestampMs >= liftStartMs;
+  const ofLastLift = latest !== null && !liftedSinceHold;
   const isNewBest = ofLastLift && latest.isBest;
   if (latest && sample.lift === "none") {
     // A lift that was not held may be a kick, or only a wobble on the way down.

@@ -1,4 +1,0 @@
-export {
-  CameraLayout as CameraRoom,
-  CameraMessage as RoomMessage,
-} from "./camera-layout";
