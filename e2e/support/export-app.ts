@@ -1,9 +1,11 @@
 // Drives the browser build's exports.
-import { button, expect, openTab } from "./app";
+import { writeFileSync } from "node:fs";
+import { parseTrack } from "@/core/overlay/track";
+import { button, expect, openTab, test } from "./app";
 import { dancerVideo, PORTRAIT } from "./dancer-video";
-import { lagsIn } from "./export-cases";
-import { framesIn } from "./export-frames";
+import { trackLagsMs } from "./export-frames";
 import { stampedCamera } from "./export-takes";
+import { storedFile, storedRecords } from "./storage";
 
 const CHIPS = { withAngle: "With angle", bestMoment: "Best moment" };
 
@@ -38,7 +40,7 @@ export async function downloadOf(page, step = tapSave) {
   return (await download).path();
 }
 
-/** Records the drawn dancer, exports With angle, and reads how far its lines trail her leg. */
+/** Records the drawn dancer, exports With angle, and reads how far its track trails her leg. */
 export async function recordAndExport(openApp) {
   const timeline = {
     direction: "side",
@@ -63,7 +65,13 @@ export async function recordAndExport(openApp) {
   await chooseVersion(page, "withAngle");
   const path = await downloadOf(page);
 
-  const frames = framesIn(path);
-  const lags = lagsIn(frames, dancerVideo(timeline, PORTRAIT));
-  return { page, path, frames, lags };
+  const [session] = await storedRecords(page, "sessions");
+  const original = test.info().outputPath("original.mp4");
+  writeFileSync(original, await storedFile(page, session.videoPath));
+  const track = parseTrack(
+    await storedFile(page, `videos/${session.id}.track`),
+  );
+  const dancer = dancerVideo(timeline, PORTRAIT);
+  const lags = trackLagsMs(original, track, dancer).sort((a, b) => a - b);
+  return { session, path, dancer, lags };
 }

@@ -113,8 +113,7 @@ export const CASES = [
   },
 ];
 
-/** The mean lag cancels a pose model's steady error, which has opposite signs up and down. */
-export function lagsIn(frames, dancer) {
+function lagsIn(frames, dancer) {
   const lags = frames
     .map((frame) => lineLagMs(frame, dancer))
     .filter((lag) => lag !== null);

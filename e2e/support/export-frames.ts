@@ -35,17 +35,17 @@ export const isGreyLine = ([r, g, b]) =>
   Math.hypot(r - 163, g - 173, b - 178) < 30;
 const isWhite = (rgb) => rgb.every((level) => level > 160);
 
-/** Every fifth frame, with its time in the file and the time that its stamp names. */
-export function framesIn(path) {
-  const { video } = probe(path);
-  const sides = [video.width, video.height];
-  const isTurned = video.side_data_list?.[0].rotation % 180;
-  const [width, height] = isTurned ? sides.reverse() : sides;
+/** The frames that the filter passes (every fifth), each with its time in the file and the time that its stamp names. */
+export function framesIn(path, filter = "select='not(mod(n,5))'") {
   const { stdout, stderr } = ffmpeg(
     path,
-    ...["-vf", "select='not(mod(n,5))',showinfo", "-vsync", "passthrough"],
+    ...["-vf", `${filter},showinfo`, "-vsync", "passthrough"],
     ...["-f", "rawvideo", "-pix_fmt", "rgb24"],
   );
+  const [width, height] = `${stderr}`
+    .match(/ s:(\d+)x(\d+) /)
+    .slice(1)
+    .map(Number);
   return [...`${stderr}`.matchAll(/pts_time:(\S+)/g)].map(([, time], index) => {
     const pixel = ({ x, y }) => {
       const at = 3 * ((index * height + Math.round(y)) * width + Math.round(x));
@@ -78,21 +78,49 @@ export function beepsIn(path) {
   return starts;
 }
 
-/**
- * How many ms the line on her working shin trails the leg in the same picture.
- * Null unless that leg is well up and moving; NaN when it has no line near it.
- */
-export function lineLagMs(frame, dancer) {
+/** Her working leg and how fast it turns. Null unless it is well up and moving. */
+function movingLegAt(dancer, stampSec) {
   const [before, now, after] = [-0.05, 0, 0.05].map((step) =>
-    dancer.jointsAt(Math.max(0, frame.stampSec + step)),
+    dancer.jointsAt(Math.max(0, stampSec + step)),
   );
   if (!before || !now || !after) return null;
   const { hip, ankle } = now.working;
   const degPerMs =
     turnDeg(hip, before.working.ankle, after.working.ankle) / 100;
   const lift = Math.abs(turnDeg(hip, now.standing.ankle, ankle));
-  if (Math.abs(degPerMs) < 0.04 || lift < 40) return null;
+  return Math.abs(degPerMs) < 0.04 || lift < 40
+    ? null
+    : { hip, ankle, degPerMs };
+}
 
+/**
+ * How many ms each analysed frame's ankle trails the leg in the video at the
+ * time that the track gives it. This does not depend on the analysis rate.
+ */
+export function trackLagsMs(path, track, dancer) {
+  const stamps = framesIn(path, `crop=iw:${STAMP.height}:0:ih`);
+  return track.frames.flatMap(({ atSec, legs }) => {
+    const shown = stamps.find((frame) => Math.abs(frame.atSec - atSec) < 0.02);
+    const leg =
+      shown &&
+      legs &&
+      movingLegAt(dancer, shown.stampSec + atSec - shown.atSec);
+    if (!leg) return [];
+    const [offDeg] = legs
+      .map(({ ankle }) => turnDeg(leg.hip, leg.ankle, ankle))
+      .sort((a, b) => Math.abs(a) - Math.abs(b));
+    return [-offDeg / leg.degPerMs];
+  });
+}
+
+/**
+ * How many ms the line on her working shin trails the leg in the same picture.
+ * Null unless that leg is well up and moving; NaN when it has no line near it.
+ */
+export function lineLagMs(frame, dancer) {
+  const leg = movingLegAt(dancer, frame.stampSec);
+  if (!leg) return null;
+  const { hip, ankle, degPerMs } = leg;
   let [sum, count] = [0, 0];
   for (let along = 0.6; along < 0.9; along += 0.01) {
     for (let offDeg = -25; offDeg <= 25; offDeg += 0.25) {
