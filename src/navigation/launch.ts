@@ -1,3 +1,4 @@
+// The steps of a launch, in their order.
 import { logError } from "@/core/log/error-log";
 import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
 import { openRecords } from "@/core/records/all-records";
@@ -6,7 +7,7 @@ import {
   sweepSessionFiles,
   sweepUnsavedWork,
 } from "@/core/records/sweep";
-import { finishDeletions } from "@/core/sessions/deletion";
+import { dropTombstones, finishDeletions } from "@/core/sessions/deletion";
 import { recoverOrphanVideos } from "@/core/sessions/orphan-videos";
 import { recoverDrafts } from "@/core/sessions/recovery";
 import { sweepShareCopies } from "@/core/sharing/share-copies";
@@ -28,6 +29,7 @@ export async function launch(showScreens = () => {}): Promise<void> {
   await attempt("finishDeletions", finishDeletions);
   await attempt("recoverDrafts", recoverDrafts);
   await attempt("recoverVideos", recoverOrphanVideos);
+  await attempt("dropTombstones", dropTombstones);
   showScreens();
   await attempt("sweepSessionFiles", sweepSessionFiles);
   await expireCopies();

@@ -8,7 +8,7 @@ import { RecordPages, type Identified } from "./record-pages";
 import { eraseKeysOf } from "./stored-format";
 import { ALL_READ, type Unread } from "./unread";
 
-export interface RecordChanges<T> {
+interface RecordChanges<T> {
   readonly put?: readonly T[];
   readonly remove?: readonly string[];
 }
@@ -31,6 +31,8 @@ export interface RecordList<T> {
   remove(id: string): Promise<boolean>;
   /** On failure it undoes the changes and rejects, and tells nobody. */
   commit(changes: RecordChanges<T>): Promise<void>;
+  /** Like `commit`, but on failure the changes stay, for the next write to store. */
+  apply(changes: RecordChanges<T>): Promise<void>;
   load(): Promise<void>;
   unread(): Unread;
   /** Removes everything, unreadable entries too. Rejects on failure. */
@@ -48,14 +50,23 @@ export function recordList<T extends Identified>(
 
   const publish = () => useAll.setState(pages.all(), true);
 
-  function commit({ put = [], remove = [] }: RecordChanges<T>): Promise<void> {
+  function editInMemory({ put = [], remove = [] }: RecordChanges<T>) {
     const edits = [
       ...put.map((record) => ({ id: record.id, after: record })),
       ...remove.map((id) => ({ id, after: undefined })),
     ].map((edit) => ({ ...edit, before: pages.find(edit.id) }));
     for (const { id, after } of edits) pages.set(id, after);
-    publish();
+    if (edits.length > 0) publish();
+    return edits;
+  }
 
+  function apply(changes: RecordChanges<T>): Promise<void> {
+    editInMemory(changes);
+    return queue.add(() => pages.write());
+  }
+
+  function commit(changes: RecordChanges<T>): Promise<void> {
+    const edits = editInMemory(changes);
     // The undo is inside the queue, so that the next write does not store the edits.
     return queue.add(() =>
       pages.write().catch((error: unknown) => {
@@ -82,16 +93,8 @@ export function recordList<T extends Identified>(
     all: useAll.getState,
     find: (id) => pages.find(id),
     commit,
-
-    put(record) {
-      pages.set(record.id, record);
-      publish();
-      return succeeds(
-        queue.add(() => pages.write()),
-        "save",
-      );
-    },
-
+    apply,
+    put: (record) => succeeds(apply({ put: [record] }), "save"),
     remove: (id) => succeeds(commit({ remove: [id] }), "delete"),
 
     load: () =>

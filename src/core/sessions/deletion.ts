@@ -1,6 +1,6 @@
 // Deleting sessions and videos: tombstone first, then records, then files. Nothing
-// changes on screen until the tombstone has committed, and from then on the next
-// launch finishes whatever a kill cuts short.
+// changes on screen until the tombstone has committed. From then on the deletion
+// stands, and each launch repeats it until the records and files are gone.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { notify } from "@/core/notices/notify";
@@ -18,6 +18,7 @@ import {
 } from "@/core/records/record-files";
 import type { RecordList } from "@/core/records/record-list";
 import { sessions, type Session } from "@/core/records/sessions";
+import { mayBeUnread } from "@/core/records/unread";
 import { i18n } from "@/i18n/i18n";
 
 interface DeletionOptions {
@@ -45,24 +46,36 @@ function applyTo<T extends Session>(
     if (record && scope === "session") remove.push(id);
     else if (record?.videoPath) put.push({ ...record, videoPath: null });
   }
-  return list.commit({ put, remove });
+  return list.apply({ put, remove });
 }
 
-/** Idempotent. Drafts go first: one left alone would be added to History again. */
+/** Idempotent. The records change in memory even when storage refuses the write. */
 async function changeRecords(wanted: readonly Deletion[]): Promise<void> {
-  await applyTo(drafts, wanted);
-  await applyTo(sessions, wanted);
+  await Promise.all([applyTo(drafts, wanted), applyTo(sessions, wanted)]);
 }
 
 /** Call at launch, before anything is recovered. The sweeps then take the files. */
 export const finishDeletions = () => changeRecords(deletions.all());
 
-async function storeDeletions(targets: readonly Target[]): Promise<void> {
-  await deletions.commit({
-    put: targets.map(({ id, scope }) => ({ id, scope })),
-  });
-  await changeRecords(targets);
+/** Call at launch, after the videos with a tombstone have been removed. */
+export async function dropTombstones(): Promise<void> {
+  // Rejects while storage still holds a deleted record.
+  await finishDeletions();
+  const withVideo = new Set((await files.list("videos")).map(ownerOf));
+  const finished = deletions
+    .all()
+    .map(({ id }) => id)
+    .filter((id) => !withVideo.has(id) && !mayBeUnread([sessions, drafts], id));
+  await deletions.commit({ remove: finished });
 }
+
+const storeTombstones = (targets: readonly Target[]) =>
+  deletions.commit({
+    put: targets
+      // A session's tombstone covers its video, and must not be narrowed to it.
+      .filter(({ id }) => deletions.find(id)?.scope !== "session")
+      .map(({ id, scope }) => ({ id, scope })),
+  });
 
 async function removeVideoFiles(targets: readonly Target[]): Promise<void> {
   for (const { id, videoPath } of targets) {
@@ -70,11 +83,7 @@ async function removeVideoFiles(targets: readonly Target[]): Promise<void> {
   }
 }
 
-/** Withdraws the tombstones, so that what is still listed stays, and says what is gone. */
-async function abandonDeletion(targets: readonly Target[], error: unknown) {
-  await deletions
-    .commit({ remove: targets.map(({ id }) => id) })
-    .catch((cause: unknown) => logError("sessions.withdrawDeletion", cause));
+async function reportFailure(targets: readonly Target[], error: unknown) {
   const sizes = await Promise.allSettled(
     targets.flatMap(({ videoPath }) =>
       videoPath ? files.size(videoPath) : [],
@@ -86,19 +95,22 @@ async function abandonDeletion(targets: readonly Target[], error: unknown) {
   } else await reportWriteFailure("sessions.delete", error, "delete");
 }
 
-/** True once the records have committed. Otherwise the user is told what happened. */
+/** True once the tombstones have committed. Otherwise the user is told what is gone. */
 async function runDeletion(targets: readonly Target[]): Promise<boolean> {
   try {
-    await storeDeletions(targets).catch(async (error: unknown) => {
-      // A full disk refuses even these writes until the videos have made room.
+    await storeTombstones(targets).catch(async (error: unknown) => {
+      // A full disk refuses even this write until the videos have made room.
       logError("sessions.delete", error);
       await removeVideoFiles(targets);
-      await storeDeletions(targets);
+      await storeTombstones(targets);
     });
   } catch (error) {
-    await abandonDeletion(targets, error);
+    await reportFailure(targets, error);
     return false;
   }
+  await changeRecords(targets).catch((error: unknown) =>
+    logError("sessions.deleteRecords", error),
+  );
   await removeVideoFiles(targets);
   return true;
 }

@@ -1,11 +1,11 @@
-// Accounts for every file in `videos/` at launch. A video with no record and no
-// tombstone may be the user's only copy, so it is recovered, not deleted.
+// Accounts for every file in `videos/` at launch. A video with no readable record
+// and no tombstone may be the user's only copy, so it is recovered, not deleted.
 import * as v from "valibot";
 import { files, type FileInfo } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { notify } from "@/core/notices/notify";
 import { parseTrack } from "@/core/overlay/track";
-import { deletions, type Deletion } from "@/core/records/deletions";
+import { deletions } from "@/core/records/deletions";
 import { drafts } from "@/core/records/drafts";
 import { localTimestamp } from "@/core/records/fields";
 import { probeVideo } from "@/core/records/probe-video";
@@ -26,8 +26,6 @@ import { settings } from "@/core/records/settings";
 import { mayBeUnread } from "@/core/records/unread";
 import { formatDate } from "@/i18n/format";
 import { i18n } from "@/i18n/i18n";
-
-const nameOf = (path: string) => path.slice("videos/".length);
 
 /** Rebuilt from the video's length and time, and the highest hold in its track. */
 async function rebuildSession(
@@ -64,37 +62,28 @@ const store = (session: Session) =>
     ? sessions.put(session)
     : drafts.put({ ...session, stage: "review", earlierId: null });
 
-type Outcome = "kept" | "removed" | Session;
-
-/** Deals with all the files of one id. A recovery gives the new session. */
+/** Deals with all the files of one id. Gives the session, if it recovered one. */
 async function keepRemoveOrRecover(
   id: string,
   stored: FileInfo[],
-): Promise<Outcome> {
+): Promise<Session | null> {
   const records = [sessions.find(id), drafts.find(id)];
-  if (records.some((record) => record?.videoPath)) return "kept";
-  if (mayBeUnread([sessions, drafts, deletions], id)) return "kept";
+  if (records.some((record) => record?.videoPath)) return null;
+  if (mayBeUnread([deletions], id)) return null;
 
   // A record that has lost its `videoPath` is a recorded deletion too.
   const deleted = deletions.find(id) ?? records.find(Boolean);
   const video = stored.find(({ path }) => path !== trackPathOf(id));
   const probe = video && !deleted ? await probeVideo(video.path) : null;
   if (!video || !probe || probe.kind === "broken") {
-    const paths = [...stored.map(({ path }) => path), exportFolderOf(id)];
-    return (await removeFiles(paths)) ? "removed" : "kept";
+    await removeFiles([...stored.map(({ path }) => path), exportFolderOf(id)]);
+    return null;
   }
-  if (probe.kind === "unknown") return "kept";
+  if (probe.kind === "unknown") return null;
 
   const probedSec = probe.kind === "playable" ? probe.durationSec : null;
   const session = await rebuildSession(id, video, probedSec);
-  return (await store(session)) ? session : "kept";
-}
-
-function recordsAgreeWith({ id, scope }: Deletion): boolean {
-  const left = [sessions.find(id), drafts.find(id)].some((record) =>
-    scope === "session" ? record : record?.videoPath,
-  );
-  return !left && !mayBeUnread([sessions, drafts], id);
+  return (await store(session)) ? session : null;
 }
 
 function announce(recovered: readonly Session[]): void {
@@ -112,27 +101,24 @@ function announce(recovered: readonly Session[]): void {
 
 /** Call at launch, after the drafts are recovered and before any screen opens. */
 export async function recoverOrphanVideos(): Promise<void> {
+  // A read that failed may work next time; a damaged record will not. If one ever
+  // becomes readable, it has the recovered session's id and takes its place.
+  if ([sessions, drafts].some((list) => list.unread().failed)) return;
+
   const filesById = new Map<string, FileInfo[]>();
   for (const file of await files.listFiles("videos")) {
-    const id = ownerOf(nameOf(file.path));
+    const id = ownerOf(file.path.slice("videos/".length));
     filesById.set(id, [...(filesById.get(id) ?? []), file]);
   }
 
   const recovered: Session[] = [];
   for (const [id, stored] of filesById) {
-    const outcome = await keepRemoveOrRecover(id, stored).catch(
-      (error: unknown) => {
-        logError("sessions.recoverVideo", error);
-        return "kept" as const;
-      },
-    );
-    if (outcome === "removed") filesById.delete(id);
-    else if (outcome !== "kept") recovered.push(outcome);
+    try {
+      const session = await keepRemoveOrRecover(id, stored);
+      if (session) recovered.push(session);
+    } catch (error) {
+      logError("sessions.recoverVideo", error);
+    }
   }
   announce(recovered);
-
-  const finished = deletions
-    .all()
-    .filter((each) => !filesById.has(each.id) && recordsAgreeWith(each));
-  await deletions.commit({ remove: finished.map(({ id }) => id) });
 }

@@ -27,6 +27,11 @@ const filesOf = (id) => [
 const expectFiles = (...paths) =>
   expect(disk.appPaths()).toEqual(paths.flat().sort());
 
+function failWrites(key) {
+  phone.faultAt = (step) =>
+    /^mmkv.(set|remove)/.test(step) && key.test(step) ? "fail" : undefined;
+}
+
 let video;
 
 async function storeTwoSessions() {
@@ -110,16 +115,41 @@ test("on a disk too full for any record, the video makes the room", async () => 
 
 test("a deletion that was reported as failed is not made at the next launch", async () => {
   await deleteVideo(a);
-  phone.faultAt = (step) => (step === "mmkv.set sessions" ? "fail" : undefined);
+  failWrites(/deletions/);
   expect(await deleteSession(a)).toBe(false);
   phone.revive();
   await launch();
   expect(sessions.all()).toHaveLength(2);
 });
 
+test.each([/sessions/, /takes/])(
+  "a deletion stands for as many launches as %s cannot be written",
+  async (list) => {
+    await drafts.put({ ...a, stage: "review", earlierId: null });
+    failWrites(list);
+    expect(await deleteSession(a)).toBe(true);
+    for (const mended of [false, false, true, true]) {
+      expect([sessions.all(), drafts.all(), toasts()]).toEqual([[b], [], []]);
+      if (mended) phone.revive();
+      await launch();
+    }
+    expect([...disk.values.keys()]).toEqual(["sessions"]);
+  },
+);
+
+test("deleting all videos does not bring back a session whose deletion is unfinished", async () => {
+  phone.faultAt = (step) =>
+    /mmkv.\w+ sessions|unlink.*videos/.test(step) ? "fail" : undefined;
+  await deleteSession(a);
+  await deleteAllVideos();
+  phone.revive();
+  await launch();
+  expect(sessions.all()).toEqual([{ ...b, videoPath: null }]);
+});
+
 test("when no record can be written, the message says what is gone", async () => {
   await deleteVideo(b);
-  phone.faultAt = (step) => (/mmkv.set/.test(step) ? "fail" : undefined);
+  failWrites(/./);
   expect([await deleteSession(a), await deleteSession(b)]).toEqual([
     false,
     false,

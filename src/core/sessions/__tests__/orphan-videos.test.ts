@@ -11,6 +11,7 @@ import { aSession } from "@/testing/records";
 import { storeVersion1, watchToasts } from "@/testing/storage";
 import { dancerView, version1Best } from "@/testing/tracks";
 import { fakeVideoBytes } from "@/testing/video-bytes";
+import { deleteSession } from "../deletion";
 
 const toasts = watchToasts();
 const ENDED = new Date(2027, 0, 5, 18, 30, 20);
@@ -117,12 +118,49 @@ test("one whose session was kept without it is removed", async () => {
   expect(disk.appPaths()).toEqual(["thumbs/lost.x.jpg"]);
 });
 
-test("one whose record cannot be read is left for that record", async () => {
-  const later = { version: 2, data: [{ id: "lost" }] };
-  disk.values.set("sessions", JSON.stringify(later));
+describe("one whose record is damaged", () => {
+  const record = aSession({ id: "lost", videoPath: "videos/lost.mov" });
+  const damaged = { ...record, bestAngleDeg: "high" };
+  const mendRecord = () =>
+    disk.values.set(
+      "sessions",
+      disk.values.get("sessions").replace('"high"', record.bestAngleDeg),
+    );
+
+  beforeEach(async () => {
+    storeVersion1("sessions", [damaged]);
+    await storeOrphan();
+    await launch();
+  });
+
+  test("is recovered, and the record takes its place if it can be read again", async () => {
+    await launch();
+    expect(sessions.all()).toMatchObject([RECOVERED]);
+    mendRecord();
+    await launch();
+    expect([sessions.all(), disk.appPaths()]).toEqual([[record], FILES]);
+  });
+
+  test("stays deleted if the record can be read again", async () => {
+    await deleteSession(sessions.find("lost"));
+    await launch();
+    mendRecord();
+    await launch();
+    expect([sessions.all(), disk.appPaths()]).toEqual([[], []]);
+  });
+});
+
+test("one whose record failed to be read is left for that record", async () => {
+  const record = aSession({ id: "lost", videoPath: "videos/lost.mov" });
+  storeVersion1("sessions", [record]);
   await storeOrphan();
+  phone.faultAt = (step) =>
+    step === "mmkv.getString sessions" ? "fail" : undefined;
   await launch();
   expect([sessions.all(), disk.appPaths()]).toEqual([[], FILES]);
+  phone.revive();
+  await launch();
+  expect(sessions.all()).toEqual([record]);
 });
 
 test("a kill or a failure at any step of the launch only delays the recovery", async () => {
