@@ -3,23 +3,22 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { sizeText } from "@/features/settings/domain/size-text";
-import { useDeleteVideos } from "@/features/settings/hooks/use-delete-videos";
+import type { useBulkDeletion } from "@/features/settings/hooks/use-bulk-deletion";
 import type { StorageUse } from "@/features/settings/hooks/use-storage-use";
 import { colors } from "@/theme/tokens";
 import { SettingsGroup } from "./settings-group";
 import { ValueRow } from "./value-row";
 
 interface StorageSettingsProps {
-  readonly use: StorageUse;
-  readonly onChange: () => void;
+  readonly usage: StorageUse;
+  readonly deletion: ReturnType<typeof useBulkDeletion>;
 }
 
 /** The space that the app takes, and the way to free most of it. */
-export function StorageSettings({ use, onChange }: StorageSettingsProps) {
+export function StorageSettings({ usage, deletion }: StorageSettingsProps) {
   const { t } = useTranslation("settings");
-  const { deleting, deleteVideos } = useDeleteVideos(onChange);
-  const known = use.kind === "measured" ? use : null;
-  const unknown = use.kind === "failed" ? t("storage.unknown") : "…";
+  const known = usage.kind === "measured" ? usage : null;
+  const unknown = usage.kind === "failed" ? t("storage.unknown") : "…";
   const videoSize = known ? sizeText(known.videoBytes) : unknown;
   return (
     <SettingsGroup title={t("groups.storage")}>
@@ -37,9 +36,9 @@ export function StorageSettings({ use, onChange }: StorageSettingsProps) {
         label={t("deleteVideos.label")}
         icon={VideoOff}
         look="danger"
-        busy={deleting}
-        disabled={!known?.videoBytes}
-        onPress={() => void deleteVideos(videoSize)}
+        busy={deletion.running === "deleteVideos"}
+        disabled={!known?.videoBytes || deletion.running !== null}
+        onPress={() => void deletion.deleteVideos(videoSize)}
       />
     </SettingsGroup>
   );

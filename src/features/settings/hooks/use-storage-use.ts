@@ -32,13 +32,13 @@ async function measure(): Promise<StorageUse> {
 /** Measured each time the tab comes into view, and when asked to. */
 export function useStorageUse() {
   const focused = useIsFocused();
-  const [use, setUse] = useState<StorageUse>({ kind: "measuring" });
+  const [usage, setUsage] = useState<StorageUse>({ kind: "measuring" });
   const [requests, measureAgain] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     if (!focused) return;
     let current = true;
-    void measure().then((measured) => current && setUse(measured));
+    void measure().then((measured) => current && setUsage(measured));
     return () => void (current = false);
   }, [focused, requests]);
-  return [use, measureAgain] as const;
+  return [usage, measureAgain] as const;
 }

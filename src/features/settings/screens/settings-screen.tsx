@@ -14,7 +14,7 @@ import { SettingsGroup } from "@/features/settings/components/settings-group";
 import { StorageSettings } from "@/features/settings/components/storage-settings";
 import { ValueRow } from "@/features/settings/components/value-row";
 import { STORE_LINK } from "@/features/settings/domain/store-link";
-import { useDeleteAll } from "@/features/settings/hooks/use-delete-all";
+import { useBulkDeletion } from "@/features/settings/hooks/use-bulk-deletion";
 import { useStorageUse } from "@/features/settings/hooks/use-storage-use";
 import { colors, sizes, space } from "@/theme/tokens";
 
@@ -22,12 +22,12 @@ export function SettingsScreen() {
   const { t } = useTranslation(["settings", "common", "diagnostics"]);
   const navigation = useNavigation();
   const [storageUse, measureStorage] = useStorageUse();
-  const { deleting, deleteAll } = useDeleteAll(measureStorage);
+  const deletion = useBulkDeletion(measureStorage);
   return (
     <Page title={t("common:tabs.Settings")}>
       <MeasuringSettings />
 
-      <StorageSettings use={storageUse} onChange={measureStorage} />
+      <StorageSettings usage={storageUse} deletion={deletion} />
 
       <SettingsGroup title={t("groups.app")}>
         <ValueRow
@@ -60,8 +60,9 @@ export function SettingsScreen() {
           label={t("deleteAll.label")}
           icon={Trash}
           look="danger"
-          busy={deleting}
-          onPress={() => void deleteAll()}
+          busy={deletion.running === "deleteAll"}
+          disabled={deletion.running !== null}
+          onPress={() => void deletion.deleteAll()}
         />
       </SettingsGroup>
     </Page>
