@@ -5,12 +5,24 @@ import { Touchable } from "./touchable";
 
 const LOOKS = {
   page: {
-    chosen: { fill: colors.action, line: colors.action, ink: colors.onAction },
-    other: { fill: colors.card, line: colors.outline, ink: colors.secondText },
+    chosen: {
+      fill: colors.action,
+      border: colors.action,
+      text: colors.onAction,
+    },
+    other: {
+      fill: colors.card,
+      border: colors.outline,
+      text: colors.secondText,
+    },
   },
   room: {
-    chosen: { fill: colors.bright, line: colors.bright, ink: colors.room },
-    other: { fill: colors.roomControl, line: colors.clear, ink: colors.onRoom },
+    chosen: { fill: colors.bright, border: colors.bright, text: colors.room },
+    other: {
+      fill: colors.roomControl,
+      border: colors.clear,
+      text: colors.onRoom,
+    },
   },
 };
 
@@ -45,7 +57,7 @@ export function Chips<T extends string | number>({
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
         const chosen = option === value;
-        const { fill, line, ink } = LOOKS[look][chosen ? "chosen" : "other"];
+        const { fill, border, text } = LOOKS[look][chosen ? "chosen" : "other"];
         return (
           <Touchable
             key={option}
@@ -55,11 +67,14 @@ export function Chips<T extends string | number>({
             aria-checked={chosen}
             disabled={disabled && !chosen}
             onPress={() => chosen || onChange(option)}
-            style={[styles.chip, { backgroundColor: fill, borderColor: line }]}
+            style={[
+              styles.chip,
+              { backgroundColor: fill, borderColor: border },
+            ]}
           >
             <AppText
               variant="label"
-              color={ink}
+              color={text}
               centered
               maxFontSizeMultiplier={maxTextScale}
             >
@@ -68,14 +83,14 @@ export function Chips<T extends string | number>({
             {captionOf && (
               <AppText
                 variant="caption"
-                color={ink}
+                color={text}
                 centered
                 maxFontSizeMultiplier={maxTextScale}
                 style={styles.caption}
               >
                 {captionOf(option)}
               </AppText>
-            )}{" "}
+            )}
           </Touchable>
         );
       })}

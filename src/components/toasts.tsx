@@ -1,9 +1,14 @@
+// Draws the notices of `notify` with react-native-toast-message.
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfigParams } from "react-native-toast-message";
+import Toast, {
+  type ToastConfigParams,
+  type ToastShowParams,
+} from "react-native-toast-message";
 import type { Notice } from "@/core/notices/notify";
 import { colors, radii, sizes, space } from "@/theme/tokens";
 import { useAnnouncement } from "./alert-text";
@@ -15,6 +20,9 @@ const TONES = {
   info: { Icon: Info, color: colors.action },
   problem: { Icon: TriangleAlert, color: colors.danger },
 };
+
+/** A problem that is replaced sooner than this has not been read. */
+const UNREAD_MS = 1000;
 
 function NoticeCard({ tone, text, action }: Notice) {
   const { Icon, color } = TONES[tone];
@@ -44,15 +52,39 @@ function NoticeCard({ tone, text, action }: Notice) {
   );
 }
 
-const LAYOUTS = {
-  notice: ({ props, isVisible }: ToastConfigParams<Notice>) =>
-    isVisible && <NoticeCard {...props} />,
-};
-
-/** Shows what `notify` says. Mounted once, at the root. */
+/**
+ * Mounted once, at the root. Other news never hides a problem that has only
+ * just appeared, as when a launch warns of damage and then recovers a video.
+ */
 export function Toasts() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={LAYOUTS} type="notice" topOffset={top + space.sm} />;
+  const lastProblem = useRef<{ notice: Notice; shownMs: number }>(null);
+  const [shown, setShown] = useState<readonly Notice[]>([]);
+
+  function onShow({ props }: ToastShowParams): void {
+    const notice = props as Notice;
+    const nowMs = performance.now();
+    if (notice.tone === "problem") {
+      lastProblem.current = { notice, shownMs: nowMs };
+    }
+    const last = lastProblem.current;
+    const unread =
+      last && nowMs - last.shownMs < UNREAD_MS ? last.notice : null;
+    setShown(unread && unread !== notice ? [unread, notice] : [notice]);
+  }
+
+  const renderCards = ({ isVisible }: ToastConfigParams<Notice>) =>
+    isVisible &&
+    shown.map((notice) => <NoticeCard key={notice.tone} {...notice} />);
+
+  return (
+    <Toast
+      config={{ notice: renderCards }}
+      type="notice"
+      topOffset={top + space.sm}
+      onShow={onShow}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -60,6 +92,7 @@ const styles = StyleSheet.create({
     width: "92%",
     maxWidth: sizes.column,
     gap: space.sm,
+    marginBottom: space.sm,
     padding: space.md,
     borderRadius: radii.card,
     borderWidth: 1,

@@ -7,12 +7,15 @@ import {
   Modal,
 } from "react-native";
 import { confirm } from "@/core/notices/confirm";
+import { notify } from "@/core/notices/notify";
 import { AlertText } from "../alert-text";
 import { Button } from "../button";
+import { Chips } from "../chips";
 import { Page } from "../page";
 import { Sheet } from "../sheet";
 import { SheetHost } from "../sheet-host";
 import { TapShield } from "../tap-shield";
+import { Toasts } from "../toasts";
 
 jest.unmock("../use-has-been-seen");
 
@@ -143,4 +146,26 @@ test("an inline alert is spoken", () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     "Too steep",
   );
+});
+
+test("a chip has no text outside a Text, which a phone refuses", () => {
+  render(<Chips options={["Side"]} labelOf={String} value="Side" />);
+  const [chip] = screen.toJSON().children;
+  expect(chip.children.map((child) => child.type)).toEqual(["Text"]);
+});
+
+test("other news does not hide a problem before it can be read", () => {
+  render(<Toasts />);
+  const shown = () =>
+    ["Damaged", "Recovered", "Saved"].filter((text) =>
+      screen.queryByText(text),
+    );
+  act(() => {
+    notify({ tone: "problem", text: "Damaged" });
+    notify({ tone: "info", text: "Recovered" });
+  });
+  wait(2000);
+  expect(shown()).toEqual(["Damaged", "Recovered"]);
+  act(() => notify({ tone: "good", text: "Saved" }));
+  expect(shown()).toEqual(["Saved"]);
 });
