@@ -1,3 +1,4 @@
+// Loads CanvasKit, Skia's browser build, with a software surface where WebGL is missing.
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import { logError } from "@/core/log/error-log";
 
@@ -17,7 +18,6 @@ function softwareSurface(canvas: HTMLCanvasElement | OffscreenCanvas | string) {
   return surface;
 }
 
-/** Loads CanvasKit. Where WebGL is missing, Skia's views paint in software. */
 export async function loadSkia(): Promise<void> {
   await LoadSkiaWeb({ locateFile: (file) => file });
   const webGlSurface = CanvasKit.MakeWebGLCanvasSurface.bind(CanvasKit);

@@ -2,7 +2,7 @@ import { useEffect, type ComponentProps } from "react";
 import { AccessibilityInfo } from "react-native";
 import { AppText } from "./app-text";
 
-/** Has a phone's screen reader speak. `role="alert"` does that only in a browser. */
+/** Announces the text to a phone's screen reader, which ignores `role="alert"`. */
 export function useAnnouncement(text: string): void {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
 }

@@ -1,3 +1,4 @@
+// Text in the app's type scale, with a font that has the language's letters.
 import { useTranslation } from "react-i18next";
 import { Text, type TextProps, type TextStyle } from "react-native";
 import { colors, fonts, typeScale } from "@/theme/tokens";

@@ -10,11 +10,11 @@ import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
 
 const LOOKS = {
-  filled: { fill: colors.action, line: colors.action, ink: colors.onAction },
-  outlined: { fill: colors.card, line: colors.outline, ink: colors.action },
-  danger: { fill: colors.card, line: colors.danger, ink: colors.danger },
-  link: { fill: colors.clear, line: colors.clear, ink: colors.action },
-  room: { fill: colors.roomControl, line: colors.clear, ink: colors.onRoom },
+  filled: { fill: colors.action, border: colors.action, text: colors.onAction },
+  outlined: { fill: colors.card, border: colors.outline, text: colors.action },
+  danger: { fill: colors.card, border: colors.danger, text: colors.danger },
+  link: { fill: colors.clear, border: colors.clear, text: colors.action },
+  room: { fill: colors.roomControl, border: colors.clear, text: colors.onRoom },
 };
 
 interface ButtonProps {
@@ -37,7 +37,7 @@ export function Button({
   disabled = false,
   style,
 }: ButtonProps) {
-  const { fill, line, ink } = LOOKS[look];
+  const { fill, border, text } = LOOKS[look];
   return (
     <Touchable
       aria-label={label}
@@ -46,16 +46,16 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
-        { backgroundColor: fill, borderColor: line },
+        { backgroundColor: fill, borderColor: border },
         style,
       ]}
     >
       {busy ? (
-        <ActivityIndicator color={ink} />
+        <ActivityIndicator color={text} />
       ) : (
-        Icon && <Icon color={ink} size={20} style={styles.icon} />
+        Icon && <Icon color={text} size={20} style={styles.icon} />
       )}
-      <AppText variant="button" color={ink} centered style={styles.label}>
+      <AppText variant="button" color={text} centered style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -12,7 +12,7 @@ interface CardProps {
 
 export function Card({ children, onPress, style }: CardProps) {
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={[styles.card, style]}>
+    <Touchable onPress={onPress} style={[styles.card, style]}>
       {children}
     </Touchable>
   ) : (

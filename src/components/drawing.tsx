@@ -1,3 +1,4 @@
+// A Skia canvas, redrawn by recording a picture.
 import {
   Skia,
   SkiaPictureView,

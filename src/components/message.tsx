@@ -5,10 +5,10 @@ import { colors, radii, space } from "@/theme/tokens";
 import { AppText } from "./app-text";
 
 const LOOKS = {
-  page: { tile: colors.field, ink: colors.text, quiet: colors.quietText },
+  page: { tile: colors.field, text: colors.text, quiet: colors.quietText },
   room: {
     tile: colors.roomControl,
-    ink: colors.onRoom,
+    text: colors.onRoom,
     quiet: colors.onRoomQuiet,
   },
 };
@@ -22,7 +22,7 @@ interface MessageProps {
   readonly children?: ReactNode;
 }
 
-/** An empty or failed state, in the middle of the room that it is given. */
+/** An empty or failed state, centred in its parent. */
 export function Message({
   icon: Icon,
   title,
@@ -30,13 +30,13 @@ export function Message({
   look = "page",
   children,
 }: MessageProps) {
-  const { tile, ink, quiet } = LOOKS[look];
+  const { tile, text, quiet } = LOOKS[look];
   return (
     <View style={styles.message}>
       <View style={[styles.tile, { backgroundColor: tile }]}>
-        <Icon color={ink} size={26} />
+        <Icon color={text} size={26} />
       </View>
-      <AppText variant="heading" color={ink} centered>
+      <AppText variant="heading" color={text} centered>
         {title}
       </AppText>
       {body ? (

@@ -1,3 +1,4 @@
+// A screen's frame: header, body and action bar, clear of the insets and keyboard.
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -23,7 +23,7 @@ export function RecordRow(props: RecordRowProps) {
   return (
     <Card onPress={props.onPress} style={styles.row}>
       <StoredImage path={props.imagePath} fit="cover" style={styles.picture} />
-      <View style={styles.words}>
+      <View style={styles.texts}>
         <View style={styles.headline}>
           <AppText variant="figure" style={styles.angle}>
             {props.angle}
@@ -56,7 +56,7 @@ export function RecordRow(props: RecordRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", padding: space.md },
   picture: { width: 68, height: 68 },
-  words: { flex: 1 },
+  texts: { flex: 1 },
   headline: { flexDirection: "row", alignItems: "center", gap: space.sm },
   angle: { fontSize: 24, lineHeight: 30 },
 });

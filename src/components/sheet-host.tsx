@@ -1,3 +1,4 @@
+// Draws the open bottom sheets, stacked in one modal layer.
 import type { PropsWithChildren } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

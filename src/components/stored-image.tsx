@@ -12,7 +12,7 @@ import { colors, radii, sizes } from "@/theme/tokens";
 import { useFileUri } from "./use-file-uri";
 
 interface StoredImageProps {
-  /** Phones cache pictures by address, so a changed picture needs a new path. */
+  /** Phones cache pictures by URI, so a changed picture needs a new path. */
   readonly path: string;
   /** Leave out where the picture only accompanies a row's text. */
   readonly label?: string;

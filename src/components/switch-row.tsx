@@ -21,7 +21,7 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.words}>
+      <View style={styles.texts}>
         <AppText variant="strong">{label}</AppText>
         {detail ? (
           <AppText variant="caption" color={colors.quietText}>
@@ -38,7 +38,7 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  words: { flex: 1 },
+  texts: { flex: 1 },
   track: {
     width: 50,
     padding: 3,

@@ -2,11 +2,11 @@ import { useEffect, useState } from "react";
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 
-export type FileUri =
+type FileUri =
   | { readonly kind: "opening" | "missing" }
   | { readonly kind: "open"; readonly uri: string };
 
-/** A stored file's address, for as long as the component shows it. */
+/** A stored file's URI, for as long as the component shows it. */
 export function useFileUri(path: string): FileUri {
   const [known, setKnown] = useState<{ path: string; file: FileUri }>();
 

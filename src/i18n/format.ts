@@ -1,3 +1,4 @@
+// Formats angles, dates and lengths of time in the user's language, with Intl.
 import { i18n } from "./i18n";
 
 /** Building an Intl formatter costs far more than using one, above all in Hermes. */

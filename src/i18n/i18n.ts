@@ -1,3 +1,4 @@
+// Sets up i18next with the five languages, and picks the device's.
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { getLocales } from "react-native-localize";
@@ -21,12 +22,12 @@ declare module "i18next" {
   }
 }
 
-/** The device's first language that we speak, with its region for dates. */
+/** The device's first language that the app has, with its region for dates. */
 function deviceLanguageTag(): string {
-  const spoken = getLocales().find(
+  const supported = getLocales().find(
     ({ languageCode }) => languageCode in STRINGS,
   );
-  return spoken?.languageTag ?? "en";
+  return supported?.languageTag ?? "en";
 }
 
 void i18next.use(initReactI18next).init({

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import Trend from "lucide-react-native/icons/chart-line";
+import ChartLine from "lucide-react-native/icons/chart-line";
 import DraftingCompass from "lucide-react-native/icons/drafting-compass";
 import PersonStanding from "lucide-react-native/icons/person-standing";
 import Settings from "lucide-react-native/icons/settings";
@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
-import { colors, radii, sizes, space } from "@/theme/tokens";
 import type { TabRoutes } from "@/core/routes";
+import { colors, radii, sizes, space } from "@/theme/tokens";
 
 const ICONS = {
   Measure: PersonStanding,
-  History: Trend,
+  History: ChartLine,
   Protractor: DraftingCompass,
   Settings,
 };

@@ -2,11 +2,11 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
+import type { TabRoutes } from "@/core/routes";
 import { HistoryScreen } from "@/features/history/screens/history-screen";
 import { MeasureScreen } from "@/features/measure/screens/measure-screen";
 import { ProtractorScreen } from "@/features/protractor/screens/protractor-screen";
 import { SettingsScreen } from "@/features/settings/screens/settings-screen";
-import type { TabRoutes } from "@/core/routes";
 import { TabBar } from "./tab-bar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();

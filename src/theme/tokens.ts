@@ -1,4 +1,6 @@
-/** Light, flat and calm, with a dark room for the camera. */
+// The design tokens: colours, spacing, sizes, type and timing.
+
+/** Those with `room` in their name are for the dark camera and player screens. */
 export const colors = {
   page: "#ECFEFF",
   card: "#FFFFFF",

@@ -1,8 +1,7 @@
+// The paths of a record's files, and their removal once they are out of use. Each
+// is named after the record's id, which is how the sweep finds its owner.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
-
-// Every file that a record owns is named after its id, which is how the sweep
-// tells a stray from a file in use.
 
 export const thumbnailPathOf = (id: string) => `thumbs/${id}.jpg`;
 /** The best's frame at the camera's full size, with nothing drawn on it. */

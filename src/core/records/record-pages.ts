@@ -1,3 +1,4 @@
+// Paged storage for a list of records, so that a save rewrites only one page.
 import * as v from "valibot";
 import { keyValueStore, type KeyValueChange } from "@/core/device/key-value";
 import { logError } from "@/core/log/error-log";

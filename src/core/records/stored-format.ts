@@ -1,7 +1,7 @@
+// Encodes and decodes stored values, each the JSON text `{"version":1,"data":…}`,
+// and salvages the whole records from a list whose JSON is damaged.
 import * as v from "valibot";
 import { keyValueStore } from "@/core/device/key-value";
-
-// Every stored value is the JSON text `{"version":1,"data":…}`.
 
 const FORMAT_VERSION = 1;
 

@@ -39,9 +39,9 @@ export async function sweepUnsavedWork(): Promise<void> {
 /** Safe while the app is in use, as a draft's record comes before its files. */
 export async function sweepSessionFiles(): Promise<void> {
   // A video that could not be recovered this time keeps its pictures for the next.
-  const filmed = new Set((await files.list("videos")).map(ownerOf));
+  const withVideo = new Set((await files.list("videos")).map(ownerOf));
   for (const folder of ["thumbs", "frames", "exports"]) {
-    await sweep(folder, [sessions, drafts], filmed);
+    await sweep(folder, [sessions, drafts], withVideo);
   }
 }
 

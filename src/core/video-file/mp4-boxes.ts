@@ -1,7 +1,6 @@
-import type { VideoSource } from "./open-video";
-
 // Walks the boxes of an MP4 or MOV file without interpreting their contents, as
 // a check that does not depend on the full parser.
+import type { VideoSource } from "./open-video";
 
 interface Box {
   readonly type: string;

@@ -1,4 +1,4 @@
-export interface OpenedUri {
+interface OpenedUri {
   /** For an image view or a player. */
   readonly uri: string;
   readonly release: () => void;

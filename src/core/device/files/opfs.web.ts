@@ -1,4 +1,4 @@
-/** Look-ups in the browser's origin-private file system. */
+// Look-ups in the browser's origin-private file system.
 
 export async function folderAt(
   names: readonly string[],

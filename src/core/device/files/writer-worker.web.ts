@@ -1,8 +1,8 @@
+// The worker that writes the browser's files, as only a worker can write in place.
+// The page's `createWritable` copies the whole file each time, and loses what was
+// written if the page goes before it closes.
 import { expose } from "comlink";
 import { fileAt, handleAt, parentOf, whenMissing } from "./opfs.web";
-
-// Only a worker can write in place. The page's `createWritable` copies the whole
-// file each time, and loses what was written if the page goes before it closes.
 
 interface InPlaceFile {
   getSize(): number;

@@ -1,10 +1,10 @@
+// The browser's key-value store: IndexedDB, since Chromium delays localStorage's
+// writes by up to minutes and a kill loses them. Version 1 used localStorage, and
+// its values are imported here.
 import { openDB, type DBSchema, type IDBPDatabase } from "idb";
 import PQueue from "p-queue";
 import { logError } from "@/core/log/error-log";
 import type { KeyValueChange, KeyValueStore } from "./contract";
-
-// IndexedDB, since Chromium delays localStorage's writes by up to minutes and a
-// kill loses them. Version 1 used localStorage; its values are imported here.
 
 interface Schema extends DBSchema {
   values: { key: string; value: string };

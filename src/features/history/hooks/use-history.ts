@@ -1,3 +1,4 @@
+// The state of the History tab: its filter, and which new session to bring into view.
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState, useSyncExternalStore } from "react";
 import { onAppReturn } from "@/core/device/app-state";
