@@ -17,6 +17,7 @@ import {
   type HeldPose,
   isHigher,
   type Lift,
+  liftStatus,
   nameHold,
   raiseHold,
   startLift,
@@ -246,7 +247,7 @@ export function trackHolds<Snapshot>(
     size,
     legs: isShown ? legs : null,
     angleDeg: isBelieved ? angleDeg : null,
-    lift: lift?.isShown ? (lift.isHeld ? "held" : "unheld") : "none",
+    lift: liftStatus(lift),
     footOutside: isShown && !!legs?.some(({ ankle }) => !isInside(size, ankle)),
   };
   return { sample, updates };

@@ -1,6 +1,6 @@
 // A lift lasts from when a leg leaves the floor until it is down again. It has
 // one hold for each direction that the leg is held in: the highest.
-import type { Hold, Mode } from "@/core/pose/live-sample";
+import type { Hold, LiveSample, Mode } from "@/core/pose/live-sample";
 import { SAME_POSE_DEG } from "@/core/pose/pose-frame";
 
 export interface Lift {
@@ -54,6 +54,14 @@ export function advanceLift(
   return nowMs - lift.raisedAtMs >= UNSEEN_MS
     ? (lift.loweredAtMs ?? lift.raisedAtMs)
     : null;
+}
+
+/** Once the leg is down it is too late to keep holding, though the lift has yet to end. */
+export function liftStatus(lift: Lift | null): LiveSample["lift"] {
+  "worklet";
+  if (!lift?.isShown) return "none";
+  if (lift.isHeld) return "held";
+  return lift.loweredAtMs === null ? "unheld" : "none";
 }
 
 /** The hold that a pose in this direction competes with. */

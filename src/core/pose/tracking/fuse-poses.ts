@@ -25,7 +25,7 @@ export interface WeightedPose {
 
 // BlazePose heavy is the better model, but its hips make the angle about 3° high.
 export const BLAZEPOSE_WEIGHTS = { weight: 2, hipWeight: 2 };
-export const MOVENET_WEIGHTS = { weight: 1, hipWeight: 3 };
+export const MOVENET_WEIGHTS = { weight: 1, hipWeight: 2 };
 
 export const AGREE_DEG = 12;
 const DISAGREEMENT_PENALTY = 0.5;

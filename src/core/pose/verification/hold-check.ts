@@ -28,7 +28,7 @@ export interface HoldCheck {
 /** The crop, then its mirror image. */
 const MAX_ATTEMPTS = 2;
 /** MoveNet reads a raised leg a few degrees low, but places the hips well. */
-const LIVE_HIPS_ONLY = { weight: 0, hipWeight: 2 };
+const LIVE_HIPS_ONLY = { weight: 0, hipWeight: 1.5 };
 
 export function nextRequest({ request, results }: HoldCheck): VerifyRequest {
   "worklet";
