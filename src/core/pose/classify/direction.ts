@@ -6,7 +6,9 @@ import type { Mode } from "@/core/pose/live-sample";
 import type { Landmarks, Pair } from "./landmarks";
 
 const MIN_SPREAD_DEG = 35;
-const MAX_STANDING_SLANT_DEG = 30;
+/** In a wide stance, each leg slants by half the spread. */
+const MAX_SLANT_PER_SPREAD = 0.25;
+const MAX_SLANT_DEG = 30;
 /** Beyond this the leg may have passed the vertical, and the torso shows which way it rose. */
 const NEAR_VERTICAL_DEG = 150;
 /** A leg that overlaps the torso may be before it or behind it. */
@@ -61,9 +63,11 @@ function cuesOf(body: Landmarks): Cues | null {
   const standing = 1 - raised;
   const below = { x: hips.x, y: hips.y + 1 };
   const liftDeg = turnDeg(hips, ankles[raised], ankles[standing]);
+  const spreadDeg = Math.abs(liftDeg);
+  const slantDeg = Math.abs(turnDeg(hips, below, ankles[standing]));
   if (
-    Math.abs(liftDeg) < MIN_SPREAD_DEG ||
-    Math.abs(turnDeg(hips, below, ankles[standing])) > MAX_STANDING_SLANT_DEG
+    spreadDeg < MIN_SPREAD_DEG ||
+    slantDeg > Math.min(MAX_SLANT_DEG, MAX_SLANT_PER_SPREAD * spreadDeg)
   )
     return null;
   const fromTorsoDeg = turnDeg(hips, neck, ankles[raised]);
@@ -71,7 +75,7 @@ function cuesOf(body: Landmarks): Cues | null {
 
   // 1 when the leg rises on the right of the picture, -1 on the left.
   const side = Math.sign(
-    Math.abs(liftDeg) < NEAR_VERTICAL_DEG ? liftDeg : fromTorsoDeg,
+    spreadDeg < NEAR_VERTICAL_DEG ? liftDeg : fromTorsoDeg,
   );
   const legLength = distance(body.hips[standing], ankles[standing]);
   // Measured square to the torso, so that a lean or a tilted phone changes nothing.

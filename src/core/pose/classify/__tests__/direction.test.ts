@@ -84,5 +84,6 @@ test("with the head at the picture's edge, only a clear profile is named", () =>
 
 test("nothing is named unless she stands on one leg", () => {
   const lying = landmarks({ yawDeg: 85 }, { tiltDeg: -80 });
-  expect(classifyDirection(lying)).toBeNull();
+  const wideStance = landmarks({ yawDeg: 0, liftDeg: 70 }, { tiltDeg: 28 });
+  expect([lying, wideStance].map(classifyDirection)).toEqual([null, null]);
 });
