@@ -1,14 +1,12 @@
 // The app on clips of a real dancer. Skipped unless MOTION_CLIPS names their folder.
 import sharp from "sharp";
 import { expect, openTab, test } from "./support/app";
+import { isLegLine } from "./support/export-frames";
 import { expectBestNear, liveAngle } from "./support/measuring";
 import { hasRealFootage, realFootage } from "./support/real-footage";
 import { storedFile, storedRecords } from "./support/storage";
 
 test.skip(!hasRealFootage, "MOTION_CLIPS is not set");
-
-const isLegLine = ([red, green, blue]) =>
-  red < 110 && green > 170 && blue > 200;
 
 /** The width of the overlay's leg lines over their height: near 1 for a level leg. */
 async function legLinesAspect(picture) {
