@@ -31,8 +31,8 @@ export function useMeasureScreen(controller: MeasureController) {
   const state = useStore(controller.store);
   const { phase, camera, mode, resetToken } = state;
   const { width, height } = useWindowDimensions();
-  const { facing, firstRunDone } = useSettings();
-  const history = sessions.useAll();
+  const facing = useSettings((now) => now.facing);
+  const firstRunDone = useSettings((now) => now.firstRunDone);
 
   const present = isPresent(state);
   const inTake = isTake(phase) || phase.kind === "finishing";
@@ -46,9 +46,11 @@ export function useMeasureScreen(controller: MeasureController) {
     () => controller.feed(resetToken),
     [controller, resetToken],
   );
+  // While another screen is in front, its edits must not render this one.
+  const history = sessions.useAll((all) => (present ? all : null));
   const filedOffers = useMemo(
-    () => (present ? filedOffersOfToday(history) : []),
-    [present, history],
+    () => filedOffersOfToday(history ?? []),
+    [history],
   );
   const offers = [...(inTake ? [] : filedOffers), ...offersAmong(group.drafts)];
 
