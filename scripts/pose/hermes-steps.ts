@@ -49,7 +49,7 @@ const noisy = {
 };
 const tracked = trackVerification(startTracking(verification), noisy);
 const { legs } = verification.body;
-const poses = [2, 2, 2, 1].map((weight) => ({ legs, weight }));
+const poses = [2, 2, 2, 1].map((weight) => ({ legs, weight, hipWeight: 2 }));
 const text = bytesToText(input.buffer);
 
 print(

@@ -80,6 +80,19 @@ test("a foot outside the frame falls back to the knee", () => {
   expect(Math.abs(sample.angleDeg - 90)).toBeLessThanOrEqual(8);
 });
 
+test("with both feet below the picture, a retiré sets no best", () => {
+  const pose = {
+    figure: "retire",
+    angleDeg: 20,
+    direction: "side",
+    facing: "right",
+  };
+  const { standing, working } = jointsIn(PORTRAIT, pose);
+  const height = Math.floor(Math.min(standing.ankle.y, working.ankle.y)) - 10;
+  const { rgba, width } = dancerPicture(PORTRAIT, pose);
+  expect(watch({ rgba, width, height }, 12).best).toBeNull();
+});
+
 test.each([PORTRAIT, LANDSCAPE])(
   "an empty room $width wide gives nothing",
   (size) => {

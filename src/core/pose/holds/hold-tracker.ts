@@ -248,7 +248,12 @@ export function trackHolds<Snapshot>(
     legs: isShown ? legs : null,
     angleDeg: isBelieved ? angleDeg : null,
     lift: liftStatus(lift),
-    footOutside: isShown && !!legs?.some(({ ankle }) => !isInside(size, ankle)),
+    // Beyond a knee that is cut off, the models fold the shin back into the picture.
+    footOutside:
+      isShown &&
+      !!legs?.some(
+        ({ knee, ankle }) => !isInside(size, knee) || !isInside(size, ankle),
+      ),
   };
   return { sample, updates };
 }
