@@ -1,3 +1,4 @@
+// The routes of the tabs and the stack, with their parameters.
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 

@@ -1,3 +1,4 @@
+// The native stack over the tabs. It also opens the Summary of any take in review.
 import {
   DefaultTheme,
   NavigationContainer,

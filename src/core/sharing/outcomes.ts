@@ -15,7 +15,7 @@ interface Failure {
   readonly kind: "saveFailed" | "shareFailed" | "diskFull";
 }
 
-/** Logs an error and names its cause. Ask before a partial file has been removed. */
+/** Logs an error and names its cause. Call it before removing a partial file. */
 export async function failureOf(
   action: "save" | "share",
   error: unknown,
@@ -35,11 +35,11 @@ export async function reportFailure(
 export const reachedGallery = ({ kind }: SaveOutcome) =>
   kind === "saved" || kind === "downloading";
 
-/** Only these can be put right in the app's system settings. */
+/** A permission refusal, which the user can undo in the system's settings. */
 export const wasRefused = ({ kind }: SaveOutcome) =>
   kind === "denied" || kind === "blocked";
 
-/** What the user is told of a save, or of what stood in the way of a share. */
+/** The toast for a save's outcome, or for a share whose copy could not be made. */
 export function noticeOf(outcome: SaveOutcome, file: OutgoingFile): Notice {
   switch (outcome.kind) {
     case "saved": {

@@ -1,8 +1,9 @@
-/** A stored video or photo on its way out of the app. */
+// Describes a file to save or share: its format, and the name that its copy gets.
+
 export interface OutgoingFile {
   /** The session or measurement that it belongs to. */
   readonly recordId: string;
-  /** Relative, with a truthful extension: mp4, mov or jpg. */
+  /** Relative, with the extension of its real format: mp4, mov or jpg. */
   readonly path: string;
   /** The record's local timestamp. */
   readonly takenAt: string;

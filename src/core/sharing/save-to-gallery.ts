@@ -1,3 +1,4 @@
+// Saves a stored file to the gallery: asks for access, makes a named copy, adds it.
 import { gallery } from "@/core/device/gallery";
 import { notify } from "@/core/notices/notify";
 import { usingFilesOf } from "@/core/records/record-files";
@@ -9,7 +10,7 @@ async function save(file: OutgoingFile): Promise<SaveOutcome> {
   const access = await gallery.requestAccess();
   if (access !== "granted") return { kind: access };
 
-  // Ours carries the name, and the gallery makes one of its own.
+  // Our copy gives the item its name. The gallery then needs room for a second.
   const copy = await makeCopy(file, 1);
   if (copy.kind !== "copied") return copy;
 

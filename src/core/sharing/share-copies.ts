@@ -1,3 +1,7 @@
+// Temporary copies for saving and sharing, at `share/RECORD/TIME-TAG/NAME`. A copy
+// has the name that the receiver should see, is in a folder that Android may share
+// from, and outlives its original. Its path holds its age, as iOS gives a copy the
+// original's times.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { isDiskFull, spaceShortfall } from "@/core/records/disk-space";
@@ -5,10 +9,6 @@ import { newId } from "@/core/records/fields";
 import { removeFiles, shareFolderOf } from "@/core/records/record-files";
 import { probeVideo } from "@/core/records/probe-video";
 import { formatOf, outgoingName, type OutgoingFile } from "./outgoing-file";
-
-// What leaves the app is a copy, `share/RECORD/TIME-TAG/NAME`. It bears the name
-// that the receiver should see, lies where Android may share from, and outlives
-// its original. Its age is in its path, as iOS gives a copy the original's times.
 
 const COPY_LIFE_MS = 24 * 3600_000;
 

@@ -11,26 +11,26 @@ import { copyToShare, type Copy } from "./share-copies";
 /** By now the sheet covers the app, so no second tap can reach Share. */
 const SHEET_OPEN_MS = 2000;
 
-const sayItFailed = (error: unknown) => reportFailure("share", error);
+const reportShareFailure = (error: unknown) => reportFailure("share", error);
 
 /** Ends once the sheet is up or closed, since its promise may never settle. */
 function untilSheetIsUp(sheet: Promise<void>): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, SHEET_OPEN_MS);
-    void sheet.catch(sayItFailed).then(() => {
+    void sheet.catch(reportShareFailure).then(() => {
       clearTimeout(timer);
       resolve();
     });
   });
 }
 
-async function offer(
+async function openFileSheet(
   copy: Copy,
   file: OutgoingFile,
   onShared: () => void,
 ): Promise<void> {
   const { kind, mimeType } = formatOf(file);
-  const answer = await shareSheet.offerFile(copy.path, mimeType);
+  const answer = await shareSheet.shareFile(copy.path, mimeType);
   if (answer === "picked") {
     onShared();
   } else if (answer === "noSheet") {
@@ -38,7 +38,8 @@ async function offer(
     onShared();
     notify({ tone: "info", text: i18n.t("sharing:downloadedInstead") });
   } else if (answer === "needsTap") {
-    const run = () => void offer(copy, file, onShared).catch(sayItFailed);
+    const run = () =>
+      void openFileSheet(copy, file, onShared).catch(reportShareFailure);
     notify({
       tone: "info",
       text: i18n.t("sharing:readyToShare"),
@@ -48,8 +49,8 @@ async function offer(
 }
 
 /**
- * Opens the share sheet on a copy of the file, and never rejects. Nothing is
- * said afterwards, as no system tells truly whether the file was sent;
+ * Opens the share sheet on a copy of the file, and never rejects. No toast
+ * follows, as no system reliably reports whether the file was sent;
  * `onShared` means only that a receiver was picked.
  */
 export async function shareFile(
@@ -59,10 +60,10 @@ export async function shareFile(
   try {
     const copy = await usingFilesOf(file.recordId, () => copyToShare(file));
     if (copy.kind === "copied")
-      await untilSheetIsUp(offer(copy, file, onShared));
+      await untilSheetIsUp(openFileSheet(copy, file, onShared));
     else notify(noticeOf(copy, file));
   } catch (error) {
-    await sayItFailed(error);
+    await reportShareFailure(error);
   }
 }
 
@@ -71,18 +72,18 @@ const COPIED = {
   text: "sharing:textCopied",
 } as const;
 
-let openTextSheet: Promise<void> | undefined;
+let pendingTextSheet: Promise<void> | undefined;
 
 /** It never rejects, and a double tap opens one sheet. */
-function offerText(kind: "url" | "text", text: string): Promise<void> {
-  openTextSheet ??= untilSheetIsUp(
-    shareSheet.offerText(kind, text).then((answer) => {
+function openTextSheet(kind: "url" | "text", text: string): Promise<void> {
+  pendingTextSheet ??= untilSheetIsUp(
+    shareSheet.shareText(kind, text).then((answer) => {
       if (answer === "copied")
         notify({ tone: "good", text: i18n.t(COPIED[kind]) });
     }),
-  ).finally(() => (openTextSheet = undefined));
-  return openTextSheet;
+  ).finally(() => (pendingTextSheet = undefined));
+  return pendingTextSheet;
 }
 
-export const shareLink = (url: string) => offerText("url", url);
-export const shareText = (text: string) => offerText("text", text);
+export const shareLink = (url: string) => openTextSheet("url", url);
+export const shareText = (text: string) => openTextSheet("text", text);

@@ -1,3 +1,5 @@
+// The state behind a pair of Save and Share buttons. One runs at a time, and
+// saving the same content again asks first.
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { onAppReturn } from "@/core/device/app-state";
 import { gallery } from "@/core/device/gallery";
@@ -10,7 +12,7 @@ import type { OutgoingFile } from "./outgoing-file";
 import { saveToGallery } from "./save-to-gallery";
 import { shareFile } from "./share";
 
-/** It names its own `content` if the user took something else instead. */
+/** Its `content` is set when it may differ from what was asked for, as after a failed export. */
 export type PreparedFile = OutgoingFile & { readonly content?: string };
 
 interface SaveAndShareOptions {
@@ -42,7 +44,6 @@ const askToSaveAgain = () =>
     confirmLabel: i18n.t("sharing:again.confirm"),
   });
 
-/** Drives a pair of Save and Share buttons. One runs at a time, and once. */
 export function useSaveAndShare({
   content,
   prepare,
@@ -52,14 +53,14 @@ export function useSaveAndShare({
 }: SaveAndShareOptions): SaveAndShare {
   const [busy, runTask] = useTask<Action>();
   const [savedHere, setSavedHere] = useState<readonly string[]>([]);
-  const refused = useRef<string>(null);
+  const refusedContent = useRef<string>(null);
 
-  const isSaved = (which: string) =>
-    savedBefore.includes(which) || savedHere.includes(which);
-  const maySave = async (which: string) => !isSaved(which) || askToSaveAgain();
+  const isSaved = (key: string) =>
+    savedBefore.includes(key) || savedHere.includes(key);
+  const maySave = async (key: string) => !isSaved(key) || askToSaveAgain();
 
   async function save() {
-    refused.current = null;
+    refusedContent.current = null;
     if (!(await maySave(content))) return;
     const file = await prepare();
     if (!file) return;
@@ -67,7 +68,7 @@ export function useSaveAndShare({
     if (actual !== content && !(await maySave(actual))) return;
 
     const outcome = await saveToGallery(file);
-    if (wasRefused(outcome)) refused.current = content;
+    if (wasRefused(outcome)) refusedContent.current = content;
     if (!reachedGallery(outcome)) return;
     setSavedHere((earlier) => [...earlier, actual]);
     onSaved?.(actual);
@@ -88,12 +89,12 @@ export function useSaveAndShare({
 
   // Back from the settings with access given, the refused save goes ahead.
   const resumeRefusedSave = useEffectEvent(async () => {
-    if (refused.current !== content) return;
+    if (refusedContent.current !== content) return;
     const allowed = await gallery.hasAccess().catch((error: unknown) => {
       logError("sharing.access", error);
       return false;
     });
-    if (allowed && refused.current === content) run("save");
+    if (allowed && refusedContent.current === content) run("save");
   });
   useEffect(() => onAppReturn(() => void resumeRefusedSave()), []);
 

@@ -6,7 +6,7 @@ export const fakePlayer = {
   props: null as ReactVideoProps | null,
   /** Where it was last told to go. */
   atSec: 0,
-  /** Whether a player was let loose on iOS's audio session, which recording needs. */
+  /** Whether a player was allowed to manage iOS's audio session, which recording needs. */
   tookAudioSession: false,
 };
 

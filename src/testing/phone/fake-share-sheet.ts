@@ -12,7 +12,7 @@ export interface Offer {
 
 export const fakeShareSheet = {
   offers: [] as Offer[],
-  /** What the dancer does, or `never` for a promise that does not settle. */
+  /** What the user does, or `never` for a promise that does not settle. */
   answer: "send" as "send" | "cancel" | "never",
 };
 

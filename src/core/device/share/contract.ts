@@ -10,12 +10,12 @@ export interface ShareSheet {
    * The file must be in a cache folder, and the receiver sees its name. A
    * browser may have no sheet for it, or open one only straight after a tap.
    */
-  offerFile(
+  shareFile(
     path: string,
     mimeType: string,
   ): Promise<SheetAnswer | "noSheet" | "needsTap">;
   /** A browser without a sheet copies the link or text. */
-  offerText(
+  shareText(
     kind: "url" | "text",
     text: string,
   ): Promise<SheetAnswer | "copied">;

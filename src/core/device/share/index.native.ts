@@ -10,6 +10,6 @@ async function open(options: ShareOptions): Promise<SheetAnswer> {
 export const shareSheet: ShareSheet = {
   // The file goes alone: with a caption, iOS hides Instagram, and `urls` makes
   // Android offer only the apps that take several files.
-  offerFile: (path, type) => open({ url: fileUrl(path), type }),
-  offerText: (_, message) => open({ message }),
+  shareFile: (path, type) => open({ url: fileUrl(path), type }),
+  shareText: (_, message) => open({ message }),
 };

@@ -15,7 +15,7 @@ function open(data: ShareData): Promise<SheetAnswer> {
 }
 
 export const shareSheet: ShareSheet = {
-  async offerFile(path, type) {
+  async shareFile(path, type) {
     const stored = await fileAt(path);
     const data = { files: [new File([stored], stored.name, { type })] };
     if (!navigator.canShare?.(data)) return "noSheet";
@@ -27,7 +27,7 @@ export const shareSheet: ShareSheet = {
     });
   },
 
-  async offerText(kind, text) {
+  async shareText(kind, text) {
     const data = { [kind]: text };
     if (navigator.canShare?.(data)) return open(data);
     await navigator.clipboard.writeText(text);

@@ -32,7 +32,7 @@ export type StoredVideo =
       readonly track: OverlayTrack | null;
     };
 
-export type UnavailableReason =
+type UnavailableReason =
   | "noVideo"
   | "brokenVideo"
   | "unparsedVideo"
@@ -52,7 +52,7 @@ export function shareOptionsOf(
   take: TakeTimes,
 ): ShareOptions {
   const held = take.bestAtSec !== null;
-  const offer = (
+  const optionsFor = (
     spans: Partial<Record<VideoVersion, Span | null>>,
     unavailableReason: UnavailableReason | null,
   ): ShareOptions => ({
@@ -70,23 +70,23 @@ export function shareOptionsOf(
   const original = { start: 0, end: durationSec };
   switch (video.kind) {
     case "none":
-      return offer({}, "noVideo");
+      return optionsFor({}, "noVideo");
     case "missing":
-      return offer({}, "brokenVideo");
+      return optionsFor({}, "brokenVideo");
     case "unparsed":
-      return offer({ original }, "unparsedVideo");
+      return optionsFor({ original }, "unparsedVideo");
     // Save works before the files have been looked at, on the version last used.
     case "inspecting": {
       const bestMoment = held ? original : null;
-      return offer({ original, withAngle: original, bestMoment }, null);
+      return optionsFor({ original, withAngle: original, bestMoment }, null);
     }
     case "playable": {
       const { track } = video;
-      if (!track) return offer({ original }, "noTrack");
+      if (!track) return optionsFor({ original }, "noTrack");
       const withAngle = dancingSpan(track, { ...take, durationSec });
       const bestMoment = bestMomentSpan(track, { ...take, durationSec });
       const reason = held ? "noMoment" : "noAngle";
-      return offer(
+      return optionsFor(
         { original, withAngle, bestMoment },
         bestMoment ? null : reason,
       );
