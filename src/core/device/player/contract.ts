@@ -1,11 +1,11 @@
 import type { ReactNode, Ref } from "react";
 
 export interface Seekable {
-  /** To that very frame, not the nearest key frame. Call after `onReady`. */
+  /** To the exact frame, not the nearest key frame. Call after `onReady`. */
   seek(seconds: number): void;
 }
 
-export interface VideoSurfaceProps {
+interface VideoSurfaceProps {
   readonly ref: Ref<Seekable>;
   readonly uri: string;
   readonly playing: boolean;
@@ -13,7 +13,7 @@ export interface VideoSurfaceProps {
   /** The time of the frame on show, about once a frame. */
   readonly onTime: (seconds: number) => void;
   /** It stopped by itself: at the end, or because the system paused it. */
-  readonly onHalt: (reason: "ended" | "interrupted") => void;
+  readonly onStop: (reason: "ended" | "interrupted") => void;
   readonly onError: (cause: unknown) => void;
 }
 

@@ -12,7 +12,7 @@ export const VideoSurface: typeof contract.VideoSurface = ({
   playing,
   onReady,
   onTime,
-  onHalt,
+  onStop,
   onError,
 }) => {
   const video = useRef<VideoRef>(null);
@@ -30,10 +30,10 @@ export const VideoSurface: typeof contract.VideoSurface = ({
       progressUpdateInterval={FRAME_MS}
       onLoad={onReady}
       onProgress={({ currentTime }) => onTime(currentTime)}
-      onEnd={() => onHalt("ended")}
-      onAudioBecomingNoisy={() => onHalt("interrupted")}
+      onEnd={() => onStop("ended")}
+      onAudioBecomingNoisy={() => onStop("interrupted")}
       onAudioFocusChanged={({ hasAudioFocus }) => {
-        if (!hasAudioFocus) onHalt("interrupted");
+        if (!hasAudioFocus) onStop("interrupted");
       }}
       onError={({ error }) => onError(JSON.stringify(error))}
       style={StyleSheet.absoluteFill}

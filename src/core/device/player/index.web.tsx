@@ -9,7 +9,7 @@ export const VideoSurface: typeof contract.VideoSurface = ({
   playing,
   onReady,
   onTime,
-  onHalt,
+  onStop,
   onError,
 }) => {
   const video = useRef<HTMLVideoElement>(null);
@@ -19,12 +19,12 @@ export const VideoSurface: typeof contract.VideoSurface = ({
     },
   }));
 
-  const refused = useEffectEvent((error: Error) => {
+  const onPlayRejected = useEffectEvent((error: Error) => {
     // An abort only means that a pause came before the start.
-    if (error.name !== "AbortError") onHalt("interrupted");
+    if (error.name !== "AbortError") onStop("interrupted");
   });
   useEffect(() => {
-    if (playing) video.current?.play().catch(refused);
+    if (playing) video.current?.play().catch(onPlayRejected);
     else video.current?.pause();
   }, [playing]);
 
@@ -49,7 +49,7 @@ export const VideoSurface: typeof contract.VideoSurface = ({
       preload="auto"
       onLoadedData={onReady}
       onPause={({ currentTarget: { paused, ended } }) => {
-        if (playing && paused) onHalt(ended ? "ended" : "interrupted");
+        if (playing && paused) onStop(ended ? "ended" : "interrupted");
       }}
       onError={({ currentTarget }) => onError(currentTarget.error?.message)}
       style={FILL}

@@ -44,12 +44,12 @@ export function PlayerLayers({
   const { surface, showsVideo } = playback;
   const holdsPlayer = surface === "loading" || surface === "ready";
   return (
-    // A tap on the picture doubles for the Play button, so it is not announced.
+    // A tap here does what the Play button does, so screen readers skip it.
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={playable ? playback.toggle : undefined}
-      style={styles.screen}
+      style={styles.frame}
     >
       {videoPath !== null && holdsPlayer && (
         <VideoLayer path={videoPath} playback={playback} />
@@ -58,7 +58,7 @@ export function PlayerLayers({
       {poster && (
         <View
           aria-hidden={showsVideo}
-          style={[styles.poster, showsVideo && styles.lifted]}
+          style={[styles.poster, showsVideo && styles.hidden]}
         >
           {poster}
           {playable && (
@@ -89,7 +89,7 @@ export function PlayerLayers({
 }
 
 const styles = StyleSheet.create({
-  screen: {
+  frame: {
     flex: 1,
     justifyContent: "flex-end",
     overflow: "hidden",
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     height: "100%",
     backgroundColor: colors.viewfinder,
   },
-  lifted: { opacity: 0 },
+  hidden: { opacity: 0 },
   badge: {
     alignSelf: "flex-start",
     overflow: "hidden",

@@ -17,7 +17,7 @@ interface PlayerOverlayProps {
 /** Paints the shapes that an export would burn in over the playing video. */
 export function PlayerOverlay({
   track,
-  span,
+  span: { start, end },
   style: { showSkeleton, angleText, caption },
   atSec,
 }: PlayerOverlayProps) {
@@ -27,12 +27,16 @@ export function PlayerOverlay({
   const shapesAt = useMemo(
     () =>
       drawn &&
-      videoShapes(track, span, {
-        showSkeleton,
-        angleText,
-        caption: [title, date],
-      }),
-    [drawn, track, span, showSkeleton, angleText, title, date],
+      videoShapes(
+        track,
+        { start, end },
+        {
+          showSkeleton,
+          angleText,
+          caption: [title, date],
+        },
+      ),
+    [drawn, track, start, end, showSkeleton, angleText, title, date],
   );
   const draw = useCallback(
     (canvas: SkCanvas, target: Size) => {

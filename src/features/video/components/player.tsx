@@ -1,3 +1,5 @@
+// The video with its overlay and controls. It renders for every video frame, so
+// the parts that do not change with the frame come as props.
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,37 +19,41 @@ interface PlayerProps {
   readonly bestAtSec: number | null;
   readonly overlayStyle: OverlayStyle;
   readonly suspended: boolean;
-  readonly screenHeight: number;
+  readonly frameHeight: number;
   readonly poster: ReactNode;
-  readonly beside: ReactNode;
+  readonly sideChips: ReactNode;
   readonly enlargeButton: ReactNode;
 }
 
 const NO_SPAN = { start: 0, end: 0 };
 
-/**
- * The chosen version's picture over its controls. It renders for every video
- * frame, so the parts that do not change with the frame come as props.
- */
 export function Player({
   sharing: { video, lastChoice },
   chosen: { variant, span },
   bestAtSec,
   overlayStyle,
   suspended,
-  screenHeight,
+  frameHeight,
   poster,
-  beside,
+  sideChips,
   enlargeButton,
 }: PlayerProps) {
   const { t } = useTranslation("video");
   const playback = usePlayback(span ?? NO_SPAN, lastChoice, suspended);
   const track = video.kind === "playable" ? video.track : null;
   const drawn = span !== null && variant !== "original";
+  // Under the poster the best frame's lines are painted unseen. That compiles
+  // their shaders, which would otherwise delay the first version chosen.
+  const warmUp =
+    !playback.showsVideo && playback.surface === "ready" && bestAtSec !== null
+      ? { span: { start: bestAtSec, end: bestAtSec }, atSec: bestAtSec }
+      : { span: NO_SPAN, atSec: null };
+  const overlayAt =
+    drawn && playback.showsVideo ? { span, atSec: playback.atSec } : warmUp;
   const angleDeg = drawn ? track?.at(playback.atSec).angleDeg : null;
   return (
     <>
-      <View style={[styles.main, { height: screenHeight }]}>
+      <View style={[styles.main, { height: frameHeight }]}>
         <PlayerLayers
           videoPath={"path" in video ? video.path : null}
           playback={playback}
@@ -57,14 +63,13 @@ export function Player({
             track && (
               <PlayerOverlay
                 track={track}
-                span={span ?? NO_SPAN}
                 style={overlayStyle}
-                atSec={drawn && playback.showsVideo ? playback.atSec : null}
+                {...overlayAt}
               />
             )
           }
         />
-        {beside}
+        {sideChips}
       </View>
       <View style={styles.controls}>
         {span ? (

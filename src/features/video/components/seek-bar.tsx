@@ -33,18 +33,18 @@ export function SeekBar({
   const { t } = useTranslation("video");
   const [size, onLayout] = useSize();
   const length = Math.max(1, (size?.width ?? 0) - KNOB);
-  const placeOf = (seconds: number) =>
+  const offsetOf = (seconds: number) =>
     length * Math.min(1, seconds / (durationSec || 1));
 
-  // `locationX` is true only while the finger is over the bar.
+  // `locationX` is correct only while the finger is over the bar.
   const leftEdge = useRef(0);
-  function follow({ nativeEvent }: GestureResponderEvent) {
+  function seekToTouch({ nativeEvent }: GestureResponderEvent) {
     const along = nativeEvent.pageX - leftEdge.current - KNOB / 2;
     onSeek((along / length) * durationSec);
   }
-  function grab(event: GestureResponderEvent) {
+  function startDrag(event: GestureResponderEvent) {
     leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-    follow(event);
+    seekToTouch(event);
     // On Android this keeps the page from scrolling under the drag.
     return true;
   }
@@ -72,16 +72,16 @@ export function SeekBar({
       onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={grab}
-      onResponderMove={follow}
+      onResponderGrant={startDrag}
+      onResponderMove={seekToTouch}
       style={styles.bar}
     >
       <View pointerEvents="none" style={styles.rail}>
-        <View style={[styles.played, { width: placeOf(atSec) }]} />
+        <View style={[styles.played, { width: offsetOf(atSec) }]} />
         {bestAtSec !== null && (
-          <View style={[styles.best, { left: placeOf(bestAtSec) }]} />
+          <View style={[styles.best, { left: offsetOf(bestAtSec) }]} />
         )}
-        <View style={[styles.knob, { left: placeOf(atSec) }]} />
+        <View style={[styles.knob, { left: offsetOf(atSec) }]} />
       </View>
     </View>
   );

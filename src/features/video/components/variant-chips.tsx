@@ -33,7 +33,7 @@ export function VariantChips({
   const { t } = useTranslation("video");
   const chips = options.map(({ variant, span }) => {
     const checked = variant === chosen;
-    const quiet = checked ? colors.room : colors.onRoomQuiet;
+    const captionColor = checked ? colors.room : colors.onRoomQuiet;
     const name = t(`version.${variant}`);
     const length = span && formatClock(Math.round(span.end - span.start));
     return (
@@ -62,13 +62,13 @@ export function VariantChips({
         {length ? (
           <AppText
             variant="caption"
-            color={quiet}
+            color={captionColor}
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
             {length}
           </AppText>
         ) : (
-          <ImageIcon color={quiet} size={16} style={styles.icon} />
+          <ImageIcon color={captionColor} size={16} style={styles.icon} />
         )}
       </Touchable>
     );
@@ -85,8 +85,8 @@ export function VariantChips({
   return vertical ? (
     <ScrollView
       nestedScrollEnabled
-      style={styles.rail}
-      contentContainerStyle={styles.railContent}
+      style={styles.scroll}
+      contentContainerStyle={styles.scrollContent}
     >
       {group}
     </ScrollView>
@@ -105,8 +105,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingBottom: space.sm,
   },
-  rail: { flexGrow: 0, flexShrink: 0, maxWidth: "50%" },
-  railContent: { flexGrow: 1 },
+  scroll: { flexGrow: 0, flexShrink: 0, maxWidth: "50%" },
+  scrollContent: { flexGrow: 1 },
   column: {
     flexGrow: 1,
     justifyContent: "center",
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.roomControl,
   },
   stackedChip: { minWidth: 96, maxHeight: 76 },
-  // The longest name takes two lines before the row would take two.
+  // The longest name wraps inside its chip, so that the row itself does not.
   longChip: { flexBasis: 64, flexGrow: 20, maxWidth: 132 },
   icon: { marginVertical: 1 },
   checked: { backgroundColor: colors.bright },

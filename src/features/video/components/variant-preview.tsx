@@ -41,7 +41,7 @@ export function VariantPreview({
   const upright = frame !== undefined && frame.height > frame.width;
   const fitsWidth = frame && card && !upright && !enlarged;
   const held = holdsAngle(session);
-  const bestShows = held && session.bestAtSec <= (chosen.span?.end ?? 0);
+  const bestInSpan = held && session.bestAtSec <= (chosen.span?.end ?? 0);
 
   const chips = !enlarged &&
     video.kind !== "inspecting" &&
@@ -59,10 +59,10 @@ export function VariantPreview({
       <Player
         sharing={sharing}
         chosen={chosen}
-        bestAtSec={bestShows ? session.bestAtSec : null}
+        bestAtSec={bestInSpan ? session.bestAtSec : null}
         overlayStyle={overlayStyleOf(session)}
         suspended={suspended}
-        screenHeight={
+        frameHeight={
           fitsWidth ? (card.width * frame.height) / frame.width : maxHeight
         }
         poster={
@@ -73,7 +73,7 @@ export function VariantPreview({
             />
           )
         }
-        beside={upright && chips}
+        sideChips={upright && chips}
         enlargeButton={
           <IconButton
             label={t(enlarged ? "player.shrink" : "player.enlarge")}

@@ -2,24 +2,24 @@
 // trimmed version is previewed from the recorded file with no export.
 import type { Span } from "@/core/overlay/track";
 
-export interface Playback {
+interface Playback {
   readonly span: Span;
   /** `released`: no native player is held, so neither sound nor a decoder. */
   readonly surface: "released" | "loading" | "ready" | "failed";
   /**
    * - `poster`: the best frame covers the video, before play and after the end.
    * - `paused`: stopped in play; the last frames' times may still arrive.
-   * - `placed`: paused by a seek; late or rounded times do not move it.
+   * - `seeked`: paused by a seek; late or rounded times do not move it.
    */
-  readonly state: "poster" | "playing" | "paused" | "placed";
+  readonly state: "poster" | "playing" | "paused" | "seeked";
   readonly atSec: number;
   /** Where the surface must go. Each seek makes a new object. */
   readonly seek: { readonly toSec: number };
-  /** How many more times from before that seek may still be passed over. */
+  /** How many more times from before that seek may still be ignored. */
   readonly staleTimesLeft: number;
 }
 
-export type PlaybackEvent =
+type PlaybackEvent =
   | {
       readonly kind:
         "play" | "pause" | "ended" | "load" | "ready" | "failed" | "release";
@@ -48,57 +48,65 @@ export function initialPlayback(span: Span): Playback {
   };
 }
 
-function rewound(now: Playback, span = now.span): Playback {
-  return { ...initialPlayback(span), surface: now.surface };
+function rewound(current: Playback, span = current.span): Playback {
+  return { ...initialPlayback(span), surface: current.surface };
 }
 
-function afterTime(now: Playback, atSec: number): Playback {
-  const moving = now.state === "playing" || now.state === "paused";
-  if (now.surface !== "ready" || !moving) return now;
+function afterTime(current: Playback, atSec: number): Playback {
+  const moving = current.state === "playing" || current.state === "paused";
+  if (current.surface !== "ready" || !moving) return current;
   if (
-    now.staleTimesLeft > 0 &&
-    Math.abs(atSec - now.seek.toSec) > SEEK_REACHED_SEC
+    current.staleTimesLeft > 0 &&
+    Math.abs(atSec - current.seek.toSec) > SEEK_REACHED_SEC
   ) {
-    return { ...now, staleTimesLeft: now.staleTimesLeft - 1 };
+    return { ...current, staleTimesLeft: current.staleTimesLeft - 1 };
   }
-  if (atSec >= now.span.end) return rewound(now);
+  if (atSec >= current.span.end) return rewound(current);
   // The frame on show at the span's start may have begun just before it.
-  return { ...now, atSec: Math.max(atSec, now.span.start), staleTimesLeft: 0 };
+  return {
+    ...current,
+    atSec: Math.max(atSec, current.span.start),
+    staleTimesLeft: 0,
+  };
 }
 
-export function playbackReducer(now: Playback, event: PlaybackEvent): Playback {
-  const { span } = now;
-  const paused = now.state === "playing" ? "paused" : now.state;
-  const retried = now.surface === "failed" ? "loading" : now.surface;
+export function playbackReducer(
+  current: Playback,
+  event: PlaybackEvent,
+): Playback {
+  const { span } = current;
+  const paused = current.state === "playing" ? "paused" : current.state;
+  const retried = current.surface === "failed" ? "loading" : current.surface;
   switch (event.kind) {
     case "play": {
-      const from = now.atSec >= span.end - END_SEC ? rewound(now) : now;
+      const from =
+        current.atSec >= span.end - END_SEC ? rewound(current) : current;
       return { ...from, surface: retried, state: "playing" };
     }
     case "pause":
-      return { ...now, state: paused };
+      return { ...current, state: paused };
     case "seek":
       return {
-        ...now,
+        ...current,
         ...positionAt(Math.max(span.start, Math.min(event.atSec, span.end))),
         surface: retried,
-        state: now.state === "playing" ? "playing" : "placed",
+        state: current.state === "playing" ? "playing" : "seeked",
       };
     case "time":
-      return afterTime(now, event.atSec);
+      return afterTime(current, event.atSec);
     case "span":
-      return rewound(now, event.span);
+      return rewound(current, event.span);
     case "ended":
-      return now.state === "playing" ? rewound(now) : now;
+      return current.state === "playing" ? rewound(current) : current;
     case "load":
-      return { ...now, surface: "loading" };
+      return { ...current, surface: "loading" };
     case "ready":
-      return now.surface === "loading"
-        ? { ...now, ...positionAt(now.atSec), surface: "ready" }
-        : now;
+      return current.surface === "loading"
+        ? { ...current, ...positionAt(current.atSec), surface: "ready" }
+        : current;
     case "failed":
-      return { ...now, surface: "failed", state: paused };
+      return { ...current, surface: "failed", state: paused };
     case "release":
-      return { ...now, surface: "released", state: paused };
+      return { ...current, surface: "released", state: paused };
   }
 }

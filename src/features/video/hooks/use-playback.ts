@@ -1,5 +1,6 @@
+// Connects the playback reducer to a `VideoSurface`, to play one span of the take.
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useReducer, useRef, useState } from "react";
+import { useLayoutEffect, useReducer, useRef, useState } from "react";
 import { useAppInFront } from "@/core/device/app-state";
 import type { Seekable } from "@/core/device/player";
 import { logError } from "@/core/log/error-log";
@@ -11,9 +12,8 @@ import {
 import type { Choice } from "@/features/video/domain/share-options";
 
 /**
- * Drives a `VideoSurface` through one span of the take. The surface loads behind
- * the poster, so that a newly chosen video plays at once. It is released while
- * out of sight or `suspended`.
+ * The surface loads behind the poster, so that a newly chosen video plays at
+ * once. It is released while out of sight or `suspended`.
  */
 export function usePlayback(
   span: Span,
@@ -48,7 +48,8 @@ export function usePlayback(
   }
 
   const ref = useRef<Seekable>(null);
-  useEffect(() => {
+  // A layout effect, so that the decoder seeks while the overlay is being painted.
+  useLayoutEffect(() => {
     if (surface === "ready") ref.current?.seek(seek.toSec);
   }, [surface, seek]);
 
@@ -70,7 +71,7 @@ export function usePlayback(
       playing: playing && surface === "ready",
       onReady: () => dispatch({ kind: "ready" }),
       onTime: (atSec: number) => dispatch({ kind: "time", atSec }),
-      onHalt: (reason: "ended" | "interrupted") =>
+      onStop: (reason: "ended" | "interrupted") =>
         dispatch({ kind: reason === "ended" ? "ended" : "pause" }),
       onError(cause: unknown) {
         logError("player.play", cause);
