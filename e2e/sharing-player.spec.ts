@@ -103,11 +103,11 @@ test("the preview draws each version in step with the video, by touch and keys",
   });
 });
 
-for (const [locale, { common, video }] of Object.entries({ fr, ru })) {
+for (const [locale, { common, measure, video }] of Object.entries({ fr, ru })) {
   test(`in ${locale}, Summary shows result, video and actions without scrolling`, async ({
     openApp,
   }) => {
-    const { session, take, files } = storedSession();
+    const { session, take, files } = storedSession({ suggestedMode: "back" });
     const page = await openApp({
       records: { sessions: [session], takes: [take] },
       files,
@@ -116,24 +116,36 @@ for (const [locale, { common, video }] of Object.entries({ fr, ru })) {
     const essentials = [
       page.getByTestId("session-angle"),
       page.locator("video"),
-      ...Object.values(video.version).map((name) => chip(page, name)),
       ...[video.player.play, video.saveVideo, common.share, common.done].map(
         (name) => button(page, name),
       ),
     ];
-    for (const [width, height] of [
-      [390, 844],
-      [844, 390],
-      [375, 667],
-      [320, 568],
-    ]) {
-      await page.setViewportSize({ width, height });
-      for (const part of essentials) {
-        await expect(part).toBeInViewport({ ratio: 0.99 });
+    async function expectInSight(parts, videoHeight) {
+      for (const [width, height] of [
+        [390, 844],
+        [844, 390],
+        [375, 667],
+        [320, 568],
+      ]) {
+        await page.setViewportSize({ width, height });
+        for (const part of [...essentials, ...parts]) {
+          await expect(part).toBeInViewport({ ratio: 0.99 });
+        }
+        await expect
+          .poll(async () => (await page.locator("video").boundingBox()).height)
+          .toBeGreaterThan(videoHeight);
       }
-      await expect
-        .poll(async () => (await page.locator("video").boundingBox()).height)
-        .toBeGreaterThan(200);
     }
+
+    const accept = button(
+      page,
+      measure.offer.accept.replace("{{mode}}", common.mode.back),
+    );
+    await expectInSight([accept], 130);
+    await accept.click();
+    await expectInSight(
+      Object.values(video.version).map((name) => chip(page, name)),
+      200,
+    );
   });
 }

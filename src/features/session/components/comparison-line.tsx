@@ -3,6 +3,7 @@ import Flag from "lucide-react-native/icons/flag";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import Trophy from "lucide-react-native/icons/trophy";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
@@ -13,7 +14,7 @@ import { compareWithEarlier } from "@/features/session/domain/comparison";
 import { colors, space } from "@/theme/tokens";
 
 // A lower day is part of practice, so it gets no warning colour.
-const LOOKS = {
+const ICONS = {
   personalBest: { Icon: Trophy, color: colors.good },
   higher: { Icon: TrendingUp, color: colors.good },
   lower: { Icon: TrendingDown, color: colors.secondText },
@@ -26,8 +27,13 @@ export function ComparisonLine({ session }: { readonly session: Session }) {
   const { t } = useTranslation("session");
   const angleText = useAngleText();
   const decimals = useSettings((state) => state.decimals);
-  const comparison = compareWithEarlier(session, sessions.useAll(), decimals);
-  const { Icon, color } = LOOKS[comparison.kind];
+  const all = sessions.useAll();
+  // It reads all of History, which a tap on a version must not wait for.
+  const comparison = useMemo(
+    () => compareWithEarlier(session, all, decimals),
+    [session, all, decimals],
+  );
+  const { Icon, color } = ICONS[comparison.kind];
   const angle = "byDeg" in comparison ? angleText(comparison.byDeg) : "";
   return (
     <View style={styles.line}>

@@ -7,31 +7,37 @@ import { useAngleText } from "@/core/records/angle-text";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { formatClock, formatDateAndTime } from "@/i18n/format";
 import { colors, space } from "@/theme/tokens";
-import { GraduatedTrack } from "./graduated-track";
+import { AngleScale } from "./angle-scale";
 import { ModeButton } from "./mode-button";
 
 interface ResultCardProps {
   readonly session: Session;
-  /** Leaves out the graduated track, to give a short screen's room to the video. */
-  readonly compact: boolean;
-  /** The mode cannot change under a save, whose caption carries it. */
-  readonly locked: boolean;
-  /** Shown under the angle, in place of its name. */
-  readonly remark: ReactNode;
+  /** `compact` leaves out the scale, and `minimal` all but the angle and the mode. */
+  readonly size: "full" | "compact" | "minimal";
+  /** The mode must not change during a save, whose caption shows it. */
+  readonly modeLocked: boolean;
+  /** Shown under the angle, in place of "Best angle". */
+  readonly subtitle: ReactNode;
 }
 
 /** A session's best angle, with its mode, date and duration. */
 export function ResultCard({
   session,
-  compact,
-  locked,
-  remark,
+  size,
+  modeLocked,
+  subtitle,
 }: ResultCardProps) {
   const { t } = useTranslation(["common", "session"]);
   const angleText = useAngleText();
   const angle = angleText(session.bestAngleDeg);
+  const minimal = size === "minimal";
+  const defaultSubtitle = (
+    <AppText aria-hidden variant="label" color={colors.secondText}>
+      {t("bestAngle")}
+    </AppText>
+  );
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, minimal && styles.minimalCard]}>
       {holdsAngle(session) ? (
         <>
           <View style={styles.row}>
@@ -39,18 +45,14 @@ export function ResultCard({
               testID="session-angle"
               aria-label={`${t("bestAngle")} ${angle}`}
               variant="figure"
-              style={compact && styles.smallFigure}
+              style={size !== "full" && styles.smallFigure}
             >
               {angle}
             </AppText>
-            <ModeButton session={session} disabled={locked} />
+            <ModeButton session={session} disabled={modeLocked} />
           </View>
-          {remark ?? (
-            <AppText aria-hidden variant="label" color={colors.secondText}>
-              {t("bestAngle")}
-            </AppText>
-          )}
-          {!compact && <GraduatedTrack degrees={session.bestAngleDeg} />}
+          {!minimal && (subtitle ?? defaultSubtitle)}
+          {size === "full" && <AngleScale degrees={session.bestAngleDeg} />}
         </>
       ) : (
         <View style={styles.noAngle}>
@@ -60,20 +62,23 @@ export function ResultCard({
           </AppText>
         </View>
       )}
-      <View style={styles.row}>
-        <AppText variant="caption" color={colors.quietText}>
-          {formatDateAndTime(session.startedAt)}
-        </AppText>
-        <AppText variant="caption" color={colors.quietText}>
-          {`${t("session:duration")} ${formatClock(session.durationSec)}`}
-        </AppText>
-      </View>
+      {!minimal && (
+        <View style={styles.row}>
+          <AppText variant="caption" color={colors.quietText}>
+            {formatDateAndTime(session.startedAt)}
+          </AppText>
+          <AppText variant="caption" color={colors.quietText}>
+            {`${t("session:duration")} ${formatClock(session.durationSec)}`}
+          </AppText>
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.md },
+  minimalCard: { paddingBottom: space.xs },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,3 +1,4 @@
+// Lays a session's page out in one column or two, and sizes the preview to fit.
 import type { ReactNode } from "react";
 import {
   ScrollView,
@@ -21,17 +22,17 @@ interface SessionLayoutProps {
 }
 
 const MARGIN = space.md;
-/** Four stacked chips over the controls, at the normal text size. */
-const MIN_PREVIEW_HEIGHT = 250;
-/** One line of the details always shows under the preview. */
-const LINE_PEEK = 30;
-/** Under a preview this tall, the top of the next part shows too, as a cue to scroll. */
-const TALL_PREVIEW = { height: 360, peek: 72 };
+/** Fits four stacked chips over the controls, at the normal text size. */
+const ALL_CHIPS_HEIGHT = 250;
+/** With less room than this the preview keeps its height, and the page scrolls to it. */
+const MIN_PREVIEW_HEIGHT = 180;
 
+/** Where there is room, the top of the details stays in sight as a cue to scroll. */
 function stackedPreviewHeight(room: number): number {
-  const tall = room - TALL_PREVIEW.peek >= TALL_PREVIEW.height;
-  const peek = tall ? TALL_PREVIEW.peek : LINE_PEEK;
-  return Math.max(MIN_PREVIEW_HEIGHT, room - peek);
+  if (room < MIN_PREVIEW_HEIGHT) return ALL_CHIPS_HEIGHT;
+  if (room < ALL_CHIPS_HEIGHT) return room;
+  const detailsShown = room >= 432 ? 72 : 30;
+  return Math.max(ALL_CHIPS_HEIGHT, room - detailsShown);
 }
 
 /** A phone on its side, or a wide window. */
@@ -53,14 +54,17 @@ export function SessionLayout({
   actions,
 }: SessionLayoutProps) {
   const [page, onPageLayout] = useSize();
-  const [top, onTopLayout] = useSize();
+  const [resultSize, onResultLayout] = useSize();
   const fixed = twoColumns || only === "preview";
   const pageHeight = (page?.height ?? 0) - 2 * MARGIN;
-  const underResult = pageHeight - (top?.height ?? 0) - MARGIN;
+  const underResult = pageHeight - (resultSize?.height ?? 0) - MARGIN;
   const previewHeight = fixed ? pageHeight : stackedPreviewHeight(underResult);
 
   const resultBlock = (
-    <View onLayout={onTopLayout} style={[styles.stack, only && styles.hidden]}>
+    <View
+      onLayout={onResultLayout}
+      style={[styles.stack, only && styles.hidden]}
+    >
       {result}
     </View>
   );

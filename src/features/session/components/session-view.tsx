@@ -1,3 +1,4 @@
+// The page that Summary and Detail share: result, preview, note, Save and Share.
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ import { useKeyboardShown } from "@/components/use-keyboard-shown";
 import { notify } from "@/core/notices/notify";
 import { holdsAngle, NOTE_LIMIT, type Session } from "@/core/records/sessions";
 import { changeSession } from "@/core/sessions/lookup";
+import { useOffers } from "@/core/sessions/offers";
 import {
   useLeaveGuard,
   type LeaveRules,
@@ -17,7 +19,7 @@ import { SharingBar } from "@/features/video/components/sharing-bar";
 import { VariantNote } from "@/features/video/components/variant-note";
 import { VariantPreview } from "@/features/video/components/variant-preview";
 import type { SessionSharing } from "@/features/video/hooks/use-session-sharing";
-import { ModeOffers } from "./mode-offers";
+import { ModeOffer } from "./mode-offer";
 import { ResultCard } from "./result-card";
 import { SessionLayout, useTwoColumns } from "./session-layout";
 
@@ -25,27 +27,29 @@ interface SessionViewProps {
   readonly title: string;
   readonly session: Session;
   readonly sharing: SessionSharing;
-  readonly leaving?: Omit<LeaveRules, "instead">;
+  readonly leaveRules?: Omit<LeaveRules, "intercept">;
   readonly headerAction?: ReactNode;
   /** Shown under the angle. */
-  readonly remark?: ReactNode;
+  readonly subtitle?: ReactNode;
   /** Shown under the preview. */
   readonly warning?: ReactNode;
   /** The screen's own buttons, under the note. */
   readonly children: ReactNode;
 }
 
-/** Under this window height, one column drops the result's graduated track. */
-const COMPACT_HEIGHT = 740;
+/** A short window takes room from the result card, to keep the player in sight. */
+function resultCardSize(windowHeight: number, hasOffer: boolean) {
+  if (hasOffer && windowHeight < 640) return "minimal";
+  return windowHeight < 740 ? "compact" : "full";
+}
 
-/** The page that Summary and Detail share: result, preview, note, Save and Share. */
 export function SessionView({
   title,
   session,
   sharing,
-  leaving,
+  leaveRules,
   headerAction,
-  remark,
+  subtitle,
   warning,
   children,
 }: SessionViewProps) {
@@ -55,16 +59,17 @@ export function SessionView({
   const { height } = useWindowDimensions();
   // With the keyboard up, a small phone has room for little but the note.
   const typing = useKeyboardShown();
-  const [wantsLarge, setWantsLarge] = useState(false);
-  const enlarged = wantsLarge && sharing.chosen !== null;
+  const [wantsEnlarged, setWantsEnlarged] = useState(false);
+  const enlarged = wantsEnlarged && sharing.chosen !== null;
   const busy = sharing.busy !== null;
+  const offer = useOffers(session.id).at(0);
 
   // Closing may delete the video, and a running save may yet fail or be refused.
-  const sayBusy = () => notify({ tone: "info", text: t("video:stillBusy") });
-  const shrink = () => setWantsLarge(false);
+  const notifyBusy = () => notify({ tone: "info", text: t("video:stillBusy") });
+  const shrink = () => setWantsEnlarged(false);
   useLeaveGuard({
-    ...leaving,
-    instead: enlarged ? shrink : busy ? sayBusy : null,
+    ...leaveRules,
+    intercept: enlarged ? shrink : busy ? notifyBusy : null,
   });
 
   const only = enlarged ? "preview" : typing ? "details" : null;
@@ -91,11 +96,13 @@ export function SessionView({
           <>
             <ResultCard
               session={session}
-              compact={height < COMPACT_HEIGHT}
-              locked={busy}
-              remark={remark}
+              size={resultCardSize(height, offer !== undefined)}
+              modeLocked={busy}
+              subtitle={subtitle}
             />
-            <ModeOffers sessionId={session.id} disabled={busy} />
+            {offer && (
+              <ModeOffer key={offer.id} offer={offer} disabled={busy} />
+            )}
           </>
         }
         preview={(maxHeight) => (
@@ -105,7 +112,7 @@ export function SessionView({
             maxHeight={maxHeight}
             suspended={busy || typing}
             enlarged={enlarged}
-            onEnlarge={setWantsLarge}
+            onEnlarge={setWantsEnlarged}
           />
         )}
         details={

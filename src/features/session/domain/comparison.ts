@@ -1,7 +1,7 @@
 import type { Session } from "@/core/records/sessions";
 
 /** How a session stands among the earlier ones of its mode. */
-export type Comparison =
+type Comparison =
   | { readonly kind: "first" | "same" }
   | {
       /** `personalBest` counts from the old best, the others from last time. */

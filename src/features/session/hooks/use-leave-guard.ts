@@ -1,27 +1,28 @@
+// Guards every way out of a screen (a button, the system's Back, a swipe) with
+// React Navigation's `usePreventRemove`.
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { confirm, type Question } from "@/core/notices/confirm";
 
 export interface LeaveRules {
   /** Runs in place of leaving. */
-  readonly instead: (() => void) | null;
+  readonly intercept: (() => void) | null;
   /** Must be confirmed before leaving. */
   readonly question?: Question | null;
   /** Runs as the screen closes. An unmount after a render error is not closing. */
   readonly onLeave?: () => void;
 }
 
-/** Applies the rules to every way out: a button, the system's Back or a swipe. */
-export function useLeaveGuard({ instead, question, onLeave }: LeaveRules) {
+export function useLeaveGuard({ intercept, question, onLeave }: LeaveRules) {
   const navigation = useNavigation();
-  const guarded = Boolean(instead ?? question);
+  const guarded = Boolean(intercept ?? question);
 
   usePreventRemove(guarded, ({ data }) => {
-    if (!question || instead) return instead?.();
+    if (intercept || !question) return intercept?.();
     void confirm(question).then((confirmed) => {
       if (!confirmed) return;
       onLeave?.();
-      // React Navigation does not put the same action to this screen again.
+      // The action records that this screen has seen it, so the guard lets it pass.
       navigation.dispatch(data.action);
     });
   });

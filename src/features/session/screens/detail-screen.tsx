@@ -1,50 +1,50 @@
 // Session Detail: a session from History, with the ways to delete it.
-import Trash2 from "lucide-react-native/icons/trash-2";
 import VideoOff from "lucide-react-native/icons/video-off";
+import { useReducer } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/button";
-import { confirm } from "@/core/notices/confirm";
 import type { Session } from "@/core/records/sessions";
 import type { StackScreenProps } from "@/core/routes";
 import { deleteSession, deleteVideo } from "@/core/sessions/deletion";
+import { DeleteButton } from "@/features/session/components/delete-button";
 import { SessionView } from "@/features/session/components/session-view";
 import { useRouteSession } from "@/features/session/hooks/use-route-session";
 import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
-
-const DELETIONS = { delete: deleteSession, deleteVideo };
 
 function Detail({ session }: { readonly session: Session }) {
   const { t } = useTranslation(["session", "common"]);
   const sharing = useSessionSharing(session);
   const busy = sharing.busy !== null;
+  // The rendered picture is deleted with the video, so the page then starts afresh.
+  const [viewKey, remountView] = useReducer((count: number) => count + 1, 0);
 
-  async function askTo(deletion: keyof typeof DELETIONS) {
-    const confirmed = await confirm({
-      title: t(`${deletion}.title`),
-      body: t(`${deletion}.body`),
-      confirmLabel: t("common:delete"),
-      destructive: true,
-    });
-    if (confirmed) await DELETIONS[deletion](session);
-  }
+  const questionFor = (deletion: "delete" | "deleteVideo") => ({
+    title: t(`${deletion}.title`),
+    body: t(`${deletion}.body`),
+    confirmLabel: t("common:delete"),
+  });
 
   return (
-    <SessionView title={t("detailTitle")} session={session} sharing={sharing}>
+    <SessionView
+      key={viewKey}
+      title={t("detailTitle")}
+      session={session}
+      sharing={sharing}
+    >
       {session.videoPath !== null && (
-        <Button
+        <DeleteButton
           label={t("deleteVideo.label")}
           icon={VideoOff}
           look="outlined"
           disabled={busy}
-          onPress={() => void askTo("deleteVideo")}
+          question={questionFor("deleteVideo")}
+          onConfirm={() => deleteVideo(session).then(() => remountView())}
         />
       )}
-      <Button
+      <DeleteButton
         label={t("common:delete")}
-        icon={Trash2}
-        look="danger"
         disabled={busy}
-        onPress={() => void askTo("delete")}
+        question={questionFor("delete")}
+        onConfirm={() => deleteSession(session)}
       />
     </SessionView>
   );

@@ -1,16 +1,15 @@
 // Session Summary: opens when a take ends. Closing it files the take, and may
 // delete its video.
-import Trash2 from "lucide-react-native/icons/trash-2";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
-import { confirm } from "@/core/notices/confirm";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { useSettings } from "@/core/records/settings";
 import type { StackScreenProps } from "@/core/routes";
 import { closeReview, discardReview, keepsVideo } from "@/core/sessions/review";
 import { ComparisonLine } from "@/features/session/components/comparison-line";
+import { DeleteButton } from "@/features/session/components/delete-button";
 import { SessionView } from "@/features/session/components/session-view";
 import { VideoWarning } from "@/features/session/components/video-warning";
 import { useRouteSession } from "@/features/session/hooks/use-route-session";
@@ -33,13 +32,13 @@ function Summary({ session, navigation }: SummaryProps) {
     "path" in sharing.video && !keepsVideo(session, keepVideos);
   const cause = held ? "setting" : "noAngle";
 
-  // A stray swipe must not be what deletes a video.
+  // An accidental swipe back must not delete the video.
   useEffect(
     () => navigation.setOptions({ gestureEnabled: !deletesVideo }),
     [navigation, deletesVideo],
   );
 
-  const question = {
+  const leaveQuestion = {
     title: t("unsavedVideo.title"),
     body: t(`unsavedVideo.${cause}`),
     confirmLabel: t("unsavedVideo.confirm"),
@@ -51,23 +50,13 @@ function Summary({ session, navigation }: SummaryProps) {
     navigation.popTo("Tabs", { screen: "History", params });
   }
 
-  async function askToDiscard() {
-    const confirmed = await confirm({
-      title: t("discard.title"),
-      body: t("delete.body"),
-      confirmLabel: t("discard.label"),
-      destructive: true,
-    });
-    if (confirmed) await discardReview(session.id);
-  }
-
   return (
     <SessionView
       title={t("summaryTitle")}
       session={session}
       sharing={sharing}
-      leaving={{
-        question: deletesVideo && !sharing.videoSent ? question : null,
+      leaveRules={{
+        question: deletesVideo && !sharing.videoSent ? leaveQuestion : null,
         onLeave: () => void closeReview(session.id),
       }}
       headerAction={
@@ -79,15 +68,18 @@ function Summary({ session, navigation }: SummaryProps) {
           style={styles.done}
         />
       }
-      remark={<ComparisonLine session={session} />}
+      subtitle={<ComparisonLine session={session} />}
       warning={deletesVideo && <VideoWarning text={t(`videoGoes.${cause}`)} />}
     >
-      <Button
+      <DeleteButton
         label={t("discard.label")}
-        icon={Trash2}
-        look="danger"
         disabled={busy}
-        onPress={() => void askToDiscard()}
+        question={{
+          title: t("discard.title"),
+          body: t("delete.body"),
+          confirmLabel: t("discard.label"),
+        }}
+        onConfirm={() => discardReview(session.id)}
       />
     </SessionView>
   );

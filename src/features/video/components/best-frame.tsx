@@ -13,35 +13,36 @@ interface BestFrameProps {
   readonly pictureKey: string | null;
 }
 
-/** The best frame, uncropped: the thumbnail, or the very file that would be sent. */
-export function BestFrame({ session, pictureKey }: BestFrameProps) {
-  const { t } = useTranslation("video");
-  const [rendered, setRendered] = useState<{ key: string; path: string }>();
-
+/** Renders the picture once, when it mounts. */
+function RenderedPicture({ session }: { readonly session: Session }) {
+  const [path, setPath] = useState(session.thumbnailPath);
   const render = useEffectEvent(() => renderPicture(session));
   useEffect(() => {
-    if (pictureKey === null) return undefined;
-    let wanted = true;
-    render().then(
-      (path) => wanted && setRendered({ key: pictureKey, path }),
-      // The thumbnail stays. Save and Share try again, and tell of a failure.
-      (error: unknown) => logError("preview.picture", error),
+    // On a failure the thumbnail stays. Save and Share try again, and report it.
+    render().then(setPath, (error: unknown) =>
+      logError("preview.picture", error),
     );
-    return () => void (wanted = false);
-  }, [pictureKey]);
+  }, []);
+  return (
+    path !== session.thumbnailPath && (
+      <StoredImage path={path} fit="contain" style={styles.layer} />
+    )
+  );
+}
 
-  const { thumbnailPath } = session;
-  const picturePath = rendered?.key === pictureKey ? rendered.path : null;
+/** The best frame, uncropped: the thumbnail, and over it the picture that would be sent. */
+export function BestFrame({ session, pictureKey }: BestFrameProps) {
+  const { t } = useTranslation("video");
   return (
     <>
       <StoredImage
-        path={thumbnailPath}
+        path={session.thumbnailPath}
         label={t("bestFrame.label")}
         fit="contain"
         style={styles.layer}
       />
-      {picturePath !== null && picturePath !== thumbnailPath && (
-        <StoredImage path={picturePath} fit="contain" style={styles.layer} />
+      {pictureKey !== null && (
+        <RenderedPicture key={pictureKey} session={session} />
       )}
     </>
   );

@@ -1,5 +1,7 @@
+// A session's chosen version, with Save and Share for it and the record of what
+// has been saved.
 import { useMemo, useState, type ReactNode } from "react";
-import { useAngleText } from "@/core/records/angle-text";
+import { useTranslation } from "react-i18next";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { settings, useSettings } from "@/core/records/settings";
 import { changeSession, findSession } from "@/core/sessions/lookup";
@@ -38,30 +40,39 @@ export interface SessionSharing extends SaveAndShare, ShareOptions {
   readonly sheet: ReactNode;
 }
 
-/** What `savedVersions` holds: a drawn file counts as saved only while it would be the same. */
-const contentKeyOf = (session: Session, variant: ShareVariant) =>
-  variant === "original" ? variant : exportKey(session, variant);
+/**
+ * The picture of a session with no full-size frame is its thumbnail, which no
+ * setting changes. Format version 1 saved every picture so, under this key.
+ */
+const THUMBNAIL_KEY = "picture";
+
+/** What `savedVersions` holds: a file counts as saved only while it would be the same. */
+function contentKeyOf(session: Session, variant: ShareVariant): string {
+  if (variant === "original") return variant;
+  return variant === "picture" && session.savedVersions.includes(THUMBNAIL_KEY)
+    ? THUMBNAIL_KEY
+    : exportKey(session, variant);
+}
 
 const isVideoKey = (key: string) => !key.startsWith("picture");
 
-/** The choice of version, and Save and Share for it. */
 export function useSessionSharing(session: Session): SessionSharing {
   const video = useStoredVideo(session);
   const exporter = useVideoExport();
   const [lastChoice, setLastChoice] = useState<Choice | null>(null);
-  // Export keys hold the language and the settings, so follow both.
-  useAngleText();
+  // Export keys contain the language and the settings, so subscribe to both.
+  useTranslation();
   const { videoVersion } = useSettings();
 
   // Finding the spans reads the whole track, so typing a note must not redo it.
   const { durationSec } = session;
   const bestAtSec = holdsAngle(session) ? session.bestAtSec : null;
-  const offered = useMemo(
+  const shareOptions = useMemo(
     () => shareOptionsOf(video, { durationSec, bestAtSec }),
     [video, durationSec, bestAtSec],
   );
   const chosen = chooseOption(
-    offered.options,
+    shareOptions.options,
     lastChoice?.variant ?? videoVersion,
   );
   const variant = chosen?.variant ?? "picture";
@@ -70,7 +81,10 @@ export function useSessionSharing(session: Session): SessionSharing {
   async function prepare(wanted: ShareVariant): Promise<PreparedFile | null> {
     const fileAt = (path: string) => ({
       ...variantFile(session, wanted, path),
-      content: contentKeyOf(session, wanted),
+      content:
+        path === session.thumbnailPath
+          ? THUMBNAIL_KEY
+          : contentKeyOf(session, wanted),
     });
     if (wanted === "picture") return fileAt(await renderPicture(session));
     if (session.videoPath === null) return null;
@@ -80,7 +94,7 @@ export function useSessionSharing(session: Session): SessionSharing {
     return prepared.kind === "ready" ? fileAt(prepared.path) : null;
   }
 
-  const buttons = useSaveAndShare({
+  const saveAndShare = useSaveAndShare({
     content: contentKey,
     prepare: () => prepare(variant),
     savedBefore: session.savedVersions,
@@ -95,8 +109,8 @@ export function useSessionSharing(session: Session): SessionSharing {
   });
 
   return {
-    ...buttons,
-    ...offered,
+    ...saveAndShare,
+    ...shareOptions,
     video,
     chosen,
     contentKey,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, Image } from "react-native";
 import { files } from "@/core/device/files";
 import { decodeImage } from "@/core/overlay/decode-image";
 import { sessions } from "@/core/records/sessions";
@@ -19,6 +19,10 @@ import {
 } from "./session-fixture";
 
 const openDetail = () => openScreen("SessionDetail");
+const shownImages = () =>
+  screen
+    .UNSAFE_queryAllByType(Image)
+    .map(({ props }) => props.source.uri.replace("file://", ""));
 
 test("a note is stored as it is typed, with room to type it", async () => {
   await recorded();
@@ -47,6 +51,47 @@ test("a version saved on an earlier visit asks before it is saved again", async 
   await waitFor(() => expect(fakeGallery.items).toHaveLength(1));
   await settle();
   expect(sessions.find("take").savedVersions).toEqual(["original"]);
+});
+
+test("a picture that format version 1 saved asks before it is saved again", async () => {
+  await recorded({ savedVersions: ["picture", "withAngle"] });
+  await openDetail();
+  // This export is trimmed and captioned, so it is not the file that was saved.
+  await choose("With angle");
+  screen.getByRole("button", { name: "Save video to gallery" });
+  await choose("Picture");
+  await press("Saved");
+  screen.getByText("Save another copy?");
+  await press("Cancel");
+  expect(fakeGallery.items).toEqual([]);
+});
+
+test.each([
+  ["the thumbnail stays Saved", () => {}, "Saved"],
+  ["a rendered one does not", storeBestFrame, "Save picture"],
+])("of pictures, after a change of decimals %s", async (_, store, label) => {
+  await recorded({ videoPath: null });
+  await store();
+  await openDetail();
+  await press("Save picture");
+  await screen.findByRole("button", { name: "Saved" });
+  await act(async () => settings.change({ decimals: 0 }));
+  await settle();
+  screen.getByRole("button", { name: label });
+});
+
+test("the picture is still previewed after the video has been deleted", async () => {
+  await recorded();
+  await storeBestFrame();
+  await openDetail();
+  await choose("Picture");
+  await waitFor(() => expect(shownImages()).toHaveLength(2));
+  await press("Delete video, keep result");
+  await press("Delete");
+  await waitFor(() => expect(disk.appPaths()).not.toContain("videos/take.mp4"));
+  await settle();
+  await waitFor(() => expect(shownImages()).toHaveLength(2));
+  expect(shownImages().filter((path) => !disk.files.has(path))).toEqual([]);
 });
 
 test("Delete asks, then removes the record and every file, but not what was saved", async () => {

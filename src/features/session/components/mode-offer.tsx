@@ -4,23 +4,21 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { useAngleText } from "@/core/records/angle-text";
-import { acceptOffer, dismissOffer, useOffers } from "@/core/sessions/offers";
+import { acceptOffer, dismissOffer, type Offer } from "@/core/sessions/offers";
 import { colors, sizes, space } from "@/theme/tokens";
 
-interface ModeOffersProps {
-  readonly sessionId: string;
+interface ModeOfferProps {
+  readonly offer: Offer;
   readonly disabled: boolean;
 }
 
-/** Offers to file a hold under the direction that it looked like, one at a time. */
-export function ModeOffers({ sessionId, disabled }: ModeOffersProps) {
+/** Offers to file a hold under the direction that it looked like. */
+export function ModeOffer({ offer, disabled }: ModeOfferProps) {
   const { t } = useTranslation(["common", "measure"]);
   const angleText = useAngleText();
-  const offer = useOffers(sessionId).at(0);
-  if (!offer) return null;
   const { id, mode, direction, angleDeg } = offer;
   return (
-    <Card key={id} style={styles.card}>
+    <Card style={styles.card}>
       <AppText variant="label">
         {t(`measure:offer.saw.${direction}`, { angle: angleText(angleDeg) })}
       </AppText>

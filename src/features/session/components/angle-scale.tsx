@@ -6,12 +6,12 @@ const FULL_DEG = 180;
 const MARKS = [0, 45, 90, 135, FULL_DEG];
 const MARK_WIDTH = 32;
 
-/** A slim graduated track from closed legs to a flat split. */
-export function GraduatedTrack({ degrees }: { readonly degrees: number }) {
+/** Marks an angle on a bar from 0° to 180°. */
+export function AngleScale({ degrees }: { readonly degrees: number }) {
   const reached = `${(100 * degrees) / FULL_DEG}%` as const;
   return (
     <View aria-hidden style={styles.scale}>
-      <View style={styles.track}>
+      <View style={styles.bar}>
         <View style={[styles.reached, { width: reached }]} />
         <View style={[styles.needle, { left: reached }]} />
       </View>
@@ -35,7 +35,7 @@ export function GraduatedTrack({ degrees }: { readonly degrees: number }) {
 
 const styles = StyleSheet.create({
   scale: { paddingHorizontal: space.sm, paddingTop: space.xs },
-  track: {
+  bar: {
     height: 8,
     justifyContent: "center",
     borderRadius: radii.round,
