@@ -108,10 +108,14 @@ async function runDeletion(targets: readonly Target[]): Promise<boolean> {
     await reportFailure(targets, error);
     return false;
   }
-  await changeRecords(targets).catch((error: unknown) =>
-    logError("sessions.deleteRecords", error),
-  );
+  const writeRecords = () =>
+    changeRecords(targets).catch((error: unknown) =>
+      logError("sessions.deleteRecords", error),
+    );
+  await writeRecords();
   await removeVideoFiles(targets);
+  // With room made, this stores whatever a full disk has refused so far.
+  await writeRecords();
   return true;
 }
 

@@ -113,6 +113,17 @@ test("on a disk too full for any record, the video makes the room", async () => 
   expect([sessions.find("a").videoPath, toasts()]).toEqual([null, []]);
 });
 
+test("a note that a full disk refused is stored once a video has made room", async () => {
+  phone.faultAt = (step) =>
+    step === "mmkv.set sessions" && disk.appPaths().includes("videos/a.mp4")
+      ? "fail"
+      : undefined;
+  expect(await sessions.put({ ...b, note: "Left leg" })).toBe(false);
+  await deleteVideo(a);
+  await launch();
+  expect(sessions.find("b").note).toBe("Left leg");
+});
+
 test("a deletion that was reported as failed is not made at the next launch", async () => {
   await deleteVideo(a);
   failWrites(/deletions/);
