@@ -22,8 +22,8 @@ const MAX_ERROR_DEG = 3;
 
 /** How far each input is taken to be off. A corner's is a fraction of the photo. */
 const INPUT_ERROR = { tiltDeg: 1, assumedLens: 0.08, corner: 0.0015 };
-/** The skew that careful corners stay under, and that careless ones do. */
-const MAX_SKEW_DEG = { careful: 1, careless: 5 };
+/** How far from perpendicular the lens may put a rectangle's sides. */
+const MAX_SKEW_DEG = { uncropped: 5, possibleCrop: 1 };
 /** The magnifications of the crops that the corners must rule out. */
 const CROP_FACTORS = [1.15, 1.3, 1.5, 2, 3];
 /** An aspect this far off moves an angle by up to 1.4°. */
@@ -34,38 +34,42 @@ const WRONG_ASPECT_RATIO = 1.3;
 const ratioBetween = (a: number, b: number) => Math.max(a / b, b / a);
 
 /** The margin keeps rounding from calling exactly 60° too steep. */
-export const isTooSteep = (tilt: Tilt) =>
+const isTooSteep = (tilt: Tilt) =>
   angleFromVerticalDeg(tilt) > MAX_TILT_DEG + 1e-6;
 
 /**
- * Whether the lens may give a rectangle's aspect. Through the right lens, its
- * sides are perpendicular. If the photo may be a crop, no longer lens may fit as
- * well and give another aspect, as happens when the rectangle is seen square on.
+ * Whether a rectangle's aspect can be taken from the focal length. With the right
+ * focal length, its sides come out perpendicular. A crop acts as a longer lens, so
+ * a possible crop also fails if a longer lens fits and gives a different aspect.
  */
 export function canUseLens(photo: PhotoInfo, corners: Quad): boolean {
   const { focal35Mm } = photo;
   if (focal35Mm === null || !hasSensorAspect(photo.size)) return false;
   const { aspect, skewDeg } = shapeFromLens(photo, corners);
-  if (photo.uncropped) return skewDeg <= MAX_SKEW_DEG.careless;
+  if (photo.uncropped) return skewDeg <= MAX_SKEW_DEG.uncropped;
 
   return (
-    skewDeg <= MAX_SKEW_DEG.careful &&
+    skewDeg <= MAX_SKEW_DEG.possibleCrop &&
     CROP_FACTORS.every((factor) => {
       const longer = { ...photo, focal35Mm: focal35Mm * factor };
       const other = shapeFromLens(longer, corners);
       return (
-        other.skewDeg > MAX_SKEW_DEG.careful ||
+        other.skewDeg > MAX_SKEW_DEG.possibleCrop ||
         ratioBetween(other.aspect, aspect) < HARMLESS_ASPECT_RATIO
       );
     })
   );
 }
 
-/** Version 1 stored corners that were never moved, and used any lens. */
+/** Whether nothing gives the corners' shape, or the lens contradicts it. */
 function hasDoubtfulCorners(photo: PhotoInfo, draft: Draft, corners: Quad) {
+  // Format version 1 stored corners that were never moved, and used any lens.
   if (JSON.stringify(corners) === JSON.stringify(INITIAL_CORNERS)) return true;
   const stated = statedAspect(draft);
-  if (!canUseLens(photo, corners)) return stated === null;
+  if (!canUseLens(photo, corners)) {
+    // If the lens is certain, it is the corners that are not a rectangle's.
+    return stated === null || (photo.uncropped && photo.focal35Mm !== null);
+  }
   const { aspect } = shapeFromLens(photo, corners);
   return stated !== null && ratioBetween(stated, aspect) > WRONG_ASPECT_RATIO;
 }
@@ -111,8 +115,9 @@ export function fixWarning(photo: PhotoInfo, draft: Draft): FixWarning | null {
     return "checkCorners";
   }
   const angleDeg = floorAngleDeg(photo, draft);
-  const isStable = perturbations(photo, draft).every(
-    (other) => Math.abs(floorAngleDeg(...other) - angleDeg) <= MAX_ERROR_DEG,
+  const errorsDeg = perturbations(photo, draft).map(
+    (other) => floorAngleDeg(...other) - angleDeg,
   );
-  return isStable ? null : "imprecise";
+  // The inputs are all off at once, so their errors add as a root sum of squares.
+  return Math.hypot(...errorsDeg) <= MAX_ERROR_DEG ? null : "imprecise";
 }
