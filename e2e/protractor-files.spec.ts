@@ -5,7 +5,7 @@ import {
   findMarks,
   floorPhoto,
   EMPTY_HEIC,
-  storedTurned,
+  withExifOrientation,
 } from "@/testing/floor-photos";
 import { button, expect, openTab, test } from "./support/app";
 import { choosePhoto, reading } from "./support/protractor";
@@ -66,7 +66,7 @@ test("photos as users save them", async ({ openApp }) => {
   await test.step("all eight orientations open upright and alike", async () => {
     const photo = floorPhoto(scene);
     for (let orientation = 1; orientation <= 8; orientation++) {
-      const file = await storedTurned(photo, orientation);
+      const file = await withExifOrientation(photo, orientation);
       await expectUprightCopy(page, file, scene.camera.size);
     }
   });
@@ -80,7 +80,7 @@ test("photos as users save them", async ({ openApp }) => {
         .toBuffer();
       await expectUprightCopy(page, file, scene.camera.size);
     }
-    const sideways = await storedTurned(photo, 6);
+    const sideways = await withExifOrientation(photo, 6);
     for (const width of [8000, 16_320]) {
       const large = await sharp(sideways)
         .resize({ width, kernel: "nearest" })

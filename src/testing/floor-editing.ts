@@ -1,3 +1,4 @@
+// Drives the protractor's reducer over a rendered floor, as a user would.
 import type { Point } from "@/core/geometry/point";
 import { initialDraft } from "@/features/protractor/domain/draft";
 import {
@@ -8,8 +9,6 @@ import {
 } from "@/features/protractor/domain/editor-state";
 import type { PhotoInfo } from "@/features/protractor/domain/photo";
 import type { Mark } from "./floor";
-
-// Drives the protractor's reducer over a rendered floor, as a user would.
 
 type Marks = Readonly<Record<Mark, Point>>;
 
@@ -37,7 +36,7 @@ export function straighten(state: EditorState, marks: Marks, aspect: number) {
     { type: "editCorners", change: { shape } },
     { type: "straighten" },
   );
-  if (first.step.kind === "vee") return first;
+  if (first.step === "vee") return first;
   return applyActions(
     first,
     { type: "editCorners", change: { sides: [String(aspect), "1"] } },

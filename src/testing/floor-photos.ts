@@ -1,8 +1,7 @@
+// Rendered floors as image files, and a way to find their marks in any image.
 import sharp, { type Sharp } from "sharp";
 import type { Point } from "@/core/geometry/point";
 import { MARK_COLOURS, renderFloor, type FloorScene, type Mark } from "./floor";
-
-// Rendered floors as image files, and a way to find their marks in any image.
 
 /** A 60° V on a 2:1 mat, seen at 40° through a phone's main lens. */
 export function aScene({
@@ -39,7 +38,7 @@ const STORED = [
 ];
 
 /** A JPEG that is upright only once its orientation, 1 to 8, is applied. */
-export function storedTurned(photo: Sharp, orientation: number) {
+export function withExifOrientation(photo: Sharp, orientation: number) {
   const { mirrored, turnDeg } = STORED[orientation - 1];
   return photo
     .clone()

@@ -1,11 +1,10 @@
-import type { Point, Size } from "@/core/geometry/point";
-
 // A pinhole camera over a tiled floor. It shares no maths with the top-down fix,
 // so that a wrong sign there cannot cancel out here.
+import type { Point, Size } from "@/core/geometry/point";
 
 type Vec = readonly [number, number, number];
 
-export interface FloorCamera {
+interface FloorCamera {
   readonly size: Size;
   readonly focal35Mm: number;
   /** From straight down. The lens is one unit above the floor. */
@@ -110,10 +109,10 @@ export function markPoints(scene: FloorScene): Record<Mark, Point> {
   const marks = marksOnFloor(scene);
   const pointOf = (mark: Mark): Point => {
     const ray = layoutOf(scene).toRoom(marks[mark]);
-    const reach = focalPx(camera) / dot(ray, ahead);
+    const scale = focalPx(camera) / dot(ray, ahead);
     return {
-      x: 0.5 + (reach * dot(ray, right)) / camera.size.width,
-      y: 0.5 + (reach * dot(ray, down)) / camera.size.height,
+      x: 0.5 + (scale * dot(ray, right)) / camera.size.width,
+      y: 0.5 + (scale * dot(ray, down)) / camera.size.height,
     };
   };
   const entries = MARKS.map((mark) => [mark, pointOf(mark)]);

@@ -1,3 +1,4 @@
+// Angles between points in screen coordinates, as worklets.
 import type { Point } from "./point";
 
 /** Direction of the ray, in degrees clockwise from the x axis as seen on screen. */

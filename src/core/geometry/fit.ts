@@ -1,3 +1,4 @@
+// Scales a size to fit a view or a long side, keeping its aspect ratio.
 import type { Point, Size } from "./point";
 
 /** Where a picture lies in a view, and how much it was scaled to get there. */

@@ -1,6 +1,7 @@
+// 3×3 perspective transforms of the plane: building, composing and applying them.
 import type { Point } from "./point";
 
-/** A 3×3 perspective transform of the plane, row by row, as Skia takes it. */
+/** Row by row, as Skia takes it. */
 export type Homography = readonly number[];
 
 export type Quad = readonly [Point, Point, Point, Point];

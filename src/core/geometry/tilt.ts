@@ -1,3 +1,4 @@
+// Converts between the gravity sensor's vector and the camera's pitch and roll.
 /**
  * How far the lens was raised from straight down: towards the top of the
  * picture (pitch), then towards its left (roll).

@@ -1,3 +1,4 @@
+// The protractor's saved measurements: their schema, store and file paths.
 import * as v from "valibot";
 import { idField, newId, numberField, timestampField } from "./fields";
 import { recordList } from "./record-list";

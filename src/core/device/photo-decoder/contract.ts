@@ -7,7 +7,7 @@ export interface PhotoFile {
   readonly isJpeg: boolean;
 }
 
-export interface UprightJpeg {
+interface UprightJpeg {
   readonly jpeg: Uint8Array;
   readonly size: Size;
   /** The upright size that the decoder gave, before scaling to `maxLongSide`. */

@@ -1,10 +1,10 @@
+// Decodes a photo with Skia, always at full size. Android's picker subsamples first.
 import { FilterMode, MipmapMode, Skia } from "@shopify/react-native-skia";
 import { decodeImage } from "@/core/overlay/decode-image";
 import { renderJpeg } from "@/core/overlay/render-jpeg";
 import type * as contract from "./contract";
 import { isTooLarge, scaledDown } from "./size-limits";
 
-// Skia cannot scale while decoding. On Android, the picker does that beforehand.
 export const toUprightJpeg: typeof contract.toUprightJpeg = async (
   { bytes, headerSize },
   maxLongSide,

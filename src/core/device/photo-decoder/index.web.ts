@@ -1,11 +1,10 @@
+// Decodes a photo with the browser's decoder, which gives its memory back. Skia's
+// WebAssembly heap would keep the 190 MB of a 48 MP photo until the tab closed.
 import type { Size } from "@/core/geometry/point";
 import { logError } from "@/core/log/error-log";
 import type * as contract from "./contract";
 import { jpegOf } from "./jpeg-of.web";
 import { isTooLarge, scaledDown, subsampledSize } from "./size-limits";
-
-// The browser decodes off the main thread and gives the memory back. Skia's
-// WebAssembly heap would keep the 190 MB of a 48 MP photo until the tab closed.
 
 /** WebCodecs scales while decoding; `createImageBitmap` resizes only afterwards. */
 async function decodeSubsampled(data: Uint8Array, size: Size) {

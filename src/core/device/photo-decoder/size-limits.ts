@@ -1,3 +1,4 @@
+// How large a photo may be, and the sizes to decode and store it at.
 import { withLongSide } from "@/core/geometry/fit";
 import type { Size } from "@/core/geometry/point";
 

@@ -1,4 +1,4 @@
-export type PickedPhoto =
+type PickedPhoto =
   | { readonly kind: "cancelled" }
   | { readonly kind: "tooLarge" }
   | { readonly kind: "picked"; readonly bytes: Uint8Array };

@@ -1,3 +1,4 @@
+// Picks a photo with react-native-image-picker, and removes the copies that it makes.
 import { CachesDirectoryPath, readdir } from "@dr.pogodin/react-native-fs";
 import ImageEditor from "@react-native-community/image-editor";
 import { Platform } from "react-native";

@@ -1,3 +1,4 @@
+// Picks a photo with a hidden file input.
 import type * as contract from "./contract";
 
 function chooseFile(): Promise<File | undefined> {

@@ -1,9 +1,8 @@
+// Reads and removes the temporary files of the photo picker and the camera. They lie
+// outside the app's folders, so the clean-up at launch would not find them.
 import { readFile, unlink } from "@dr.pogodin/react-native-fs";
 import { toByteArray } from "base64-js";
 import { logError } from "@/core/log/error-log";
-
-// The picker and the camera leave their files outside the app's folders, where
-// no sweep would find them.
 
 export async function readLooseFile(path: string): Promise<Uint8Array> {
   return toByteArray(await readFile(path, "base64"));

@@ -1,7 +1,7 @@
 import type { Tilt } from "@/core/geometry/tilt";
 
 /** Call from a tap: Safari asks before it reports motion. Never rejects. */
-export declare function askForTilt(): Promise<void>;
+export declare function requestTiltPermission(): Promise<void>;
 
 /**
  * Listens while mounted. The function gives the back camera's tilt at that

@@ -1,10 +1,12 @@
+// Reads the phone's tilt from Reanimated's gravity sensor.
 import { SensorType, useAnimatedSensor } from "react-native-reanimated";
 import { tiltFromGravity } from "@/core/geometry/tilt";
 import type * as contract from "./contract";
 
 const CONFIG = { interval: 20, adjustToInterfaceOrientation: false };
 
-export const askForTilt: typeof contract.askForTilt = async () => {};
+export const requestTiltPermission: typeof contract.requestTiltPermission =
+  async () => {};
 
 export const useTiltReader: typeof contract.useTiltReader = () => {
   const { sensor } = useAnimatedSensor(SensorType.GRAVITY, CONFIG);

@@ -1,3 +1,4 @@
+// Reads the phone's tilt from `deviceorientation` events.
 import { useEffect, useRef } from "react";
 import { tiltFromGravity, type Vector } from "@/core/geometry/tilt";
 import { logError } from "@/core/log/error-log";
@@ -7,21 +8,23 @@ interface SafariOrientation {
   requestPermission?: () => Promise<PermissionState>;
 }
 
-export const askForTilt: typeof contract.askForTilt = async () => {
-  const events = window.DeviceOrientationEvent as SafariOrientation | undefined;
-  await events
-    ?.requestPermission?.()
-    .catch((error: unknown) => logError("tilt.requestPermission", error));
-};
+export const requestTiltPermission: typeof contract.requestTiltPermission =
+  async () => {
+    const events = window.DeviceOrientationEvent as
+      SafariOrientation | undefined;
+    await events
+      ?.requestPermission?.()
+      .catch((error: unknown) => logError("tilt.requestPermission", error));
+  };
 
 /** A machine without the sensor sends one event, of nulls. */
 function gravityOf({ beta, gamma }: DeviceOrientationEvent): Vector | null {
   if (beta === null || gamma === null) return null;
-  const [raised, banked] = [beta, gamma].map((deg) => (deg * Math.PI) / 180);
+  const [pitch, roll] = [beta, gamma].map((deg) => (deg * Math.PI) / 180);
   return {
-    x: Math.cos(raised) * Math.sin(banked),
-    y: -Math.sin(raised),
-    z: -Math.cos(raised) * Math.cos(banked),
+    x: Math.cos(pitch) * Math.sin(roll),
+    y: -Math.sin(pitch),
+    z: -Math.cos(pitch) * Math.cos(roll),
   };
 }
 

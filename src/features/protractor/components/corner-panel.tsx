@@ -32,8 +32,7 @@ export function CornerPanel({ editor, form }: CornerPanelProps) {
   const usesLens = isValid && !result.square && !result.sideLengths;
   const status = isValid ? (usesLens ? "usesLens" : "ready") : result;
   const message = t(`corners.status.${status}`);
-  const submitted = state.step.kind === "corners" && state.step.submitted;
-  const isError = status === "notConvex" || (submitted && !isValid);
+  const isError = status === "notConvex" || (state.fixRefused && !isValid);
   const [first, second] = form.sides;
 
   return (

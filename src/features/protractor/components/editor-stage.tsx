@@ -19,9 +19,8 @@ const LETTERS = { vertex: undefined, armA: "A", armB: "B" };
 /** The stage with the V, or with the four corners during their step. */
 export function EditorStage({ jpeg, editor }: EditorStageProps) {
   const { t } = useTranslation("protractor");
-  const { state, dispatch, reading } = editor;
+  const { state, dispatch, reading, cornerForm: form } = editor;
   const { photo, draft, view } = state;
-  const form = state.step.kind === "corners" ? state.cornerForm : null;
 
   const controlPoints: ControlPoint[] = form
     ? form.corners.map((point, index) => ({

@@ -1,3 +1,4 @@
+// The protractor's camera preview, its error view and the shutter.
 import { useIsFocused } from "@react-navigation/native";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import { useState } from "react";

@@ -1,3 +1,4 @@
+// The editor's canvas: a zoomable photo with overlay shapes and draggable handles.
 import { ClipOp, type SkCanvas } from "@shopify/react-native-skia";
 import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -118,7 +119,7 @@ function SizedStage(props: StageProps & { readonly size: Size }) {
   );
 }
 
-/** The zoomable photo, what is drawn on it, and the handles. Fills its parent. */
+/** Fills its parent. */
 export function Stage(props: StageProps) {
   const [size, onLayout] = useSize();
   return (

@@ -12,8 +12,7 @@ export function TopDownControls({ editor }: { readonly editor: Editor }) {
   const { state, dispatch } = editor;
   const { topDownMethod, corners } = state.draft;
   const isOn = topDownMethod !== "none";
-  const veeOffFloor = state.step.kind === "vee" && state.step.veeOffFloor;
-  const warning = veeOffFloor ? "veeOffFloor" : editor.warning;
+  const warning = state.fixRefused ? "veeOffFloor" : editor.warning;
 
   return (
     <>
@@ -30,7 +29,7 @@ export function TopDownControls({ editor }: { readonly editor: Editor }) {
           </AlertText>
         )}
       </View>
-      {(isOn || veeOffFloor) && (
+      {(isOn || state.fixRefused) && (
         <Button
           label={t(corners ? "corners.move" : "corners.useInstead")}
           look="outlined"

@@ -1,3 +1,4 @@
+// Turns an image file into the app's photo: checks it, reads its EXIF lens, decodes it.
 import { createReader } from "exifreader/core";
 import { avif, gif, heic, jpeg, png, tiff, webp } from "exifreader/formats";
 import {

@@ -1,3 +1,5 @@
+// Prepares the editor's input from the gallery, the camera or the saved list. Each
+// function resolves to false if the user cancelled, or has been told what failed.
 import { MAX_MEGAPIXELS } from "@/core/device/photo-decoder/size-limits";
 import { pickPhoto } from "@/core/device/photo-picker";
 import type { Tilt } from "@/core/geometry/tilt";
@@ -15,9 +17,6 @@ import {
   type PhotoSource,
 } from "./import-photo";
 import { deleteMeasurement, loadPhoto } from "./saved-measurements";
-
-// Each opener resolves to true once the editor's input is set. Otherwise the user
-// has cancelled, or has been told why not.
 
 const MAX_MEGABYTES = 100;
 

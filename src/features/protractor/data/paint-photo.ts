@@ -1,3 +1,4 @@
+// Draws the photo with Skia, on screen and into the exported JPEG.
 import {
   FilterMode,
   MipmapMode,
@@ -32,7 +33,7 @@ export function paintPhoto(
 }
 
 /** The view as a JPEG, with the V and its angle burned in. */
-export function renderMeasured(
+export function renderMeasurement(
   photo: Photo,
   view: PhotoView,
   vee: Vee,

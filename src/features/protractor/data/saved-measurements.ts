@@ -1,3 +1,4 @@
+// Loads, stores and deletes a measurement together with its two image files.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { decodeImage } from "@/core/overlay/decode-image";
@@ -13,11 +14,9 @@ import {
   removeFilesOf,
   shareFolderOf,
 } from "@/core/records/record-files";
-import type { Draft } from "@/features/protractor/domain/draft";
+import type { MeasurementDraft } from "@/features/protractor/domain/draft";
 import type { Photo } from "@/features/protractor/domain/photo";
 import type { EditorInput } from "@/features/protractor/store/editor-input";
-
-// Loads, stores and deletes a measurement together with its two image files.
 
 export interface MeasurementResult {
   readonly angleDeg: number;
@@ -64,9 +63,9 @@ async function removeRenders(id: string, keep?: string): Promise<void> {
  * Writes the files before the record, so that the list never shows a measurement
  * without its pictures. A failure is reported, changes nothing and gives false.
  */
-export async function storeMeasurement(
+export async function saveMeasurement(
   { id, createdAt, photo }: EditorInput,
-  draft: Draft,
+  draft: MeasurementDraft,
   { angleDeg, approximate, render }: MeasurementResult,
 ): Promise<boolean> {
   const earlier = measurements.find(id);

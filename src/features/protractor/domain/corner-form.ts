@@ -1,11 +1,10 @@
+// The four-corner step's input and its validation.
 import type { Quad } from "@/core/geometry/homography";
 import { distance } from "@/core/geometry/point";
 import { INITIAL_CORNERS } from "./draft";
 import type { PhotoInfo } from "./photo";
 import { isConvex, type TopDownFix } from "./rectification";
 import { canUseLens } from "./reliability";
-
-// The four-corner step's input and its validation.
 
 export const CORNER_SHAPES = ["square", "rectangle"] as const;
 
@@ -17,7 +16,7 @@ export interface CornerForm {
   readonly sides: readonly [string, string];
 }
 
-export type CornerProblem =
+type CornerProblem =
   "notConvex" | "notPlaced" | "noShape" | "noLens" | "invalidSides";
 
 const MAX_ASPECT = 20;

@@ -1,13 +1,12 @@
-import type { Size } from "@/core/geometry/point";
-
 // Tells a cropped photo from its pixel size. Editors keep the EXIF focal length
 // after a crop, although it no longer describes the picture.
+import type { Size } from "@/core/geometry/point";
 
 /**
- * `unknown` was either scaled down or cropped to its own shape. An unfamiliar size
- * counts as `cropped`, which only costs the user two side lengths.
+ * `unknown` is a photo that was scaled or zoomed, and so may also be a crop. An
+ * unfamiliar size counts as `cropped`: the user is then asked for side lengths.
  */
-export type Cropping = "uncropped" | "cropped" | "unknown";
+type Cropping = "uncropped" | "cropped" | "unknown";
 
 const SENSOR_ASPECTS = [4 / 3, 3 / 2];
 /** Long sides that cameras write. A crop by hand almost never has one. */

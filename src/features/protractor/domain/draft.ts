@@ -1,11 +1,11 @@
+// A measurement while it is being edited, and its starting values.
 import type { Quad } from "@/core/geometry/homography";
 import type { Point, Size } from "@/core/geometry/point";
 import type { ManualMeasurement } from "@/core/records/measurements";
 import type { TopDownFix } from "./rectification";
 import { initialVee, type Vee } from "./vee";
 
-/** The part of a measurement that the user edits. */
-export interface Draft extends Vee, TopDownFix {
+export interface MeasurementDraft extends Vee, TopDownFix {
   readonly label: string;
 }
 
@@ -22,7 +22,7 @@ export function withCorner(corners: Quad, index: number, to: Point): Quad {
   return moved;
 }
 
-export function initialDraft(photoSize: Size): Draft {
+export function initialDraft(photoSize: Size): MeasurementDraft {
   return {
     ...initialVee(photoSize),
     topDownMethod: "none",
@@ -33,7 +33,7 @@ export function initialDraft(photoSize: Size): Draft {
   };
 }
 
-export function draftOf(saved: ManualMeasurement): Draft {
+export function draftOf(saved: ManualMeasurement): MeasurementDraft {
   const { vertex, armA, armB, reflex, label } = saved;
   const { topDownMethod, corners, square, sideLengths } = saved;
   const fix = { topDownMethod, corners, square, sideLengths };

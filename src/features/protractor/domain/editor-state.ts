@@ -1,6 +1,7 @@
+// The editor's reducer. Only `edit` changes the V; the top-down fix never does.
 import type { Point } from "@/core/geometry/point";
 import { cornerFormOf, validateCorners, type CornerForm } from "./corner-form";
-import { withCorner, type Draft } from "./draft";
+import { withCorner, type MeasurementDraft } from "./draft";
 import type { PhotoInfo } from "./photo";
 import {
   isOnFloor,
@@ -11,24 +12,15 @@ import {
 import { rectify, type TopDownFix } from "./rectification";
 import { VEE_POINTS, type Vee } from "./vee";
 
-// The editor's reducer. Only `edit` changes the V; the top-down fix never does.
-
-type Step =
-  | {
-      readonly kind: "vee";
-      /** The fix was asked for, but stays off because the V is not on the floor. */
-      readonly veeOffFloor: boolean;
-    }
-  | {
-      readonly kind: "corners";
-      /** Straighten was tapped while the form was incomplete. */
-      readonly submitted: boolean;
-    };
-
 export interface EditorState {
   readonly photo: PhotoInfo;
-  readonly draft: Draft;
-  readonly step: Step;
+  readonly draft: MeasurementDraft;
+  readonly step: "vee" | "corners";
+  /**
+   * The last request for the fix was refused: the V is not on the floor or, in the
+   * corners step, the form was incomplete.
+   */
+  readonly fixRefused: boolean;
   /** Framed when a step begins, so that it holds still while a handle is dragged. */
   readonly view: PhotoView;
   /** Corners not yet applied. They are kept while the fix is switched off. */
@@ -46,14 +38,15 @@ const pointsOf = (vee: Vee) => VEE_POINTS.map((key) => vee[key]);
 
 export function initialEditorState(
   photo: PhotoInfo,
-  draft: Draft,
+  draft: MeasurementDraft,
 ): EditorState {
   const toFloor = rectify(photo, draft);
   const view = toFloor && overheadView(photo.size, toFloor, pointsOf(draft));
   return {
     photo,
     draft: view ? draft : { ...draft, topDownMethod: "none" },
-    step: { kind: "vee", veeOffFloor: false },
+    step: "vee",
+    fixRefused: false,
     view: view ?? plainView(photo.size),
     cornerForm: null,
   };
@@ -67,14 +60,15 @@ function applyFix(state: EditorState, fix: Partial<TopDownFix>): EditorState {
   }
   return {
     ...initialEditorState(state.photo, { ...draft, topDownMethod: "none" }),
-    step: { kind: "vee", veeOffFloor: true },
+    fixRefused: true,
   };
 }
 
 function openCorners(state: EditorState): EditorState {
   return {
     ...state,
-    step: { kind: "corners", submitted: false },
+    step: "corners",
+    fixRefused: false,
     view: plainView(state.photo.size),
     cornerForm: state.cornerForm ?? cornerFormOf(state.draft),
   };
@@ -83,7 +77,7 @@ function openCorners(state: EditorState): EditorState {
 function switchFix(state: EditorState, on: boolean): EditorState {
   const { photo, draft, cornerForm } = state;
   if (!on) {
-    const off: Draft = { ...draft, topDownMethod: "none" };
+    const off: MeasurementDraft = { ...draft, topDownMethod: "none" };
     return { ...initialEditorState(photo, off), cornerForm };
   }
   if (cornerForm) return openCorners(state);
@@ -118,7 +112,7 @@ export function editorReducer(
       if (!form) return state;
       const result = validateCorners(photo, form);
       return typeof result === "string"
-        ? { ...state, step: { kind: "corners", submitted: true } }
+        ? { ...state, fixRefused: true }
         : applyFix(state, result);
     }
   }

@@ -1,3 +1,4 @@
+// Frames the photo or its rectified floor as a view, and maps points to and from it.
 import {
   compose,
   homogeneousW,
@@ -21,11 +22,12 @@ export interface PhotoView {
 }
 
 /**
- * Seen from above, the far floor is endless. Unless the V lies beyond, the view
- * ends at this many times the depth of the photo's middle, or of its nearest corner.
+ * The rectified floor reaches to infinity, so the view ends at a multiple of the
+ * depth of the photo's middle or nearest corner, whichever is closer. It always
+ * reaches the given multiple of the V's depth.
  */
-const MAX_DEPTH = { middle: 2, nearest: 5 };
-/** A point at more times the nearest corner's depth counts as off the floor. */
+const MAX_DEPTH = { middle: 2, nearest: 5, vee: 1.25 };
+/** A point over this many times as deep as the nearest corner counts as off the floor. */
 const HORIZON_DEPTH = 16;
 /** The view is at most this many times the V's size, and this much of the floor at least. */
 const FRAME = { veeSizes: 4, minFloorFraction: 0.1 };
@@ -92,7 +94,7 @@ export function overheadView(
       homogeneousW(toFloor, { x: 0.5, y: 0.5 }) / MAX_DEPTH.middle,
       nearestW(toFloor) / MAX_DEPTH.nearest,
     ),
-    ...points.map((point) => 0.8 * homogeneousW(toFloor, point)),
+    ...points.map((point) => homogeneousW(toFloor, point) / MAX_DEPTH.vee),
   );
   if (!(minW > 0)) return null;
 

@@ -1,3 +1,6 @@
+// The top-down fix: a homography from normalized photo coordinates to the floor
+// as seen from above, at any scale. It comes from the camera's tilt (a pinhole
+// camera, rotated) or from the four corners of a rectangle on the floor.
 import { bearingDeg, turnDeg } from "@/core/geometry/angles";
 import {
   compose,
@@ -14,10 +17,6 @@ import { distance, midpoint } from "@/core/geometry/point";
 import { gravityDirection, type Tilt } from "@/core/geometry/tilt";
 import type { ManualMeasurement } from "@/core/records/measurements";
 import type { PhotoInfo } from "./photo";
-
-// The top-down fix: a homography from normalized photo coordinates to the floor
-// as seen from above, at any scale. It comes from the camera's tilt (a pinhole
-// camera, rotated) or from the four corners of a rectangle on the floor.
 
 export type TopDownFix = Pick<
   ManualMeasurement,

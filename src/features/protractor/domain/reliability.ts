@@ -1,8 +1,10 @@
+// Decides whether a top-down fix can be trusted: it checks the corners against the
+// lens, and propagates each input's likely error to the angle by finite differences.
 import { turnDeg } from "@/core/geometry/angles";
 import { mapPoint, type Quad } from "@/core/geometry/homography";
 import { angleFromVerticalDeg, type Tilt } from "@/core/geometry/tilt";
 import { hasSensorAspect } from "./crop-detection";
-import { INITIAL_CORNERS, withCorner, type Draft } from "./draft";
+import { INITIAL_CORNERS, withCorner, type MeasurementDraft } from "./draft";
 import type { PhotoInfo } from "./photo";
 import {
   MAIN_LENS_MM,
@@ -12,10 +14,7 @@ import {
 } from "./rectification";
 import { VEE_POINTS } from "./vee";
 
-// Decides whether a top-down fix can be trusted, by checking the lens against the
-// corners and by perturbing each input to see how far the angle moves.
-
-export type FixWarning = "tooSteep" | "checkCorners" | "imprecise";
+type FixWarning = "tooSteep" | "checkCorners" | "imprecise";
 
 const MAX_TILT_DEG = 60;
 const MAX_ERROR_DEG = 3;
@@ -62,7 +61,11 @@ export function canUseLens(photo: PhotoInfo, corners: Quad): boolean {
 }
 
 /** Whether nothing gives the corners' shape, or the lens contradicts it. */
-function hasDoubtfulCorners(photo: PhotoInfo, draft: Draft, corners: Quad) {
+function hasDoubtfulCorners(
+  photo: PhotoInfo,
+  draft: MeasurementDraft,
+  corners: Quad,
+) {
   // Format version 1 stored corners that were never moved, and used any lens.
   if (JSON.stringify(corners) === JSON.stringify(INITIAL_CORNERS)) return true;
   const stated = statedAspect(draft);
@@ -75,14 +78,17 @@ function hasDoubtfulCorners(photo: PhotoInfo, draft: Draft, corners: Quad) {
 }
 
 /** The same measurement, with one input at a time off by its likely error. */
-function perturbations(photo: PhotoInfo, draft: Draft): [PhotoInfo, Draft][] {
+function perturbations(
+  photo: PhotoInfo,
+  draft: MeasurementDraft,
+): [PhotoInfo, MeasurementDraft][] {
   const { corners, topDownMethod } = draft;
   if (topDownMethod === "fourPoint" && corners) {
     return corners.flatMap(({ x, y }, index) =>
       [
         { x: x + INPUT_ERROR.corner, y },
         { x, y: y + INPUT_ERROR.corner },
-      ].map((to): [PhotoInfo, Draft] => [
+      ].map((to): [PhotoInfo, MeasurementDraft] => [
         photo,
         { ...draft, corners: withCorner(corners, index, to) },
       ]),
@@ -98,7 +104,7 @@ function perturbations(photo: PhotoInfo, draft: Draft): [PhotoInfo, Draft][] {
   ].map((change) => [{ ...photo, ...change }, draft]);
 }
 
-function floorAngleDeg(photo: PhotoInfo, draft: Draft): number {
+function floorAngleDeg(photo: PhotoInfo, draft: MeasurementDraft): number {
   const toFloor = rectify(photo, draft);
   if (!toFloor) return NaN;
   const [vertex, a, b] = VEE_POINTS.map((key) => mapPoint(toFloor, draft[key]));
@@ -106,7 +112,10 @@ function floorAngleDeg(photo: PhotoInfo, draft: Draft): number {
 }
 
 /** Why the corrected angle cannot be trusted, or null when it can or the fix is off. */
-export function fixWarning(photo: PhotoInfo, draft: Draft): FixWarning | null {
+export function fixWarning(
+  photo: PhotoInfo,
+  draft: MeasurementDraft,
+): FixWarning | null {
   const { topDownMethod, corners } = draft;
   if (topDownMethod === "none") return null;
   if (topDownMethod === "tilt") {

@@ -1,3 +1,4 @@
+// The V and the corner outline, as overlay shapes.
 import { bearingDeg } from "@/core/geometry/angles";
 import {
   mapPoint,
@@ -19,8 +20,6 @@ import {
 import { colors } from "@/theme/tokens";
 import { clockwise } from "./rectification";
 import { VEE_POINTS, type Vee } from "./vee";
-
-// The V and the corner outline, as overlay shapes.
 
 /** The screen or the exported picture. */
 export interface DrawTarget {

@@ -1,9 +1,10 @@
+// The V-shaped protractor: its three points, and the angle between its arms.
 import { roundToTenth, turnDeg } from "@/core/geometry/angles";
 import { mapPoint } from "@/core/geometry/homography";
 import { distance, type Point, type Size } from "@/core/geometry/point";
 import type { PhotoView } from "./photo-view";
 
-/** The V-shaped protractor. Its points are in normalized photo coordinates. */
+/** Its points are in normalized photo coordinates. */
 export interface Vee {
   readonly vertex: Point;
   readonly armA: Point;

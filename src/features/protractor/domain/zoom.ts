@@ -1,3 +1,4 @@
+// Zoom and pan maths for the editor's stage, as worklets.
 import { fitInside, type Placement } from "@/core/geometry/fit";
 import type { Point, Size } from "@/core/geometry/point";
 
@@ -9,7 +10,7 @@ export interface Zoom {
   readonly middle: Point;
 }
 
-export interface StageLayout {
+interface StageLayout {
   readonly content: Size;
   readonly stage: Size;
 }

@@ -1,3 +1,4 @@
+// Drives the editor: its state, the reading, and saving, sharing and leaving.
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,10 +10,10 @@ import { reportWriteFailure } from "@/core/records/disk-space";
 import { removeFilesOf } from "@/core/records/record-files";
 import { anglePart } from "@/core/sharing/outgoing-file";
 import { useSaveAndShare } from "@/core/sharing/use-save-and-share";
-import { renderMeasured } from "@/features/protractor/data/paint-photo";
+import { renderMeasurement } from "@/features/protractor/data/paint-photo";
 import {
   deleteMeasurement,
-  storeMeasurement,
+  saveMeasurement,
   type MeasurementResult,
 } from "@/features/protractor/data/saved-measurements";
 import {
@@ -29,7 +30,6 @@ export type Editor = ReturnType<typeof useEditor>;
 /** Where the picture waits on its way to the gallery or the share sheet. */
 const exportPathOf = (id: string) => `scratch/${id}.jpg`;
 
-/** Drives the editor: its state, the reading, and saving, sharing and leaving. */
 export function useEditor(input: EditorInput) {
   const { id, createdAt, photo, initial, origin } = input;
   const { t } = useTranslation(["protractor", "common"]);
@@ -73,7 +73,7 @@ export function useEditor(input: EditorInput) {
     return {
       angleDeg: reading.degrees,
       approximate,
-      render: renderMeasured(photo, view, draft, reading),
+      render: renderMeasurement(photo, view, draft, reading),
     };
   }
 
@@ -94,7 +94,7 @@ export function useEditor(input: EditorInput) {
 
   async function save() {
     try {
-      if (!(await storeMeasurement(input, draft, await render()))) return;
+      if (!(await saveMeasurement(input, draft, await render()))) return;
       notify({ tone: "good", text: t("saved") });
       setFinished(true);
     } catch (error) {
@@ -115,6 +115,8 @@ export function useEditor(input: EditorInput) {
   return {
     state,
     dispatch,
+    /** Null outside the corners step. */
+    cornerForm: state.step === "corners" ? state.cornerForm : null,
     warning,
     reading,
     outgoing,

@@ -1,3 +1,4 @@
+// Drags the stage's handles with one pan gesture.
 import { useRef } from "react";
 import type { PanGestureConfig } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
@@ -29,10 +30,10 @@ const GRAB_RADIUS = sizes.touch / Math.SQRT2;
 const PINCH_SLOP = 16;
 
 /**
- * One pan gesture for the whole stage, which drags the handle nearest the finger.
- * A gesture on each handle would keep that finger from a pinch, and would pick
- * the wrong one of two overlapping handles. The callbacks set React state;
- * written inside `usePanGesture`, Babel would turn them into worklets.
+ * Drags the handle nearest the finger. A gesture on each handle would block a pinch
+ * that starts there, and would pick the wrong one of two overlapping handles.
+ * This returns a config because its callbacks set React state: written inside
+ * `usePanGesture`, Babel would turn them into worklets.
  */
 export function useHandleDrag(
   handles: readonly DraggableHandle[],

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { askForTilt } from "@/core/device/tilt";
+import { requestTiltPermission } from "@/core/device/tilt";
 import { useTask } from "@/core/hooks/use-task";
 import {
   measurements,
@@ -27,7 +27,7 @@ export function useProtractor() {
     choosing: busy === "gallery",
     take: () =>
       run("camera", async () => {
-        await askForTilt();
+        await requestTiltPermission();
         navigation.navigate("PhotoCapture");
       }),
     choose: () => run("gallery", () => edit(openFromGallery())),

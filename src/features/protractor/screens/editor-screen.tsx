@@ -1,3 +1,4 @@
+// The protractor's editor: the stage, the current step's controls and the main action.
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -30,8 +31,7 @@ function EditorView({ input, onBack }: EditorViewProps) {
   const { width, height } = useWindowDimensions();
   const wide = width > height && width >= 560;
 
-  const { state, dispatch } = editor;
-  const cornerForm = state.step.kind === "corners" ? state.cornerForm : null;
+  const { state, dispatch, cornerForm } = editor;
 
   const mainAction = cornerForm ? (
     <View key="corners" style={styles.actions}>
@@ -79,7 +79,7 @@ function EditorView({ input, onBack }: EditorViewProps) {
         <View style={wide ? styles.sidePanel : styles.panel}>
           <ScrollView
             // Each step starts at the top.
-            key={state.step.kind}
+            key={state.step}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[pageContent, styles.controls]}
           >

@@ -1,3 +1,4 @@
+// Takes a photo for the protractor, then opens the editor on it.
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

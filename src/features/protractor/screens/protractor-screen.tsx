@@ -1,3 +1,4 @@
+// The Protractor tab: Take photo, Choose from gallery, and the saved measurements.
 import Camera from "lucide-react-native/icons/camera";
 import DraftingCompass from "lucide-react-native/icons/drafting-compass";
 import Images from "lucide-react-native/icons/images";

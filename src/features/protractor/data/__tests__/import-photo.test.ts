@@ -11,7 +11,7 @@ import {
   findMarks,
   floorPhoto,
   EMPTY_HEIC,
-  storedTurned,
+  withExifOrientation,
 } from "@/testing/floor-photos";
 import { importPhoto } from "../import-photo";
 
@@ -35,7 +35,7 @@ async function expectUprightCopy(bytes, size = scene.camera.size) {
 }
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])("orientation %i opens upright", async (n) =>
-  expectUprightCopy(await storedTurned(floor, n)),
+  expectUprightCopy(await withExifOrientation(floor, n)),
 );
 
 test.each(["png", "webp"])("%s opens, with its lens", async (format) =>

@@ -8,7 +8,7 @@ import { initialVee, measureAngle } from "@/features/protractor/domain/vee";
 import { gravityOf } from "@/testing/floor";
 import { aScene, findMarks, floorPhoto } from "@/testing/floor-photos";
 import { importPhoto } from "../import-photo";
-import { renderMeasured } from "../paint-photo";
+import { renderMeasurement } from "../paint-photo";
 
 beforeEach(prepareSkiaPainter);
 
@@ -52,7 +52,7 @@ test.each([
 
       // A plain protractor laid on the exported picture agrees.
       const reading = { degrees: 10, text: "" };
-      const drawn = renderMeasured(photo, view, OUT_OF_THE_WAY, reading);
+      const drawn = renderMeasurement(photo, view, OUT_OF_THE_WAY, reading);
       const laidOn = measureAngle(await findMarks(drawn), plainView(view.size));
       expect(Math.abs(laidOn - scene.angleDeg)).toBeLessThan(1);
     }
@@ -68,7 +68,7 @@ test("the export has the V and the angle burned in", async () => {
   const view = plainView(size);
   const vee = initialVee(size);
   const draw = (text) =>
-    renderMeasured(photo, view, vee, { degrees: 90, text });
+    renderMeasurement(photo, view, vee, { degrees: 90, text });
 
   const pixels = await sharp(draw("90.0°")).raw().toBuffer();
   const onArm = 3 * (Math.round(vee.vertex.y * 600) * 600 + 400);

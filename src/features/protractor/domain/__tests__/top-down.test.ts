@@ -219,7 +219,7 @@ describe("the corner form", () => {
       ...placeCorners(marks),
     );
     const resumed = applyActions(placed, OFF, ON);
-    expect(resumed.step.kind).toBe("corners");
+    expect(resumed.step).toBe("corners");
     expect(resumed.cornerForm).toEqual(placed.cornerForm);
     expect(applyActions(placed, { type: "cancelCorners" })).toEqual(tilted);
   });
@@ -302,7 +302,8 @@ test.each([90, 140, 180])(
     const draft = initialDraft(photo.size);
     expect(applyActions(initialEditorState(photo, draft), ON)).toMatchObject({
       draft,
-      step: { veeOffFloor: true },
+      step: "vee",
+      fixRefused: true,
     });
   },
 );
