@@ -3,7 +3,7 @@
 import type { Size } from "@/core/geometry/point";
 import { logError } from "@/core/log/error-log";
 import type * as contract from "./contract";
-import { jpegOf } from "./jpeg-of.web";
+import { encodeJpeg } from "./encode-jpeg.web";
 import { isTooLarge, scaledDown, subsampledSize } from "./size-limits";
 
 /** WebCodecs scales while decoding; `createImageBitmap` resizes only afterwards. */
@@ -49,7 +49,7 @@ export const toUprightJpeg: typeof contract.toUprightJpeg = async (
     const decodedSize = { width: bitmap.width, height: bitmap.height };
     if (isTooLarge(decodedSize)) return "tooLarge";
     const size = scaledDown(decodedSize, maxLongSide);
-    return { jpeg: await jpegOf(bitmap, size), size, decodedSize };
+    return { jpeg: await encodeJpeg(bitmap, size), size, decodedSize };
   } finally {
     bitmap.close();
   }

@@ -10,7 +10,7 @@ import {
 import type { Size } from "@/core/geometry/point";
 import { logError } from "@/core/log/error-log";
 import type * as contract from "./contract";
-import { readLooseFile, removeLooseFiles } from "./loose-file.native";
+import { readTempFile, removeTempFiles } from "./temp-files.native";
 
 /**
  * Android's picker leaves a second copy, with its location, and does not return
@@ -42,7 +42,7 @@ async function readSubsampled(uri: string, size: Size): Promise<Uint8Array> {
     displaySize: size,
     format: "jpeg",
   });
-  return readLooseFile(path).finally(() => removeLooseFiles([path]));
+  return readTempFile(path).finally(() => removeTempFiles([path]));
 }
 
 export const pickPhoto: typeof contract.pickPhoto = async (maxBytes) => {
@@ -60,12 +60,10 @@ export const pickPhoto: typeof contract.pickPhoto = async (maxBytes) => {
     if (fileSize > maxBytes) return { kind: "tooLarge" };
     const smaller =
       Platform.OS === "android" && subsampledSize({ width, height });
-    const reading = smaller
-      ? readSubsampled(uri, smaller)
-      : readLooseFile(path);
+    const reading = smaller ? readSubsampled(uri, smaller) : readTempFile(path);
     return { kind: "picked", bytes: await reading };
   } finally {
-    await removeLooseFiles(
+    await removeTempFiles(
       Platform.OS === "ios" ? [path] : await androidCopies(),
     );
   }

@@ -197,6 +197,18 @@ test("a photo taken in the app keeps its tilt, and reopens straightened", async 
   expect(disk.appPaths()).toHaveLength(2);
 });
 
+test("on a tablet turned on its side, the tilt follows the screen", async () => {
+  // Its right edge is up, and the lens is raised 45° from straight down.
+  fakeTilt.gravity = { x: -6.94, y: 0, z: -6.94 };
+  fakeTilt.screenTurnDeg = 90;
+  await shoot();
+  await editorOpens();
+  expect(await saved()).toMatchObject({
+    tiltPitchDeg: expect.closeTo(45),
+    tiltRollDeg: expect.closeTo(0),
+  });
+});
+
 test("without a sensor the fix asks for corners, and leaving asks first", async () => {
   await shoot();
   await editorOpens();
