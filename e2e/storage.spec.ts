@@ -109,8 +109,7 @@ test("what version 1 stored opens, plays and exports, and its video can go from 
 }) => {
   const { records, files } = version1Sample();
   const [session] = records.sessions;
-  const page = await openApp({ version1Records: records, files });
-  const note = page.getByRole("textbox", { name: "Note" });
+  let page = await openApp({ version1Records: records, files });
   const openSession = async () => {
     await openTab(page, "History");
     await rows(page).filter({ hasText: session.note }).click();
@@ -152,16 +151,16 @@ test("what version 1 stored opens, plays and exports, and its video can go from 
   });
 
   await test.step("a full disk is named, and deleting the videos ends it", async () => {
+    // Chromium goes by its last look at the quota for a while, so start afresh.
+    page = await openApp();
     const devtools = await page.context().newCDPSession(page);
     const { usage } = await page.evaluate(() => navigator.storage.estimate());
     await devtools.send("Storage.overrideQuotaForOrigin", {
       origin: new URL(baseURL).origin,
       quotaSize: usage - 50_000,
     });
-    // Chromium looks at the quota again only once its last answer is used up.
-    await page.reload();
     await openSession();
-    await note.fill("Changed");
+    await page.getByRole("textbox", { name: "Note" }).fill("Changed");
     await expect(toast(page, "storage is full")).toBeVisible();
 
     await button(page, "Go back").click();
