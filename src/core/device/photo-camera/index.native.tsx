@@ -6,9 +6,9 @@ import type { CameraFault } from "@/core/device/camera";
 import { OPEN_TIMEOUT_MS } from "@/core/device/camera/camera-monitor";
 import { useInterfaceOrientationSource } from "@/core/device/camera/use-interface-orientation.native";
 import {
-  readLooseFile,
-  removeLooseFiles,
-} from "@/core/device/photo-picker/loose-file.native";
+  readTempFile,
+  removeTempFiles,
+} from "@/core/device/photo-picker/temp-files.native";
 import { logError } from "@/core/log/error-log";
 import type { PhotoCameraProps } from "./contract";
 
@@ -44,9 +44,9 @@ export function PhotoCamera({ onState }: PhotoCameraProps) {
       { onWillCapturePhoto: onExposure },
     );
     try {
-      return await readLooseFile(filePath);
+      return await readTempFile(filePath);
     } finally {
-      await removeLooseFiles([filePath]);
+      await removeTempFiles([filePath]);
     }
   }
 

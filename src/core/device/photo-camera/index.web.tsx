@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { StreamView } from "@/core/device/camera/stream-view.web";
 import { useCameraStream } from "@/core/device/camera/use-camera-stream.web";
-import { jpegOf } from "@/core/device/photo-decoder/jpeg-of.web";
+import { encodeJpeg } from "@/core/device/photo-decoder/encode-jpeg.web";
 import type { PhotoCameraProps } from "./contract";
 
 /** A phone sensor's own 4:3 shape, to which the assumed lens refers. */
@@ -24,7 +24,7 @@ export function PhotoCamera({ onState }: PhotoCameraProps) {
         shoot(onExposure) {
           onExposure();
           const { videoWidth: width, videoHeight: height } = video;
-          return jpegOf(video, { width, height });
+          return encodeJpeg(video, { width, height });
         },
       });
     }
