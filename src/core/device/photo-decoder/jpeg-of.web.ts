@@ -1,1 +1,0 @@
-export { encodeJpeg as jpegOf } from "./encode-jpeg.web";

@@ -1,4 +1,0 @@
-export {
-  readTempFile as readLooseFile,
-  removeTempFiles as removeLooseFiles,
-} from "./temp-files.native";
