@@ -25,7 +25,8 @@ type PlaybackEvent =
         "play" | "pause" | "ended" | "load" | "ready" | "failed" | "release";
     }
   | { readonly kind: "seek" | "time"; readonly atSec: number }
-  | { readonly kind: "span"; readonly span: Span };
+  /** `choose` starts another version; `adjust` corrects the span of the same one. */
+  | { readonly kind: "choose" | "adjust"; readonly span: Span };
 
 /** Play from this near the end starts again. */
 const END_SEC = 0.1;
@@ -50,6 +51,16 @@ export function initialPlayback(span: Span): Playback {
 
 function rewound(current: Playback, span = current.span): Playback {
   return { ...initialPlayback(span), surface: current.surface };
+}
+
+/** Play may be tapped before the file's length and track are known, and must go on. */
+function adjusted(current: Playback, span: Span): Playback {
+  const { state, atSec } = current;
+  if (state !== "poster" && atSec >= span.start && atSec < span.end) {
+    return { ...current, span };
+  }
+  const playsOn = state === "playing" && span.end > span.start;
+  return { ...rewound(current, span), state: playsOn ? "playing" : "poster" };
 }
 
 function afterTime(current: Playback, atSec: number): Playback {
@@ -94,8 +105,10 @@ export function playbackReducer(
       };
     case "time":
       return afterTime(current, event.atSec);
-    case "span":
+    case "choose":
       return rewound(current, event.span);
+    case "adjust":
+      return adjusted(current, event.span);
     case "ended":
       return current.state === "playing" ? rewound(current) : current;
     case "load":

@@ -38,13 +38,13 @@ export function usePlayback(
   const [shownChoice, setShownChoice] = useState(lastChoice);
   if (lastChoice !== shownChoice) {
     setShownChoice(lastChoice);
-    dispatch({ kind: "span", span });
+    dispatch({ kind: "choose", span });
     if (wanted && lastChoice?.variant !== "picture") dispatch({ kind: "play" });
   } else if (
     span.start !== playback.span.start ||
     span.end !== playback.span.end
   ) {
-    dispatch({ kind: "span", span });
+    dispatch({ kind: "adjust", span });
   }
 
   const ref = useRef<Seekable>(null);

@@ -21,10 +21,30 @@ test("it stops at the span's end, and rests on the poster at its start", () => {
 });
 
 test("a time from before a change of span does not end the new span", () => {
-  const earlier = { kind: "span", span: { start: 2, end: 6 } };
+  const earlier = { kind: "choose", span: { start: 2, end: 6 } };
   const events = ["play", time(10), time(15), earlier, "play", time(15.03)];
   expect(after(...events)).toMatchObject({ state: "playing", atSec: 2 });
   expect(after(...events, time(2.03), time(3)).atSec).toBe(3);
+});
+
+test.each([
+  ["goes on in place", { start: 10, end: 15.6 }, "playing", 10.2],
+  ["moves to a later start", { start: 12, end: 16 }, "playing", 12],
+  ["stops when no video is left", { start: 0, end: 0 }, "poster", 0],
+])("when the span is corrected, play %s", (_, span, state, atSec) => {
+  expect(after("play", time(10.2), { kind: "adjust", span })).toMatchObject({
+    span,
+    state,
+    atSec,
+  });
+});
+
+test("under the poster, a corrected span moves the position to its start", () => {
+  const span = { start: 8, end: 16 };
+  expect(after({ kind: "adjust", span })).toMatchObject({
+    state: "poster",
+    seek: { toSec: 8 },
+  });
 });
 
 test("a player that reports nothing near a seek's target is followed in the end", () => {
