@@ -47,7 +47,7 @@ const MAY_IMPORT = {
   "features/video": BELOW_FEATURES,
   "features/protractor": BELOW_FEATURES,
   "features/settings": BELOW_FEATURES,
-  "features/measure": [...BELOW_FEATURES, "features/video"],
+  "features/measure": BELOW_FEATURES,
   "features/history": BELOW_FEATURES,
   "features/diagnostics": BELOW_FEATURES,
   "features/session": [...BELOW_FEATURES, "features/video"],
