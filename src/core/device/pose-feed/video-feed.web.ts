@@ -1,5 +1,6 @@
 // Feeds a playing video element's frames to the browser's pose workers.
 import { useEffect } from "react";
+import type { FrameJob } from "./frame-worker.web";
 import type { PoseFeed } from "./pose-feed";
 import { type Delivery, useDelivery } from "./use-delivery";
 import { poseWorkers } from "./workers.web";
@@ -14,22 +15,36 @@ function currentFrame(video: HTMLVideoElement): VideoFrame | null {
   }
 }
 
-/** Returns a function that waits for an unread frame, and gives its capture time. */
+type CapturedFrame = Pick<FrameJob, "videoFrame" | "timestampMs">;
+
+/**
+ * Returns a function that waits for the newest unread frame. A frame is taken in
+ * its own callback: any later, the video may show a newer one than the timestamp's.
+ */
 function watchFrames(video: HTMLVideoElement, stopped: AbortSignal) {
-  let unreadMs: number | null = null;
+  let unread: CapturedFrame | null = null;
   let wake = () => {};
+  const dropUnread = () => {
+    unread?.videoFrame.close();
+    unread = null;
+  };
   const onFrame: VideoFrameRequestCallback = (_now, metadata) => {
-    unreadMs = metadata.captureTime ?? metadata.presentationTime;
+    if (stopped.aborted) return;
+    video.requestVideoFrameCallback(onFrame);
+    dropUnread();
+    const videoFrame = currentFrame(video);
+    const timestampMs = metadata.captureTime ?? metadata.presentationTime;
+    unread = videoFrame && { videoFrame, timestampMs };
     wake();
-    if (!stopped.aborted) video.requestVideoFrameCallback(onFrame);
   };
   video.requestVideoFrameCallback(onFrame);
-  return async () => {
-    while (unreadMs === null)
+  stopped.addEventListener("abort", dropUnread);
+  return async (): Promise<CapturedFrame> => {
+    while (unread === null)
       await new Promise<void>((resolve) => (wake = resolve));
-    const captureMs = unreadMs;
-    unreadMs = null;
-    return captureMs;
+    const frame = unread;
+    unread = null;
+    return frame;
   };
 }
 
@@ -42,13 +57,10 @@ async function pump(
 ) {
   const analyse = await poseWorkers();
   const nextFrame = watchFrames(video, stopped);
-  for (;;) {
-    const timestampMs = await nextFrame();
-    if (stopped.aborted) return;
+  while (!stopped.aborted) {
+    const frame = await nextFrame();
     const source = (video.srcObject as MediaStream | null)?.id ?? "";
-    const videoFrame = currentFrame(video);
-    if (videoFrame)
-      await analyse({ videoFrame, timestampMs, round, source }, delivery);
+    await analyse({ ...frame, round, source }, delivery);
   }
 }
 
