@@ -83,7 +83,7 @@ export function spreadDeg(legs: Legs): number {
   return Math.abs(turnDeg(hipsOf(legs), legEnd(legs[0]), legEnd(legs[1])));
 }
 
-const MIN_RAY_RATIO = 0.38;
+const MIN_RAY_RATIO = 0.25;
 const MAX_RETIRE_DEG = 70;
 
 /** An ankle found beside the hips, and not below them as in retiré, can give any angle. */
