@@ -18,7 +18,7 @@ export function version1Best(atMs: number, view: LegView): Uint8Array {
   return record;
 }
 
-export interface TrackOptions {
+interface TrackOptions {
   readonly size?: Size;
   readonly samplesPerSec?: number;
   /** The timeline loops to fill this. */

@@ -3,7 +3,7 @@
 import { distance, midpoint, type Point } from "@/core/geometry/point";
 import type { Leg } from "@/core/pose/live-sample";
 
-type Legs = readonly [Leg, Leg];
+export type LegPair = readonly [Leg, Leg];
 
 export interface Box {
   readonly left: number;
@@ -20,10 +20,10 @@ const TRUNK_DROP = 0.6;
 /** Around a knee or an ankle: half a shin, or a pointed foot. */
 const JOINT_RADIUS = 0.27;
 
-export const hipCenter = (legs: Legs) => midpoint(legs[0].hip, legs[1].hip);
+export const hipCenter = (legs: LegPair) => midpoint(legs[0].hip, legs[1].hip);
 
 /** The longer leg, bone by bone, so that a bent or foreshortened one is ignored. */
-export function legLength(legs: Legs): number {
+export function legLength(legs: LegPair): number {
   const [a, b] = legs.map(
     ({ hip, knee, ankle }) => distance(hip, knee) + distance(knee, ankle),
   );
@@ -38,7 +38,7 @@ function distanceToBox({ x, y }: Point, box: Box): number {
 }
 
 /** Whether any part of her may be in the box. It errs towards yes. */
-export function mayTouch(legs: Legs, box: Box): boolean {
+export function mayTouch(legs: LegPair, box: Box): boolean {
   const length = legLength(legs);
   const hips = hipCenter(legs);
   const reaches = (point: Point, radius: number) =>

@@ -58,15 +58,14 @@ export function placeCaption<View extends LegView>(
   size: Size,
   views: readonly View[],
 ): { readonly corner: Corner; readonly covered: readonly View[] } {
-  const coveredAt = (corner: Corner) => {
+  let best = { corner: CORNERS[0], covered: views };
+  for (const corner of CORNERS) {
+    if (best.covered.length === 0) break;
     const box = captionBox(caption, corner, size);
     const covered = views.filter(({ legs }) => legs && mayTouch(legs, box));
-    return { corner, covered };
-  };
-  return CORNERS.slice(1).reduce((best, corner) => {
-    const next = best.covered.length > 0 ? coveredAt(corner) : best;
-    return next.covered.length < best.covered.length ? next : best;
-  }, coveredAt(CORNERS[0]));
+    if (covered.length < best.covered.length) best = { corner, covered };
+  }
+  return best;
 }
 
 /** For a picture of `size` that is fitted whole and centred in `target`. */

@@ -9,7 +9,13 @@ import {
 } from "@/core/geometry/point";
 import type { Leg, LegView } from "@/core/pose/live-sample";
 import { colors } from "@/theme/tokens";
-import { alongBisector, angleMark, withEdges, type Shape } from "./shapes";
+import {
+  alongBisector,
+  angleMark,
+  lerp,
+  withEdges,
+  type Shape,
+} from "./shapes";
 
 export interface LegStyle {
   /** The canvas. The frame is fitted whole and centred in it. */
@@ -26,14 +32,10 @@ const NARROW_DEG = 50;
 
 function dashes(from: Point, to: Point, width: number, color: string): Shape[] {
   const count = Math.max(1, Math.round(distance(from, to) / (width * 4)));
-  const at = (fraction: number) => ({
-    x: from.x + (to.x - from.x) * fraction,
-    y: from.y + (to.y - from.y) * fraction,
-  });
   return Array.from({ length: count }, (_, index) => ({
     kind: "line",
-    from: at((index + 0.3) / count),
-    to: at((index + 0.7) / count),
+    from: lerp(from, to, (index + 0.3) / count),
+    to: lerp(from, to, (index + 0.7) / count),
     width,
     color,
   }));

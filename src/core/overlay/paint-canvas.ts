@@ -1,16 +1,20 @@
 // Draws shapes with Canvas 2D, for the exporter: Skia does not run in a WebView.
-import { layOutLabel, type Label, type Shape, type Sweep } from "./shapes";
+import {
+  layOutLabel,
+  toRadians,
+  type Label,
+  type Shape,
+  type Sweep,
+} from "./shapes";
 
 type Context = OffscreenCanvasRenderingContext2D;
 
 /** The families under which `FONT_FILES` must have been loaded, in order. */
 export const FONT_FAMILIES = ["Overlay", "OverlayJapanese", "OverlayKorean"];
 
-const radians = (degrees: number) => (degrees * Math.PI) / 180;
-
 function traceSweep(context: Context, sweep: Sweep): void {
   const { center, radius, startDeg, sweepDeg } = sweep;
-  const [from, to] = [radians(startDeg), radians(startDeg + sweepDeg)];
+  const [from, to] = [toRadians(startDeg), toRadians(startDeg + sweepDeg)];
   context.arc(center.x, center.y, radius, from, to, sweepDeg < 0);
 }
 

@@ -13,7 +13,7 @@ import { layOutLabel, type Label, type Shape, type Sweep } from "./shapes";
 
 // One paint and one set of fonts serve every drawing: in a browser, Skia's
 // objects are never collected, so making them per frame would leak.
-let tools:
+let resources:
   { readonly paint: SkPaint; readonly fonts: readonly SkFont[] } | undefined;
 
 async function loadFont(file: (typeof FONT_FILES)[number]): Promise<SkFont> {
@@ -30,22 +30,22 @@ async function loadFont(file: (typeof FONT_FILES)[number]): Promise<SkFont> {
 
 /** Call once at launch. */
 export async function prepareSkiaPainter(): Promise<void> {
-  if (tools) return;
+  if (resources) return;
   const fonts = await Promise.all(FONT_FILES.map(loadFont));
   const paint = Skia.Paint();
   paint.setAntiAlias(true);
   paint.setStrokeCap(StrokeCap.Round);
-  tools = { paint, fonts };
+  resources = { paint, fonts };
 }
 
-function preparedTools() {
-  if (!tools) throw new Error("prepareSkiaPainter has not finished");
-  return tools;
+function getResources() {
+  if (!resources) throw new Error("prepareSkiaPainter has not finished");
+  return resources;
 }
 
 /** A stroke when given a width, otherwise a fill. */
-function brush(color: string, strokeWidth?: number): SkPaint {
-  const { paint } = preparedTools();
+function paintFor(color: string, strokeWidth?: number): SkPaint {
+  const { paint } = getResources();
   paint.setColor(Skia.Color(color));
   paint.setStyle(strokeWidth ? PaintStyle.Stroke : PaintStyle.Fill);
   paint.setStrokeWidth(strokeWidth ?? 0);
@@ -70,7 +70,7 @@ function paintSweep(
 
 /** Splits text into runs, each for the first font that has its letters. */
 function fontRuns(text: string): { font: SkFont; text: string }[] {
-  const { fonts } = preparedTools();
+  const { fonts } = getResources();
   const covers = (font: SkFont, part: string) =>
     !font.getGlyphIDs(part).includes(0);
   if (covers(fonts[0], text)) return [{ font: fonts[0], text }];
@@ -94,11 +94,11 @@ function paintLabel(canvas: SkCanvas, label: Label): void {
   );
   canvas.drawRRect(
     { rect: pill, rx: pillRadius, ry: pillRadius },
-    brush(pillColor),
+    paintFor(pillColor),
   );
   runs.forEach(({ font, text }, index) => {
     const x = baseline.x + sum(widths.slice(0, index));
-    canvas.drawText(text, x, baseline.y, brush(label.color), font);
+    canvas.drawText(text, x, baseline.y, paintFor(label.color), font);
   });
 }
 
@@ -110,18 +110,18 @@ export function paintWithSkia(
     switch (shape.kind) {
       case "line": {
         const { from, to, color, width } = shape;
-        canvas.drawLine(from.x, from.y, to.x, to.y, brush(color, width));
+        canvas.drawLine(from.x, from.y, to.x, to.y, paintFor(color, width));
         break;
       }
       case "arc":
-        paintSweep(canvas, shape, false, brush(shape.color, shape.width));
+        paintSweep(canvas, shape, false, paintFor(shape.color, shape.width));
         break;
       case "wedge":
-        paintSweep(canvas, shape, true, brush(shape.color));
+        paintSweep(canvas, shape, true, paintFor(shape.color));
         break;
       case "dot": {
         const { center, radius, color } = shape;
-        canvas.drawCircle(center.x, center.y, radius, brush(color));
+        canvas.drawCircle(center.x, center.y, radius, paintFor(color));
         break;
       }
       case "label":

@@ -1,13 +1,13 @@
 // Finds when the dancer is in the picture, from the frames that counted.
-import type { Leg } from "@/core/pose/live-sample";
+import type { LegPair } from "./body-extent";
 import type { OverlayTrack, Span, TrackFrame } from "./track";
 
 export interface CountedFrame extends TrackFrame {
-  readonly legs: readonly [Leg, Leg];
+  readonly legs: LegPair;
   readonly angleDeg: number;
 }
 
-/** One unbroken stay in the picture. */
+/** One unbroken stretch of time in which she is in the picture. */
 export interface Appearance extends Span {
   readonly frames: readonly CountedFrame[];
 }
@@ -53,11 +53,11 @@ function appearancesIn(track: OverlayTrack): Appearance[] {
   }));
 }
 
-const found = new WeakMap<OverlayTrack, readonly Appearance[]>();
+const cache = new WeakMap<OverlayTrack, readonly Appearance[]>();
 
 /** Computed once a track, as both spans and the overlay start from it. */
 export function findAppearances(track: OverlayTrack): readonly Appearance[] {
-  const appearances = found.get(track) ?? appearancesIn(track);
-  found.set(track, appearances);
+  const appearances = cache.get(track) ?? appearancesIn(track);
+  cache.set(track, appearances);
   return appearances;
 }

@@ -90,9 +90,17 @@ export function angleMark(sweep: Sweep, width: number): Shape[] {
   ];
 }
 
+/** The point that fraction of the way from `a` to `b`. */
+export const lerp = (a: Point, b: Point, fraction: number): Point => ({
+  x: a.x + (b.x - a.x) * fraction,
+  y: a.y + (b.y - a.y) * fraction,
+});
+
+export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+
 /** The point at `reach` from the centre, halfway round the sweep. */
 export function alongBisector(sweep: Sweep, reach: number): Point {
-  const radians = ((sweep.startDeg + sweep.sweepDeg / 2) * Math.PI) / 180;
+  const radians = toRadians(sweep.startDeg + sweep.sweepDeg / 2);
   return {
     x: sweep.center.x + reach * Math.cos(radians),
     y: sweep.center.y + reach * Math.sin(radians),

@@ -2,6 +2,8 @@
 // between analysed frames, and the holds that were counted.
 import { distance, type Point, type Size } from "@/core/geometry/point";
 import type { Leg, LegView, Mode } from "@/core/pose/live-sample";
+import type { LegPair } from "./body-extent";
+import { lerp } from "./shapes";
 import {
   decodeFrame,
   findRecords,
@@ -19,7 +21,7 @@ export interface TrackFrame extends LegView {
   readonly atSec: number;
 }
 
-export interface TrackHold {
+interface TrackHold {
   readonly atSec: number;
   readonly angleDeg: number;
   /** Null in a version 1 track, as are `direction` and `lift`. */
@@ -46,9 +48,7 @@ const LONGEST_GAP_MS = 500;
 
 const THINNED_STEP_MS = 90;
 
-type Legs = readonly [Leg, Leg];
-
-const travel = (from: Legs, to: Legs) =>
+const totalJointDistance = (from: LegPair, to: LegPair) =>
   from.reduce(
     (sum, { hip, knee, ankle }, index) =>
       sum +
@@ -71,13 +71,12 @@ function interpolate(near: LegView, far: LegView, fraction: number): LegView {
   if (!from || !far.legs || !alike) return near;
 
   // The model may swap left and right from one frame to the next.
-  const swapped: Legs = [far.legs[1], far.legs[0]];
+  const swapped: LegPair = [far.legs[1], far.legs[0]];
   const to =
-    travel(from, swapped) < travel(from, far.legs) ? swapped : far.legs;
-  const mix = (a: Point, b: Point): Point => ({
-    x: a.x + (b.x - a.x) * fraction,
-    y: a.y + (b.y - a.y) * fraction,
-  });
+    totalJointDistance(from, swapped) < totalJointDistance(from, far.legs)
+      ? swapped
+      : far.legs;
+  const mix = (a: Point, b: Point) => lerp(a, b, fraction);
   const leg = (a: Leg, b: Leg): Leg => ({
     hip: mix(a.hip, b.hip),
     knee: mix(a.knee, b.knee),

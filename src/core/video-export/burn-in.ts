@@ -63,7 +63,7 @@ async function encode(
 
   const output = mp4Output(job, io);
   const frames = new CanvasSource(painter.canvas, setting.config);
-  output.addVideoTrack(frames, { rotation: setting.isTurned ? 90 : 0 });
+  output.addVideoTrack(frames, { rotation: setting.isRotated ? 90 : 0 });
   const sound = await soundCopy(input, output, job.span);
   const hasSound = sound.utilizedTracks.length > 0;
   if (!hasSound && (await input.getPrimaryAudioTrack())) {

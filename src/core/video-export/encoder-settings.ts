@@ -12,7 +12,7 @@ export interface EncoderSetting {
   /** Of the encoded frames. */
   readonly size: Size;
   /** The frames are stored on their side, and the file tells players to turn them. */
-  readonly isTurned: boolean;
+  readonly isRotated: boolean;
 }
 
 const SAFEST_SIZE = { width: 1280, height: 720 };
@@ -39,14 +39,14 @@ export const evenSize = ({ width, height }: Size): Size => ({
 
 export function encoderSettings(upright: Size): EncoderSetting[] {
   const { width, height } = upright;
-  const isTurned = height > width;
-  const lying = isTurned ? { width: height, height: width } : upright;
-  const fitted = fitInside(lying, SAFEST_SIZE);
-  const layouts = [{ size: upright, isTurned: false }];
-  if (isTurned || fitted.scale < 1) {
+  const isRotated = height > width;
+  const landscape = isRotated ? { width: height, height: width } : upright;
+  const fitted = fitInside(landscape, SAFEST_SIZE);
+  const layouts = [{ size: upright, isRotated: false }];
+  if (isRotated || fitted.scale < 1) {
     layouts.push({
-      size: fitted.scale < 1 ? evenSize(fitted) : lying,
-      isTurned,
+      size: fitted.scale < 1 ? evenSize(fitted) : landscape,
+      isRotated,
     });
   }
   return layouts.flatMap((layout) =>

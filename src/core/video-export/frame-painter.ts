@@ -46,17 +46,17 @@ export function framePainter(
 
   const { width, height } = setting.size;
   const isAsRecorded = width === size.width && height === size.height;
-  const refitted = isAsRecorded ? null : opaqueContext(setting.size);
+  const resized = isAsRecorded ? null : opaqueContext(setting.size);
   // A quarter turn counter-clockwise, which the file's rotation undoes.
-  if (setting.isTurned) refitted?.setTransform(0, -1, 1, 0, 0, height);
-  const drawn = setting.isTurned ? [height, width] : [width, height];
+  if (setting.isRotated) resized?.setTransform(0, -1, 1, 0, 0, height);
+  const drawn = setting.isRotated ? [height, width] : [width, height];
 
   return {
-    canvas: (refitted ?? upright).canvas,
+    canvas: (resized ?? upright).canvas,
     paint(frame) {
       frame.draw(upright, 0, 0, size.width, size.height);
       paintOnCanvas(upright, shapesAt(frame.timestamp, size));
-      refitted?.drawImage(upright.canvas, 0, 0, drawn[0], drawn[1]);
+      resized?.drawImage(upright.canvas, 0, 0, drawn[0], drawn[1]);
     },
     showIn(preview) {
       const small = withLongSide(size, PREVIEW_LONG_SIDE);

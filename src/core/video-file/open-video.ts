@@ -34,7 +34,11 @@ export function openVideo(
   });
 }
 
-async function fragmentIn(source: VideoSource, start: number, length: number) {
+async function findFragment(
+  source: VideoSource,
+  start: number,
+  length: number,
+) {
   const piece = await source.read(
     start,
     Math.min(start + length, source.bytes),
@@ -48,8 +52,12 @@ async function fragmentIn(source: VideoSource, start: number, length: number) {
   return at < 0 ? null : start + at - 4;
 }
 
-/** The same file, read as if the bytes from `from` to `to` were an empty box. */
-function blanked(source: VideoSource, from: number, to: number): VideoSource {
+/** The same file, read as if the bytes from `from` to `to` were a `free` box, which readers skip. */
+function withFreeBox(
+  source: VideoSource,
+  from: number,
+  to: number,
+): VideoSource {
   const header = new TextEncoder().encode("sizefree");
   new DataView(header.buffer).setUint32(0, to - from);
   return {
@@ -87,13 +95,13 @@ export async function skipTo(
   seconds: number,
   whole: VideoSource,
 ): Promise<VideoSource> {
-  const first = await fragmentIn(whole, 0, HEAD_BYTES);
+  const first = await findFragment(whole, 0, HEAD_BYTES);
   if (first === null) return whole;
   let [found, low, high] = [whole, first, whole.bytes];
   while (seconds > 0 && high - low > 4 * SEARCH_BYTES) {
     const middle = Math.floor((low + high) / 2);
-    const next = await fragmentIn(whole, middle, SEARCH_BYTES);
-    const rest = next === null ? null : blanked(whole, first, next);
+    const next = await findFragment(whole, middle, SEARCH_BYTES);
+    const rest = next === null ? null : withFreeBox(whole, first, next);
     const startSec = rest ? await firstKeyFrameSec(rest) : 0;
     if (rest && startSec > 0 && startSec <= seconds)
       [found, low] = [rest, middle];

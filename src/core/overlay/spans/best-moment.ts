@@ -47,7 +47,8 @@ export function bestMomentSpan(
     end: Math.min(found.end, durationSec),
   };
   // It grows backwards only while she is in the picture, so that it opens on her.
-  const entered = appearances.find((stay) => isWithin(stay, atSec))?.start ?? 0;
+  const entered =
+    appearances.find((appearance) => isWithin(appearance, atSec))?.start ?? 0;
   const earliest = Math.min(
     entered,
     movement.start,

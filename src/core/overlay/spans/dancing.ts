@@ -12,9 +12,9 @@ import {
 import type { OverlayTrack, Span } from "@/core/overlay/track";
 import type { LegView } from "@/core/pose/live-sample";
 import { bestMomentSpan } from "./best-moment";
-import { withDoubtfulEnds } from "./doubtful-ends";
+import { widenSpan } from "./widen-span";
 import { movementAt } from "./movement";
-import { placeIn } from "./place";
+import { medianPosition } from "./median-position";
 import type { TakeTimes } from "./take-times";
 
 /** A brisk stride seen from the side reaches 55°. */
@@ -33,19 +33,19 @@ const LOW_HIPS = 0.72;
 const SHORTEST_SPAN_SEC = 1;
 
 /** The first window of the frames, in their order, in which she stays on the spot. */
-function firstSettled(frames: readonly CountedFrame[], maxSize: number) {
+function firstSettled(frames: readonly CountedFrame[], maxLegLength: number) {
   let last = 0;
   for (const [first, { atSec }] of frames.entries()) {
     while (Math.abs(frames[last].atSec - atSec) < SETTLED.windowSec) {
       if (++last === frames.length) return [];
     }
     const middle = (first + last + 1) >> 1;
-    const a = placeIn(frames.slice(first, middle));
-    const b = placeIn(frames.slice(middle, last + 1));
+    const a = medianPosition(frames.slice(first, middle));
+    const b = medianPosition(frames.slice(middle, last + 1));
     if (
-      a.size < maxSize &&
-      distance(a, b) < SETTLED.travel * a.size &&
-      Math.abs(a.size - b.size) < SETTLED.growth * a.size
+      a.legLength < maxLegLength &&
+      distance(a, b) < SETTLED.travel * a.legLength &&
+      Math.abs(a.legLength - b.legLength) < SETTLED.growth * a.legLength
     ) {
       return [atSec, frames[last].atSec];
     }
@@ -64,9 +64,9 @@ function withoutCloseUps(
   const isLow = ({ legs, size }: LegView) =>
     legs !== null && hipCenter(legs).y > LOW_HIPS * size.height;
   if (held.length === 0 || held.some(isLow)) return appearances;
-  return appearances.map((stay) => ({
-    ...stay,
-    frames: stay.frames.filter((frame) => !isLow(frame)),
+  return appearances.map((appearance) => ({
+    ...appearance,
+    frames: appearance.frames.filter((frame) => !isLow(frame)),
   }));
 }
 
@@ -87,13 +87,13 @@ export function dancingSpan(track: OverlayTrack, take: TakeTimes): Span {
     appearances,
     heldSec.map((atSec) => track.at(atSec)),
   );
-  const frames = trusted.flatMap((stay) => stay.frames);
+  const frames = trusted.flatMap((appearance) => appearance.frames);
   if (frames.length === 0) return whole;
 
-  const wide = trusted.flatMap((stay) =>
-    stay.frames.filter(
+  const wide = trusted.flatMap((appearance) =>
+    appearance.frames.filter(
       ({ angleDeg, atSec }) =>
-        angleDeg >= WIDE_DEG && isWithin(stay, atSec, -EDGE_SEC),
+        angleDeg >= WIDE_DEG && isWithin(appearance, atSec, -EDGE_SEC),
     ),
   );
   const peaks = splitAtGaps(wide, EDGE_SEC)
@@ -103,14 +103,14 @@ export function dancingSpan(track: OverlayTrack, take: TakeTimes): Span {
     peaks.length > 0 ? [Math.min(...peaks), Math.max(...peaks)] : [];
 
   const dancing = wide.length > 0 ? wide : frames;
-  const maxSize = NEAR_PHONE_SCALE * placeIn(dancing).size;
+  const maxLegLength = NEAR_PHONE_SCALE * medianPosition(dancing).legLength;
   const keptSec = [
     ...outerPeaks
       .map((atSec) => movementAt(track, appearances, atSec))
       .flatMap(({ start, end }) => [start, end]),
-    ...trusted.flatMap((stay) => [
-      ...firstSettled(stay.frames, maxSize),
-      ...firstSettled([...stay.frames].reverse(), maxSize),
+    ...trusted.flatMap((appearance) => [
+      ...firstSettled(appearance.frames, maxLegLength),
+      ...firstSettled([...appearance.frames].reverse(), maxLegLength),
     ]),
   ];
   if (keptSec.length === 0) return whole;
@@ -118,6 +118,6 @@ export function dancingSpan(track: OverlayTrack, take: TakeTimes): Span {
   const moment = bestMomentSpan(track, take);
   if (moment) keptSec.push(moment.start, moment.end);
   const certain = { start: Math.min(...keptSec), end: Math.max(...keptSec) };
-  const span = withDoubtfulEnds(certain, track, maxSize, take.durationSec);
+  const span = widenSpan(certain, track, maxLegLength, take.durationSec);
   return span.end - span.start >= SHORTEST_SPAN_SEC ? span : whole;
 }

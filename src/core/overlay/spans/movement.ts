@@ -57,22 +57,26 @@ export function movementAt(
     track.holds
       .flatMap((hold) => hold.lift ?? [])
       .find((span) => isWithin(span, atSec)) ?? moment;
-  const stay = appearances.find((span) => isWithin(span, atSec, TAIL_SEC)) ?? {
+  const appearance = appearances.find((span) =>
+    isWithin(span, atSec, TAIL_SEC),
+  ) ?? {
     ...moment,
     frames: [],
   };
   const peakDeg = track.at(atSec).angleDeg ?? 0;
-  const before = stay.frames.filter((frame) => frame.atSec <= atSec).reverse();
-  const after = stay.frames.filter((frame) => frame.atSec > atSec);
+  const before = appearance.frames
+    .filter((frame) => frame.atSec <= atSec)
+    .reverse();
+  const after = appearance.frames.filter((frame) => frame.atSec > atSec);
   const [up, down] = [before, after].map((side) => valleySec(side, peakDeg));
   return {
     start:
       up === null
-        ? Math.min(stay.start, lift.start)
-        : Math.max(stay.start, up - LEAD_SEC),
+        ? Math.min(appearance.start, lift.start)
+        : Math.max(appearance.start, up - LEAD_SEC),
     end:
       down === null
-        ? Math.max(stay.end, lift.end)
-        : Math.min(stay.end, down + TAIL_SEC),
+        ? Math.max(appearance.end, lift.end)
+        : Math.min(appearance.end, down + TAIL_SEC),
   };
 }

@@ -19,7 +19,7 @@ import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import { cachedExport } from "./export-cache";
 import { overlayStyleOf, type DrawnVersion } from "./export-plan";
 
-export type AttemptOutcome =
+type AttemptOutcome =
   { readonly kind: "ready"; readonly path: string } | ExportStop;
 
 type RunExporter = (

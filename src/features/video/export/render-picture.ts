@@ -1,3 +1,4 @@
+// Renders a session's best frame to a JPEG file, through the export cache.
 import PQueue from "p-queue";
 import { files } from "@/core/device/files";
 import { drawBestPicture, unpackBestView } from "@/core/overlay/best-picture";

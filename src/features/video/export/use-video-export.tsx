@@ -1,3 +1,4 @@
+// Runs one export at a time for a screen, and gives it the sheet to render.
 import {
   useCallback,
   useEffect,
@@ -18,9 +19,7 @@ import {
 import type { DrawnVersion } from "./export-plan";
 import { ExportSheet } from "./export-sheet";
 
-export type { DrawnVersion, Prepared };
-
-export interface VideoExport {
+interface VideoExport {
   /** Never rejects. Leaving the screen cancels it. */
   readonly prepare: (
     session: Session,

@@ -1,4 +1,4 @@
-// Widens the dancing to whatever the track does not show to be a walk or an
+// Widens a span to whatever the track does not show to be a walk or an
 // empty room, since a wrong cut loses dancing and a missed one only adds seconds.
 import { distance } from "@/core/geometry/point";
 import {
@@ -8,7 +8,7 @@ import {
   type Appearance,
 } from "@/core/overlay/presence";
 import type { OverlayTrack, Span } from "@/core/overlay/track";
-import { placeIn } from "./place";
+import { medianPosition } from "./median-position";
 
 /** Her hips are this near a side of the picture, in leg lengths, as she leaves it. */
 const EXIT_MARGIN = 0.5;
@@ -22,13 +22,13 @@ const SAME_SPOT = { travel: 0.2, growth: 0.06, lookBackSec: 2 };
  */
 const FEWEST_FRAMES = { firstSec: 3, perFirstSec: 2, perSec: 0.5 };
 
-function leavesSideways({ frames }: Appearance, maxSize: number): boolean {
-  const { x, size } = placeIn(frames.slice(-3));
+function leavesSideways({ frames }: Appearance, maxLegLength: number): boolean {
+  const { x, legLength } = medianPosition(frames.slice(-3));
   const toSide = Math.min(x, frames[0].size.width - x);
-  return size < maxSize && toSide < EXIT_MARGIN * size;
+  return legLength < maxLegLength && toSide < EXIT_MARGIN * legLength;
 }
 
-/** When the model glimpses her on the spot where she is at that time. */
+/** The times outside the span at which she is where she was at its edge. */
 function timesOnSpot(track: OverlayTrack, span: Span, edgeSec: number) {
   const counted = track.frames.filter(isCounted);
   const atEdge = counted.filter(
@@ -37,14 +37,15 @@ function timesOnSpot(track: OverlayTrack, span: Span, edgeSec: number) {
       Math.abs(atSec - edgeSec) <= SAME_SPOT.lookBackSec,
   );
   if (atEdge.length === 0) return [];
-  const spot = placeIn(atEdge);
+  const spot = medianPosition(atEdge);
   return counted
     .filter((frame) => {
       if (isWithin(span, frame.atSec)) return false;
-      const place = placeIn([frame]);
+      const place = medianPosition([frame]);
       return (
-        distance(place, spot) < SAME_SPOT.travel * spot.size &&
-        Math.abs(place.size - spot.size) < SAME_SPOT.growth * spot.size
+        distance(place, spot) < SAME_SPOT.travel * spot.legLength &&
+        Math.abs(place.legLength - spot.legLength) <
+          SAME_SPOT.growth * spot.legLength
       );
     })
     .map(({ atSec }) => atSec);
@@ -61,21 +62,21 @@ function isUnobserved(track: OverlayTrack, cut: Span): boolean {
 }
 
 /** `maxSize` is the leg length above which she is on her way to the phone. */
-export function withDoubtfulEnds(
+export function widenSpan(
   span: Span,
   track: OverlayTrack,
-  maxSize: number,
+  maxLegLength: number,
   durationSec: number,
 ): Span {
   let start = Math.min(span.start, ...timesOnSpot(track, span, span.start));
   let end = Math.max(span.end, ...timesOnSpot(track, span, span.end));
-  for (const stay of findAppearances(track)) {
-    if (stay.start <= end && leavesSideways(stay, maxSize)) {
-      end = Math.max(end, stay.end);
+  for (const appearance of findAppearances(track)) {
+    if (appearance.start <= end && leavesSideways(appearance, maxLegLength)) {
+      end = Math.max(end, appearance.end);
     }
-    if (stay.end - stay.start > LONGEST_WALK_SEC) {
-      start = Math.min(start, stay.start + LONGEST_WALK_SEC);
-      end = Math.max(end, stay.end - LONGEST_WALK_SEC);
+    if (appearance.end - appearance.start > LONGEST_WALK_SEC) {
+      start = Math.min(start, appearance.start + LONGEST_WALK_SEC);
+      end = Math.max(end, appearance.end - LONGEST_WALK_SEC);
     }
   }
   if (isUnobserved(track, { start: 0, end: start })) start = 0;
