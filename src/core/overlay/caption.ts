@@ -58,7 +58,7 @@ export function placeCaption<View extends LegView>(
   size: Size,
   views: readonly View[],
 ): { readonly corner: Corner; readonly covered: readonly View[] } {
-  let best = { corner: CORNERS[0], covered: views };
+  let best = { corner: CORNERS[0], covered: views.filter(({ legs }) => legs) };
   for (const corner of CORNERS) {
     if (best.covered.length === 0) break;
     const box = captionBox(caption, corner, size);

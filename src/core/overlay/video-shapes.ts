@@ -28,27 +28,28 @@ export function videoShapes(
   style: OverlayStyle,
 ): ShapesAt {
   const appearances = findAppearances(track);
+  const isPresent = (seconds: number) =>
+    appearances.some((each) => isWithin(each, seconds, FRAME_SLACK_SEC));
   const { corner, covered } = placeCaption(
     style.caption,
     track.size,
-    appearances
-      .flatMap(({ frames }) => frames)
-      .filter(({ atSec }) => isWithin(span, atSec, FRAME_SLACK_SEC)),
+    // Frames that did not count too: a foot past the edge puts her in a corner.
+    track.frames.filter(
+      ({ atSec }) => isWithin(span, atSec, FRAME_SLACK_SEC) && isPresent(atSec),
+    ),
   );
   const hidden = splitAtGaps(covered, SHORTEST_SHOWING_SEC).map(spanOf);
 
   return (seconds, target) => {
-    const isNow = (stretch: Span) =>
-      isWithin(stretch, seconds, FRAME_SLACK_SEC);
-    const isInView =
-      appearances.some(isNow) &&
-      // One missed frame must not blink the caption.
-      [0, -FRAME_SLACK_SEC, FRAME_SLACK_SEC].some(
-        (offset) => track.at(seconds + offset).legs,
-      );
-    if (!isInView) return [];
-    const legs = legShapes(track.at(seconds), { ...style, target });
-    return hidden.some(isNow)
+    const view = track.at(seconds);
+    // One missed frame must not blink the caption.
+    const hasLegs =
+      view.legs ??
+      track.at(seconds - FRAME_SLACK_SEC).legs ??
+      track.at(seconds + FRAME_SLACK_SEC).legs;
+    if (!hasLegs || !isPresent(seconds)) return [];
+    const legs = legShapes(view, { ...style, target });
+    return hidden.some((each) => isWithin(each, seconds, FRAME_SLACK_SEC))
       ? legs
       : [...captionShapes(style.caption, corner, track.size, target), ...legs];
   };

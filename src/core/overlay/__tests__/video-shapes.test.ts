@@ -48,22 +48,30 @@ test.each([
   }
 });
 
-test("the caption keeps its corner, and hides while she fills the picture", () => {
-  const joint = (x, y) => ({ x, y });
-  const leg = (x) => ({
-    hip: joint(180, 320),
-    knee: joint(x, 470),
-    ankle: joint(x, 620),
-    end: "ankle",
-  });
-  const spoil = (view, atSec) =>
-    atSec > 4 && atSec < 5 ? { ...view, legs: [leg(60), leg(300)] } : view;
-  const shapesAt = shapesOf(developpe(90), PORTRAIT, spoil);
-  expect(captionIn(shapesAt(4.5))).toEqual([]);
-  expect(shapesAt(4.5)).not.toEqual([]);
-  expect(captionIn(shapesAt(1))).toHaveLength(2);
-  expect(captionIn(shapesAt(8))).toEqual(captionIn(shapesAt(1)));
-});
+test.each([
+  ["counted", 40],
+  ["grey", null],
+])(
+  "the caption keeps its corner, and hides while she fills the picture in %s frames",
+  (_, angleDeg) => {
+    const joint = (x, y) => ({ x, y });
+    const leg = (x) => ({
+      hip: joint(180, 320),
+      knee: joint(x, 470),
+      ankle: joint(x, 620),
+      end: "ankle",
+    });
+    const spoil = (view, atSec) =>
+      atSec > 4 && atSec < 5
+        ? { ...view, angleDeg, legs: [leg(60), leg(300)] }
+        : view;
+    const shapesAt = shapesOf(developpe(90), PORTRAIT, spoil);
+    expect(captionIn(shapesAt(4.5))).toEqual([]);
+    expect(shapesAt(4.5)).not.toEqual([]);
+    expect(captionIn(shapesAt(1))).toHaveLength(2);
+    expect(captionIn(shapesAt(8))).toEqual(captionIn(shapesAt(1)));
+  },
+);
 
 test("nothing is drawn while she is away, whatever the model glimpses", () => {
   const lost = { size: PORTRAIT, legs: null, angleDeg: null };
