@@ -10,7 +10,7 @@ import {
 } from "@/core/overlay/track-format";
 import type { Hold, TimedLegView } from "@/core/pose/live-sample";
 
-export interface TrackWriter {
+interface TrackWriter {
   add(sample: TimedLegView): void;
   /** Takes every report of a hold; the last one with its id stands. */
   addHold(hold: Hold): void;

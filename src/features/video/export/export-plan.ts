@@ -1,5 +1,5 @@
-// A session's caption and overlay style, which the preview and the export share,
-// and the key that tells one export from another.
+// What the preview and the export both take from a session: its best's time, its
+// caption and overlay style, and the key that tells one export from another.
 import type { Caption } from "@/core/overlay/caption";
 import type { OverlayStyle } from "@/core/overlay/video-shapes";
 import { angleText } from "@/core/records/angle-text";
@@ -13,6 +13,10 @@ import { formatDate } from "@/i18n/format";
 import { i18n } from "@/i18n/i18n";
 
 export type DrawnVersion = Exclude<VideoVersion, "original">;
+
+/** Null when no angle was held. */
+export const bestTimeOf = (session: Session): number | null =>
+  holdsAngle(session) ? session.bestAtSec : null;
 
 function captionOf(session: Session): Caption {
   const mode = i18n.t(`mode.${session.mode}`);

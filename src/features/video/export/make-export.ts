@@ -8,7 +8,7 @@ import { isDiskFull, spaceShortfall } from "@/core/records/disk-space";
 import { openTrack } from "@/core/records/overlay-track";
 import { probeVideo } from "@/core/records/probe-video";
 import { trackPathOf } from "@/core/records/record-files";
-import { holdsAngle, type Session } from "@/core/records/sessions";
+import type { Session } from "@/core/records/sessions";
 import {
   failure,
   type ExportJob,
@@ -17,7 +17,7 @@ import {
 } from "@/core/video-export/job";
 import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import { cachedExport } from "./export-cache";
-import { overlayStyleOf, type DrawnVersion } from "./export-plan";
+import { bestTimeOf, overlayStyleOf, type DrawnVersion } from "./export-plan";
 
 type AttemptOutcome =
   { readonly kind: "ready"; readonly path: string } | ExportStop;
@@ -59,7 +59,7 @@ async function prepareJob(session: Session, version: DrawnVersion) {
   const findSpan = version === "bestMoment" ? bestMomentSpan : dancingSpan;
   const span = findSpan(track, {
     durationSec: video.durationSec,
-    bestAtSec: holdsAngle(session) ? session.bestAtSec : null,
+    bestAtSec: bestTimeOf(session),
   });
   if (!span) fail("noMoment", "The video ends before the best");
   const bytes = ((span.end - span.start) * VIDEO_BITS_PER_SECOND) / 8;
