@@ -1,2 +1,2 @@
 // Metro builds the real page. The browser tests run that one.
-module.exports = { exportPageHtml: "<!doctype html>" };
+module.exports = { exportPageHtml: '<meta content="connect-src file:;">' };

@@ -182,25 +182,27 @@ for (const [when, fault, cause, script, spoil = (take) => take] of [
   });
 }
 
-test("the phone's page may reach no network", async ({ page }) => {
+test("the phone's page may reach no network, and no file outside its folder", async ({
+  page,
+}) => {
   const requests = [];
   await page.route(/^https?:/, (route) => {
     requests.push(route.request().url());
     return route.abort();
   });
+  fs.writeFileSync(test.info().outputPath("note.txt"), "private");
   await exportIn(page, { ...aTake(SHORT), track: Buffer.alloc(1) });
-  const refused = await page.evaluate(
-    (url) =>
-      new Promise((resolve) => {
-        document.addEventListener("securitypolicyviolation", (event) =>
-          resolve(event.effectiveDirective),
-        );
-        fetch(url).catch(() => {});
-      }),
-    test.info().project.use.baseURL,
-  );
-  expect({ refused, requests }).toEqual({
-    refused: "connect-src",
-    requests: [],
-  });
+  const tryToRead = (url) =>
+    new Promise((resolve) => {
+      document.onsecuritypolicyviolation = (event) =>
+        resolve(event.effectiveDirective);
+      const request = new XMLHttpRequest();
+      request.onload = () => resolve(request.response);
+      request.open("GET", url);
+      request.send();
+    });
+  for (const url of [test.info().project.use.baseURL, "../note.txt"]) {
+    expect(await page.evaluate(tryToRead, url)).toBe("connect-src");
+  }
+  expect(requests).toEqual([]);
 });

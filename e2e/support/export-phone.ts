@@ -6,6 +6,7 @@ import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { pathToFileURL } from "node:url";
 import { hostExportPage } from "@/core/video-export/bridge";
+import { limitReadsTo } from "@/core/video-export/page-policy";
 import { supervise } from "@/core/video-export/supervise";
 import { exportPageHtml } from "../../scripts/export-page";
 import { launchChromium } from "./chromium";
@@ -98,7 +99,9 @@ function diskOf(take, output, folder, { beforeWrite }) {
 export async function exportOnPhonePage(webView, take, output, hooks = {}) {
   const folder = fs.mkdtempSync(`${output}.page`);
   const page = join(folder, "index.html");
-  fs.writeFileSync(page, (html ??= exportPageHtml()));
+  html ??= exportPageHtml();
+  const isAndroid = webView !== webKitWebView;
+  fs.writeFileSync(page, isAndroid ? limitReadsTo(folder, html) : html);
 
   const disk = diskOf(take, output, folder, hooks);
   const encoderErrors = [];

@@ -4,7 +4,7 @@
 import * as fs from "@dr.pogodin/react-native-fs";
 import { exportPageHtml } from "export-page";
 import { createRef } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
 import { files } from "@/core/device/files";
 import {
@@ -15,6 +15,7 @@ import {
 import { logError } from "@/core/log/error-log";
 import { hostExportPage } from "@/core/video-export/bridge";
 import { failure, type ExportDisk } from "@/core/video-export/job";
+import { limitReadsTo } from "@/core/video-export/page-policy";
 import { supervise } from "@/core/video-export/supervise";
 import { colors } from "@/theme/tokens";
 import type * as contract from "./contract";
@@ -54,8 +55,13 @@ export const startExport: typeof contract.startExport = async (
     files
       .remove(folder)
       .catch((error: unknown) => logError("export.removePage", error));
+  // On iOS, `allowingReadAccessToURL` sets the same limit.
+  const html =
+    Platform.OS === "android"
+      ? limitReadsTo(absolutePath(folder), exportPageHtml)
+      : exportPageHtml;
   try {
-    await fs.writeFile(await writablePath(pagePath), exportPageHtml, "utf8");
+    await fs.writeFile(await writablePath(pagePath), html, "utf8");
   } catch (error) {
     await removeFolder();
     throw error;

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { SheetHost } from "@/components/sheet-host";
 import { files } from "@/core/device/files";
 import { clearErrorLog, loggedErrors } from "@/core/log/error-log";
@@ -371,6 +372,26 @@ test("a failure at any step gives a whole export or none", async () => {
     }
   }
 });
+
+test.each(PHONE_MODELS)(
+  "%s: the page may read only its own folder",
+  async (model) => {
+    phone.become(model);
+    fakeWebView.page = halfwayPage;
+    await prepare();
+    const { props } = screen.getByTestId("web-view", {
+      includeHiddenElements: true,
+    });
+    const folder = props.source.uri.replace("index.html", "");
+    const page = disk.appPaths().find((path) => path.endsWith(".html"));
+    const allowed =
+      Platform.OS === "android" ? folder.replace("//", "//*") : "file:";
+    expect(Buffer.from(await files.read(page)).toString()).toContain(
+      `connect-src ${allowed};`,
+    );
+    expect(props.allowingReadAccessToURL).toBe(folder);
+  },
+);
 
 test("the WebView goes nowhere but its own page", async () => {
   fakeWebView.page = halfwayPage;
