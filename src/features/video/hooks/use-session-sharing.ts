@@ -2,7 +2,7 @@
 // has been saved.
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { holdsAngle, type Session } from "@/core/records/sessions";
+import type { Session } from "@/core/records/sessions";
 import { settings, useSettings } from "@/core/records/settings";
 import { changeSession, findSession } from "@/core/sessions/lookup";
 import {
@@ -20,7 +20,7 @@ import {
   type StoredVideo,
 } from "@/features/video/domain/share-options";
 import { variantFile } from "@/features/video/domain/variant-file";
-import { exportKey } from "@/features/video/export/export-plan";
+import { bestTimeOf, exportKey } from "@/features/video/export/export-plan";
 import { renderPicture } from "@/features/video/export/render-picture";
 import { useVideoExport } from "@/features/video/export/use-video-export";
 import { useStoredVideo } from "./use-stored-video";
@@ -66,7 +66,7 @@ export function useSessionSharing(session: Session): SessionSharing {
 
   // Finding the spans reads the whole track, so typing a note must not redo it.
   const { durationSec } = session;
-  const bestAtSec = holdsAngle(session) ? session.bestAtSec : null;
+  const bestAtSec = bestTimeOf(session);
   const shareOptions = useMemo(
     () => shareOptionsOf(video, { durationSec, bestAtSec }),
     [video, durationSec, bestAtSec],
