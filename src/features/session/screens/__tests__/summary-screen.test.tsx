@@ -191,7 +191,7 @@ describe("with videos not kept", () => {
   test("a shared video outlives the screen, as the warning says", async () => {
     const { video } = await inReview();
     await openSummary();
-    screen.getByText(/copy of what you share stays for a day/);
+    screen.getByText(/copy of what you save or share may stay for a day/);
     await press("Share");
     await press("Done");
     await waitFor(() =>
