@@ -6,7 +6,7 @@ import { killBrowser } from "./support/chromium";
 import { chooseVersion, downloadOf } from "./support/export-app";
 import { expectBestNear, holding, startRecording } from "./support/measuring";
 import { reading } from "./support/protractor";
-import { storedPaths, storedRecords } from "./support/storage";
+import { storedFile, storedPaths, storedRecords } from "./support/storage";
 
 const summary = (page) =>
   page.getByRole("heading", { name: "Session summary" });
@@ -55,6 +55,11 @@ test("a killed browser loses and doubles nothing, and nothing deleted returns", 
   await test.step("during a take", async () => {
     page = await openApp({ camera, version1Records });
     await recordFor3Seconds();
+    // Chromium can take longer than that to hand over the first fragment.
+    await expect(async () => {
+      const path = (await storedPaths(page)).find((each) => /mp4$/.test(each));
+      expect((await storedFile(page, path)).includes("mdat")).toBe(true);
+    }).toPass({ timeout: 30_000 });
     await killBrowser(page);
     page = await openApp({ camera });
     await expect(summary(page)).toBeVisible();
