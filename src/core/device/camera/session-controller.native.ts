@@ -21,7 +21,7 @@ interface SessionConfig {
   readonly withSound: boolean;
 }
 
-interface Readiness {
+interface SessionProgress {
   /** `flowing` once a frame has come from the latest configuration. */
   readonly stage: "configuring" | "configured" | "flowing" | "failed";
   readonly videoOutput: CameraVideoOutput | null;
@@ -44,13 +44,12 @@ export class SessionController {
     withSound: this.soundWhenIdle,
   }));
 
-  private readonly readiness = createStore<Readiness>(() => ({
+  private readonly progress = createStore<SessionProgress>(() => ({
     stage: "configuring",
     videoOutput: null,
   }));
 
-  /** Since the last frame. */
-  private errors = 0;
+  private errorsSinceFrame = 0;
 
   readonly recorder: InterruptibleRecorder = {
     // An iPhone writes QuickTime, whatever the file is called.
@@ -58,10 +57,10 @@ export class SessionController {
     start: (request) => this.record(request),
   };
 
-  /** Watches a camera that is being opened. Returns the way to stop. */
+  /** Watches a camera that is being opened. Returns the effect's clean-up. */
   open(): () => void {
-    this.errors = 0;
-    this.readiness.setState({ stage: "configuring" });
+    this.errorsSinceFrame = 0;
+    this.progress.setState({ stage: "configuring" });
     this.monitor.start();
     const unsubscribe = this.monitor.status.subscribe((status, before) => {
       // VisionCamera does not restart a session that iOS has stopped.
@@ -70,25 +69,27 @@ export class SessionController {
     return () => {
       unsubscribe();
       this.monitor.stop();
+      // A recording that is waiting for frames must not begin at the next opening.
+      this.progress.setState({ stage: "failed" });
       this.config.setState({ withVideo: true });
     };
   }
 
   readonly retry = (): void => {
-    this.errors = 0;
+    this.errorsSinceFrame = 0;
     this.monitor.start();
     this.restart({ withVideo: true });
   };
 
   readonly onConfigured = (videoOutput: CameraVideoOutput): void => {
-    this.readiness.setState({ stage: "configured", videoOutput });
+    this.progress.setState({ stage: "configured", videoOutput });
   };
 
   readonly onFrame = (): void => {
-    const { stage } = this.readiness.getState();
-    if (stage === "configured") this.readiness.setState({ stage: "flowing" });
+    const { stage } = this.progress.getState();
+    if (stage === "configured") this.progress.setState({ stage: "flowing" });
     else if (stage !== "flowing") return;
-    this.errors = 0;
+    this.errorsSinceFrame = 0;
     this.monitor.onFrame();
   };
 
@@ -99,22 +100,20 @@ export class SessionController {
   readonly onError = (error: Error): void => {
     // On Android a stopped session still hears of the protractor's camera.
     if (this.isOff()) return;
-    this.readiness.setState({ stage: "failed" });
-    this.errors++;
-    if (this.errors > 2) return this.monitor.fail("failed", error);
+    this.progress.setState({ stage: "failed" });
+    this.errorsSinceFrame++;
+    if (this.errorsSinceFrame > 2) return this.monitor.fail("failed", error);
     logError("camera.restart", error);
     this.monitor.start();
-    this.restart({ withVideo: this.errors === 1 });
+    this.restart({ withVideo: this.errorsSinceFrame === 1 });
   };
 
   readonly onInterruptionStarted = (reason: InterruptionReason): void => {
     if (this.isOff()) return;
     const cause = `Interrupted: ${reason}`;
-    if (
-      reason === "audio-device-in-use-by-another-client" &&
-      this.config.getState().withSound
-    ) {
-      // The recording ends, which releases the microphone. The picture goes on.
+    if (reason === "audio-device-in-use-by-another-client") {
+      // Ending the recording releases the microphone, and frames go on. iOS may
+      // have ended it already.
       logError("camera.microphone", cause);
       this.monitor.interruptRecording();
     } else this.monitor.fail("busy", cause);
@@ -129,7 +128,7 @@ export class SessionController {
   }
 
   private restart(change: Partial<SessionConfig> = {}): void {
-    this.readiness.setState({ stage: "configuring" });
+    this.progress.setState({ stage: "configuring" });
     this.config.setState(({ restarts }) => ({
       ...change,
       restarts: restarts + 1,
@@ -138,15 +137,20 @@ export class SessionController {
 
   private setSound(withSound: boolean): void {
     if (withSound === this.config.getState().withSound) return;
-    this.readiness.setState({ stage: "configuring" });
+    this.progress.setState({ stage: "configuring" });
     this.config.setState({ withSound });
   }
 
-  /** The video output, once frames flow with it. Null if the session failed. */
+  /**
+   * The video output, once frames flow with it. Null if the session failed.
+   * Rejects if the camera is closed.
+   */
   private async videoOutputWith(sound: boolean) {
+    if (this.isOff())
+      throw new Error("The camera closed before recording began");
     this.setSound(sound);
     const { stage, videoOutput } = await until(
-      this.readiness,
+      this.progress,
       (now) => (["flowing", "failed"].includes(now.stage) ? now : null),
       OPEN_TIMEOUT_MS,
     );

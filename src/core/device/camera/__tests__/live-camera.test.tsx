@@ -41,10 +41,16 @@ async function open() {
   return view;
 }
 
+const request = (withSound) => ({
+  path: "videos/a.mp4",
+  withSound,
+  maxSeconds: 600,
+  maxBytes: 1e9,
+});
+
 async function record(withSound = true) {
-  const request = { path: "videos/a.mp4", maxSeconds: 600, maxBytes: 1e9 };
   let starting;
-  act(() => void (starting = state.recorder.start({ ...request, withSound })));
+  act(() => void (starting = state.recorder.start(request(withSound))));
   await wait();
   return starting;
 }
@@ -227,6 +233,33 @@ describe("on an iPhone", () => {
     expect(fakeCamera.recording.withSound).toBe(false);
     expect(state.recorder).not.toBeNull();
     expect(logged()).toEqual([expect.stringContaining("-11800")]);
+  });
+
+  test("a call that is reported after its take has ended leaves the camera live", async () => {
+    await open();
+    await record();
+    void fakeCamera.recording.end("cameraLost");
+    await wait();
+    act(() =>
+      fakeCamera.session.interrupt("audio-device-in-use-by-another-client"),
+    );
+    await wait();
+    expect(history.slice(1)).toEqual(["starting", "live"]);
+  });
+
+  test("a take that is left while the microphone opens does not begin on return", async () => {
+    const view = await open();
+    const failed = jest.fn();
+    act(() => void state.recorder.start(request(true)).catch(failed));
+    view.rerender(camera({ active: false }));
+    await wait();
+    expect(String(failed.mock.lastCall)).toMatch("The camera closed");
+
+    view.rerender(camera());
+    await wait();
+    expect(state.kind).toBe("live");
+    expect(fakeCamera.recording).toBeNull();
+    expect(microphoneIsOpen()).toBe(false);
   });
 
   test("frames follow a screen that turns by itself, or behind a prompt", async () => {
