@@ -28,8 +28,8 @@ const FILE_NAME = new RegExp(String.raw`[^\s'"(<>]+${MEDIA}`, "gi");
 function withoutFileNames(text: string): string {
   return (
     text
-      // iOS puts file names in typographic quotes.
-      .replace(/[“«「][^”»」]*[”»」]/g, "<file>")
+      // iOS puts file names in its language's typographic quotes.
+      .replace(/“[^”]*”|«[^»]*»|「[^」]*」|‘[^’]*’/g, "<file>")
       .replace(LOCATION, (_all, before: string, extension?: string) =>
         extension ? `${before}<file>.${extension}` : `${before}<file>`,
       )

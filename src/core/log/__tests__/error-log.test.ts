@@ -102,6 +102,8 @@ describe("a description", () => {
     "No content provider: content://com.photos/Anna/12",
     "The file “Anna at home” couldn’t be opened.",
     "Impossible d’ouvrir le fichier « Anna ».",
+    "‘Anna at home’ 파일을 열 수 없습니다.",
+    "The file “Me «and» Anna” couldn’t be opened.",
     "Cannot decode data:image/jpeg;base64,Anna0123",
     "share/1/Anna-120deg.mp4 is missing",
     thrownBy(() => JSON.parse('{"note":"Anna",x}')),
