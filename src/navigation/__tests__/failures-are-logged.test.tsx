@@ -15,9 +15,13 @@ jest.mock("@/core/device/pose-feed/frame-output.native", () =>
   require("@/testing/phone/scripted-output"),
 );
 
+let inSettings = false;
+
 /** Such as `fs.writeFile thumbs`: the call, and the folder or key that it is for. */
 function kindOf(step) {
   const [call, target = ""] = step.split(" ");
+  // Settings lists every folder at once, and so has one failure to report.
+  if (inSettings && /exists|readDir/.test(call)) return "listing in Settings";
   const place = target.replace(/^.*\/(data|caches)\/?/, "").split(/\W/)[0];
   return `${call} ${place}`.trim();
 }
@@ -55,8 +59,14 @@ async function tour() {
   await tapIfThere("Protractor", "tab");
   for (const name of ["Take photo", "Take photo", "Save"])
     await tapIfThere(name);
+
+  inSettings = true;
+  await tapIfThere("Settings", "tab");
+  for (const name of [/Delete all videos/, "Delete videos"])
+    await tapIfThere(name);
   screen.unmount();
   await quiet();
+  inSettings = false;
 }
 
 test("every failure of a native library leaves its cause in the log", async () => {
@@ -91,6 +101,7 @@ test("every failure of a native library leaves its cause in the log", async () =
       "player.load videos",
       "share.open",
       "camera.photo",
+      "fs.unlink videos",
       expect.stringMatching(/^gallery.save/),
       expect.stringMatching(/^mmkv.set/),
     ]),

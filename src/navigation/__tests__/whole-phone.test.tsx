@@ -34,6 +34,24 @@ async function film(angleDeg, frames) {
   }
 }
 
+// The models stay loaded, so their loading comes first.
+test.each(["tflite.load", "tflite.run"])(
+  "a failure at %s leaves its cause in the log",
+  async (call) => {
+    phone.faultAt = (step) => (step.startsWith(call) ? "fail" : undefined);
+    await mountApp();
+    await tap("Allow");
+    await act(() => poseModels().catch(() => {}));
+    await film(null, 2);
+    expect(loggedErrors()).toMatchObject([
+      {
+        source: "pose.model",
+        message: expect.stringContaining(`fail at ${call}`),
+      },
+    ]);
+  },
+);
+
 test.each([
   ["ios", /^Ballet_.*_side_1\d\ddeg_\w+\.mov$/, "video/quicktime"],
   ["android14", /^Ballet_.*_side_1\d\ddeg_\w+\.mp4$/, "video/mp4"],
