@@ -14,10 +14,7 @@ const { phone } = require("@/testing/phone/fake-phone");
 const { fakeRecorder } = require("@/testing/phone/fake-recorder");
 const { nativeObject } = require("@/testing/phone/worklet-runtime");
 
-exports.CommonResolutions = {
-  HD_16_9: { width: 720, height: 1280 },
-  UHD_4_3: { width: 3024, height: 4032 },
-};
+exports.CommonResolutions = { HD_16_9: { width: 720, height: 1280 } };
 exports.CommonDynamicRanges = { ANY_SDR: { bitDepth: "sdr-8-bit" } };
 
 exports.HybridFrameConverter = nativeObject({
@@ -91,7 +88,7 @@ exports.usePhotoOutput = ({ targetResolution, containerFormat } = {}) =>
     [targetResolution, containerFormat],
   );
 
-function refusal(outputs) {
+function configurationError(outputs) {
   if (outputs.length > 0 && fakeCamera.configureErrors > 0) {
     fakeCamera.configureErrors--;
     return "ERROR_STREAM_CONFIG";
@@ -162,7 +159,7 @@ function createSession(latest) {
     configure(outputs) {
       // Android's `unbindAll()` reaches every session in the process.
       if (Platform.OS === "android") sessions.forEach((any) => any.unbind());
-      const error = refusal(outputs);
+      const error = configurationError(outputs);
       if (error) return latest.current.onError?.(new Error(error));
       if (outputs.length > 0) fakeCamera.configurations++;
       this.outputs = outputs;

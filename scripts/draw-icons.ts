@@ -40,7 +40,7 @@ function write(file: string, content: string | Buffer): void {
   writeFileSync(target, content);
 }
 
-function picture(size: number, cornerRadius: number): Sharp {
+function renderIcon(size: number, cornerRadius: number): Sharp {
   const edge = (CANVAS - SHOWN) / 2;
   const paths = STROKES.map(
     ({ data, colour, width }) =>
@@ -93,9 +93,9 @@ async function drawIcons(): Promise<void> {
   // Xcode derives every size from this one. The App Store refuses an alpha channel.
   write(
     "ios/BalletLegAngle/Images.xcassets/AppIcon.appiconset/icon.png",
-    await picture(1024, 0).removeAlpha().png().toBuffer(),
+    await renderIcon(1024, 0).removeAlpha().png().toBuffer(),
   );
-  write("web/icon.png", await picture(192, 16).png().toBuffer());
+  write("web/icon.png", await renderIcon(192, 16).png().toBuffer());
 }
 
 void drawIcons();

@@ -1,11 +1,9 @@
-import fs from "node:fs";
 import path from "node:path";
 import { XMLParser } from "fast-xml-parser";
 import { colors } from "@/theme/tokens";
+import { exists, list, read } from "./project-files";
 
-const ROOT = path.resolve(__dirname, "../..");
 const MAIN = "android/app/src/main";
-const read = (file) => fs.readFileSync(path.join(ROOT, file), "utf8");
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -28,7 +26,7 @@ const libraries = Object.keys(JSON.parse(read("package-lock.json")).packages)
       ),
     ),
   )
-  .filter((file) => fs.existsSync(path.join(ROOT, file)))
+  .filter(exists)
   .map((file) => xml(file).manifest);
 
 /** Each permission's last Android version, merged from the lowest priority up. */
@@ -102,9 +100,9 @@ test("the system offers the app's five languages", () => {
 });
 
 test("every resource that is named exists", () => {
-  const files = fs
-    .readdirSync(path.join(ROOT, MAIN), { recursive: true })
-    .filter((file) => file.endsWith(".xml"));
+  const files = list(MAIN, { recursive: true }).filter((file) =>
+    file.endsWith(".xml"),
+  );
   const defined = files.flatMap((file) => {
     const [, folder, name] = file.replace(".xml", "").split(path.sep);
     if (folder !== "values") return `@${folder?.split("-")[0]}/${name}`;

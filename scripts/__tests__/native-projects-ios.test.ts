@@ -1,13 +1,9 @@
-import fs from "node:fs";
-import path from "node:path";
 import plist from "plist";
 import { parse as parseProject } from "xcode/lib/parser/pbxproj";
+import { exists, list, read } from "./project-files";
 
-const ROOT = path.resolve(__dirname, "../..");
 const APP = "ios/BalletLegAngle";
 const LANGUAGES = ["en", "fr", "ja", "ko", "ru"];
-const read = (file) => fs.readFileSync(path.join(ROOT, file), "utf8");
-const exists = (file) => fs.existsSync(path.join(ROOT, file));
 
 const info = plist.parse(read(`${APP}/Info.plist`));
 const usageKeys = Object.keys(info).filter((key) => key.includes("Usage"));
@@ -138,9 +134,7 @@ describe("the Xcode project", () => {
     const compiled = all("PBXSourcesBuildPhase")[0].files.map(
       ({ value }) => `ios/${byId[byId[value].fileRef].path}`,
     );
-    const onDisk = fs
-      .readdirSync(path.join(ROOT, APP))
-      .filter((name) => name.endsWith(".swift"));
+    const onDisk = list(APP).filter((name) => name.endsWith(".swift"));
     expect(compiled.sort()).toEqual(onDisk.map((name) => `${APP}/${name}`));
   });
 
@@ -175,6 +169,9 @@ describe("the Xcode project", () => {
         `applicationId "${settings.PRODUCT_BUNDLE_IDENTIFIER}"`,
       );
       expect(gradle).toContain(`versionName "${settings.MARKETING_VERSION}"`);
+      expect(gradle).toContain(
+        `versionCode ${settings.CURRENT_PROJECT_VERSION}\n`,
+      );
       expect(String(settings.MARKETING_VERSION)).toBe(
         JSON.parse(read("package.json")).version,
       );
@@ -186,9 +183,7 @@ describe("the Xcode project", () => {
 });
 
 test("every font is registered", () => {
-  const fonts = fs
-    .readdirSync(path.join(ROOT, "assets/fonts"))
-    .filter((name) => name.endsWith(".ttf"));
+  const fonts = list("assets/fonts").filter((name) => name.endsWith(".ttf"));
   expect(info.UIAppFonts).toEqual(fonts.sort().map((name) => `fonts/${name}`));
 });
 

@@ -1,10 +1,8 @@
 // The fakes in `__mocks__/` behave as the patched libraries do. These tests hold
 // the installed sources to that, so a patch cannot go missing unnoticed.
-import fs from "node:fs";
 import path from "node:path";
+import { list, read } from "./project-files";
 
-const ROOT = path.resolve(__dirname, "../..");
-const read = (file) => fs.readFileSync(path.join(ROOT, file), "utf8");
 const source = (file) => read(`node_modules/${file}`);
 const between = (text, start, end) =>
   text.slice(text.indexOf(start), text.indexOf(end, text.indexOf(start)));
@@ -15,7 +13,7 @@ test("an install applies the patches, and fails if one does not apply", () => {
   expect(scripts.postinstall).toMatch(/^patch-package .*--error-on-fail/);
 });
 
-test.each(fs.readdirSync(path.join(ROOT, "patches")))(
+test.each(list("patches"))(
   "%s is for the pinned version, and has its reason in the docs",
   (file) => {
     const parts = path.basename(file, ".patch").split("+");

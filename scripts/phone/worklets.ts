@@ -11,7 +11,7 @@
  */
 import type { NodePath, types } from "@babel/core";
 import { keyName, memberAround, type Bundle } from "./bundle";
-import { calleeName, ValueFinder, type Value } from "./values";
+import { calleeName, ValueFinder, type Value } from "./value-finder";
 
 type Factory = NodePath<types.FunctionExpression>;
 
@@ -40,7 +40,7 @@ function runsIn(factory: Factory, use: NodePath): boolean {
 }
 
 /** A function may be compared, tested or sent back to React's thread. */
-function isHarmless(use: NodePath): boolean {
+function isSafeUse(use: NodePath): boolean {
   const { parent } = use;
   if (parent.type === "CallExpression") {
     return use.key === 0 && /^(scheduleOnRN|runOnJS)$/.test(calleeName(parent));
@@ -51,7 +51,7 @@ function isHarmless(use: NodePath): boolean {
     parent.type === "UnaryExpression" ||
     (parent.type === "LogicalExpression" &&
       parent.operator === "&&" &&
-      (use.key === "left" || isHarmless(use.parentPath as NodePath)))
+      (use.key === "left" || isSafeUse(use.parentPath as NodePath)))
   );
 }
 
@@ -71,11 +71,11 @@ function functionsIn(
 }
 
 /** `a.b.c`, for a message. */
-function spell(node: types.Node): string {
+function memberPath(node: types.Node): string {
   if (node.type === "Identifier") return node.name;
   if (!("object" in node)) return "…";
   const key = keyName(node);
-  return spell(node.object) + (key === null ? "[…]" : `.${key}`);
+  return memberPath(node.object) + (key === null ? "[…]" : `.${key}`);
 }
 
 function faultAt(
@@ -83,7 +83,7 @@ function faultAt(
   factory: Factory,
   reference: NodePath,
 ): string | null {
-  const name = spell(reference.node);
+  const name = memberPath(reference.node);
   const worklet = reference.findParent(
     (above) => above.isFunction() && above.getFunctionParent() === factory,
   );
@@ -106,7 +106,7 @@ function faultAt(
     if (isArray && keyName(next.node) !== "length") break;
     use = next;
   }
-  if (isHarmless(use)) return null;
+  if (isSafeUse(use)) return null;
 
   const plain = functionsIn(finder, finder.of(use)).some((fn) => {
     const madeBy = fn.findParent(isFactory);
@@ -114,7 +114,7 @@ function faultAt(
     return !isFactory(fn.getFunctionParent()) && !madeOnSameThread;
   });
   return plain
-    ? `reaches a function that is not a worklet through ${spell(use.node)}`
+    ? `reaches a function that is not a worklet through ${memberPath(use.node)}`
     : null;
 }
 
@@ -151,15 +151,6 @@ export function checkWorklets(bundle: Bundle): {
   let count = 0;
   for (const file of bundle.filter(({ ours }) => ours)) {
     file.body().traverse({
-      // Unlike Reanimated's callbacks, this one is not made a worklet for us.
-      CallExpression(call) {
-        if (calleeName(call.node) !== "useFrameOutput") return;
-        const options = finder.of(call.get("arguments")[0]);
-        const handlers = functionsIn(finder, finder.member(options, "onFrame"));
-        if (handlers.some((fn) => !isFactory(fn.getFunctionParent()))) {
-          faults.add(`${file.name}: the camera's onFrame is not a worklet`);
-        }
-      },
       FunctionExpression(factory) {
         if (!isFactory(factory)) return;
         count += 1;

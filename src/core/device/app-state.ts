@@ -26,7 +26,7 @@ export function useAppActive(): boolean {
   );
 }
 
-/** Calls back each time the app becomes active again. Returns the way to stop. */
+/** Calls back each time the app becomes active again. Returns an unsubscribe function. */
 export function onAppReturn(listener: () => void): () => void {
   return subscribe(() => {
     if (AppState.currentState === "active") listener();

@@ -1,7 +1,7 @@
 // Awaits a condition on a zustand store, with a timeout.
 import type { StoreApi } from "zustand";
 
-/** The first thing that `pick` finds in the store. Rejects if none comes in time. */
+/** The first value of `pick` that is not null. Rejects if none comes in time. */
 export function until<State, Found>(
   store: StoreApi<State>,
   pick: (state: State) => Found | null,
@@ -9,17 +9,17 @@ export function until<State, Found>(
 ): Promise<Found> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
-      stopWatching();
+      unsubscribe();
       reject(new Error("Timed out"));
     }, timeoutMs);
-    const look = (state: State) => {
+    const check = (state: State) => {
       const found = pick(state);
       if (found === null) return;
       clearTimeout(timer);
-      stopWatching();
+      unsubscribe();
       resolve(found);
     };
-    const stopWatching = store.subscribe(look);
-    look(store.getState());
+    const unsubscribe = store.subscribe(check);
+    check(store.getState());
   });
 }

@@ -2,7 +2,7 @@
 import type { Frame, InterruptionReason } from "react-native-vision-camera";
 import { phone } from "./fake-phone";
 
-export interface FakeSession {
+interface FakeSession {
   readonly props: Record<string, unknown>;
   /** Whether its pictures are in landscape, while the phone is held still. */
   readonly wide: boolean;
@@ -10,7 +10,7 @@ export interface FakeSession {
   deliver(frame: Frame): void;
   interrupt(reason: InterruptionReason): void;
   resume(): void;
-  /** Stops its frames without a word, until the session is restarted. */
+  /** Stops its frames with no error, until the session is restarted. */
   freeze(): void;
   /** Stops with an error, until the session is restarted. */
   fail(): void;
@@ -56,5 +56,5 @@ phone.onReset(() => Object.assign(fakeCamera, initial()));
 /** What the libraries never free. It lasts as long as the process, so no reset clears it. */
 export const nativeResources = {
   workletRuntimes: 0,
-  outputsWithCallbacks: new Set<{ onFrameDropped?: unknown }>(),
+  outputsWithCallbacks: new Set<object>(),
 };

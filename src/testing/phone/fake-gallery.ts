@@ -1,7 +1,7 @@
 // What a test sets on, and reads from, the camera-roll fake.
 import { phone } from "./fake-phone";
 
-export interface GalleryItem {
+interface GalleryItem {
   readonly name: string;
   /** Where the system filed it, whatever it holds. */
   readonly kind: "video" | "photo";

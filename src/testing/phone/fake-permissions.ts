@@ -6,7 +6,7 @@ import { phone } from "./fake-phone";
 export const fakePermissions = {
   /** Missing means not yet asked. */
   status: new Map<string, PermissionStatus>(),
-  /** Missing means that she taps Allow. */
+  /** Missing means that the user taps Allow. */
   answers: new Map<string, "allow" | "refuse">(),
   /** Each system prompt that was shown. */
   prompts: [] as string[],

@@ -1,7 +1,7 @@
 // The fake phone under every Jest test: its system, app state and injected faults.
 import { AppState, Platform, type AppStateStatus } from "react-native";
 
-export type PhoneModel = "ios" | "android9" | "android14";
+type PhoneModel = "ios" | "android9" | "android14";
 
 export const PHONE_MODELS: readonly PhoneModel[] = [
   "ios",
@@ -39,7 +39,7 @@ const appStateListeners = new Set<(state: AppStateStatus) => void>();
 export const phone = {
   languages: ["en-US"],
 
-  /** Decides the fate of each step that changes or reads what is stored. */
+  /** The fault to inject at a step of a fake library, if any. */
   faultAt: (_step: string): Fault => undefined,
   /** After a kill no step happens, until `revive`. */
   dead: false,

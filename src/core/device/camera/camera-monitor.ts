@@ -5,7 +5,7 @@ import { logError } from "@/core/log/error-log";
 import type { CameraFault, Recorder } from "./contract";
 import type { InterruptibleRecorder, InterruptibleRecording } from "./recorder";
 
-export type CameraStatus = "off" | "starting" | "live" | CameraFault;
+type CameraStatus = "off" | "starting" | "live" | CameraFault;
 
 export const STALL_MS = 3000;
 export const OPEN_TIMEOUT_MS = 10_000;
@@ -21,18 +21,18 @@ export class CameraMonitor {
 
   /** Waits for a first frame, showing `status` until it comes. */
   start(status: CameraStatus = "starting"): void {
-    this.halt(status);
+    this.reset(status);
     this.timer = setInterval(() => this.tick(), TICK_MS);
   }
 
   stop(): void {
-    this.halt("off");
+    this.reset("off");
   }
 
   /** Frames are ignored from now until the next `start`. */
   fail(fault: CameraFault, cause: unknown): void {
     logError(`camera.${fault}`, cause);
-    this.halt(fault);
+    this.reset(fault);
   }
 
   readonly onFrame = (): void => {
@@ -47,7 +47,7 @@ export class CameraMonitor {
   }
 
   /** The same recorder, whose recordings end when the camera stops being live. */
-  supervise(recorder: InterruptibleRecorder): Recorder {
+  interruptWhenLost(recorder: InterruptibleRecorder): Recorder {
     return {
       extension: recorder.extension,
       start: async (request) => {
@@ -62,7 +62,7 @@ export class CameraMonitor {
     };
   }
 
-  private halt(status: CameraStatus): void {
+  private reset(status: CameraStatus): void {
     if (this.timer !== null) clearInterval(this.timer);
     this.timer = null;
     this.silentMs = 0;

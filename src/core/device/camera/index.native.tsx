@@ -13,7 +13,7 @@ import { usePoseOutput } from "@/core/device/pose-feed/frame-output.native";
 import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import type { LiveCameraProps } from "./contract";
 import { SessionController } from "./session-controller.native";
-import { useReportCameraState } from "./use-camera-state";
+import { useReportCameraState } from "./use-report-camera-state";
 import { useInterfaceOrientationSource } from "./use-interface-orientation.native";
 import { VIDEO_FPS, VIDEO_SIZE } from "./video-format";
 

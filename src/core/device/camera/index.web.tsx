@@ -4,11 +4,11 @@ import { useVideoFeed } from "@/core/device/pose-feed/video-feed.web";
 import type { Facing, LiveCameraProps } from "./contract";
 import { recorderFor } from "./recorder.web";
 import { StreamView } from "./stream-view.web";
-import { useReportCameraState } from "./use-camera-state";
+import { useReportCameraState } from "./use-report-camera-state";
 import { useCameraStream } from "./use-camera-stream.web";
 import { VIDEO_FPS, VIDEO_SIZE } from "./video-format";
 
-const WANTED = {
+const CONSTRAINTS = {
   front: { ...VIDEO_SIZE, frameRate: VIDEO_FPS, facingMode: "user" },
   back: { ...VIDEO_SIZE, frameRate: VIDEO_FPS, facingMode: "environment" },
 };
@@ -17,7 +17,7 @@ export const previewIsFlipped = (facing: Facing) => facing === "front";
 
 export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
   const { monitor, stream, video, setVideo, retry } = useCameraStream(
-    active ? WANTED[facing] : null,
+    active ? CONSTRAINTS[facing] : null,
   );
   const recorder = useMemo(() => stream && recorderFor(stream), [stream]);
   useVideoFeed(video, feed);

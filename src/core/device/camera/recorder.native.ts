@@ -10,13 +10,14 @@ import type { RecordingEnd, RecordingRequest } from "./contract";
 import type { InterruptibleRecording } from "./recorder";
 
 const ENDS: Record<RecordingFinishedReason, RecordingEnd> = {
-  // Android reports a lost camera as an ordinary stop; ours is noted beforehand.
+  // Android reports a lost camera as an ordinary stop. A stop that the app made
+  // is told apart by `requestedEnd`.
   stopped: "interrupted",
   "max-duration-reached": "timeLimit",
   "max-file-size-reached": "sizeLimit",
 };
 
-// On Android, collecting a recorder ends its take.
+// Keeps each recorder reachable: on Android, garbage collection would stop it.
 const running = new Set<NativeRecorder>();
 
 /** `output` must be attached to a running camera. */
@@ -32,7 +33,7 @@ export async function recordFrom(
     maxFileSize: request.maxBytes,
   });
 
-  let asked: RecordingEnd | undefined;
+  let requestedEnd: RecordingEnd | undefined;
   let failure: unknown;
   let finish: (end: RecordingEnd) => void = () => {};
   const ended = new Promise<RecordingEnd>((resolve) => (finish = resolve));
@@ -40,12 +41,12 @@ export async function recordFrom(
   await Promise.race([
     ended,
     recorder.startRecording(
-      (_path, reason) => finish(asked ?? ENDS[reason]),
+      (_path, reason) => finish(requestedEnd ?? ENDS[reason]),
       // iOS calls every interruption an error, though the file is often whole.
       (error) => {
         logError("camera.record", error);
         failure = error;
-        finish(asked ?? "failed");
+        finish(requestedEnd ?? "failed");
       },
     ),
   ]);
@@ -54,8 +55,8 @@ export async function recordFrom(
 
   function stop(reason: RecordingEnd): void {
     // Android rejects a stop once it has been stopped, by us or by a limit.
-    if (asked || !running.has(recorder)) return;
-    asked = reason;
+    if (requestedEnd || !running.has(recorder)) return;
+    requestedEnd = reason;
     recorder
       .stopRecording()
       .catch((error) => logError("camera.stopRecording", error));

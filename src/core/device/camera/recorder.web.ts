@@ -12,11 +12,11 @@ import { VIDEO_FPS } from "./video-format";
 const CHUNK_MS = 1000;
 
 // Plain "video/mp4" gives VP9 in Chromium, so the codecs are always named.
-const mp4With = (...sound: string[]) =>
-  `video/mp4;codecs=${["avc1.42E01F", ...sound].join(",")}`;
+const mp4With = (...audioCodecs: string[]) =>
+  `video/mp4;codecs=${["avc1.42E01F", ...audioCodecs].join(",")}`;
 
 /** A call's voice filters would chop up the music. */
-const RAW_SOUND = {
+const UNPROCESSED_AUDIO = {
   echoCancellation: false,
   noiseSuppression: false,
   autoGainControl: false,
@@ -104,7 +104,9 @@ function record(
 /** Null when it cannot be opened: a silent video is better than none. */
 async function openMicrophone(): Promise<MediaStream | null> {
   try {
-    return await navigator.mediaDevices.getUserMedia({ audio: RAW_SOUND });
+    return await navigator.mediaDevices.getUserMedia({
+      audio: UNPROCESSED_AUDIO,
+    });
   } catch (error) {
     logError("camera.microphone", error);
     return null;

@@ -15,13 +15,13 @@ export const stopTracks = (stream: MediaStream | null) =>
   stream?.getTracks().forEach((track) => track.stop());
 
 async function openStream(
-  wanted: MediaTrackConstraints,
+  constraints: MediaTrackConstraints,
   monitor: CameraMonitor,
   closed: AbortSignal,
 ): Promise<MediaStream | null> {
   try {
     // Left to itself, Chromium crops a frame to the shape that was asked for.
-    const video = { ...wanted, resizeMode: "none" };
+    const video = { ...constraints, resizeMode: "none" };
     const stream = await navigator.mediaDevices.getUserMedia({ video });
     const [track] = stream.getVideoTracks();
     const on = (event: string, listener: () => void) =>
@@ -38,10 +38,10 @@ async function openStream(
 }
 
 /**
- * Holds the camera open while `wanted`, which must keep its identity, is given.
+ * Holds the camera open while `constraints`, which must keep its identity, is given.
  * Show `stream` in a `StreamView` that reports its element to `setVideo`.
  */
-export function useCameraStream(wanted: MediaTrackConstraints | null) {
+export function useCameraStream(constraints: MediaTrackConstraints | null) {
   const [monitor] = useState(() => new CameraMonitor());
   const [stream, setStream] = useState<MediaStream | null>(null);
   const [video, setVideo] = useState<HTMLVideoElement | null>(null);
@@ -49,10 +49,10 @@ export function useCameraStream(wanted: MediaTrackConstraints | null) {
   const [retry] = useState(() => () => setAttempt((count) => count + 1));
 
   useEffect(() => {
-    if (!wanted) return undefined;
+    if (!constraints) return undefined;
     const closing = new AbortController();
     monitor.start();
-    const opening = openStream(wanted, monitor, closing.signal);
+    const opening = openStream(constraints, monitor, closing.signal);
     void opening.then((opened) => closing.signal.aborted || setStream(opened));
     return () => {
       closing.abort();
@@ -60,7 +60,7 @@ export function useCameraStream(wanted: MediaTrackConstraints | null) {
       setStream(null);
       void opening.then(stopTracks);
     };
-  }, [wanted, attempt, monitor]);
+  }, [constraints, attempt, monitor]);
 
   useEffect(() => {
     if (!video) return undefined;

@@ -28,9 +28,11 @@ const ACCESS: Record<PermissionStatus, GalleryAccess> = {
   unavailable: "restricted",
 };
 
-async function accessBy(ask: typeof check): Promise<GalleryAccess> {
+async function accessFrom(
+  checkOrRequest: typeof check,
+): Promise<GalleryAccess> {
   const permission = neededPermission();
-  return permission ? ACCESS[await ask(permission)] : "granted";
+  return permission ? ACCESS[await checkOrRequest(permission)] : "granted";
 }
 
 /** Reads codes and numbers only: the rest of a message is in the phone's language. */
@@ -50,8 +52,8 @@ function answerFor(error: Error & { code?: string }): GalleryAnswer | null {
 }
 
 export const gallery: Gallery = {
-  hasAccess: async () => (await accessBy(check)) === "granted",
-  requestAccess: () => accessBy(request),
+  hasAccess: async () => (await accessFrom(check)) === "granted",
+  requestAccess: () => accessFrom(request),
 
   async add(path, type) {
     try {

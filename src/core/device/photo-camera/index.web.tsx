@@ -7,10 +7,10 @@ import { encodeJpeg } from "@/core/device/photo-decoder/encode-jpeg.web";
 import type { PhotoCameraProps } from "./contract";
 
 /** A phone sensor's own 4:3 shape, to which the assumed lens refers. */
-const WANTED = { facingMode: "environment", width: 2048, height: 1536 };
+const CONSTRAINTS = { facingMode: "environment", width: 2048, height: 1536 };
 
 export function PhotoCamera({ onState }: PhotoCameraProps) {
-  const { monitor, stream, video, setVideo } = useCameraStream(WANTED);
+  const { monitor, stream, video, setVideo } = useCameraStream(CONSTRAINTS);
   const status = useStore(monitor.status);
 
   useEffect(() => {

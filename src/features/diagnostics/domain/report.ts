@@ -2,7 +2,7 @@
 import type { PoseStats } from "@/core/device/pose-feed/status";
 import type { LoggedError } from "@/core/log/error-log";
 
-export interface Versions {
+interface Versions {
   readonly app: string;
   readonly reactNative: string;
   readonly system: string;
@@ -18,10 +18,10 @@ const LABELS = {
   verifyMs: "Second model (ms)",
 };
 
-export type FactName = keyof typeof LABELS;
+type FactName = keyof typeof LABELS;
 
 /** A figure is null until it has been measured. */
-export type Facts = readonly (readonly [FactName, string | null])[];
+type Facts = readonly (readonly [FactName, string | null])[];
 
 export function collectFacts(
   versions: Versions,

@@ -45,23 +45,24 @@ export class ValueFinder {
   private readonly byBody = new Map<types.Node, BundledFile>();
   /** The argument lists that each of our functions is called with. */
   private readonly calls = new Map<types.Node, NodePath[][]>();
-  private readonly underWay = new Set<types.Node>();
+  /** The nodes being followed, so that a cycle ends. */
+  private readonly visiting = new Set<types.Node>();
 
   constructor(bundle: Bundle) {
     this.byId = new Map(bundle.map((file) => [file.id, file]));
     const ours = bundle.filter((file) => file.ours);
     for (const file of ours) {
       this.open(file).traverse({
-        CallExpression: (call) => this.noteCall(call),
+        CallExpression: (call) => this.recordCall(call),
       });
     }
   }
 
   of(path: NodePath): Value[] {
-    if (!path.node || this.underWay.has(path.node)) return [];
-    this.underWay.add(path.node);
+    if (!path.node || this.visiting.has(path.node)) return [];
+    this.visiting.add(path.node);
     const values = this.follow(path);
-    this.underWay.delete(path.node);
+    this.visiting.delete(path.node);
     return values;
   }
 
@@ -87,10 +88,10 @@ export class ValueFinder {
   }
 
   private spread(source: NodePath, key: string | null): Value[] {
-    if (this.underWay.has(source.parent)) return [];
-    this.underWay.add(source.parent);
+    if (this.visiting.has(source.parent)) return [];
+    this.visiting.add(source.parent);
     const values = this.member(this.of(source), key);
-    this.underWay.delete(source.parent);
+    this.visiting.delete(source.parent);
     return values;
   }
 
@@ -105,7 +106,7 @@ export class ValueFinder {
     return body ? this.byBody.get(body.node) : undefined;
   }
 
-  private noteCall(call: NodePath<types.CallExpression>): void {
+  private recordCall(call: NodePath<types.CallExpression>): void {
     // An element is a call of its component with its props.
     const [callee, ...args] = /^_?jsxs?$/.test(calleeName(call.node))
       ? children(call, "arguments")

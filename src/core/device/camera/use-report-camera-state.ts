@@ -18,7 +18,7 @@ export function useReportCameraState(
     else if (status === "live") {
       onState({
         kind: "live",
-        recorder: recorder && monitor.supervise(recorder),
+        recorder: recorder && monitor.interruptWhenLost(recorder),
       });
     } else onState({ kind: "unavailable", fault: status, retry });
   }, [status, monitor, recorder, retry, onState]);
