@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import ChartLine from "lucide-react-native/icons/chart-line";
+import HistoryIcon from "lucide-react-native/icons/chart-line";
 import DraftingCompass from "lucide-react-native/icons/drafting-compass";
 import PersonStanding from "lucide-react-native/icons/person-standing";
 import Settings from "lucide-react-native/icons/settings";
@@ -12,7 +12,7 @@ import { colors, radii, sizes, space } from "@/theme/tokens";
 
 const ICONS = {
   Measure: PersonStanding,
-  History: ChartLine,
+  History: HistoryIcon,
   Protractor: DraftingCompass,
   Settings,
 };

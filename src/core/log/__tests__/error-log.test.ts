@@ -97,22 +97,22 @@ describe("a description", () => {
   });
 
   test.each([
-    "ENOENT: open '/storage/emulated/0/DCIM/Anna at home.jpg'",
-    "Could not read file:///var/mobile/tmp/Anna.HEIC now",
-    "No content provider: content://com.photos/Anna/12",
-    "The file “Anna at home” couldn’t be opened.",
-    "Impossible d’ouvrir le fichier « Anna ».",
-    "‘Anna at home’ 파일을 열 수 없습니다.",
-    "The file “Me «and» Anna” couldn’t be opened.",
-    "Cannot decode data:image/jpeg;base64,Anna0123",
-    "share/1/Anna-120deg.mp4 is missing",
-    thrownBy(() => JSON.parse('{"note":"Anna",x}')),
-    thrownBy(() => JSON.parse("Anna")),
-    thrownBy(() => v.parse(v.number(), "Anna")),
-    { note: "Anna", picture: new Uint8Array(4) },
-    [{ input: "Anna" }],
+    "ENOENT: open '/storage/emulated/0/DCIM/Turnout at home.jpg'",
+    "Could not read file:///var/mobile/tmp/Turnout.HEIC now",
+    "No content provider: content://com.photos/Turnout/12",
+    "The file “Turnout at home” couldn’t be opened.",
+    "Impossible d’ouvrir le fichier « Turnout ».",
+    "‘Turnout at home’ 파일을 열 수 없습니다.",
+    "The file “Me «and» Turnout” couldn’t be opened.",
+    "Cannot decode data:image/jpeg;base64,Turnout0123",
+    "share/1/Turnout-120deg.mp4 is missing",
+    thrownBy(() => JSON.parse('{"note":"Turnout",x}')),
+    thrownBy(() => JSON.parse("Turnout")),
+    thrownBy(() => v.parse(v.number(), "Turnout")),
+    { note: "Turnout", picture: new Uint8Array(4) },
+    [{ input: "Turnout" }],
   ])("leaves personal data out of %s", (cause) => {
-    expect(describeError(cause)).not.toContain("Anna");
+    expect(describeError(cause)).not.toContain("Turnout");
   });
 
   test("keeps the rest of a message with a path", () => {

@@ -7,7 +7,7 @@ import { useAngleText } from "@/core/records/angle-text";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { formatClock, formatDateAndTime } from "@/i18n/format";
 import { colors, space } from "@/theme/tokens";
-import { AngleScale } from "./angle-scale";
+import { GraduatedTrack } from "./graduated-track";
 import { ModeButton } from "./mode-button";
 
 interface ResultCardProps {
@@ -52,7 +52,7 @@ export function ResultCard({
             <ModeButton session={session} disabled={modeLocked} />
           </View>
           {!minimal && (subtitle ?? defaultSubtitle)}
-          {size === "full" && <AngleScale degrees={session.bestAngleDeg} />}
+          {size === "full" && <GraduatedTrack degrees={session.bestAngleDeg} />}
         </>
       ) : (
         <View style={styles.noAngle}>

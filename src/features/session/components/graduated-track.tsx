@@ -7,7 +7,7 @@ const MARKS = [0, 45, 90, 135, FULL_DEG];
 const MARK_WIDTH = 32;
 
 /** Marks an angle on a bar from 0° to 180°. */
-export function AngleScale({ degrees }: { readonly degrees: number }) {
+export function GraduatedTrack({ degrees }: { readonly degrees: number }) {
   const reached = `${(100 * degrees) / FULL_DEG}%` as const;
   return (
     <View aria-hidden style={styles.scale}>
