@@ -48,13 +48,15 @@ async function readSubsampled(uri: string, size: Size): Promise<Uint8Array> {
 export const pickPhoto: typeof contract.pickPhoto = async (maxBytes) => {
   // Given a size or a quality, the picker encodes the photo again and drops its
   // focal length. `compatible` has HEIC turned into JPEG, which Skia can read.
-  const { didCancel, assets, errorMessage } = await launchImageLibrary({
-    mediaType: "photo",
-    assetRepresentationMode: "compatible",
-  });
+  const { didCancel, assets, errorCode, errorMessage } =
+    await launchImageLibrary({
+      mediaType: "photo",
+      assetRepresentationMode: "compatible",
+    });
   if (didCancel) return { kind: "cancelled" };
   const { uri, fileSize = 0, width = 0, height = 0 } = assets?.[0] ?? {};
-  if (!uri) throw new Error(errorMessage ?? "The picker gave no file");
+  if (!uri)
+    throw new Error(errorMessage ?? errorCode ?? "The picker gave no file");
   const path = decodeURIComponent(uri.replace(/^file:\/\//, ""));
   try {
     if (fileSize > maxBytes) return { kind: "tooLarge" };

@@ -15,6 +15,7 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 import sharp from "sharp";
 import { SheetHost } from "@/components/sheet-host";
+import { loggedErrors } from "@/core/log/error-log";
 import { files } from "@/core/device/files";
 import { useOpenQuestion } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
@@ -167,6 +168,12 @@ test("a cancelled picker is silent, and a failed one is not", async () => {
   expect(notify).not.toHaveBeenCalled();
   await choose("fail");
   await toldThat("could not be read");
+  expect(loggedErrors()).toContainEqual(
+    expect.objectContaining({
+      source: "protractor.importPhoto",
+      message: "Error: others",
+    }),
+  );
   await choose({ bytes: new Uint8Array(100e6 + 1) });
   await toldThat("under 120 megapixels and 100 MB");
   expect(disk.appPaths()).toEqual([]);
