@@ -50,7 +50,7 @@ export interface Pipeline<Picture> {
   readonly estimator: Estimator;
   readonly moveNetInput: Int32Array;
   holds: HoldTracker<Snapshot<Picture>>;
-  round: number;
+  resetToken: number;
   /** What BlazePose is working on: the live pose of a person, or a hold of hers. */
   verifying: {
     readonly person: number;
@@ -70,7 +70,7 @@ export interface HoldReport<Picture> {
 }
 
 export interface PipelineReport<Picture> {
-  readonly round: number;
+  readonly resetToken: number;
   /** Null unless the input was a frame. */
   readonly sample: LiveSample | null;
   readonly holds: readonly HoldReport<Picture>[];
@@ -94,7 +94,7 @@ export function createPipeline<Picture>(
     estimator: createEstimator(),
     moveNetInput: new Int32Array(MOVENET_SIDE * MOVENET_SIDE),
     holds: createHoldTracker(firstHoldId),
-    round: 0,
+    resetToken: 0,
     verifying: null,
     snapshots: [],
   };
@@ -149,7 +149,7 @@ function outputOf<Picture>(
   }));
   const isVerifyingHold = checked !== null || state.holds.unverified.length > 0;
   return {
-    report: { round: state.round, sample, holds, isVerifyingHold },
+    report: { resetToken: state.resetToken, sample, holds, isVerifyingHold },
     request,
     unusedPictures: unused.map(({ picture }) => picture),
   };
@@ -180,14 +180,14 @@ function takeSnapshot<Picture>(
   return snapshot;
 }
 
-/** Forgets the lift under way and every waiting hold, if `round` is a new one. */
-export function setRound<Picture>(
+/** Forgets the lift under way and every waiting hold, if the token is new. */
+export function applyResetToken<Picture>(
   state: Pipeline<Picture>,
-  round: number,
+  resetToken: number,
 ): void {
   "worklet";
-  if (round === state.round) return;
-  state.round = round;
+  if (resetToken === state.resetToken) return;
+  state.resetToken = resetToken;
   state.holds = createHoldTracker(state.holds.nextId);
   state.verifying &&= { ...state.verifying, hold: null };
 }

@@ -21,12 +21,10 @@ function canvasOf({ rgba, width, height }: Picture) {
 }
 
 /** A react-native-nitro-image. It draws nothing until it is encoded. */
-class FakeImage {
+export class FakeImage {
   constructor(
     private readonly picture: Picture,
     private readonly mirrored: boolean,
-    readonly width = picture.width,
-    readonly height = picture.height,
   ) {
     undisposed.add(this);
   }
@@ -37,7 +35,7 @@ class FakeImage {
 
   toEncodedImageData(_format: "jpg", quality: number) {
     this.check();
-    const { width, height } = this;
+    const { width, height } = this.picture;
     const canvas = createCanvas(width, height);
     const context = canvas.getContext("2d");
     if (this.mirrored) context.setTransform(-1, 0, 0, 1, width, 0);

@@ -20,8 +20,8 @@ const FRAME_MS = 67;
 const SIZE = { width: 720, height: 1280 };
 
 let tracker = createHoldTracker<boolean>(1);
-let round = 0;
-let trackedRound: number | null = null;
+let resetToken = 0;
+let trackedToken: number | null = null;
 let delivery: Delivery | null = null;
 let clockMs = 0;
 let blank: Uint8Array | undefined;
@@ -30,10 +30,10 @@ export function usePoseOutput(feed: PoseFeed, onFrame?: () => void): object {
   const mounted = useDelivery(feed);
   useEffect(() => {
     delivery = mounted;
-    trackedRound = null;
+    trackedToken = null;
     return () => void (delivery = null);
   }, [mounted]);
-  useLayoutEffect(() => void (round = feed.round), [feed.round]);
+  useLayoutEffect(() => void (resetToken = feed.resetToken), [feed.resetToken]);
   return useMemo(
     () => ({
       onFrame(frame: Frame) {
@@ -46,15 +46,15 @@ export function usePoseOutput(feed: PoseFeed, onFrame?: () => void): object {
 }
 
 /** A blank frame, as the pipeline hands it over with a hold. */
-export const blankStill = () => (blank ??= renderJpeg(SIZE, () => {})).slice();
+const blankPicture = () => (blank ??= renderJpeg(SIZE, () => {})).slice();
 
 function send(sample: LiveSample | null, updates: HoldUpdate<boolean>[]) {
   delivery?.deliver({
-    round: trackedRound ?? round,
+    resetToken: trackedToken ?? resetToken,
     sample,
     holds: updates.map(({ hold, snapshot }) => ({
       hold,
-      picture: snapshot ? blankStill() : null,
+      picture: snapshot ? blankPicture() : null,
     })),
     isVerifyingHold: tracker.unverified.length > 0,
   });
@@ -68,8 +68,9 @@ export function perform(script: Script): void {
   const estimator = scriptedEstimator(script);
   clockMs = Math.max(clockMs, performance.now());
   for (let left = script.length; left > 0 && delivery; left--) {
-    if (trackedRound !== round) tracker = createHoldTracker(tracker.nextId);
-    trackedRound = round;
+    if (trackedToken !== resetToken)
+      tracker = createHoldTracker(tracker.nextId);
+    trackedToken = resetToken;
     clockMs += FRAME_MS;
     const frame = { ...SIZE, source: "script", timestampMs: clockMs };
     const pose = estimator.estimate(frame);
@@ -78,7 +79,7 @@ export function perform(script: Script): void {
   }
 }
 
-/** The second model agrees with every hold that was scripted as unconfirmed. */
+/** The second model agrees with every hold that was scripted with `confirmed: false`. */
 export function finishChecks(): void {
   while (tracker.unverified.length > 0) {
     const { lift, pose, snapshot } = tracker.unverified[0];

@@ -8,6 +8,7 @@ export function readFrame(
   frame: Frame,
   android: boolean,
   clock: CaptureClock,
+  camera: string,
 ): CameraFrame | null {
   "worklet";
   const bgra = frame.pixelFormat === "rgb-bgra-8-bit";
@@ -26,6 +27,7 @@ export function readFrame(
     isShownMirrored: frame.isMirrored,
     // A worklet runtime's `performance.now()` reads the same clock as the JS thread's.
     timestampMs: captureTimeMs(clock, cameraMs, performance.now()),
-    source: frame.isMirrored ? "mirrored" : "plain",
+    // The flag alone misses a flip on iOS, which mirrors the pixels themselves.
+    source: frame.isMirrored ? `${camera}, mirrored` : camera,
   };
 }

@@ -77,14 +77,16 @@ function listenersFor(
 /**
  * The camera output that feeds the pose pipeline. Coordinates match the preview.
  * `onFrame` must keep its identity. It hears that frames arrive, analysed or not.
+ * Tracking starts afresh when the name in `camera` changes.
  */
 export function usePoseOutput(
   feed: PoseFeed,
   onFrame: () => void,
+  camera: string,
 ): CameraFrameOutput {
   const { output, runtime } = cameraThread();
   const delivery = useDelivery(feed);
-  const { round } = feed;
+  const { resetToken } = feed;
 
   useEffect(() => {
     const listeners = listenersFor(runtime, delivery, onFrame);
@@ -93,13 +95,18 @@ export function usePoseOutput(
     return () => scheduleOnRuntime(runtime, detachProcessor, output);
   }, [output, runtime, delivery, onFrame]);
 
+  // This has the dependencies of the effect above, as a new processor must be started.
   useEffect(() => {
     poseModels()
       .then(({ moveNet }) =>
-        scheduleOnRuntime(runtime, startAnalysis, moveNet, round, nextHoldId()),
+        scheduleOnRuntime(runtime, startAnalysis, moveNet, {
+          resetToken,
+          camera,
+          firstHoldId: nextHoldId(),
+        }),
       )
       .catch(delivery.fail);
-  }, [runtime, delivery, onFrame, round]);
+  }, [runtime, delivery, onFrame, resetToken, camera]);
 
   return output;
 }

@@ -8,7 +8,7 @@ import {
   createPipeline,
   moveNetInputFor,
   type PipelineOutput,
-  setRound,
+  applyResetToken,
 } from "@/core/pose/pipeline";
 import { frameFromRgba } from "@/core/pose/pose-frame";
 import { cropsFor } from "@/core/pose/tracking/estimator";
@@ -24,7 +24,7 @@ export interface FrameJob {
   readonly videoFrame: VideoFrame;
   readonly timestampMs: number;
   readonly source: string;
-  readonly round: number;
+  readonly resetToken: number;
 }
 
 export interface WorkerOutput {
@@ -48,12 +48,17 @@ async function encodePictures({
   return { report: { ...report, holds }, request };
 }
 
-async function analyse({ videoFrame, timestampMs, source, round }: FrameJob) {
+async function analyse({
+  videoFrame,
+  timestampMs,
+  source,
+  resetToken,
+}: FrameJob) {
   const runMoveNet = await loading;
   const pixels = await pixelsOf(videoFrame).finally(() => videoFrame.close());
   const { data: rgba, width, height } = pixels;
   const frame = frameFromRgba({ rgba, width, height }, timestampMs, source);
-  setRound(pipeline, round);
+  applyResetToken(pipeline, resetToken);
   const found = [];
   for (const crop of cropsFor(pipeline.estimator, frame)) {
     const maps = await runMoveNet(moveNetInputFor(pipeline, frame, crop));

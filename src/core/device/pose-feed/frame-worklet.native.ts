@@ -15,7 +15,7 @@ import {
   type Pipeline,
   type PipelineOutput,
   type PipelineReport,
-  setRound,
+  applyResetToken,
 } from "@/core/pose/pipeline";
 import type {
   Verification,
@@ -38,8 +38,15 @@ export interface FrameListeners {
   readonly onFailure: (cause: unknown) => void;
 }
 
+export interface AnalysisOptions {
+  readonly resetToken: number;
+  readonly firstHoldId: number;
+  /** Names the camera that the frames come from. */
+  readonly camera: string;
+}
+
 interface FrameProcessor {
-  start(moveNet: TfliteModel, round: number, firstHoldId: number): void;
+  start(moveNet: TfliteModel, options: AnalysisOptions): void;
   accept(verification: Verification): void;
   stop(): void;
 }
@@ -62,16 +69,19 @@ function send(
     const input = bytesToText(request.input.buffer);
     scheduleOnRN(onRequest, { crop, size, timestampMs }, input);
   }
-  const holds = report.holds.map(({ hold, picture }) => ({
-    hold,
-    picture:
-      picture &&
-      bytesToText(
-        picture.toEncodedImageData("jpg", PICTURE_QUALITY * 100).buffer,
-      ),
-  }));
-  unusedPictures.forEach((picture) => picture.dispose());
-  scheduleOnRN(onReport, { ...report, holds });
+  try {
+    const holds = report.holds.map(({ hold, picture }) => ({
+      hold,
+      picture:
+        picture &&
+        bytesToText(
+          picture.toEncodedImageData("jpg", PICTURE_QUALITY * 100).buffer,
+        ),
+    }));
+    scheduleOnRN(onReport, { ...report, holds });
+  } finally {
+    unusedPictures.forEach((picture) => picture.dispose());
+  }
 }
 
 /** Frames are counted from now on, and analysed once `startAnalysis` has run. */
@@ -85,6 +95,7 @@ export function attachProcessor(
   const clock = createCaptureClock();
   let running: { pipeline: Pipeline<Image>; moveNet: TfliteModel } | null =
     null;
+  let camera = "";
   let heartbeatAtMs = -Infinity;
 
   function stop() {
@@ -93,7 +104,7 @@ export function attachProcessor(
   }
 
   function analyse(frame: Frame) {
-    const pixels = running && readFrame(frame, android, clock);
+    const pixels = running && readFrame(frame, android, clock, camera);
     if (!running || !pixels) return null;
     const { pipeline, moveNet } = running;
     return analyseFrame(
@@ -116,9 +127,10 @@ export function attachProcessor(
   }
 
   runtimeGlobals().poseProcessor = {
-    start(moveNet, round, firstHoldId) {
-      running ??= { pipeline: createPipeline(firstHoldId), moveNet };
-      setRound(running.pipeline, round);
+    start(moveNet, options) {
+      running ??= { pipeline: createPipeline(options.firstHoldId), moveNet };
+      applyResetToken(running.pipeline, options.resetToken);
+      camera = options.camera;
     },
     accept(verification) {
       step(() => running && acceptVerification(running.pipeline, verification));
@@ -137,14 +149,13 @@ export function attachProcessor(
   });
 }
 
-/** Sets the round, and starts a pipeline unless one is running. */
+/** Applies the options, and starts a pipeline unless one is running. */
 export function startAnalysis(
   moveNet: TfliteModel,
-  round: number,
-  firstHoldId: number,
+  options: AnalysisOptions,
 ): void {
   "worklet";
-  runtimeGlobals().poseProcessor?.start(moveNet, round, firstHoldId);
+  runtimeGlobals().poseProcessor?.start(moveNet, options);
 }
 
 export function stopAnalysis(): void {

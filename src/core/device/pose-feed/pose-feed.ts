@@ -5,10 +5,10 @@ export const PICTURE_QUALITY = 0.9;
 
 export interface PoseFeed {
   /**
-   * A new number forgets the lift under way, and no hold of an earlier round is
-   * delivered after that. After a model failure, it also loads the models again.
+   * A new number forgets the lift under way, and no hold from before it is
+   * delivered. After a model failure, it also starts the pipeline again.
    */
-  readonly round: number;
+  readonly resetToken: number;
   /** Every frame that the pipeline takes. */
   readonly onSample: (sample: LiveSample) => void;
   /**

@@ -25,7 +25,7 @@ let fps: number | null = null;
 
 /**
  * Resolves once every hold so far has been delivered or refused, which needs no
- * further frames. Await it before changing `round`. It never rejects.
+ * further frames. Await it before changing `resetToken`. It never rejects.
  */
 export async function holdsVerified(): Promise<void> {
   await until(

@@ -10,7 +10,7 @@ export type Report = PipelineReport<Uint8Array>;
 
 export interface Delivery {
   readonly deliver: (report: Report) => void;
-  /** Reports at most one failure a round. */
+  /** Reports at most one failure for each reset token. */
   readonly fail: (cause: unknown) => void;
 }
 
@@ -21,12 +21,15 @@ export const nextHoldId = () => lastHoldId + 1;
 
 function createDelivery() {
   let feed: PoseFeed | null = null;
-  let failedRound: number | null = null;
+  let failedToken: number | null = null;
   /** Of holds whose lift is under way, which will be reported again. */
   const pictures = new Map<number, Uint8Array>();
 
-  function deliver({ round, sample, holds, isVerifyingHold }: Report) {
-    if (sample) {
+  function deliver({ resetToken, sample, holds, isVerifyingHold }: Report) {
+    // The frame that was being analysed when a model failed is reported after it.
+    const hasFailed = resetToken === failedToken;
+    const isCurrent = resetToken === feed?.resetToken;
+    if (sample && !hasFailed) {
       recordFrame(sample.size, sample.timestampMs, sample.legs !== null);
       feed?.onSample(sample);
     }
@@ -35,15 +38,15 @@ function createDelivery() {
       lastHoldId = Math.max(lastHoldId, hold.id);
       if (picture && hold.liftEndMs === null) pictures.set(hold.id, picture);
       else pictures.delete(hold.id);
-      if (picture && round === feed?.round) feed.onHold(hold, picture);
+      if (picture && isCurrent) feed?.onHold(hold, picture);
     }
-    setVerifyingHold(isVerifyingHold && round === feed?.round);
+    setVerifyingHold(isVerifyingHold && isCurrent && !hasFailed);
   }
 
   function fail(cause: unknown) {
     setVerifyingHold(false);
-    if (feed && feed.round === failedRound) return;
-    failedRound = feed?.round ?? null;
+    if (feed && feed.resetToken === failedToken) return;
+    failedToken = feed?.resetToken ?? null;
     logError("pose.model", cause);
     feed?.onModelFailure(cause);
   }
@@ -52,12 +55,12 @@ function createDelivery() {
     feed = next;
   }
 
-  function startRound() {
+  function reset() {
     pictures.clear();
     setVerifyingHold(false);
   }
 
-  return { deliver, fail, setFeed, startRound };
+  return { deliver, fail, setFeed, reset };
 }
 
 /** It keeps its identity, and goes quiet on unmounting. */
@@ -67,6 +70,6 @@ export function useDelivery(feed: PoseFeed): Delivery {
     delivery.setFeed(feed);
     return () => delivery.setFeed(null);
   }, [delivery, feed]);
-  useLayoutEffect(() => delivery.startRound(), [delivery, feed.round]);
+  useLayoutEffect(() => delivery.reset(), [delivery, feed.resetToken]);
   return delivery;
 }

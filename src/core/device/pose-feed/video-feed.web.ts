@@ -49,9 +49,9 @@ function watchFrames(video: HTMLVideoElement, stopped: AbortSignal) {
 }
 
 /** Analyses the newest frame whenever the last one is done, until `stopped`. */
-async function pump(
+async function analyseVideo(
   video: HTMLVideoElement,
-  round: number,
+  resetToken: number,
   delivery: Delivery,
   stopped: AbortSignal,
 ) {
@@ -60,7 +60,10 @@ async function pump(
   while (!stopped.aborted) {
     const frame = await nextFrame();
     const source = (video.srcObject as MediaStream | null)?.id ?? "";
-    await analyse({ ...frame, round, source }, delivery);
+    // After a failure the frame is never sent. Closing one that was sent does nothing.
+    await analyse({ ...frame, resetToken, source }, delivery).finally(() =>
+      frame.videoFrame.close(),
+    );
   }
 }
 
@@ -70,14 +73,14 @@ export function useVideoFeed(
   feed: PoseFeed,
 ): void {
   const delivery = useDelivery(feed);
-  const { round } = feed;
+  const { resetToken } = feed;
   useEffect(() => {
     const stop = new AbortController();
     // With no video yet, the models load while the camera starts.
     const work = video
-      ? pump(video, round, delivery, stop.signal)
+      ? analyseVideo(video, resetToken, delivery, stop.signal)
       : poseWorkers();
     work.catch(delivery.fail);
     return () => stop.abort();
-  }, [video, round, delivery]);
+  }, [video, resetToken, delivery]);
 }

@@ -5,7 +5,7 @@ import { dancerPicture } from "@/testing/dancer/picture";
 import { jointsIn } from "@/testing/dancer/skeleton";
 import { nativeResources } from "@/testing/phone/fake-camera";
 import { disk } from "@/testing/phone/fake-disk";
-import { fakeFrame, undisposed } from "@/testing/phone/fake-frame";
+import { FakeImage, fakeFrame, undisposed } from "@/testing/phone/fake-frame";
 import { phone } from "@/testing/phone/fake-phone";
 import { usePoseOutput } from "../frame-output.native";
 import { poseModels } from "../models.native";
@@ -21,8 +21,8 @@ beforeEach(() =>
 );
 afterEach(() => jest.restoreAllMocks());
 
-const listener = (round = 0) => ({
-  round,
+const listener = (resetToken = 0) => ({
+  resetToken,
   onSample: jest.fn(),
   onHold: jest.fn(),
   onModelFailure: jest.fn(),
@@ -32,9 +32,12 @@ const flush = () => new Promise(setImmediate);
 
 async function mount(feed) {
   const onFrame = jest.fn();
-  const hook = renderHook((props) => usePoseOutput(props, onFrame), {
-    initialProps: feed,
-  });
+  const hook = renderHook(
+    ({ camera = "back", ...props }) => usePoseOutput(props, onFrame, camera),
+    {
+      initialProps: feed,
+    },
+  );
   const loaded = () => act(() => poseModels().then(flush, flush));
   await loaded();
   const deliver = (frame) => hook.result.current.onFrame(frame);
@@ -50,7 +53,7 @@ async function mount(feed) {
 }
 
 // The models stay loaded, so this comes first.
-test("a model that fails to load is reported with its cause, and a new round loads it", async () => {
+test("a model that fails to load is reported with its cause, and a new reset token loads it", async () => {
   phone.become("android14");
   phone.faultAt = (step) =>
     step.startsWith("tflite.load") ? "fail" : undefined;
@@ -63,7 +66,7 @@ test("a model that fails to load is reported with its cause, and a new round loa
   expect(feed.onSample).not.toHaveBeenCalled();
 
   phone.revive();
-  rerender({ ...feed, round: 1 });
+  rerender({ ...feed, resetToken: 1 });
   await loaded();
   await show(PORTRAIT, null, 1);
   expect(feed.onSample).toHaveBeenCalledTimes(1);
@@ -138,7 +141,7 @@ test.each([false, true])(
   },
 );
 
-test("a new round starts the hold again, and drops one that was on its way", async () => {
+test("a new reset token starts the hold again, and drops one that was on its way", async () => {
   const { show, rerender, deliver } = await mount(listener());
   await show(LANDSCAPE, side(45), 6);
   nowMs += 67;
@@ -181,5 +184,30 @@ test("a frame that is not RGB is skipped, and a model that stops is reported onc
     [expect.stringMatching("Injected")],
   ]);
   expect(onFrame).toHaveBeenCalledTimes(2);
+  expect(undisposed.size).toBe(0);
+});
+
+test("on iOS, where no frame says which camera it is from, a flip ends the lift", async () => {
+  phone.become("ios");
+  const feed = listener();
+  const { show, rerender, loaded } = await mount(feed);
+  await show(PORTRAIT, side(90), 7);
+  expect(feed.onHold.mock.lastCall[0].liftEndMs).toBeNull();
+  rerender({ ...feed, camera: "front" });
+  await loaded();
+  await show(PORTRAIT, side(90), 1);
+  expect(feed.onHold.mock.lastCall[0].liftEndMs).toBeCloseTo(nowMs - 67, 1);
+});
+
+test("a picture that cannot be encoded is still released", async () => {
+  jest
+    .spyOn(FakeImage.prototype, "toEncodedImageData")
+    .mockImplementation(() => {
+      throw new Error("Out of memory");
+    });
+  const feed = listener();
+  const { show } = await mount(feed);
+  await show(PORTRAIT, side(90), 7);
+  expect(feed.onModelFailure).toHaveBeenCalledTimes(1);
   expect(undisposed.size).toBe(0);
 });
