@@ -29,7 +29,7 @@ test("pliés leave History empty, and an arabesque adds one session with its pic
   openApp,
 }) => {
   let page = await openApp({
-    camera: realFootage([{ clip: "grand_plie" }]),
+    camera: realFootage("grand_plie"),
     records: { settings: { firstRunDone: true } },
   });
   const reading = () => expect.poll(() => liveAngle(page), { intervals: [50] });
@@ -40,7 +40,7 @@ test("pliés leave History empty, and an arabesque adds one session with its pic
   await openTab(page, "History");
   await expect(page.getByText("No sessions yet")).toBeVisible();
 
-  page = await openApp({ camera: realFootage([{ clip: "arabesque_barre" }]) });
+  page = await openApp({ camera: realFootage("arabesque_barre") });
   await page.getByRole("radio", { name: /^Back/ }).click();
   await expectBestNear(page, 86);
   await openTab(page, "History");

@@ -3,9 +3,9 @@ import { spawn } from "node:child_process";
 import path from "node:path";
 import { text } from "node:stream/consumers";
 import sharp from "sharp";
-import type { Picture } from "@/testing/node-pipeline";
+import type { RgbaImage } from "@/core/pose/pose-frame";
 
-export interface TimedPicture extends Picture {
+export interface TimedPicture extends RgbaImage {
   readonly timestampMs: number;
 }
 
@@ -26,7 +26,7 @@ export function isMedia(file: string): boolean {
   return [IMAGES, VIDEOS, BITMAPS].some((kind) => kind.test(file));
 }
 
-async function readImage(file: string): Promise<Picture> {
+async function readImage(file: string): Promise<RgbaImage> {
   const image = sharp(file, { autoOrient: true, failOn: "error" });
   if ((await image.metadata()).compression === "hevc") {
     throw new Error("HEIC photos cannot be decoded here; export it as JPEG");
@@ -44,9 +44,9 @@ async function readImage(file: string): Promise<Picture> {
 /** Splits a stream of PAM pictures, each of which states its own size. */
 async function* pamPictures(
   stream: AsyncIterable<Buffer>,
-): AsyncGenerator<Picture> {
+): AsyncGenerator<RgbaImage> {
   let header = "";
-  let picture: Picture | null = null;
+  let picture: RgbaImage | null = null;
   let filled = 0;
   for await (let chunk of stream) {
     while (chunk.length > 0) {
@@ -75,7 +75,7 @@ async function* pamPictures(
 async function* readWithFfmpeg(
   file: string,
   fps: number,
-): AsyncGenerator<Picture> {
+): AsyncGenerator<RgbaImage> {
   const limit = (side: string) => `'min(${LONG_SIDE},${side})'`;
   const filters = `fps=${fps}:eof_action=pass,scale=iw*sar:ih,scale=${limit("iw")}:${limit("ih")}:force_original_aspect_ratio=decrease`;
   const ffmpeg = spawn("ffmpeg", [
@@ -83,7 +83,7 @@ async function* readWithFfmpeg(
     ...["-i", path.resolve(file), "-an", "-vf", filters],
     ...["-pix_fmt", "rgba", "-c:v", "pam", "-f", "image2pipe", "-"],
   ]);
-  const complaints = text(ffmpeg.stderr);
+  const stderr = text(ffmpeg.stderr);
   const ended = new Promise<number | null | "absent">((resolve) => {
     ffmpeg.on("error", () => resolve("absent")).on("close", resolve);
   });
@@ -93,9 +93,7 @@ async function* readWithFfmpeg(
     if (status === "absent")
       throw new Error("reading it needs ffmpeg, which is not on the PATH");
     if (status !== 0)
-      throw new Error(
-        `ffmpeg: ${(await complaints).trim().split("\n").at(-1)}`,
-      );
+      throw new Error(`ffmpeg: ${(await stderr).trim().split("\n").at(-1)}`);
   } finally {
     ffmpeg.kill();
   }

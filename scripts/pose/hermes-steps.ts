@@ -8,11 +8,11 @@ import {
   startTracking,
   trackVerification,
 } from "@/core/pose/verification/verification";
-import { smoothed } from "@/core/pose/tracking/smoothing";
+import { smoothLegs } from "@/core/pose/tracking/smoothing";
 import { fusePoses } from "@/core/pose/tracking/fuse-poses";
 
 /** Buffers are text, a character a byte. */
-export interface Recording {
+export interface Fixture {
   readonly width: number;
   readonly height: number;
   readonly rgba: string;
@@ -20,7 +20,7 @@ export interface Recording {
   readonly blazePose: { readonly crop: Crop; readonly outputs: string[] };
 }
 
-declare const RECORDING: Recording;
+declare const FIXTURE: Fixture;
 declare const print: (line: string) => void;
 
 function msOf(step: () => unknown): number {
@@ -30,9 +30,9 @@ function msOf(step: () => unknown): number {
   return (Date.now() - start) / calls;
 }
 
-const { width, height, moveNet, blazePose } = RECORDING;
+const { width, height, moveNet, blazePose } = FIXTURE;
 const floats = (text: string) => new Float32Array(textToBytes(text));
-const words = new Int32Array(textToBytes(RECORDING.rgba));
+const words = new Int32Array(textToBytes(FIXTURE.rgba));
 const frame = { words, width, height, stride: width, bgra: false };
 const small = new Int32Array(MOVENET_SIDE ** 2);
 const input = new Int32Array(BLAZEPOSE_SIDE ** 2);
@@ -64,7 +64,7 @@ print(
     "each frame: track three verifications":
       3 * msOf(() => trackVerification(tracked, noisy)),
     "each frame: fuse and smooth": msOf(() =>
-      smoothed(legs, fusePoses(poses, frame), 300, 66),
+      smoothLegs(legs, fusePoses(poses, frame), 300, 66),
     ),
     "each verification, camera thread: sample and send": msOf(() => {
       sampleCrop(frame, blazePose.crop, input);

@@ -24,8 +24,6 @@ export const MODEL_FILES = {
 /** How long BlazePose takes in a desktop browser. */
 export const DEFAULT_VERIFY_MS = 190;
 
-export type Picture = RgbaImage;
-
 export type Models = Record<
   keyof typeof MODEL_FILES,
   (input: Int32Array) => Float32Array[]
@@ -55,11 +53,9 @@ export async function loadModels(): Promise<Models> {
 }
 
 export interface NodePipeline {
-  readonly analyse: (picture: Picture, timestampMs: number) => LiveSample;
+  readonly analyse: (picture: RgbaImage, timestampMs: number) => LiveSample;
   /** Waits for the holds that are being checked, as Stop does. Returns the best. */
   readonly finish: () => Hold | null;
-  /** Every hold so far, each as it was last reported. */
-  readonly holds: () => Hold[];
 }
 
 /**
@@ -75,7 +71,7 @@ export function startPipeline(
   let running: { request: VerifyRequest; doneAtMs: number } | null = null;
   let isVerifyingHold = false;
 
-  function take({ report, request }: PipelineOutput<true>, nowMs: number) {
+  function handle({ report, request }: PipelineOutput<true>, nowMs: number) {
     for (const { hold } of report.holds) holds.set(hold.id, hold);
     isVerifyingHold = report.isVerifyingHold;
     if (request) running = { request, doneAtMs: nowMs + verifyMs };
@@ -85,7 +81,7 @@ export function startPipeline(
   function verify({ request, doneAtMs }: NonNullable<typeof running>) {
     const result = decodeVerification(request, models.blazePose(request.input));
     running = null;
-    take(acceptVerification(pipeline, result), doneAtMs);
+    handle(acceptVerification(pipeline, result), doneAtMs);
   }
 
   return {
@@ -98,7 +94,7 @@ export function startPipeline(
         models.moveNet,
         () => true,
       );
-      return take(output, timestampMs)!;
+      return handle(output, timestampMs)!;
     },
     finish() {
       while (running && isVerifyingHold) verify(running);
@@ -106,6 +102,5 @@ export function startPipeline(
         [...holds.values()].sort((a, b) => b.angleDeg - a.angleDeg)[0] ?? null
       );
     },
-    holds: () => [...holds.values()],
   };
 }

@@ -60,7 +60,7 @@ export interface PoseEstimator<Frame extends FrameInfo> {
 const MAX_GAP_MS = 2000;
 
 /** False after a pause, a rotation or a change of camera. */
-export function continues(last: FrameInfo | null, next: FrameInfo): boolean {
+export function isContinuous(last: FrameInfo | null, next: FrameInfo): boolean {
   "worklet";
   return (
     last !== null &&

@@ -21,7 +21,7 @@ export type Shading = readonly [string, string, string];
 /** A cross-section: how far along the bone, and its width to either side. */
 export type Section = readonly [along: number, left: number, right: number];
 
-export function fade(
+export function setGradient(
   brush: Brush,
   from: Point,
   to: Point,
@@ -35,7 +35,7 @@ export function fade(
 }
 
 /** Fills a rounded outline through the points. A repeated point is a corner. */
-export function blob(brush: Brush, outline: readonly Point[]): void {
+export function fillOutline(brush: Brush, outline: readonly Point[]): void {
   const start = midpoint(outline[outline.length - 1], outline[0]);
   brush.beginPath();
   brush.moveTo(start.x, start.y);
@@ -46,7 +46,7 @@ export function blob(brush: Brush, outline: readonly Point[]): void {
   brush.fill();
 }
 
-export function oval(
+export function fillEllipse(
   brush: Brush,
   colour: string,
   [x, y, radiusX, radiusY]: readonly number[],
@@ -58,7 +58,7 @@ export function oval(
 }
 
 /** A rounded, shaded body part along the bone from `from` to `to`. */
-export function limb(
+export function drawLimb(
   brush: Brush,
   from: Point,
   to: Point,
@@ -72,8 +72,8 @@ export function limb(
   brush.translate(from.x, from.y);
   brush.rotate(Math.atan2(to.y - from.y, to.x - from.x));
   brush.scale(1, flipped ? -1 : 1);
-  fade(brush, { x: 0, y: -widest }, { x: 0, y: widest }, shading);
-  blob(brush, [
+  setGradient(brush, { x: 0, y: -widest }, { x: 0, y: widest }, shading);
+  fillOutline(brush, [
     ...sections.map(([at, left]) => ({ x: at * length, y: -left })),
     ...sections
       .map(([at, , right]) => ({ x: at * length, y: right }))

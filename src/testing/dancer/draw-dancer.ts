@@ -1,7 +1,13 @@
 // Paints the drawn dancer, a test subject whose true joints are known, on a 2D canvas.
 import { bearingDeg } from "@/core/geometry/angles";
 import type { Point, Size } from "@/core/geometry/point";
-import { type Brush, limb, oval, type Section, type Shading } from "./brush";
+import {
+  type Brush,
+  drawLimb,
+  fillEllipse,
+  type Section,
+  type Shading,
+} from "./brush";
 import { drawHead, SKIN } from "./head";
 import {
   type ArmJoints,
@@ -64,21 +70,21 @@ function drawLeg(
   const { hip, knee, ankle } = leg;
   const toe = pointAt(ankle, headingDeg(knee, ankle) + footTurnDeg, 0.105);
   if (isBent(leg)) {
-    limb(brush, hip, knee, THIGH_SHAPE, TIGHTS, flipped);
-    limb(brush, knee, ankle, SHIN_SHAPE, TIGHTS, flipped);
+    drawLimb(brush, hip, knee, THIGH_SHAPE, TIGHTS, flipped);
+    drawLimb(brush, knee, ankle, SHIN_SHAPE, TIGHTS, flipped);
   } else {
-    limb(brush, hip, ankle, SHAPE.leg, TIGHTS, flipped);
+    drawLimb(brush, hip, ankle, SHAPE.leg, TIGHTS, flipped);
   }
-  limb(brush, ankle, toe, SHAPE.foot, TIGHTS, flipped);
-  limb(brush, ankle, toe, SHAPE.shoe, SATIN, flipped);
+  drawLimb(brush, ankle, toe, SHAPE.foot, TIGHTS, flipped);
+  drawLimb(brush, ankle, toe, SHAPE.shoe, SATIN, flipped);
 }
 
 function drawArm(brush: Brush, { shoulder, elbow, wrist }: ArmJoints) {
   const forearmDeg = headingDeg(elbow, wrist);
   const curveDeg = (forearmDeg - headingDeg(shoulder, elbow)) / 2;
-  limb(brush, shoulder, elbow, SHAPE.upperArm, SKIN);
-  limb(brush, elbow, wrist, SHAPE.forearm, SKIN);
-  limb(
+  drawLimb(brush, shoulder, elbow, SHAPE.upperArm, SKIN);
+  drawLimb(brush, elbow, wrist, SHAPE.forearm, SKIN);
+  drawLimb(
     brush,
     wrist,
     pointAt(wrist, forearmDeg + curveDeg, 0.085),
@@ -90,8 +96,8 @@ function drawArm(brush: Brush, { shoulder, elbow, wrist }: ArmJoints) {
 function drawTorso(brush: Brush, { neck, posture }: Skeleton) {
   const { leanDeg, headTiltDeg, inProfile } = posture;
   const head = pointAt(neck, (leanDeg + headTiltDeg) / 2, 0.088);
-  limb(brush, neck, head, SHAPE.neck, SKIN);
-  limb(
+  drawLimb(brush, neck, head, SHAPE.neck, SKIN);
+  drawLimb(
     brush,
     ORIGIN,
     neck,
@@ -99,7 +105,7 @@ function drawTorso(brush: Brush, { neck, posture }: Skeleton) {
     SKIN,
   );
   const leotard = inProfile ? SHAPE.leotardInProfile : SHAPE.leotard;
-  limb(brush, ORIGIN, neck, leotard, LEOTARD);
+  drawLimb(brush, ORIGIN, neck, leotard, LEOTARD);
   brush.strokeStyle = LEOTARD[2];
   brush.lineWidth = 0.009;
   for (const side of inProfile ? [0.4] : [-1, 1]) {
@@ -130,7 +136,7 @@ export function drawDancer(
   brush.translate(origin.x, origin.y);
   brush.scale(pose.facing === "left" ? -stature : stature, stature);
   for (const radius of [0.1, 0.16, 0.24]) {
-    oval(brush, "rgba(40, 22, 10, 0.13)", [
+    fillEllipse(brush, "rgba(40, 22, 10, 0.13)", [
       0,
       body.hipHeight,
       radius,

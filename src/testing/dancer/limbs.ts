@@ -15,7 +15,7 @@ export interface ArmJoints {
 
 export const ORIGIN = { x: 0, y: 0 };
 const LEG_LENGTH = 0.49;
-/** The thigh's share of the leg's length. */
+/** The thigh's fraction of the leg's length. */
 export const THIGH = 0.51;
 
 /** The point `length` away, `deg` clockwise from straight up. */

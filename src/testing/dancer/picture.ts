@@ -1,13 +1,13 @@
 // Renders the drawn dancer to RGBA pixels in Node.
 import { createCanvas } from "@napi-rs/canvas";
 import type { Size } from "@/core/geometry/point";
-import type { Picture } from "@/testing/node-pipeline";
+import type { RgbaImage } from "@/core/pose/pose-frame";
 import type { Brush } from "./brush";
 import { drawScene } from "./draw-dancer";
 import type { DancerPose } from "./skeleton";
 
 /** The pixels of whatever `draw` draws, in Node. */
-export function pictureOf(size: Size, draw: (brush: Brush) => void): Picture {
+export function pictureOf(size: Size, draw: (brush: Brush) => void): RgbaImage {
   const { width, height } = size;
   const brush = createCanvas(width, height).getContext("2d");
   draw(brush);
@@ -15,6 +15,6 @@ export function pictureOf(size: Size, draw: (brush: Brush) => void): Picture {
 }
 
 /** The dancer in her studio, or the empty studio. */
-export function dancerPicture(size: Size, pose: DancerPose | null): Picture {
+export function dancerPicture(size: Size, pose: DancerPose | null): RgbaImage {
   return pictureOf(size, (brush) => drawScene(brush, size, pose));
 }

@@ -148,7 +148,7 @@ function plie(angleDeg: number): Posture {
 /** The front knee is bent and the back leg straight, with both feet on the floor. */
 function lunge(angleDeg: number): Posture {
   const fold = Math.max(0, angleDeg - 50) / 200;
-  // The share of the angle that leaves both ankles level.
+  // The fraction of the angle that leaves both ankles level.
   const turn = (angleDeg * Math.PI) / 180;
   const frontDeg =
     (Math.atan2(1 - fold - Math.cos(turn), Math.sin(turn)) * 180) / Math.PI;

@@ -15,7 +15,7 @@ export interface Stance {
   readonly direction: Mode;
   /** Where she faces; in a side extension, which way her leg goes. */
   readonly facing: "left" | "right";
-  /** Where she stands, as a share of the frame's width. The middle if unset. */
+  /** Where she stands, as a fraction of the frame's width. The middle if unset. */
   readonly across?: number;
   /** A straight-legged extension if unset. */
   readonly figure?: Figure;

@@ -1,6 +1,6 @@
 // Paints the room behind the drawn dancer.
 import type { Size } from "@/core/geometry/point";
-import { type Brush, fade } from "./brush";
+import { type Brush, setGradient } from "./brush";
 import { floorLineIn, statureIn } from "./skeleton";
 
 function drawWindow(brush: Brush, x: number, sill: number, unit: number) {
@@ -8,18 +8,18 @@ function drawWindow(brush: Brush, x: number, sill: number, unit: number) {
   const top = sill - height;
   brush.fillStyle = "#F4F7F6";
   brush.fillRect(x - bar, top - bar, width + 2 * bar, height + 3 * bar);
-  fade(brush, { x, y: top }, { x, y: sill }, ["#B9DCEB", "#E6F2F1"]);
+  setGradient(brush, { x, y: top }, { x, y: sill }, ["#B9DCEB", "#E6F2F1"]);
   brush.fillRect(x, top, width, height);
   brush.fillStyle = "#F4F7F6";
   brush.fillRect(x + (width - bar) / 2, top, bar, height);
-  for (const share of [1 / 3, 2 / 3]) {
-    brush.fillRect(x, top + height * share, width, bar * 0.7);
+  for (const fraction of [1 / 3, 2 / 3]) {
+    brush.fillRect(x, top + height * fraction, width, bar * 0.7);
   }
 }
 
 function drawFloor(brush: Brush, size: Size, wallFoot: number, unit: number) {
   const { width, height } = size;
-  fade(brush, { x: 0, y: wallFoot }, { x: 0, y: height }, [
+  setGradient(brush, { x: 0, y: wallFoot }, { x: 0, y: height }, [
     "#9A7350",
     "#7A5538",
   ]);
@@ -42,7 +42,10 @@ export function drawStudio(brush: Brush, size: Size): void {
   const unit = statureIn(size);
   const wallFoot = floorLineIn(size) - 0.13 * unit;
   const barre = wallFoot - 0.5 * unit;
-  fade(brush, { x: 0, y: 0 }, { x: 0, y: wallFoot }, ["#93AEB4", "#7C99A1"]);
+  setGradient(brush, { x: 0, y: 0 }, { x: 0, y: wallFoot }, [
+    "#93AEB4",
+    "#7C99A1",
+  ]);
   brush.fillRect(0, 0, size.width, wallFoot);
   for (const offset of [-1.5, -0.92, 0.56, 1.14]) {
     const x = size.width / 2 + offset * unit;
@@ -51,7 +54,7 @@ export function drawStudio(brush: Brush, size: Size): void {
     brush.fillRect(x + 0.175 * unit, barre, 0.01 * unit, 0.07 * unit);
   }
   const rail = 0.016 * unit;
-  fade(brush, { x: 0, y: barre }, { x: 0, y: barre + rail }, [
+  setGradient(brush, { x: 0, y: barre }, { x: 0, y: barre + rail }, [
     "#A9835A",
     "#6F4E30",
   ]);

@@ -2,7 +2,7 @@
 import { createCanvas } from "@napi-rs/canvas";
 import { Platform } from "react-native";
 import type { Frame } from "react-native-vision-camera";
-import type { Picture } from "@/testing/node-pipeline";
+import type { RgbaImage } from "@/core/pose/pose-frame";
 import { phone } from "./fake-phone";
 
 const ROW_PADDING = 64;
@@ -12,7 +12,7 @@ const CAMERA_CLOCK_MS = 7_200_000;
 export const undisposed = new Set<object>();
 phone.onReset(() => undisposed.clear());
 
-function canvasOf({ rgba, width, height }: Picture) {
+function canvasOf({ rgba, width, height }: RgbaImage) {
   const canvas = createCanvas(width, height);
   const pixels = canvas.getContext("2d").createImageData(width, height);
   pixels.data.set(rgba);
@@ -23,7 +23,7 @@ function canvasOf({ rgba, width, height }: Picture) {
 /** A react-native-nitro-image. It draws nothing until it is encoded. */
 export class FakeImage {
   constructor(
-    private readonly picture: Picture,
+    private readonly picture: RgbaImage,
     private readonly mirrored: boolean,
   ) {
     undisposed.add(this);
@@ -50,7 +50,7 @@ export class FakeImage {
 }
 
 function paddedRows(
-  { rgba, width, height }: Picture,
+  { rgba, width, height }: RgbaImage,
   ios: boolean,
   mirrored: boolean,
 ) {
@@ -74,7 +74,7 @@ function paddedRows(
  * What the camera makes of a scene on the current fake phone. For the front
  * camera, iOS mirrors its BGRA pixels, and Android only flags its RGBA ones.
  */
-export function fakeFrame(scene: Picture, { mirrored = false } = {}): Frame {
+export function fakeFrame(scene: RgbaImage, { mirrored = false } = {}): Frame {
   const ios = Platform.OS === "ios";
   const words = paddedRows(scene, ios, mirrored);
   const bytesPerRow = scene.width * 4 + ROW_PADDING;

@@ -1,6 +1,6 @@
 import { buildLegs, keypointsOf } from "../body";
 import { readLegs } from "../leg-angle";
-import { smoothed } from "../tracking/smoothing";
+import { smoothLegs } from "../tracking/smoothing";
 import { fusePoses, scoreByContinuity } from "../tracking/fuse-poses";
 
 const SIZE = { width: 1000, height: 1000 };
@@ -65,6 +65,6 @@ test("alone, MoveNet is believed about a faint ankle that carries on, and not ab
 });
 
 test("smoothing damps jitter and does not hold back a moving leg", () => {
-  expect(angleOf(smoothed(legs(90), legs(91), 300, 33))).toBeLessThan(90.3);
-  expect(angleOf(smoothed(legs(90), legs(95), 300, 33))).toBe(95);
+  expect(angleOf(smoothLegs(legs(90), legs(91), 300, 33))).toBeLessThan(90.3);
+  expect(angleOf(smoothLegs(legs(90), legs(95), 300, 33))).toBe(95);
 });

@@ -54,7 +54,7 @@ interface Cues {
 }
 
 /** Null unless she stands on one leg with the other clearly raised. */
-function cuesOf(body: Landmarks): Cues | null {
+function measureCues(body: Landmarks): Cues | null {
   "worklet";
   const { nose, ears, shoulders, knees, ankles, heels, toes } = body;
   const hips = midpoint(body.hips[0], body.hips[1]);
@@ -157,7 +157,7 @@ function isSide(cues: Cues): boolean {
 /** Landmarks are in the upright frame's pixels. Splits and floor work get null. */
 export function classifyDirection(body: Landmarks): Mode | null {
   "worklet";
-  const cues = cuesOf(body);
+  const cues = measureCues(body);
   if (!cues) return null;
   if (isBack(cues)) return "back";
   if (isFront(cues)) return "front";

@@ -7,10 +7,12 @@ import {
   type Point,
   type Size,
 } from "@/core/geometry/point";
+import { isInside } from "@/core/pose/crop";
 import type { Leg } from "@/core/pose/live-sample";
 
-/** Straight legs this far apart are a split, and any legs that are wider than the second. */
+/** Straight legs this far apart are a split. */
 const SPLIT_DEG = 60;
+/** Legs this far apart are a split even with bent knees. */
 const WIDE_SPLIT_DEG = 120;
 /** A 30° dégagé, less the models' error. */
 const MIN_LIFT_DEG = 24;
@@ -50,13 +52,13 @@ const MIN_LYING_TORSO_DEG = 55;
 interface LegShape {
   readonly ankle: Point;
   readonly kneeDeg: number;
-  /** From hip to ankle, as a share of the longer leg's length. */
+  /** From hip to ankle, as a fraction of the longer leg's length. */
   readonly reach: number;
 }
 
 interface PoseShape {
   readonly hips: Point;
-  readonly neck: Point | null;
+  readonly neck: Point;
   readonly legLength: number;
   /** By the height of the ankle in the picture. */
   readonly lower: LegShape;
@@ -72,10 +74,8 @@ interface PoseShape {
 function ankleOf({ hip, knee, ankle, end }: Leg, size: Size): Point {
   "worklet";
   if (end === "ankle") return ankle;
-  const x = 2 * knee.x - hip.x;
-  const y = 2 * knee.y - hip.y;
-  const isInside = x >= 0 && y >= 0 && x < size.width && y < size.height;
-  return isInside ? ankle : { x, y };
+  const straight = { x: 2 * knee.x - hip.x, y: 2 * knee.y - hip.y };
+  return isInside(size, straight) ? ankle : straight;
 }
 
 /** From 0 for an upright line to 90 for a level one. */
@@ -86,7 +86,7 @@ function offVerticalDeg(a: Point, b: Point): number {
 
 function shapeOf(
   legs: readonly [Leg, Leg],
-  neck: Point | null,
+  neck: Point,
   size: Size,
 ): PoseShape {
   "worklet";
@@ -137,7 +137,6 @@ function isTiltedStance({ hips, neck, lower, upper }: PoseShape): boolean {
   const bisectorDeg =
     (swingDeg(hips, lower.ankle) + swingDeg(hips, upper.ankle)) / 2;
   return (
-    neck !== null &&
     Math.abs(bisectorDeg) <= MAX_PHONE_TILT_DEG &&
     Math.abs(bisectorDeg - swingDeg(neck, hips)) < SYMMETRY_TOLERANCE_DEG
   );
@@ -165,7 +164,7 @@ function liesWithLegRaised({ hips, neck, slopeDeg }: PoseShape): boolean {
   "worklet";
   return (
     slopeDeg >= MIN_LYING_SLOPE_DEG &&
-    (!neck || offVerticalDeg(hips, neck) >= MIN_LYING_TORSO_DEG)
+    offVerticalDeg(hips, neck) >= MIN_LYING_TORSO_DEG
   );
 }
 
@@ -192,17 +191,14 @@ function isSplit(pose: PoseShape): boolean {
     spreadDeg >= SPLIT_DEG &&
     isStraight(lower) &&
     isStraight(upper) &&
-    (!neck || legLength >= MIN_SPLIT_LEG * distance(hips, neck))
+    legLength >= MIN_SPLIT_LEG * distance(hips, neck)
   );
 }
 
-/**
- * Points are in the upright frame's pixels. `neck` is the shoulders' midpoint;
- * without it, a tilted phone and some ways of sitting go unnoticed.
- */
+/** Points are in the upright frame's pixels. `neck` is the shoulders' midpoint. */
 export function isExtensionOrSplit(
   legs: readonly [Leg, Leg],
-  neck: Point | null,
+  neck: Point,
   frameSize: Size,
 ): boolean {
   "worklet";

@@ -1,6 +1,11 @@
 // Reads BlazePose's landmark tensor as named points in the camera frame.
 import type { Point } from "@/core/geometry/point";
 import { type Crop, toFrame } from "@/core/pose/crop";
+import {
+  type BlazePoseOutputs,
+  LANDMARK,
+  rawLandmark,
+} from "@/core/pose/models/blazepose";
 
 /** `z` is depth in the same pixels as `x` and `y`, growing away from the camera. */
 export interface Point3 extends Point {
@@ -21,23 +26,16 @@ export interface Landmarks {
   readonly toes: Pair;
 }
 
-const INPUT_SIDE = 256;
-const VALUES_PER_LANDMARK = 5;
-
-/** `tensor` is the model's first output for `crop`, which may be turned and mirrored. */
+/** `outputs` are the model's for `crop`, which may be turned and mirrored. */
 export function readLandmarks(
-  tensor: ArrayLike<number>,
+  outputs: BlazePoseOutputs,
   crop: Crop,
 ): Landmarks {
   "worklet";
   const pointAt = (index: number) => {
-    const at = index * VALUES_PER_LANDMARK;
-    const { x, y } = toFrame(
-      crop,
-      tensor[at] / INPUT_SIDE,
-      tensor[at + 1] / INPUT_SIDE,
-    );
-    return { x, y, z: (tensor[at + 2] / INPUT_SIDE) * crop.side };
+    const raw = rawLandmark(outputs, index);
+    const { x, y } = toFrame(crop, raw.x, raw.y);
+    return { x, y, z: raw.z * crop.side };
   };
   // In a mirror image the model takes her left for her right.
   const pairAt = (left: number): Pair =>
@@ -45,13 +43,13 @@ export function readLandmarks(
       ? [pointAt(left + 1), pointAt(left)]
       : [pointAt(left), pointAt(left + 1)];
   return {
-    nose: pointAt(0),
-    ears: pairAt(7),
-    shoulders: pairAt(11),
-    hips: pairAt(23),
-    knees: pairAt(25),
-    ankles: pairAt(27),
-    heels: pairAt(29),
-    toes: pairAt(31),
+    nose: pointAt(LANDMARK.nose),
+    ears: pairAt(LANDMARK.ear),
+    shoulders: pairAt(LANDMARK.shoulder),
+    hips: pairAt(LANDMARK.hip),
+    knees: pairAt(LANDMARK.knee),
+    ankles: pairAt(LANDMARK.ankle),
+    heels: pairAt(LANDMARK.heel),
+    toes: pairAt(LANDMARK.toe),
   };
 }

@@ -1,10 +1,10 @@
-// Turns each frame's pose into its sample and into holds. A hold that the second
-// model has not seen waits, with a snapshot of its frame, until that is checked.
+// Turns each frame's pose into its sample and into holds. A hold that BlazePose
+// has not seen waits, with a snapshot of its frame, until that is checked.
 import { isInside } from "@/core/pose/crop";
 import { readLegs } from "@/core/pose/leg-angle";
 import type { Hold, LiveSample } from "@/core/pose/live-sample";
 import {
-  continues,
+  isContinuous,
   type FrameInfo,
   infoOf,
   type PoseFrame,
@@ -18,7 +18,7 @@ import {
   isHigher,
   type Lift,
   liftStatus,
-  nameHold,
+  assignDirection,
   raiseHold,
   startLift,
 } from "./lift";
@@ -46,7 +46,7 @@ export interface UnverifiedHold<Snapshot> {
 export interface HoldTracker<Snapshot> {
   lastFrame: FrameInfo | null;
   /** Whose legs the hold is of, and which joints they end in. */
-  subject: string;
+  legsKey: string;
   /** The latest frames that count towards a hold, oldest first. */
   recent: CountedFrame<Snapshot>[];
   /** Highest first. */
@@ -66,7 +66,7 @@ export function createHoldTracker<Snapshot>(
   "worklet";
   return {
     lastFrame: null,
-    subject: "",
+    legsKey: "",
     recent: [],
     unverified: [],
     lift: null,
@@ -100,7 +100,7 @@ export function commitHold<Snapshot>(
   );
   if (snapshot !== null && isHigher(lift, pose.angleDeg, pose.direction))
     return [{ hold: raiseHold(lift, pose, tracker.nextId++), snapshot }];
-  const hold = lift.endMs === null ? nameHold(lift, pose) : null;
+  const hold = lift.endMs === null ? assignDirection(lift, pose) : null;
   return hold ? [{ hold, snapshot: null }] : [];
 }
 
@@ -134,7 +134,7 @@ function enqueue<Snapshot>(
     .slice(0, MAX_UNVERIFIED);
 }
 
-/** A verification moves the reading by MoveNet's error, which is no movement of hers. */
+/** A verification moves the reading by MoveNet's error, so earlier frames move with it. */
 function correctEarlierFrames<Snapshot>(
   recent: readonly CountedFrame<Snapshot>[],
   next: CountedFrame<Snapshot>,
@@ -179,7 +179,7 @@ function trackLift<Snapshot>(
   const leg = isRaised ? "raised" : angleDeg === null ? "unseen" : "lowered";
   let ended: Hold[] = [];
   if (lift) {
-    const endMs = continues(tracker.lastFrame, frame)
+    const endMs = isContinuous(tracker.lastFrame, frame)
       ? advanceLift(lift, nowMs, leg)
       : lift.raisedAtMs;
     if (endMs !== null) {
@@ -212,12 +212,12 @@ export function trackHolds<Snapshot>(
     pose?.status === "unverified" || pose?.status === "verified";
 
   let updates = trackLift(tracker, frame, angleDeg, isRaised);
-  const subject = isRaised
+  const legsKey = isRaised
     ? `${pose.person} ${legs[0].end} ${legs[1].end}`
     : "";
-  if (subject !== tracker.subject || !continues(tracker.lastFrame, frame))
+  if (legsKey !== tracker.legsKey || !isContinuous(tracker.lastFrame, frame))
     tracker.recent = [];
-  tracker.subject = subject;
+  tracker.legsKey = legsKey;
   tracker.lastFrame = infoOf(frame);
 
   const { lift, recent } = tracker;

@@ -65,7 +65,7 @@ export function liftStatus(lift: Lift | null): LiveSample["lift"] {
 }
 
 /** The hold that a pose in this direction competes with. */
-export function holdFor(lift: Lift, direction: Mode | null): Hold | null {
+function holdFor(lift: Lift, direction: Mode | null): Hold | null {
   "worklet";
   const latest = lift.holds[lift.holds.length - 1] ?? null;
   if (direction === null || latest?.direction === null) return latest;
@@ -105,7 +105,7 @@ export function raiseHold(lift: Lift, pose: HeldPose, newId: number): Hold {
 }
 
 /** Gives a hold with no direction that of a later frame of the same pose. */
-export function nameHold(lift: Lift, pose: HeldPose): Hold | null {
+export function assignDirection(lift: Lift, pose: HeldPose): Hold | null {
   "worklet";
   const hold = holdFor(lift, pose.direction);
   return hold?.direction === null &&

@@ -1,7 +1,7 @@
 // Decodes BlazePose heavy, the slow model that verifies MoveNet, and refines each
 // landmark on its heatmap.
 import { bearingDeg } from "@/core/geometry/angles";
-import { distance, midpoint } from "@/core/geometry/point";
+import { distance, midpoint, type Point } from "@/core/geometry/point";
 import {
   type Body,
   buildLegs,
@@ -19,10 +19,14 @@ export type BlazePoseOutputs = readonly Float32Array[];
 
 /** Of a pair, the left landmark is listed, and the right one follows it. */
 export const LANDMARK = {
+  nose: 0,
+  ear: 7,
   shoulder: 11,
   hip: 23,
   knee: 25,
   ankle: 27,
+  heel: 29,
+  toe: 31,
 };
 const BODY_CENTRE = 33;
 const BODY_TOP = 34;
@@ -30,14 +34,23 @@ const LANDMARKS = 39;
 const GRID = 64;
 const WINDOW = 3;
 
+/** A landmark as the model gives it, in fractions of the crop's side. */
+export function rawLandmark(
+  outputs: BlazePoseOutputs,
+  index: number,
+): Point & { readonly z: number } {
+  "worklet";
+  const valueAt = (i: number) => outputs[0][index * 5 + i] / BLAZEPOSE_SIDE;
+  return { x: valueAt(0), y: valueAt(1), z: valueAt(2) };
+}
+
 /**
  * The landmark, moved to the middle of the heat around it. That heat tells a
  * found joint from a guessed one far better than the model's visibility does.
  */
-function refined(outputs: BlazePoseOutputs, index: number): Keypoint {
+function refineLandmark(outputs: BlazePoseOutputs, index: number): Keypoint {
   "worklet";
-  const x = outputs[0][index * 5] / BLAZEPOSE_SIDE;
-  const y = outputs[0][index * 5 + 1] / BLAZEPOSE_SIDE;
+  const { x, y } = rawLandmark(outputs, index);
   const column = Math.floor(x * GRID);
   const row = Math.floor(y * GRID);
   let sum = 0;
@@ -72,7 +85,7 @@ export function decodeBlazePose(outputs: BlazePoseOutputs, crop: Crop): Body {
   // Its presence runs low for a tutu, and near 0 where there is nobody.
   const presence = Math.min(1, 2 * outputs[1][0]);
   const pointAt = (index: number) => {
-    const { x, y, score } = refined(outputs, index);
+    const { x, y, score } = refineLandmark(outputs, index);
     return keypoint(toFrame(crop, x, y), score);
   };
   return {
@@ -108,12 +121,10 @@ export function uprightCrop(body: Body): Crop {
 /** The crop that the model itself asks for next. */
 export function suggestedCrop(outputs: BlazePoseOutputs, crop: Crop): Crop {
   "worklet";
-  const pointAt = (index: number) =>
-    toFrame(
-      crop,
-      outputs[0][index * 5] / BLAZEPOSE_SIDE,
-      outputs[0][index * 5 + 1] / BLAZEPOSE_SIDE,
-    );
+  const pointAt = (index: number) => {
+    const { x, y } = rawLandmark(outputs, index);
+    return toFrame(crop, x, y);
+  };
   const centre = pointAt(BODY_CENTRE);
   const top = pointAt(BODY_TOP);
   const turn = ((bearingDeg(centre, top) + 90) * Math.PI) / 180;

@@ -56,7 +56,7 @@ function strongestCell(
 }
 
 /** A cell's position, moved by a map that holds a y and an x for each joint. */
-function shifted(map: Float32Array, cell: number, joint: number): Point {
+function offsetCell(map: Float32Array, cell: number, joint: number): Point {
   "worklet";
   const at = (cell * JOINTS + joint) * 2;
   return {
@@ -88,10 +88,10 @@ function jointOf(
 ): Keypoint {
   "worklet";
   const joint = pair + side;
-  const expected = shifted(maps[2], centre, joint);
+  const expected = offsetCell(maps[2], centre, joint);
   const cell = strongestCell(maps[1], JOINTS, joint, expected, SEARCH_RADIUS);
   const score = Math.min(1, pairHeatAround(maps[1], cell, pair));
-  return keypoint(shifted(maps[3], cell, joint), score);
+  return keypoint(offsetCell(maps[3], cell, joint), score);
 }
 
 /** The highest peak of either side's heat above `floor`, among those that fit. */
@@ -111,7 +111,7 @@ function peakOf(
     if (sum <= top) continue;
     const cell = (at - pair) / JOINTS;
     if (sum < pairHeatAround(heat, cell, pair) - 1e-6) continue;
-    const point = shifted(
+    const point = offsetCell(
       maps[3],
       cell,
       heat[at] > heat[at + 1] ? pair : pair + 1,
@@ -133,7 +133,7 @@ function legTo(maps: MoveNetMaps, hip: Keypoint, ankle: Keypoint): LegPoints {
 }
 
 /** In an arabesque both ankles often land on the standing foot. Looks again. */
-function recovered(
+function recoverLostLeg(
   maps: MoveNetMaps,
   sure: LegPoints,
   other: LegPoints,
@@ -157,7 +157,7 @@ function recovered(
 }
 
 /** Knees and ankles are found apart, so a knee can land on the wrong leg. */
-function untangled(maps: MoveNetMaps, a: LegPoints, b: LegPoints): Legs {
+function reassignKnees(maps: MoveNetMaps, a: LegPoints, b: LegPoints): Legs {
   "worklet";
   const shinOf = (leg: LegPoints) => distance(leg.knee, leg.ankle);
   const crossed =
@@ -165,11 +165,11 @@ function untangled(maps: MoveNetMaps, a: LegPoints, b: LegPoints): Legs {
     shinOf(a) + shinOf(b);
   const first = crossed ? { hip: a.hip, knee: b.knee, ankle: a.ankle } : a;
   const second = crossed ? { hip: b.hip, knee: a.knee, ankle: b.ankle } : b;
-  const mended = (leg: LegPoints, other: LegPoints) =>
+  const withOwnKnee = (leg: LegPoints, other: LegPoints) =>
     shinOf(leg) > 1.5 * Math.max(shinOf(other), distance(other.hip, other.knee))
       ? legTo(maps, leg.hip, leg.ankle)
       : leg;
-  return [mended(first, second), mended(second, first)];
+  return [withOwnKnee(first, second), withOwnKnee(second, first)];
 }
 
 /** The body nearest the middle of the crop, or null if there is none. */
@@ -208,8 +208,8 @@ export function decodeMoveNet(maps: MoveNetMaps, crop: Crop): Body | null {
   if (seen.length < 4) return null;
   const legs =
     a.ankle.score >= b.ankle.score
-      ? untangled(maps, a, recovered(maps, a, b))
-      : untangled(maps, recovered(maps, b, a), b);
+      ? reassignKnees(maps, a, recoverLostLeg(maps, a, b))
+      : reassignKnees(maps, recoverLostLeg(maps, b, a), b);
   const place = ({ x, y, score }: Keypoint) =>
     keypoint(toFrame(crop, x / GRID, y / GRID), score);
   return {

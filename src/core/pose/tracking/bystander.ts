@@ -4,10 +4,10 @@ import { distance, type Point, type Size } from "@/core/geometry/point";
 import { type Body, hipsOf, reachOf } from "@/core/pose/body";
 import { offCentre } from "./subject-selection";
 
-export interface Whereabouts {
+export interface PositionHistory {
   readonly foundAt: Point;
   readonly foundReach: number;
-  /** Whoever walks to a place has chosen it. */
+  /** Someone who has walked into place is more likely the dancer. */
   hasWalked: boolean;
   /** Where the subject has stayed, and since when. */
   restingAt: Point;
@@ -27,7 +27,10 @@ const SWAY = 0.25;
 const WALK_AWAY_SCALE = 0.65;
 const REST_MS = 700;
 
-export function createWhereabouts(body: Body, nowMs: number): Whereabouts {
+export function createPositionHistory(
+  body: Body,
+  nowMs: number,
+): PositionHistory {
   "worklet";
   const at = hipsOf(body.legs);
   return {
@@ -39,8 +42,8 @@ export function createWhereabouts(body: Body, nowMs: number): Whereabouts {
   };
 }
 
-export function updateWhereabouts(
-  state: Whereabouts,
+export function updatePositionHistory(
+  state: PositionHistory,
   body: Body,
   nowMs: number,
 ): void {
@@ -56,14 +59,14 @@ export function updateWhereabouts(
   }
 }
 
-export function isResting(state: Whereabouts, nowMs: number): boolean {
+export function isResting(state: PositionHistory, nowMs: number): boolean {
   "worklet";
   return nowMs - state.restingSinceMs >= REST_MS;
 }
 
 /** `dancerAt` is where the dancer last rested, if she has been seen. */
 export function isBystander(
-  { hasWalked }: Whereabouts,
+  { hasWalked }: PositionHistory,
   body: Body,
   dancerAt: Point | null,
   size: Size,

@@ -8,7 +8,7 @@ import type { Crop } from "@/core/pose/crop";
 import { readLegs } from "@/core/pose/leg-angle";
 import {
   type CameraFrame,
-  continues,
+  isContinuous,
   type FrameInfo,
   infoOf,
   mirrorKeypoints,
@@ -22,7 +22,7 @@ import {
   type IdleSearch,
   isWorthTracking,
   nextSearch,
-  rememberDecoy,
+  rememberFalsePositive,
   wakeSearch,
 } from "./idle-search";
 import {
@@ -32,7 +32,7 @@ import {
   type Subject,
   type SubjectPose,
   updateSubject,
-  wasDecoy,
+  wasFalsePositive,
 } from "./subject";
 import { isSearchDue, shouldSwitch } from "./subject-selection";
 
@@ -59,7 +59,7 @@ export function createEstimator(): Estimator {
 /** Where to run MoveNet: nearly always in one place, and in an empty room seldom. */
 export function cropsFor(state: Estimator, frame: CameraFrame): Crop[] {
   "worklet";
-  if (!continues(state.lastFrame, frame)) {
+  if (!isContinuous(state.lastFrame, frame)) {
     state.subject = null;
     state.search = createIdleSearch();
     state.dancerAt = null;
@@ -92,14 +92,14 @@ function classify(
 ): PoseFrame {
   "worklet";
   const { timestampMs } = frame;
-  const { body, whereabouts } = subject;
+  const { body, positions } = subject;
   const keypoints = keypointsOf(legs);
-  const isDancer = !isBystander(whereabouts, body, state.dancerAt, frame);
+  const isDancer = !isBystander(positions, body, state.dancerAt, frame);
   const isExtension =
     isDancer && isExtensionOrSplit(readLegs(keypoints).legs, body.neck, frame);
   if (subject.hasReading && subject.sureAtMs === timestampMs) {
     wakeSearch(state.search);
-    if (isDancer && isResting(whereabouts, timestampMs))
+    if (isDancer && isResting(positions, timestampMs))
       state.dancerAt = hipsOf(legs);
   }
   if (isExtension && status === "verified")
@@ -138,8 +138,8 @@ export function estimatePose(
     found[0] && !isElsewhere(subject.crop, found[0]) ? found[0] : null;
   trackVerifications(subject.verifications, frame, seen);
   if (isLost(subject, seen, frame.timestampMs)) {
-    if (wasDecoy(subject))
-      rememberDecoy(state.search, subject.body, frame.timestampMs);
+    if (wasFalsePositive(subject))
+      rememberFalsePositive(state.search, subject.body, frame.timestampMs);
     switchTo(state, seen ? null : found[0], frame);
     return null;
   }

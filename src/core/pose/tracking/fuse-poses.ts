@@ -37,7 +37,7 @@ const ANKLES_APART_DEG = 40;
 /** The support at which a joint scores 0.5. A knee misleads when the leg is bent. */
 const TRUSTED = { hip: 0.3, knee: 0.7, ankle: 0.33 };
 
-function calibrated(support: number, trusted: number): number {
+function calibrateScore(support: number, trusted: number): number {
   "worklet";
   return support < trusted
     ? (MIN_SCORE * Math.max(0, support)) / trusted
@@ -117,7 +117,7 @@ export function fusePoses(poses: readonly WeightedPose[], size: Size): Legs {
     }
     x /= sum;
     y /= sum;
-    const score = calibrated(
+    const score = calibrateScore(
       Math.min(1, (support - penalty) / totalWeight),
       TRUSTED[joint],
     );

@@ -20,7 +20,7 @@ export interface IdleSearch {
   /** Searches since that change. */
   sinceChange: number;
   /** Where MoveNet saw a body that never gave a reading. */
-  decoys: { readonly at: Point; readonly untilMs: number }[];
+  falsePositives: { readonly at: Point; readonly untilMs: number }[];
 }
 
 const GRID = 32;
@@ -30,8 +30,8 @@ const MIN_CHANGED_CELLS = 6;
 const CHANGING_INTERVAL_MS = 160;
 const STILL_INTERVAL_MS = 1500;
 
-const DECOY_MS = 10_000;
-/** A body this clear is tracked even where a decoy stands. */
+const FALSE_POSITIVE_MS = 10_000;
+/** A body this clear is tracked even where a false positive stands. */
 const OVERRIDE_SCORE = 0.6;
 
 export function createIdleSearch(): IdleSearch {
@@ -41,7 +41,7 @@ export function createIdleSearch(): IdleSearch {
     lastAtMs: -Infinity,
     reference: [],
     sinceChange: 0,
-    decoys: [],
+    falsePositives: [],
   };
 }
 
@@ -98,18 +98,18 @@ export function nextSearch(
   return state.count++;
 }
 
-export function rememberDecoy(
+export function rememberFalsePositive(
   state: IdleSearch,
   body: Body,
   nowMs: number,
 ): void {
   "worklet";
-  state.decoys = state.decoys
+  state.falsePositives = state.falsePositives
     .filter(({ untilMs }) => untilMs > nowMs)
-    .concat({ at: hipsOf(body.legs), untilMs: nowMs + DECOY_MS });
+    .concat({ at: hipsOf(body.legs), untilMs: nowMs + FALSE_POSITIVE_MS });
 }
 
-/** Once the room is known to hold a decoy, a vague body is more likely another. */
+/** Once the room is known to hold a false positive, a low-scoring body is probably one too. */
 export function isWorthTracking(
   state: IdleSearch,
   body: Body,
@@ -117,11 +117,14 @@ export function isWorthTracking(
 ): boolean {
   "worklet";
   const score = meanJointScore(body);
-  const decoys = state.decoys.filter(({ untilMs }) => untilMs > nowMs);
-  const isAtDecoy = decoys.some(
+  const falsePositives = state.falsePositives.filter(
+    ({ untilMs }) => untilMs > nowMs,
+  );
+  const isAtFalsePositive = falsePositives.some(
     ({ at }) => distance(at, hipsOf(body.legs)) < reachOf(body),
   );
-  if (isAtDecoy || decoys.length > 1) return score >= OVERRIDE_SCORE;
+  if (isAtFalsePositive || falsePositives.length > 1)
+    return score >= OVERRIDE_SCORE;
   const isStill = state.sinceChange > SEARCH_CROPS;
-  return score >= MIN_CLEAR_SCORE || (decoys.length === 0 && !isStill);
+  return score >= MIN_CLEAR_SCORE || (falsePositives.length === 0 && !isStill);
 }

@@ -8,7 +8,7 @@ const SETTLE_MS = 250;
 const MOVEMENT = 0.07;
 
 /** Also keeps each leg at its index, which the models do not. */
-export function smoothed(
+export function smoothLegs(
   last: Legs,
   next: Legs,
   reach: number,

@@ -31,14 +31,14 @@ import {
   bodiesToFuse,
   createVerificationBuffer,
   latestSureBody,
-  hasGivenUp,
+  hasUsedAllAttempts,
   hasNewResult,
   type VerificationBuffer,
 } from "@/core/pose/verification/verification-buffer";
 import {
-  createWhereabouts,
-  updateWhereabouts,
-  type Whereabouts,
+  createPositionHistory,
+  updatePositionHistory,
+  type PositionHistory,
 } from "./bystander";
 import { cropAround, isClearlyPerson, isCutOffAtHips } from "./framing";
 import {
@@ -48,7 +48,7 @@ import {
   MOVENET_WEIGHTS,
 } from "./fuse-poses";
 import { createJumpFilter, isJump, type JumpFilter } from "./jump-filter";
-import { smoothed } from "./smoothing";
+import { smoothLegs } from "./smoothing";
 import {
   createSwitchState,
   type SubjectSwitchState,
@@ -59,7 +59,7 @@ export interface Subject {
   readonly verifications: VerificationBuffer;
   readonly schedule: Schedule;
   readonly switching: SubjectSwitchState;
-  readonly whereabouts: Whereabouts;
+  readonly positions: PositionHistory;
   readonly jumps: JumpFilter;
   crop: Crop;
   /** The last clear detection. */
@@ -98,7 +98,7 @@ export function createSubject(
     verifications: createVerificationBuffer(),
     schedule: createSchedule(),
     switching: createSwitchState(timestampMs),
-    whereabouts: createWhereabouts(body, timestampMs),
+    positions: createPositionHistory(body, timestampMs),
     jumps: createJumpFilter(),
     crop: cropAround(body, frame, null),
     body,
@@ -138,18 +138,24 @@ export function isLost(
   // However slow the phone, BlazePose gets two tries first.
   const staysUnsure =
     nowMs - subject.sureAtMs > UNSURE_LIMIT_MS && verifications.total >= 2;
-  const isDecoy =
+  const isFalsePositive =
     !subject.hasReading &&
-    hasGivenUp(verifications) &&
+    hasUsedAllAttempts(verifications) &&
     !latestSureBody(verifications);
-  return staysUnsure || isDecoy;
+  return staysUnsure || isFalsePositive;
 }
 
 /** Of a lost subject: BlazePose has tried, and there was nothing to read. */
-export function wasDecoy({ hasReading, verifications }: Subject): boolean {
+export function wasFalsePositive({
+  hasReading,
+  verifications,
+}: Subject): boolean {
   "worklet";
   const { total, hasSeenPerson } = verifications;
-  return !hasReading && (hasSeenPerson ? hasGivenUp(verifications) : total > 0);
+  return (
+    !hasReading &&
+    (hasSeenPerson ? hasUsedAllAttempts(verifications) : total > 0)
+  );
 }
 
 function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
@@ -211,7 +217,7 @@ export function updateSubject(
   if (meanJointScore(body) >= clearScore) {
     subject.body = body;
     subject.crop = cropAround(body, frame, subject.crop);
-    updateWhereabouts(subject.whereabouts, body, timestampMs);
+    updatePositionHistory(subject.positions, body, timestampMs);
   }
 
   const elapsedMs = timestampMs - subject.seenAtMs;
@@ -221,7 +227,7 @@ export function updateSubject(
   // The first verified pose is not smoothed, as its hold may end soon.
   const easeMs = isVerified && !subject.isVerified ? Infinity : elapsedMs;
   const legs = last
-    ? smoothed(last, fused, reachOf(subject.body), easeMs)
+    ? smoothLegs(last, fused, reachOf(subject.body), easeMs)
     : fused;
   const isReadable = minJointScore(legs) >= MIN_SCORE;
   const { angleDeg } = readLegs(keypointsOf(legs));

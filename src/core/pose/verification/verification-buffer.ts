@@ -118,7 +118,7 @@ export function bodiesToFuse(
 }
 
 /** Enough tries to give up on a body that has given no reading. */
-export function hasGivenUp({
+export function hasUsedAllAttempts({
   total,
   hasSeenPerson,
 }: VerificationBuffer): boolean {

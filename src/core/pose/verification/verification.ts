@@ -119,7 +119,7 @@ export function decodeVerification(
   return {
     timestampMs: request.timestampMs,
     body,
-    direction: classifyDirection(readLandmarks(outputs[0], request.crop)),
+    direction: classifyDirection(readLandmarks(outputs, request.crop)),
     nextCrop: suggestedCrop(outputs, request.crop),
     patches: [
       cutPatch(request, midpoint(hips, body.neck), pelvis, 0.36 * reach),
