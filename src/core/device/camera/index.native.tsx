@@ -33,7 +33,7 @@ export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
   const [session] = useState(() => new SessionController());
   const { restarts, withVideo, withSound } = useStore(session.config);
   const orientationSource = useInterfaceOrientationSource();
-  const frameOutput = usePoseOutput(feed, session.onFrame);
+  const frameOutput = usePoseOutput(feed, session.onFrame, facing);
   const videoOutput = useVideoOutput({
     targetResolution: VIDEO_SIZE,
     targetBitRate: VIDEO_BITS_PER_SECOND,

@@ -14,7 +14,7 @@ jest.mock("@/core/device/pose-feed/frame-output.native", () =>
 );
 jest.mock("@/testing/video-bytes");
 
-const FEED = { round: 0, onSample() {}, onHold() {}, onModelFailure() {} };
+const FEED = { resetToken: 0, onSample() {}, onHold() {}, onModelFailure() {} };
 
 let state;
 let history;
