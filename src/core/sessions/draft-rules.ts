@@ -15,6 +15,9 @@ export interface Selection {
 
 export const groupIdOf = (draft: SessionDraft) => draft.groupId ?? draft.id;
 
+export const holdsDuring = (takeId: string, drafts: readonly SessionDraft[]) =>
+  drafts.filter(({ groupId }) => groupId === takeId);
+
 export const hasOffer = (session: Session) =>
   session.suggestedMode !== undefined;
 
@@ -73,7 +76,7 @@ export function holdsBeside(
   drafts: readonly SessionDraft[],
 ): Selection {
   const before = drafts.filter((draft) => groupIdOf(draft) === take.earlierId);
-  const during = drafts.filter((draft) => draft.groupId === take.id);
+  const during = holdsDuring(take.id, drafts);
   const recorded = bestPerDirection([take, ...during]).kept;
   const earlier = bestPerDirection(before).kept.filter(
     (hold) => !recorded.some((best) => mergesInto(hold, best)),

@@ -1,21 +1,24 @@
 // Moves drafts into History. A draft is removed only after its session has been
 // stored, and every step is idempotent, so the next launch can repeat any of it.
+import PQueue from "p-queue";
 import { notify } from "@/core/notices/notify";
 import { angleText } from "@/core/records/angle-text";
 import { drafts, type SessionDraft } from "@/core/records/drafts";
-import { removeFilesOf } from "@/core/records/record-files";
+import { removeFiles, removeFilesOf } from "@/core/records/record-files";
 import { holdsAngle, sessions, type Session } from "@/core/records/sessions";
 import { i18n } from "@/i18n/i18n";
-import { picturesOf } from "./best-pictures";
+import { adoptHold, picturesOf } from "./best-pictures";
 import { deleteSession } from "./deletion";
 import {
   bestPerDirection,
+  competes,
   groupIdOf,
   hasOffer,
   holdsBeside,
+  holdsDuring,
   type Selection,
 } from "./draft-rules";
-import { findSession } from "./lookup";
+import { changeSession, findSession } from "./lookup";
 
 export const draftsInGroup = (groupId: string | null) =>
   drafts.all().filter((draft) => groupIdOf(draft) === groupId);
@@ -73,6 +76,26 @@ export async function fileHolds(holds: readonly SessionDraft[]): Promise<void> {
   await fileSelection(bestPerDirection(holds));
 }
 
+/** Closing Summary waits for a merge under way, or it would file that hold twice. */
+const merges = new PQueue({ concurrency: 1 });
+
+/**
+ * A hold that an answer on Summary has put in its take's mode competes with the
+ * take's best: it replaces it if it is higher, and is then dropped either way.
+ */
+export const mergeHoldsIntoTake = (takeId: string) =>
+  merges.add(async () => {
+    for (const hold of holdsDuring(takeId, drafts.all())) {
+      const take = sessions.find(takeId);
+      if (!take || sessions.find(hold.id) || !competes(hold, take)) continue;
+      if (hold.bestAngleDeg > take.bestAngleDeg) {
+        if (!(await changeSession(takeId, await adoptHold(take, hold)))) return;
+        await removeFiles([take.thumbnailPath]);
+      }
+      await discardHold(hold);
+    }
+  });
+
 /**
  * Lists an ended take in History, with the bests beside it that need no answer.
  * All stay drafts until its Summary closes, as she may yet refile or discard it.
@@ -89,7 +112,9 @@ export async function listTake(take: SessionDraft): Promise<void> {
 }
 
 /** Files a closed take and the holds beside it. A take without a best is deleted. */
-export async function fileTake(take: SessionDraft): Promise<void> {
+export async function fileTake(closed: SessionDraft): Promise<void> {
+  await mergeHoldsIntoTake(closed.id);
+  const take = { ...closed, ...sessions.find(closed.id) };
   if (!(await fileSelection(holdsBeside(take, drafts.all())))) return;
   if (!holdsAngle(take)) await deleteSession(take, { keepSharedCopies: true });
   else if (await addToHistory(take)) await drafts.remove(take.id);

@@ -8,10 +8,10 @@ import { holdsAngle, sessions } from "@/core/records/sessions";
 import { i18n } from "@/i18n/i18n";
 import { adoptHold } from "./best-pictures";
 import { deleteVideo } from "./deletion";
-import { mainHold, withDuration } from "./draft-rules";
+import { holdsDuring, mainHold, withDuration } from "./draft-rules";
 import { fileTake, listTake } from "./filing";
 
-export interface Ending {
+export interface RecordingOutcome {
   /** `unconfirmed`: the recorder never answered, and may still be writing. */
   readonly reason: RecordingEnd | "recovered" | "unconfirmed";
   readonly soundExpected: boolean;
@@ -28,7 +28,7 @@ const WRITE_FAILURES = ["failed", "videoLost", "nothing"];
 function messageFor(
   take: SessionDraft,
   probe: VideoProbe,
-  { reason, soundExpected }: Ending,
+  { reason, soundExpected }: RecordingOutcome,
 ) {
   if (take.videoPath === null) {
     if (holdsAngle(take)) return "videoLost";
@@ -43,7 +43,10 @@ function messageFor(
   return silent ? "silent" : null;
 }
 
-function announceEnding(key: ReturnType<typeof messageFor>, diskFull: boolean) {
+function announceOutcome(
+  key: ReturnType<typeof messageFor>,
+  diskFull: boolean,
+) {
   if (key === null) return;
   const text = i18n.t(`measure:ended.${key}`);
   if (!WRITE_FAILURES.includes(key)) return notify({ tone: "info", text });
@@ -55,8 +58,7 @@ async function withBest(take: SessionDraft): Promise<SessionDraft> {
   // An earlier attempt, cut short by a kill, may have got as far as History.
   const listed = sessions.find(take.id);
   if (listed) return { ...take, ...listed };
-  const holds = drafts.all().filter(({ groupId }) => groupId === take.id);
-  const hold = mainHold(take, holds);
+  const hold = mainHold(take, holdsDuring(take.id, drafts.all()));
   if (!hold) return take;
   // After a kill, the take is known to have lasted until its hold.
   const durationSec = Math.max(take.durationSec, hold.durationSec);
@@ -66,16 +68,16 @@ async function withBest(take: SessionDraft): Promise<SessionDraft> {
 /** Idempotent, so the next launch can repeat it after a kill at any step. */
 export async function finishRecording(
   recorded: SessionDraft,
-  ending: Ending,
+  outcome: RecordingOutcome,
 ): Promise<void> {
   const [best, probe, diskFull] = await Promise.all([
     withBest(recorded),
     recorded.videoPath
       ? probeVideo(recorded.videoPath)
       : ({ kind: "broken" } as const),
-    isDiskFull(ending.failure),
+    isDiskFull(outcome.failure),
   ]);
-  const lost = probe.kind === "broken" && ending.reason !== "unconfirmed";
+  const lost = probe.kind === "broken" && outcome.reason !== "unconfirmed";
   const take: SessionDraft = {
     ...(probe.kind === "playable"
       ? withDuration(best, probe.durationSec)
@@ -93,5 +95,5 @@ export async function finishRecording(
     await fileTake(take);
   }
 
-  announceEnding(messageFor(take, probe, ending), diskFull);
+  announceOutcome(messageFor(take, probe, outcome), diskFull);
 }

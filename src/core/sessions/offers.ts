@@ -2,14 +2,12 @@
 // An offer is the `suggestedMode` of a stored draft or session.
 import { useMemo } from "react";
 import type { Mode } from "@/core/pose/live-sample";
-import { drafts, type SessionDraft } from "@/core/records/drafts";
+import { drafts } from "@/core/records/drafts";
 import { localTimestamp } from "@/core/records/fields";
-import { removeFilesOf } from "@/core/records/record-files";
 import type { Session } from "@/core/records/sessions";
-import { adoptHold } from "./best-pictures";
-import { competes, directionOf, hasOffer, holdsBeside } from "./draft-rules";
-import { discardHold } from "./filing";
-import { changeMode, changeSession, findSession, useSession } from "./lookup";
+import { directionOf, hasOffer, holdsBeside } from "./draft-rules";
+import { mergeHoldsIntoTake } from "./filing";
+import { changeMode, findSession, useSession } from "./lookup";
 
 export interface Offer {
   /** The id of the draft or session that would move. */
@@ -50,27 +48,15 @@ export function useOffers(sessionId: string): readonly Offer[] {
   }, [session, sessionId, all]);
 }
 
-/** A take's other hold that joins the take's mode competes with its best. */
-async function mergeIntoTake(hold: SessionDraft): Promise<void> {
-  const take = hold.groupId && drafts.find(hold.groupId);
-  if (!take || take.stage !== "review" || !competes(hold, take)) return;
-  if (hold.bestAngleDeg > take.bestAngleDeg) {
-    const best = await adoptHold(take, hold);
-    if (!(await changeSession(take.id, best))) return;
-    await removeFilesOf(take.id, [take.thumbnailPath]);
-  }
-  await discardHold(hold);
-}
-
 async function answerOffer(
   id: string,
   modeOf: (offered: Session) => Mode,
 ): Promise<void> {
   const offered = findSession(id);
   if (!offered || !hasOffer(offered)) return;
-  const stored = changeMode(id, modeOf(offered));
-  const hold = drafts.find(id);
-  await Promise.all([stored, hold && mergeIntoTake(hold)]);
+  if (!(await changeMode(id, modeOf(offered)))) return;
+  const takeId = drafts.find(id)?.groupId;
+  if (takeId) await mergeHoldsIntoTake(takeId);
 }
 
 /** Moves that hold alone to the direction that it looked like. */

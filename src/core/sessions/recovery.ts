@@ -1,7 +1,13 @@
 // Crash recovery: finishes the drafts that a kill or a reload left behind.
 import { drafts, type SessionDraft } from "@/core/records/drafts";
-import { groupIdOf } from "./draft-rules";
-import { draftsInGroup, fileHolds, fileTake, listTake } from "./filing";
+import { groupIdOf, holdsDuring } from "./draft-rules";
+import {
+  draftsInGroup,
+  fileHolds,
+  fileTake,
+  listTake,
+  mergeHoldsIntoTake,
+} from "./filing";
 import { finishRecording } from "./finish-recording";
 
 const atStage = (stage: SessionDraft["stage"]) =>
@@ -12,10 +18,11 @@ const isClosedTake = (draft: SessionDraft) =>
   draft.groupId === undefined &&
   (draft.videoPath !== null ||
     draft.earlierId !== null ||
-    drafts.all().some(({ groupId }) => groupId === draft.id));
+    holdsDuring(draft.id, drafts.all()).length > 0);
 
 /** Call at launch, before any sweep. */
 export async function recoverDrafts(): Promise<void> {
+  for (const { id } of atStage("review")) await mergeHoldsIntoTake(id);
   for (const take of atStage("review")) await listTake(take);
   for (const take of atStage("recording")) {
     await finishRecording(take, { reason: "recovered", soundExpected: false });

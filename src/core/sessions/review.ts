@@ -1,4 +1,4 @@
-// The ways out of a take's Summary: close, which keeps the take, and discard.
+// Closing a take's Summary, which keeps the take, and discarding the take.
 import { drafts } from "@/core/records/drafts";
 import { holdsAngle, type Session } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
@@ -18,11 +18,13 @@ export const keepsVideo = (session: Session, keepVideos: boolean): boolean =>
 export async function closeReview(id: string): Promise<void> {
   const take = drafts.find(id);
   if (take?.stage !== "review") return;
+  const dropsVideo = holdsAngle(take) && !settings.current().keepVideos;
+  // The tombstone goes first, so a kill cannot leave a closed take its video.
   // The stage changes before anything is awaited, so Summary does not open again.
-  await drafts.put({ ...take, stage: "pending" });
-  if (holdsAngle(take) && !settings.current().keepVideos) {
-    await deleteVideo(take, { keepSharedCopies: true });
-  }
+  await Promise.all([
+    dropsVideo && deleteVideo(take, { keepSharedCopies: true }),
+    drafts.put({ ...take, stage: "pending" }),
+  ]);
   const closed = drafts.find(id);
   if (closed) await fileTake(closed);
 }

@@ -34,7 +34,7 @@ export function aHold(angleDeg, direction = null) {
 }
 
 /** Tests that use this replace the thumbnail's drawing, which is slow, with a copy. */
-export const pictureOf = (angleDeg) => new Uint8Array([angleDeg]);
+const pictureOf = (angleDeg) => new Uint8Array([angleDeg]);
 
 export function startController(extension = "mov") {
   for (const name of ["MICROPHONE", "RECORD_AUDIO"]) {

@@ -1,9 +1,12 @@
 import fc from "fast-check";
 import { files } from "@/core/device/files";
+import { setVerifyingHold } from "@/core/device/pose-feed/status";
+import { until } from "@/core/device/waiting";
 import { MODES } from "@/core/pose/live-sample";
 import { drafts } from "@/core/records/drafts";
-import { bestFramePathOf } from "@/core/records/record-files";
 import { sessions } from "@/core/records/sessions";
+import { settings } from "@/core/records/settings";
+import { picturesOf } from "@/core/sessions/best-pictures";
 import { changeMode } from "@/core/sessions/lookup";
 import { acceptOffer, dismissOffer } from "@/core/sessions/offers";
 import {
@@ -33,9 +36,9 @@ const openOffers = () =>
 
 /** Each session has the pictures of its own hold, and nothing else is left. */
 async function expectTidy() {
-  for (const { id, thumbnailPath, bestAngleDeg } of sessions.all()) {
-    for (const path of [thumbnailPath, bestFramePathOf(id)]) {
-      expect([...(await files.read(path))]).toEqual([bestAngleDeg]);
+  for (const session of sessions.all()) {
+    for (const path of picturesOf(session)) {
+      expect([...(await files.read(path))]).toEqual([session.bestAngleDeg]);
     }
   }
   const pictures = disk.appPaths().filter((path) => path.endsWith(".jpg"));
@@ -45,10 +48,28 @@ async function expectTidy() {
 
 describe("one practice", () => {
   let app;
-  beforeEach(async () => {
+  async function restart() {
+    phone.reset();
     await launch();
     app = startController();
-  });
+  }
+  beforeEach(restart);
+
+  /** Repeats `action` with a kill one step later each time, and checks after a relaunch. */
+  async function withKillAtEachStep(prepare, action, check) {
+    for (let killAt = 0, killed = true; killed; killAt++) {
+      await restart();
+      const id = await prepare();
+      let step = 0;
+      phone.faultAt = () => (step++ === killAt ? "kill" : undefined);
+      await action(id);
+      killed = phone.dead;
+      expect(killed || killAt > 0).toBe(true);
+      phone.revive();
+      await launch();
+      await check(id);
+    }
+  }
 
   async function take(...holds) {
     await app.record();
@@ -110,6 +131,50 @@ describe("one practice", () => {
     await expectTidy();
   });
 
+  test("Done straight after an answer on Summary files that hold once", async () => {
+    for (let turns = 0; turns < 60; turns += 3) {
+      await restart();
+      const id = await take([90, "side"], [105, "back"]);
+      const answer = dismissOffer(openOffers()[0].id);
+      for (let turn = 0; turn < turns; turn++) await Promise.resolve();
+      await Promise.all([answer, closeReview(id)]);
+      expect(history()).toEqual(["side 105"]);
+      await expectTidy();
+    }
+  });
+
+  test("a kill while a higher hold is kept on Summary loses neither it nor its pictures", async () => {
+    await withKillAtEachStep(
+      () => take([90, "side"], [105, "back"]),
+      () => dismissOffer(openOffers()[0].id),
+      async (id) => {
+        for (const offer of openOffers()) await dismissOffer(offer.id);
+        await closeReview(id);
+        expect([history(), drafts.all()]).toEqual([["side 105"], []]);
+        for (const path of picturesOf(sessions.find(id))) {
+          expect([...(await files.read(path))]).toEqual([105]);
+        }
+      },
+    );
+  });
+
+  test("with Keep videos off, a kill while Summary closes keeps no video", async () => {
+    await withKillAtEachStep(
+      () => {
+        settings.change({ keepVideos: false });
+        return take([90, "side"]);
+      },
+      closeReview,
+      async (id) => {
+        await closeReview(id);
+        expect(sessions.all()).toMatchObject([
+          { bestAngleDeg: 90, videoPath: null },
+        ]);
+        expect(await files.list("videos")).toEqual([]);
+      },
+    );
+  });
+
   test("a merged best from before Record stands when the take changes mode", async () => {
     await app.hold(100);
     const id = await take([105]);
@@ -146,6 +211,25 @@ describe("one practice", () => {
     await app.leave();
     const startedMs = Date.parse(sessions.all()[0].startedAt);
     expect(Math.abs(startedMs - tomorrow)).toBeLessThan(60_000);
+  });
+
+  test("a take that lost its video does not count the wait for a hold's check", async () => {
+    await app.record();
+    await app.hold(90);
+    setVerifyingHold(true);
+    fakeCamera.recording.end("diskFull");
+    await until(
+      app.controller.store,
+      ({ phase }) => phase.kind === "stopping" || null,
+      5000,
+    );
+    const later = performance.now() + 600_000;
+    const { now } = performance;
+    performance.now = () => later;
+    setVerifyingHold(false);
+    await app.stop().finally(() => (performance.now = now));
+    expect(sessions.all()).toMatchObject([{ videoPath: null }]);
+    expect(sessions.all()[0].durationSec).toBeLessThan(60);
   });
 
   test("a change of the system clock does not move a take's best", async () => {
@@ -192,9 +276,9 @@ test("a first-release take and the best from before it are recovered", async () 
   expect([history(), drafts.all()]).toEqual([["side 100", "side 60"], []]);
 });
 
-/** What she is owed, by the rules as the manual gives them. */
-function ledger() {
-  const book = { chip: "side", open: [], earlier: null, owed: [], merged: [] };
+/** The sessions that History must get, by the rules as the manual gives them. */
+function referenceModel() {
+  const model = { chip: "side", open: [], earlier: null, owed: [], merged: [] };
   const bestsOf = (holds) =>
     holds.filter(
       (a) =>
@@ -203,38 +287,38 @@ function ledger() {
         ),
     );
   function save(which) {
-    book.owed.push(...bestsOf(book.open.filter(which)));
-    book.open = book.open.filter((hold) => !which(hold));
+    model.owed.push(...bestsOf(model.open.filter(which)));
+    model.open = model.open.filter((hold) => !which(hold));
   }
   const saveOtherModes = () =>
-    book.earlier || save((hold) => !hold.offered && hold.mode !== book.chip);
+    model.earlier || save((hold) => !hold.offered && hold.mode !== model.chip);
 
-  return Object.assign(book, {
+  return Object.assign(model, {
     hold(deg, direction) {
-      const { chip, open } = book;
+      const { chip, open } = model;
       const mode = direction ?? chip;
       const chosen = open.some((hold) => hold.mode === mode && !hold.offered);
       open.push({ deg, mode, chip, offered: mode !== chip && !chosen });
     },
     choose(mode) {
-      book.chip = mode;
-      for (const hold of book.open) hold.offered &&= hold.mode !== mode;
+      model.chip = mode;
+      for (const hold of model.open) hold.offered &&= hold.mode !== mode;
       saveOtherModes();
     },
     dismiss(deg) {
-      const kept = book.open.find((hold) => hold.deg === deg);
-      book.open = book.open.filter((h) => !h.offered || h.mode !== kept.mode);
-      book.open.push({ ...kept, mode: kept.chip, offered: false });
+      const kept = model.open.find((hold) => hold.deg === deg);
+      model.open = model.open.filter((h) => !h.offered || h.mode !== kept.mode);
+      model.open.push({ ...kept, mode: kept.chip, offered: false });
       saveOtherModes();
     },
     end() {
-      for (const hold of bestsOf(book.earlier ?? [])) {
-        const near = book.open.some(
+      for (const hold of bestsOf(model.earlier ?? [])) {
+        const near = model.open.some(
           ({ mode, deg }) => mode === hold.mode && hold.deg - deg <= 3,
         );
-        (near ? book.merged : book.owed).push(hold);
+        (near ? model.merged : model.owed).push(hold);
       }
-      book.earlier = null;
+      model.earlier = null;
       save(() => true);
     },
   });
@@ -266,11 +350,11 @@ async function practise(actions) {
   phone.reset();
   await launch();
   let app = startController();
-  const book = ledger();
+  const model = referenceModel();
   const danced = new Set();
 
   async function goThroughSummary(accepts) {
-    book.end();
+    model.end();
     await app.leave();
     const take = draftInReview();
     if (accepts) for (const { id } of openOffers()) await acceptOffer(id);
@@ -281,25 +365,25 @@ async function practise(actions) {
   for (const { does, ...step } of [...actions, { does: "tab" }]) {
     const { group } = app.state().phase;
     const offer = group.drafts.findLast(({ suggestedMode }) => suggestedMode);
-    const inTake = book.earlier !== null;
+    const inTake = model.earlier !== null;
     if (does === "hold" && !danced.has(step.deg)) {
       danced.add(step.deg);
-      book.hold(step.deg, step.direction);
+      model.hold(step.deg, step.direction);
       await app.hold(step.deg, step.direction);
     } else if ((does === "chip" && !inTake) || (does === "accept" && offer)) {
       const chosen = step.mode ?? offer.suggestedMode;
-      book.choose(chosen);
+      model.choose(chosen);
       await app.choose(chosen);
     } else if (does === "dismiss" && offer) {
-      book.dismiss(offer.bestAngleDeg);
+      model.dismiss(offer.bestAngleDeg);
       app.controller.dismissOffer(offer.id);
       await pause();
     } else if (does === "reset") {
-      if (!inTake) book.open = [];
+      if (!inTake) model.open = [];
       app.controller.resetBest();
       await pause();
     } else if (does === "shutter" && !inTake) {
-      Object.assign(book, { earlier: book.open, open: [] });
+      Object.assign(model, { earlier: model.open, open: [] });
       await app.record();
     } else if (does === "shutter" || does === "tab") {
       if (does === "shutter") app.controller.stop();
@@ -310,15 +394,15 @@ async function practise(actions) {
       phone.revive();
       await launch();
       app = startController();
-      book.chip = "side";
+      model.chip = "side";
       await goThroughSummary(step.acceptsOnSummary);
     }
   }
 
   for (const { id } of sessions.all()) await acceptOffer(id);
   const named = (holds) => holds.map(({ mode, deg }) => `${mode} ${deg}`);
-  const unmerged = history().filter((s) => !named(book.merged).includes(s));
-  expect(unmerged).toEqual(named(book.owed).sort());
+  const unmerged = history().filter((s) => !named(model.merged).includes(s));
+  expect(unmerged).toEqual(named(model.owed).sort());
   expect(new Set(history()).size).toBe(history().length);
   await expectTidy();
 }

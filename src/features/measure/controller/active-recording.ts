@@ -5,7 +5,7 @@ import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { startTrack } from "@/core/records/overlay-track";
 import { trackPathOf } from "@/core/records/record-files";
-import type { Ending } from "@/core/sessions/finish-recording";
+import type { RecordingOutcome } from "@/core/sessions/finish-recording";
 import type { ActiveRecording } from "@/features/measure/domain/measure-state";
 import {
   MAX_TAKE_SECONDS,
@@ -55,7 +55,7 @@ export async function openRecording(
     );
   }, SPACE_CHECK_MS);
 
-  const ended = new Promise<Ending["reason"]>((resolve) => {
+  const ended = new Promise<RecordingOutcome["reason"]>((resolve) => {
     onCloseTimeout = () => resolve("unconfirmed");
     void recording.ended.then((end) =>
       resolve(end === "stopped" ? (stopReason ?? end) : end),

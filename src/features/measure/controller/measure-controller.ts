@@ -80,10 +80,10 @@ export function createMeasureController() {
       case "stopRecording":
         return effect.recording.stop(effect.reason);
       case "watchRecording": {
-        const ending = await effect.recording.ended;
+        const outcome = await effect.recording.ended;
         dispatch({ type: "recordingEnded" });
         await holdsVerified();
-        return dispatch({ type: "takeComplete", ending });
+        return dispatch({ type: "takeComplete", outcome });
       }
       case "finishTake":
         try {
@@ -91,7 +91,7 @@ export function createMeasureController() {
             effect.recording.closeTrack(),
             pictures.written(),
           ]);
-          return await finishRecording(effect.take, effect.ending);
+          return await finishRecording(effect.take, effect.outcome);
         } finally {
           const hasSummary = draftInReview() !== undefined;
           dispatch({ type: "takeStored", hasSummary });

@@ -1,5 +1,5 @@
-// The holds that compete with each other, from a reset or Record until she leaves
-// or stops. Pure: it keeps the best of each direction, and says what to store.
+// Keeps the best hold of each direction, from a reset or Record until Stop or
+// leaving the screen. Pure: each change lists the drafts to store and to remove.
 import type { Hold, Mode } from "@/core/pose/live-sample";
 import type { SessionDraft } from "@/core/records/drafts";
 import { holdsAngle } from "@/core/records/sessions";

@@ -2,7 +2,7 @@
 import type { CameraState, Recorder } from "@/core/device/camera";
 import type { TimedLegView, Hold, Mode } from "@/core/pose/live-sample";
 import type { SessionDraft } from "@/core/records/drafts";
-import type { Ending } from "@/core/sessions/finish-recording";
+import type { RecordingOutcome } from "@/core/sessions/finish-recording";
 import type { HoldGroup } from "./hold-group";
 
 export type StopReason = "stopped" | "interrupted";
@@ -15,12 +15,12 @@ export interface ActiveRecording {
   addHold(hold: Hold): void;
   stop(reason: StopReason): void;
   /** Settles when the video is closed, and never rejects. */
-  readonly ended: Promise<Ending>;
+  readonly ended: Promise<RecordingOutcome>;
   /** Writes the rest of the overlay track. */
   closeTrack(): Promise<void>;
 }
 
-export interface TakePhase {
+interface TakePhase {
   /** `stopping`: waiting for the video to close and for the last hold's check. */
   readonly kind: "recording" | "stopping";
   readonly group: HoldGroup;
@@ -33,14 +33,14 @@ export type Phase =
   /** The screen, or the app, is not in view. */
   | { readonly kind: "away" }
   | { readonly kind: "measuring"; readonly group: HoldGroup }
-  /** She has left, and the last hold's check is awaited. */
+  /** The screen has gone out of view, and the last hold's check is awaited. */
   | { readonly kind: "leaving"; readonly group: HoldGroup }
   /** Record was tapped: waiting for the microphone and the camera. */
   | { readonly kind: "starting"; readonly group: HoldGroup }
   | TakePhase
   /** The take is being stored. */
   | { readonly kind: "finishing" }
-  /** Its Summary is about to cover the screen, while she still stands in view. */
+  /** Its Summary is about to open. Holds are ignored until then. */
   | { readonly kind: "awaitingSummary" };
 
 export interface MeasureState {
@@ -85,10 +85,10 @@ export type MeasureEvent =
     }
   | { readonly type: "startAbandoned" | "recordingEnded" }
   /** After the recording has ended, the last hold's check is over. */
-  | { readonly type: "takeComplete"; readonly ending: Ending }
+  | { readonly type: "takeComplete"; readonly outcome: RecordingOutcome }
   | { readonly type: "takeStored"; readonly hasSummary: boolean };
 
-/** What a transition would otherwise have to read from the world. */
+/** The id and the times that go with an event, so that transitions stay pure. */
 export interface EventStamp {
   readonly newId: string;
   readonly date: Date;
@@ -124,7 +124,7 @@ export type Effect =
       readonly type: "finishTake";
       readonly take: SessionDraft;
       readonly recording: ActiveRecording;
-      readonly ending: Ending;
+      readonly outcome: RecordingOutcome;
     };
 
 export const initialState = (mode: Mode): MeasureState => ({

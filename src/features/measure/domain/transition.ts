@@ -24,7 +24,7 @@ import {
 import { emptyDraft } from "./new-drafts";
 import { MIN_TAKE_MS } from "./recording-limits";
 
-export type Step = readonly [MeasureState, ...Effect[]];
+type Step = readonly [MeasureState, ...Effect[]];
 
 const withPhase = (state: MeasureState, phase: Phase): MeasureState => ({
   ...state,
@@ -37,12 +37,12 @@ const restartTracking = (state: MeasureState): MeasureState => ({
   modelFailed: false,
 });
 
-const storing = ({ changed, removed }: GroupChange): Effect[] => [
+const storageEffects = ({ changed, removed }: GroupChange): Effect[] => [
   { type: "storeDrafts", drafts: changed },
   { type: "discardHolds", drafts: removed },
 ];
 
-/** Measures from nothing if she is here. */
+/** Starts a new, empty hold group if the screen is in view. */
 function startOver(state: MeasureState, { newId }: EventStamp): Step {
   if (!isPresent(state)) return [withPhase(state, { kind: "away" })];
   const group = emptyGroup(newId);
@@ -52,7 +52,7 @@ function startOver(state: MeasureState, { newId }: EventStamp): Step {
   ];
 }
 
-/** Goes on measuring with these holds if she is here, and otherwise leaves. */
+/** Keeps measuring with this group if the screen is in view, else starts to leave. */
 function resume(state: MeasureState, group: HoldGroup): Step {
   return isPresent(state)
     ? [withPhase(state, { kind: "measuring", group })]
@@ -68,7 +68,7 @@ function stop(state: MeasureState, reason: StopReason): Step {
   ];
 }
 
-function followPresence(state: MeasureState, stamp: EventStamp): Step {
+function onPresenceChanged(state: MeasureState, stamp: EventStamp): Step {
   const { phase, focused } = state;
   switch (phase.kind) {
     case "away":
@@ -81,7 +81,7 @@ function followPresence(state: MeasureState, stamp: EventStamp): Step {
     case "awaitingSummary":
       return focused ? [state] : startOver(state, stamp);
     default:
-      // These end by themselves, and look at her presence then.
+      // These phases end on their own events, which check `isPresent`.
       return [state];
   }
 }
@@ -99,7 +99,7 @@ function reportHold(
   const startedAt = new Date(date.getTime() - Math.max(0, nowMs - zeroMs));
   const blank = emptyDraft(newId, state.mode, startedAt);
   const change = addHold(phase.group, hold, blank, zeroMs);
-  const effects = storing(change);
+  const effects = storageEffects(change);
   for (const draft of change.changed) {
     effects.push({ type: "storePictures", draft, hold, picture });
   }
@@ -119,7 +119,7 @@ function applyAnswers(state: MeasureState, change: GroupChange): Step {
   const group = { ...change.group, drafts: drafts.filter((d) => !isDone(d)) };
   return [
     withPhase(state, { ...phase, group }),
-    ...storing(change),
+    ...storageEffects(change),
     { type: "fileHolds", drafts: drafts.filter(isDone) },
   ];
 }
@@ -135,7 +135,7 @@ function chooseMode(state: MeasureState, mode: Mode): Step {
     const take = { ...phase.take, mode };
     return [
       { ...state, mode, phase: { ...phase, take, group: change.group } },
-      ...storing({ ...change, changed: [...change.changed, take] }),
+      ...storageEffects({ ...change, changed: [...change.changed, take] }),
     ];
   }
   if (mode === state.mode) return applyAnswers(state, change);
@@ -155,7 +155,7 @@ export function transition(
   switch (event.type) {
     case "presenceChanged": {
       const { focused, inFront } = event;
-      return followPresence({ ...state, focused, inFront }, stamp);
+      return onPresenceChanged({ ...state, focused, inFront }, stamp);
     }
 
     case "cameraChanged": {
@@ -234,18 +234,19 @@ export function transition(
       return stop(state, "stopped");
     }
 
-    case "recordingEnded":
+    case "recordingEnded": {
       if (!isTake(phase)) break;
-      return [withPhase(state, { ...phase, kind: "stopping" })];
+      const seconds = (stamp.nowMs - phase.recording.zeroMs) / 1000;
+      const take = withDuration(phase.take, seconds);
+      return [withPhase(state, { ...phase, take, kind: "stopping" })];
+    }
 
     case "takeComplete": {
       if (!isTake(phase)) break;
-      const { recording } = phase;
-      const seconds = (stamp.nowMs - recording.zeroMs) / 1000;
-      const take = withDuration(phase.take, seconds);
+      const { take, recording } = phase;
       return [
         withPhase(state, { kind: "finishing" }),
-        { type: "finishTake", take, recording, ending: event.ending },
+        { type: "finishTake", take, recording, outcome: event.outcome },
       ];
     }
 
