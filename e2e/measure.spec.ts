@@ -135,8 +135,24 @@ test("check 4: when she leaves the frame, the best does not change", async ({
 test("an empty room gives no reading and no session", async ({ openApp }) => {
   const room = dancerVideo(timeline([{ kind: "away", seconds: 1 }]));
   const page = await openApp({ camera: room.path });
-  await expect(page.getByText("Step fully into frame")).toBeVisible();
+  const hint = page.getByText("Step fully into frame");
+  await expect(hint).toBeVisible();
+  const picture = () => page.locator("video").boundingBox();
+
+  await button(page, "Got it").click();
+  await expect
+    .poll(async () => {
+      const { width, height } = await picture();
+      return (width * height) / (390 * 844);
+    })
+    .toBeGreaterThan(0.37);
+
+  // In landscape the hint leaves the middle of the floor to the standing foot.
+  await page.setViewportSize({ width: 844, height: 390 });
   await page.waitForTimeout(3000);
+  const [text, video] = [await hint.boundingBox(), await picture()];
+  expect(text.x + text.width).toBeLessThan(video.x + video.width / 2 - 30);
+
   await openTab(page, "History");
   await expect(page.getByText("No sessions yet")).toBeVisible();
   expect(await storedPaths(page)).toEqual([]);

@@ -199,6 +199,24 @@ test("every hold shows until the next lift, and only a new best lights up", asyn
   expect(screen.getByLabelText("Last held 70.0°")).toBeTruthy();
 });
 
+test("a leg that rises further after a hold reads live, and is held higher", async () => {
+  await openMeasure();
+  await hold(85);
+  await dance([92, 99]);
+  expect(screen.getByLabelText("Leg angle 99.0°")).toBeTruthy();
+  await hold(104);
+  await dance(STAND);
+  expect(screen.getByLabelText("Held 104.0°")).toBeTruthy();
+});
+
+test("a kick is not told to keep holding once the leg is down", async () => {
+  await openMeasure();
+  await dance([10, 60, 90]);
+  expect(screen.getByText("Keep holding")).toBeTruthy();
+  await dance([0.1]);
+  expect(screen.queryByText("Keep holding")).toBeNull();
+});
+
 test("a new best lights up though its check ends after another lift has begun", async () => {
   await openMeasure();
   await dance([...lift({ angleDeg: 85, confirmed: false }), 40, 60, ...STAND]);

@@ -1,4 +1,4 @@
-// The message for a camera or a pose model that failed, with the ways on.
+// The message for a camera or a pose model that failed, with Try again.
 import { useNavigation } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";

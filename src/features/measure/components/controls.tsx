@@ -49,7 +49,11 @@ export function MeasuringControls({ screen }: ScreenProps) {
   const busy = phase.kind !== "measuring";
   const live = camera.kind === "live";
   const noRecorder = live && !camera.recorder;
-  const obstacle = noRecorder ? "cannotRecord" : lowSpace ? "lowSpace" : null;
+  const recordBlocker = noRecorder
+    ? "cannotRecord"
+    : lowSpace
+      ? "lowSpace"
+      : null;
   // A small screen has room for one piece of advice at a time.
   const prompting = screen.offer !== undefined || screen.showsFirstHint;
 
@@ -76,9 +80,9 @@ export function MeasuringControls({ screen }: ScreenProps) {
         onChange={(chosen) => void controller.chooseMode(chosen)}
         disabled={busy}
       />
-      {obstacle && (
+      {recordBlocker && (
         <AlertText variant="label" color={colors.roomDanger} centered>
-          {t(`measure:${obstacle}`)}
+          {t(`measure:${recordBlocker}`)}
         </AlertText>
       )}
       <View style={styles.row}>
@@ -91,7 +95,7 @@ export function MeasuringControls({ screen }: ScreenProps) {
         <Shutter
           label={t("measure:record")}
           job="record"
-          disabled={busy || !live || !analysing || obstacle !== null}
+          disabled={busy || !live || !analysing || recordBlocker !== null}
           onPress={controller.record}
         />
         <SideButton
@@ -105,7 +109,7 @@ export function MeasuringControls({ screen }: ScreenProps) {
   );
 }
 
-/** What a take locks is left out, so that the picture has its room. */
+/** Mode, flip and reset are hidden during a take, which enlarges the picture. */
 export function TakeControls({ screen }: ScreenProps) {
   const { t } = useTranslation(["common", "measure"]);
   const { controller, phase, mode, landscape } = screen;

@@ -1,5 +1,5 @@
 // The card under the picture: a model failure during a take, an offer to refile
-// a hold, or the first hint. It takes room of its own, so it covers no leg.
+// a hold, or the first hint. It has its own row, so it covers no leg.
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,14 +13,14 @@ import type { Offer } from "@/core/sessions/offers";
 import type { ScreenProps } from "@/features/measure/hooks/use-measure-screen";
 import { colors, radii, sizes, space } from "@/theme/tokens";
 
-interface QuestionProps {
+interface PromptCardProps {
   readonly text: string;
   readonly color: string;
   /** Its buttons. */
   readonly children: ReactNode;
 }
 
-function Question({ text, color, children }: QuestionProps) {
+function PromptCard({ text, color, children }: PromptCardProps) {
   return (
     <View style={[styles.card, styles.wrap]}>
       <AlertText
@@ -41,7 +41,7 @@ function ModeOffer({ screen, offer }: ScreenProps & { readonly offer: Offer }) {
   const angle = useAngleText()(offer.angleDeg);
   const { id, mode, direction } = offer;
   return (
-    <Question
+    <PromptCard
       text={t(`measure:offer.saw.${direction}`, { angle })}
       color={colors.onRoom}
     >
@@ -56,7 +56,7 @@ function ModeOffer({ screen, offer }: ScreenProps & { readonly offer: Offer }) {
         onPress={() => void screen.controller.chooseMode(direction)}
         style={styles.answer}
       />
-    </Question>
+    </PromptCard>
   );
 }
 
@@ -64,7 +64,7 @@ export function Prompt({ screen }: ScreenProps) {
   const { t } = useTranslation(["common", "measure"]);
   if (screen.modelFailed && screen.inTake) {
     return (
-      <Question
+      <PromptCard
         text={t("measure:modelFailed.inTake")}
         color={colors.roomDanger}
       >
@@ -74,7 +74,7 @@ export function Prompt({ screen }: ScreenProps) {
           onPress={screen.controller.retryModel}
           style={styles.answer}
         />
-      </Question>
+      </PromptCard>
     );
   }
   if (screen.offer) return <ModeOffer screen={screen} offer={screen.offer} />;

@@ -21,7 +21,7 @@ const LINE_HEIGHT_EM = 1.11;
 /** The part of that line which is empty under the digits on every platform. */
 const EMPTY_DESCENT_EM = 0.14;
 
-const sized = (fontSize: number) => ({
+const fontStyle = (fontSize: number) => ({
   fontSize,
   lineHeight: Math.ceil(fontSize * LINE_HEIGHT_EM),
 });
@@ -35,7 +35,7 @@ interface FigureProps {
 
 /** Small tenths leave the width to the digits that she can read from afar. */
 function Figure({ label, text, size, color }: FigureProps) {
-  const { lineHeight: height } = sized(size);
+  const { lineHeight: height } = fontStyle(size);
   return (
     <View
       accessible
@@ -52,7 +52,7 @@ function Figure({ label, text, size, color }: FigureProps) {
           variant="figure"
           color={color}
           allowFontScaling={false}
-          style={sized(index === 1 ? Math.round(size * 0.42) : size)}
+          style={fontStyle(index === 1 ? Math.round(size * 0.42) : size)}
         >
           {part}
         </AppText>
@@ -71,14 +71,14 @@ export function Readout({ screen }: ScreenProps) {
   );
 
   const stacked = landscape && inTake;
-  const roomy = landscape && !inTake ? "besideChips" : "regular";
-  const size = FIGURE_SIZE[compact ? "compact" : roomy];
-  const ink = (color: string) => (isNewBest ? colors.room : color);
+  const layout = landscape && !inTake ? "besideChips" : "regular";
+  const size = FIGURE_SIZE[compact ? "compact" : layout];
+  const textColor = (color: string) => (isNewBest ? colors.room : color);
   const textOf = (degrees: number | null) =>
     degrees === null ? NO_ANGLE : angleText(degrees);
   const bestLabel = t(isNewBest ? "measure:newBest" : "best");
   const showsHold = kind === "held" || kind === "lastHeld";
-  const urgent = kind === "held" || kind === "keepHolding";
+  const highlighted = kind === "held" || kind === "keepHolding";
 
   return (
     <View
@@ -89,7 +89,7 @@ export function Readout({ screen }: ScreenProps) {
         variant="button"
         role="status"
         numberOfLines={1}
-        color={ink(urgent ? colors.arc : colors.onRoomQuiet)}
+        color={textColor(highlighted ? colors.arc : colors.onRoomQuiet)}
         allowFontScaling={false}
         style={compact ? styles.compactStatus : styles.status}
       >
@@ -100,7 +100,7 @@ export function Readout({ screen }: ScreenProps) {
           label={t(`measure:status.${showsHold ? kind : "live"}`)}
           text={textOf(angleDeg)}
           size={size}
-          color={ink(kind === "unsure" ? colors.greyLine : colors.onRoom)}
+          color={textColor(kind === "unsure" ? colors.greyLine : colors.onRoom)}
         />
         <View
           accessible
@@ -110,7 +110,7 @@ export function Readout({ screen }: ScreenProps) {
         >
           <AppText
             variant="label"
-            color={ink(colors.onRoomQuiet)}
+            color={textColor(colors.onRoomQuiet)}
             maxFontSizeMultiplier={1.2}
             style={styles.bestLabel}
           >
@@ -120,9 +120,9 @@ export function Readout({ screen }: ScreenProps) {
           </AppText>
           <AppText
             variant="figure"
-            color={ink(colors.bright)}
+            color={textColor(colors.bright)}
             allowFontScaling={false}
-            style={sized(Math.round(size * 0.37))}
+            style={fontStyle(Math.round(size * 0.37))}
           >
             {textOf(best.angleDeg)}
           </AppText>

@@ -1,4 +1,4 @@
-// The camera with its overlay, fitted whole into the room that is left for it.
+// The camera with its overlay, fitted whole into the space that is left.
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,13 +13,13 @@ import type { ScreenProps } from "@/features/measure/hooks/use-measure-screen";
 import { colors, radii, space } from "@/theme/tokens";
 import { LiveOverlay } from "./live-overlay";
 
-/** Lies along the floor, and only while she is not wholly in the picture. */
+/** Shown on the bottom edge; in landscape in a corner, clear of the standing foot. */
 function FramingHint({ screen }: ScreenProps) {
   const { t } = useTranslation("measure");
   const hint = useStore(screen.controller.liveView, framingHintOf);
   if (!hint) return null;
   return (
-    <View style={styles.hint}>
+    <View style={[styles.hint, screen.landscape && styles.cornerHint]}>
       <AppText
         variant="button"
         role="status"
@@ -43,7 +43,7 @@ function PrivacyStrip() {
         variant="caption"
         color={colors.onRoomQuiet}
         maxFontSizeMultiplier={1.2}
-        style={styles.promise}
+        style={styles.stripText}
       >
         {t("private")}
       </AppText>
@@ -52,17 +52,17 @@ function PrivacyStrip() {
 }
 
 export function Viewfinder({ screen }: ScreenProps) {
-  const { controller, facing, settingUp, compact } = screen;
-  const [room, onLayout] = useSize();
+  const { controller, facing, settingUp, showsFirstHint, compact } = screen;
+  const [area, onLayout] = useSize();
   const frame = useStore(
     controller.liveView,
     useShallow(({ sample }) => sample?.size),
   );
-  const box = room && frame && fitInside(frame, room);
+  const box = area && frame && fitInside(frame, area);
   return (
     <View style={styles.viewfinder}>
-      {settingUp && !compact && <PrivacyStrip />}
-      <View onLayout={onLayout} style={styles.room}>
+      {showsFirstHint && settingUp && !compact && <PrivacyStrip />}
+      <View onLayout={onLayout} style={styles.area}>
         <View
           style={[
             styles.picture,
@@ -102,8 +102,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     padding: 2,
   },
-  promise: { flexShrink: 1, fontSize: 13 },
-  room: { flex: 1, alignItems: "center", justifyContent: "center" },
+  stripText: { flexShrink: 1, fontSize: 13 },
+  area: { flex: 1, alignItems: "center", justifyContent: "center" },
   picture: { position: "absolute", overflow: "hidden" },
   whole: { width: "100%", height: "100%" },
   hint: {
@@ -115,5 +115,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.pill,
   },
+  cornerHint: { left: space.xs, maxWidth: "42%", paddingHorizontal: space.xs },
   largeHint: { fontSize: 24, lineHeight: 30 },
 });

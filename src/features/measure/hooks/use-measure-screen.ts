@@ -68,7 +68,7 @@ export function useMeasureScreen(controller: MeasureController) {
     latestHold: group.latest,
     /** The newest; the next shows when it has been answered. */
     offer: offers.at(-1),
-    /** Advice on setting up gives its room to the picture once she has a hold. */
+    /** The set-up advice is hidden after the first hold, to enlarge the picture. */
     settingUp: !inTake && group.drafts.length === 0,
     showsFirstHint: !firstRunDone && !inTake,
     dismissFirstHint: () => settings.change({ firstRunDone: true }),
@@ -77,8 +77,6 @@ export function useMeasureScreen(controller: MeasureController) {
   };
 }
 
-export type MeasureScreenModel = ReturnType<typeof useMeasureScreen>;
-
 export interface ScreenProps {
-  readonly screen: MeasureScreenModel;
+  readonly screen: ReturnType<typeof useMeasureScreen>;
 }
