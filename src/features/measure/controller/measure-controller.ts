@@ -112,7 +112,7 @@ export function createMeasureController() {
     },
 
     feed: (resetToken: number): PoseFeed => ({
-      round: resetToken,
+      resetToken,
       onSample(sample) {
         const { phase } = store.getState();
         liveView.show(sample);
