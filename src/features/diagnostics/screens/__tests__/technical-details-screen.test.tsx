@@ -34,7 +34,12 @@ test("it shows the figures and errors, and shares them only when asked", async (
 
   await tap("Share");
   const [{ text: message }] = fakeShareSheet.offers;
-  expect(message.replace(/^.* UTC /gm, "").split("\n").slice(2)).toEqual([
+  expect(
+    message
+      .replace(/^.* UTC /gm, "")
+      .split("\n")
+      .slice(2),
+  ).toEqual([
     "System: Android 14 (API 34), Acme One",
     "Camera size: 720 × 1280",
     "Frames a second: 13",
