@@ -146,6 +146,25 @@ test("a leg carried to another direction makes another hold, even a lower one", 
   ]);
 });
 
+test.each([true, false])(
+  "a lower hold in the same lift waits for its check (higher one verified: %s)",
+  (confirmed) => {
+    const { tracker } = play([
+      ...times(6, { angleDeg: 110, direction: "front", confirmed }),
+      ...times(6, { angleDeg: 85, confirmed: false }),
+    ]);
+    const verify = ({ lift, pose, snapshot }, direction) =>
+      commitHold(tracker, lift, { ...pose, direction }, snapshot);
+    if (!confirmed) verify(tracker.unverified[0], "front");
+    expect(tracker.unverified).toMatchObject([{ pose: { angleDeg: 85 } }]);
+    verify(tracker.unverified[0], "back");
+    expect(tracker.lift.holds).toMatchObject([
+      { angleDeg: 110, direction: "front" },
+      { angleDeg: 85, direction: "back" },
+    ]);
+  },
+);
+
 test("a verification that corrects the reading by 6° does not restart the hold", () => {
   const early = times(2, { angleDeg: 114, confirmed: false });
   expect(play([...early, ...times(3, 120)]).angles).toEqual([120]);

@@ -18,6 +18,7 @@ import {
   isHigher,
   type Lift,
   liftStatus,
+  mayBecomeHold,
   assignDirection,
   raiseHold,
   startLift,
@@ -93,10 +94,13 @@ export function commitHold<Snapshot>(
   snapshot: Snapshot | null,
 ): HoldUpdate<Snapshot>[] {
   "worklet";
+  // Pauses on the way up need no check now. A later, lower one may face another way.
   tracker.unverified = tracker.unverified.filter(
     (other) =>
       other.lift !== lift ||
-      other.pose.angleDeg > pose.angleDeg + SAME_POSE_DEG / 2,
+      other.pose.angleDeg > pose.angleDeg + SAME_POSE_DEG / 2 ||
+      (other.pose.timestampMs > pose.timestampMs &&
+        other.pose.angleDeg <= pose.angleDeg - SAME_POSE_DEG),
   );
   if (snapshot !== null && isHigher(lift, pose.angleDeg, pose.direction))
     return [{ hold: raiseHold(lift, pose, tracker.nextId++), snapshot }];
@@ -161,7 +165,7 @@ function countFrame<Snapshot>(
   const { snapshot } = median;
   median.snapshot = null;
   if (median.isVerified) return commitHold(tracker, lift, median, snapshot);
-  if (snapshot !== null && isHigher(lift, median.angleDeg, null))
+  if (snapshot !== null && mayBecomeHold(lift, median, false))
     enqueue(tracker, { lift, pose: median, snapshot });
   return [];
 }
@@ -225,6 +229,7 @@ export function trackHolds<Snapshot>(
   const countedAtMs = recent[recent.length - 1]?.timestampMs ?? -Infinity;
   if (isRaised && lift && timestampMs - countedAtMs >= HOLD_STEP_MS) {
     const { direction } = pose;
+    const isVerified = pose.status === "verified";
     updates = updates.concat(
       countFrame(tracker, lift, {
         timestampMs,
@@ -234,8 +239,8 @@ export function trackHolds<Snapshot>(
         confidence,
         direction,
         correctedDeg: angleDeg,
-        isVerified: pose.status === "verified",
-        snapshot: isHigher(lift, angleDeg, direction)
+        isVerified,
+        snapshot: mayBecomeHold(lift, { angleDeg, direction }, isVerified)
           ? takeSnapshot(pose)
           : null,
       }),

@@ -81,6 +81,22 @@ export function isHigher(
   return angleDeg > (holdFor(lift, direction)?.angleDeg ?? 0);
 }
 
+/** An unverified pose has no direction yet, so a lower one may be another's best. */
+export function mayBecomeHold(
+  lift: Lift,
+  { angleDeg, direction }: Pick<HeldPose, "angleDeg" | "direction">,
+  isVerified: boolean,
+): boolean {
+  "worklet";
+  return (
+    isHigher(lift, angleDeg, direction) ||
+    (!isVerified &&
+      lift.holds.every(
+        (hold) => Math.abs(hold.angleDeg - angleDeg) >= SAME_POSE_DEG,
+      ))
+  );
+}
+
 function store(lift: Lift, hold: Hold): Hold {
   "worklet";
   lift.holds = lift.holds.filter(({ id }) => id !== hold.id).concat(hold);
