@@ -9,7 +9,7 @@ import {
   middleOf,
   reading,
 } from "./support/protractor";
-import { storedPaths, storedRecords } from "./support/storage";
+import { removeFolder, storedPaths, storedRecords } from "./support/storage";
 import { storedSession } from "./support/stored-session";
 
 test("a double tap acts once and loses nothing", async ({ openApp }) => {
@@ -108,10 +108,7 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
 
   await test.step("History and Detail", async () => {
     // The seed replaces the records, and the first take would be recovered.
-    await page.evaluate(async () => {
-      const root = await navigator.storage.getDirectory();
-      await root.removeEntry("videos", { recursive: true });
-    });
+    await removeFolder(page, "videos");
     const { session, files } = storedSession();
     const other = storedSession({ id: "other", bestAngleDeg: 70 });
     await open({

@@ -140,3 +140,11 @@ export async function storedFile(page, path) {
   }, path.split("/"));
   return Buffer.from(text, "base64");
 }
+
+/** Removes one of the app's folders, if it exists. */
+export const removeFolder = (page, name) =>
+  page.evaluate(async (folder) => {
+    const root = await navigator.storage.getDirectory();
+    await root.getDirectoryHandle(folder, { create: true });
+    await root.removeEntry(folder, { recursive: true });
+  }, name);
