@@ -1,6 +1,7 @@
 // Drives the whole app's Measure tab with scripted poses.
-import { act, screen } from "@testing-library/react-native";
+import { act, cleanup, screen } from "@testing-library/react-native";
 import Toast from "react-native-toast-message";
+import { drafts } from "@/core/records/drafts";
 import { sessions } from "@/core/records/sessions";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { mountApp, settle, tap } from "@/testing/phone/mount-app";
@@ -9,6 +10,15 @@ import { lift } from "@/testing/scripted-poses";
 
 const toasts = jest.spyOn(Toast, "show");
 beforeEach(() => toasts.mockClear());
+
+// Unmounting ends a take, which must be stored before the next test starts.
+afterEach(async () => {
+  cleanup();
+  const isRecording = () =>
+    drafts.all().some(({ stage }) => stage === "recording");
+  for (let tries = 0; tries < 100 && isRecording(); tries++) await settle();
+  await settle();
+});
 
 export const said = () => toasts.mock.calls.map(([{ props }]) => props.text);
 
