@@ -1,5 +1,5 @@
-// iOS prompts once. Android prompts twice, pauses the app meanwhile, and tells
-// of "blocked" only through `request`.
+// iOS prompts once. Android prompts twice, and tells of "blocked" only through
+// `request`. Asking pauses its app, even when the answer comes with no prompt.
 const { Platform } = require("react-native");
 const { fakePermissions } = require("@/testing/phone/fake-permissions");
 const { phone } = require("@/testing/phone/fake-phone");
@@ -8,6 +8,9 @@ const named = (system, names) =>
   Object.fromEntries(
     names.map((name) => [name, `${system}.permission.${name}`]),
   );
+
+/** Long enough for the pause to be rendered, and so to close the camera. */
+const RETURN_MS = 30;
 
 let returning;
 afterEach(() => clearTimeout(returning));
@@ -38,15 +41,19 @@ exports.request = async (permission) => {
   if (name === "WRITE_EXTERNAL_STORAGE" && Platform.Version >= 33)
     return "blocked";
   const before = status.get(name);
-  if (before && before !== "denied") return before;
+  const android = Platform.OS === "android";
+  const showsPrompt = !before || before === "denied";
+  if (!showsPrompt && !(android && before === "blocked")) return before;
 
-  prompts.push(name);
-  phone.setAppState(Platform.OS === "ios" ? "inactive" : "background");
-  await new Promise((resolve) => setTimeout(resolve, 0));
-  const refusal = Platform.OS === "android" && !before ? "denied" : "blocked";
-  status.set(name, answers.get(name) === "refuse" ? refusal : "granted");
+  phone.setAppState(android ? "background" : "inactive");
+  if (showsPrompt) {
+    prompts.push(name);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    const refusal = android && !before ? "denied" : "blocked";
+    status.set(name, answers.get(name) === "refuse" ? refusal : "granted");
+  }
   // The answer reaches the app before it is back in front.
-  returning = setTimeout(() => phone.setAppState("active"), 0);
+  returning = setTimeout(() => phone.setAppState("active"), RETURN_MS);
   return status.get(name);
 };
 

@@ -11,11 +11,18 @@ function subscribe(onChange: () => void) {
  * iOS's `inactive` (a system prompt, Control Centre) still counts as in front.
  * Android reports `background` for a system prompt too.
  */
+const isInFront = () => AppState.currentState !== "background";
+
 export function useAppInFront(): boolean {
-  return useSyncExternalStore(
-    subscribe,
-    () => AppState.currentState !== "background",
-  );
+  return useSyncExternalStore(subscribe, isInFront);
+}
+
+/** Calls back now and at each change, with no wait for a render. Returns an unsubscribe function. */
+export function watchAppInFront(
+  listener: (inFront: boolean) => void,
+): () => void {
+  listener(isInFront());
+  return subscribe(() => listener(isInFront()));
 }
 
 /** In front, with no system prompt or panel over it. */

@@ -1,6 +1,7 @@
 // Drives the whole app's Measure tab with scripted poses.
 import { act, cleanup, screen } from "@testing-library/react-native";
 import Toast from "react-native-toast-message";
+import { loggedErrors } from "@/core/log/error-log";
 import { drafts } from "@/core/records/drafts";
 import { sessions } from "@/core/records/sessions";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
@@ -46,7 +47,8 @@ export async function startTake() {
     if (screen.queryByRole("button", { name: "Stop" })) return;
     await dance([null]);
   }
-  throw new Error("The recording did not start");
+  const log = JSON.stringify(loggedErrors());
+  throw new Error(`The recording did not start. Logged: ${log}`);
 }
 
 export const shownBest = () =>

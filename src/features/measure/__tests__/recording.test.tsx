@@ -80,8 +80,11 @@ describe.each(PHONE_MODELS)("on %s", (model) => {
     expect(disk.appPaths()).toHaveLength(4);
   });
 
-  test("a refused microphone gives a silent video", async () => {
-    fakePermissions.answers.set(microphone, "refuse");
+  test.each([
+    ["refused", () => fakePermissions.answers.set(microphone, "refuse")],
+    ["blocked", () => fakePermissions.status.set(microphone, "blocked")],
+  ])("a %s microphone gives a silent video", async (_name, arrange) => {
+    arrange();
     await takeWith(90);
     await tap("Stop");
     await summary();

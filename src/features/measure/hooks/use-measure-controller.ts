@@ -1,7 +1,7 @@
 // Creates the controller, and tells it about focus, the app's state and Settings.
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useAppInFront } from "@/core/device/app-state";
+import { watchAppInFront } from "@/core/device/app-state";
 import { useSettings } from "@/core/records/settings";
 import { createMeasureController } from "@/features/measure/controller/measure-controller";
 
@@ -9,16 +9,17 @@ import { createMeasureController } from "@/features/measure/controller/measure-c
 export function useMeasureController() {
   const [controller] = useState(createMeasureController);
   const focused = useIsFocused();
-  const inFront = useAppInFront();
   const defaultMode = useSettings((settings) => settings.defaultMode);
 
   useEffect(
     () => controller.setDefaultMode(defaultMode),
     [controller, defaultMode],
   );
+  // Android can pause the app and answer a permission request before any render.
   useEffect(
-    () => controller.setPresence(focused, inFront),
-    [controller, focused, inFront],
+    () =>
+      watchAppInFront((inFront) => controller.setPresence(focused, inFront)),
+    [controller, focused],
   );
   useEffect(() => () => controller.setPresence(false, true), [controller]);
   return controller;
