@@ -1,6 +1,10 @@
 import fs from "node:fs";
 import { expect, test as base } from "@playwright/test";
-import { CASES, expectFaithfulExport } from "./support/export-cases";
+import {
+  CASES,
+  expectBestFrame,
+  expectFaithfulExport,
+} from "./support/export-cases";
 import { probe } from "./support/export-frames";
 import {
   chromiumWebView,
@@ -50,6 +54,17 @@ for (const { name, ...options } of CASES) {
     expect(scriptBytes).toBeLessThan(100_000);
   });
 }
+
+test("the phone's page takes the best frame from a turned and mirrored video", async ({
+  page,
+}) => {
+  const take = aTake(CASES[3]);
+  const videoBytes = fs.statSync(take.video).size;
+  const job = { kind: "frame", videoBytes, atSec: take.best };
+  const path = test.info().outputPath("frame.jpg");
+  await exportOnPhonePage(chromiumWebView(page), take, path, { job });
+  expectBestFrame(path, take);
+});
 
 test("WebKit, the engine of an iPhone's WebView, exports a rotated .mov", async () => {
   test.skip(!process.env.WEBKITGTK, "Optional: set WEBKITGTK=1");

@@ -9,10 +9,11 @@ import {
 } from "./support/export-app";
 import {
   CASES,
+  expectBestFrame,
   expectCaption,
   expectFaithfulExport,
 } from "./support/export-cases";
-import { framesIn, lineLagMs, probe } from "./support/export-frames";
+import { framesIn, isLegLine, lineLagMs, probe } from "./support/export-frames";
 import { aTake } from "./support/export-takes";
 import { storedFile, storedPaths } from "./support/storage";
 
@@ -28,6 +29,16 @@ test("the app exports each recorder's take", async ({ openApp }) => {
     await test.step(take.name, async () => {
       await openDetail(page, take);
       expectFaithfulExport(await downloadOf(page), take);
+
+      // No frame is stored, as in version 1, so the picture comes from the video.
+      await page.getByRole("radio", { name: "Picture" }).click();
+      const picture = expectBestFrame(
+        await downloadOf(page, () => button(page, "Save picture").click()),
+        take,
+      );
+      const { knee } = take.dancer.jointsAt(take.best).working;
+      expect(isLegLine(picture.pixel(knee))).toBe(true);
+      expectCaption(picture, take.caption);
       await button(page, "Go back").click();
     });
   }

@@ -195,3 +195,11 @@ export function expectFaithfulExport(path, take) {
   expect(soundErrors.length).toBeGreaterThanOrEqual(take.silent ? 0 : 3);
   for (const error of soundErrors) expect(Math.abs(error)).toBeLessThan(50);
 }
+
+/** The JPEG is the frame of her best, upright and at the video's size. Returns it. */
+export function expectBestFrame(path, { dancer, best }) {
+  const [frame] = framesIn(path);
+  expect(frame.size).toEqual(dancer.size);
+  expect(Math.abs(frame.stampSec - best)).toBeLessThan(0.04);
+  return frame;
+}

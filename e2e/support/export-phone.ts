@@ -56,7 +56,8 @@ export function webKitWebView(url, onMessage) {
   };
 }
 
-const jobOf = ({ session, video, track, span, caption }) => ({
+const videoJobOf = ({ session, video, track, span, caption }) => ({
+  kind: "video",
   videoBytes: fs.statSync(video).size,
   trackBytes: track.length,
   span,
@@ -114,10 +115,14 @@ export async function exportOnPhonePage(webView, take, output, hooks = {}) {
     onEncoderError: (cause) => encoderErrors.push(cause),
   });
   let scriptBytes = 0;
-  const receive = hostExportPage(jobOf(take), run, (script) => {
-    scriptBytes += script.length;
-    void opened.then((view) => view.run(script));
-  });
+  const receive = hostExportPage(
+    hooks.job ?? videoJobOf(take),
+    run,
+    (script) => {
+      scriptBytes += script.length;
+      void opened.then((view) => view.run(script));
+    },
+  );
   const opened = Promise.resolve(webView(pathToFileURL(page).href, receive));
   const outcome = await run.ended;
   (await opened).close();

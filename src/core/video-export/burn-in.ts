@@ -1,6 +1,5 @@
-// The exporter: decodes the take with WebCodecs through mediabunny, draws the
-// overlay on each frame, encodes H.264 and copies the sound. On a phone it runs
-// inside a WebView, as Hermes has no WebCodecs.
+// Decodes a span of the take, draws the overlay on each frame, encodes H.264 and
+// copies the sound.
 import {
   CanvasSource,
   VideoSampleSink,
@@ -9,7 +8,6 @@ import {
 } from "mediabunny";
 import { parseTrack } from "@/core/overlay/track";
 import { videoShapes } from "@/core/overlay/video-shapes";
-import { openVideo, skipTo } from "@/core/video-file/open-video";
 import {
   encoderSettings,
   evenSize,
@@ -24,21 +22,20 @@ import {
 import {
   failure,
   type ExportIo,
-  type ExportJob,
   type ExportOutcome,
   type ExportStage,
+  type VideoJob,
 } from "./job";
 import { mp4Output, soundCopy } from "./mp4-output";
 
 const REPORT_EVERY_MS = 200;
-/** A fragment's sound may start after its picture. */
-const LOOK_BACK_SEC = 2;
 
 interface ExportContext {
-  readonly job: ExportJob;
+  readonly job: VideoJob;
   readonly io: ExportIo<Uint8Array>;
   readonly preview: HTMLCanvasElement;
   readonly input: Input;
+  readonly video: InputVideoTrack;
 }
 
 /** Marks the failures that another encoder setting may not have. */
@@ -50,8 +47,7 @@ const asEncoderError = (cause: unknown): never => {
 
 /** Writes the whole output with one encoder setting. */
 async function encode(
-  { job, io, preview, input }: ExportContext,
-  video: InputVideoTrack,
+  { job, io, preview, input, video }: ExportContext,
   setting: EncoderSetting,
   painter: FramePainter,
 ): Promise<ExportOutcome> {
@@ -102,16 +98,10 @@ async function encode(
 }
 
 /** Steps down through the encoder settings until one is supported and works. */
-async function convert(context: ExportContext): Promise<ExportOutcome> {
-  const { job, io, input } = context;
+export async function burnIn(context: ExportContext): Promise<ExportOutcome> {
+  const { job, io, video } = context;
   const track = parseTrack(await io.read("track", 0, job.trackBytes));
   if (!track) return failure("noTrack", "The track has no whole frame");
-  const video = await input.getPrimaryVideoTrack();
-  if (!video) return failure("noVideo", "The file has no video track");
-  if (!(await video.canDecode())) {
-    const codec = await video.getCodecParameterString();
-    return failure("unsupported", `No decoder for ${codec}`);
-  }
   const size = evenSize({
     width: await video.getDisplayWidth(),
     height: await video.getDisplayHeight(),
@@ -130,7 +120,7 @@ async function convert(context: ExportContext): Promise<ExportOutcome> {
     if (!(await isSupported(setting))) continue;
     try {
       const painter = framePainter(shapesAt, size, setting);
-      return await encode(context, video, setting, painter);
+      return await encode(context, setting, painter);
     } catch (error) {
       if (!(error instanceof EncoderError)) throw error;
       io.onEncoderError(`${setting.name}: ${error.message}`);
@@ -138,26 +128,4 @@ async function convert(context: ExportContext): Promise<ExportOutcome> {
     }
   }
   return outcome;
-}
-
-/** Never rejects. A failure's cause is text, so that it can leave a WebView. */
-export async function burnIn(
-  job: ExportJob,
-  io: ExportIo<Uint8Array>,
-  preview: HTMLCanvasElement,
-): Promise<ExportOutcome> {
-  let input: Input | undefined;
-  try {
-    io.onStatus({ stage: "opening", encoder: null, progress: 0 });
-    const source = await skipTo(job.span.start - LOOK_BACK_SEC, {
-      bytes: job.videoBytes,
-      read: (start, end) => io.read("video", start, end),
-    });
-    input = openVideo(source, { readAhead: true });
-    return await convert({ job, io, preview, input });
-  } catch (error) {
-    return failure("failed", String(error));
-  } finally {
-    input?.dispose();
-  }
 }

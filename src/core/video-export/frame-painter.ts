@@ -20,7 +20,7 @@ export async function loadOverlayFonts(): Promise<void> {
   areFontsLoaded = true;
 }
 
-function opaqueContext({ width, height }: Size) {
+export function opaqueContext({ width, height }: Size) {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d", { alpha: false });
   if (!context) throw new Error("No memory for the picture");

@@ -2,8 +2,9 @@
 import type { Caption } from "@/core/overlay/caption";
 import type { Span } from "@/core/overlay/track";
 
-/** What to export. It is plain data, so that it can cross into a WebView. */
-export interface ExportJob {
+/** A span of the take as an MP4, with its overlay drawn in. */
+export interface VideoJob {
+  readonly kind: "video";
   readonly videoBytes: number;
   readonly trackBytes: number;
   readonly span: Span;
@@ -14,6 +15,16 @@ export interface ExportJob {
   /** Each angle as the app writes it, indexed by its tenths of a degree. */
   readonly angleTexts: readonly string[];
 }
+
+/** One frame of the take as a JPEG, upright and with nothing drawn on it. */
+export interface FrameJob {
+  readonly kind: "frame";
+  readonly videoBytes: number;
+  readonly atSec: number;
+}
+
+/** What to export. It is plain data, so that it can cross into a WebView. */
+export type ExportJob = VideoJob | FrameJob;
 
 export type ExportInput = "video" | "track";
 

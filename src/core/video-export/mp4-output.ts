@@ -8,12 +8,12 @@ import {
   type StreamTargetChunk,
 } from "mediabunny";
 import type { Span } from "@/core/overlay/track";
-import type { ExportIo, ExportJob } from "./job";
+import type { ExportIo, VideoJob } from "./job";
 
 const WRITE_PIECE_BYTES = 1 << 19;
 
 /** It carries the session's time, and none of the original's tags. */
-export function mp4Output(job: ExportJob, io: ExportIo<Uint8Array>): Output {
+export function mp4Output(job: VideoJob, io: ExportIo<Uint8Array>): Output {
   const file = new WritableStream<StreamTargetChunk>({
     write: ({ position, data }) => io.write(position, data),
   });

@@ -5,8 +5,8 @@ import { wrap } from "comlink";
 import PQueue from "p-queue";
 import { colors } from "@/theme/tokens";
 import { PAGE_INBOX, textLink, type ExportHost } from "./bridge";
-import { burnIn } from "./burn-in";
 import { failure, type ExportIo } from "./job";
+import { runJob } from "./run-job";
 
 declare const ReactNativeWebView: { postMessage(text: string): void };
 
@@ -57,7 +57,7 @@ const io: ExportIo<Uint8Array> = {
 async function run() {
   document.body.style.background = colors.viewfinder;
   const preview = document.body.appendChild(document.createElement("canvas"));
-  return burnIn(await host.job(), io, preview);
+  return runJob(await host.job(), io, preview);
 }
 
 void run()

@@ -1,8 +1,8 @@
 // Runs the exporter in the tab, on the origin private file system.
 import { files } from "@/core/device/files";
 import { fileAt } from "@/core/device/files/opfs.web";
-import { burnIn } from "@/core/video-export/burn-in";
 import type { ExportInput } from "@/core/video-export/job";
+import { runJob } from "@/core/video-export/run-job";
 import { supervise } from "@/core/video-export/supervise";
 import type * as contract from "./contract";
 
@@ -28,7 +28,7 @@ export const startExport: typeof contract.startExport = (
   );
   const preview = document.createElement("canvas");
   Object.assign(preview.style, FILL, { objectFit: "contain" });
-  void burnIn(job, io, preview).then(end);
+  void runJob(job, io, preview).then(end);
   return Promise.resolve({
     preview: <div style={FILL} ref={(box) => box?.replaceChildren(preview)} />,
     stop: end,

@@ -133,7 +133,7 @@ export function SessionView({
           </>
         }
       />
-      {sharing.sheet}
+      {sharing.exportViews}
     </Page>
   );
 }

@@ -3,20 +3,22 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { StoredImage } from "@/components/stored-image";
 import { logError } from "@/core/log/error-log";
-import type { Session } from "@/core/records/sessions";
-import { renderPicture } from "@/features/video/export/render-picture";
 import { colors } from "@/theme/tokens";
 
-interface BestFrameProps {
-  readonly session: Session;
+interface PictureProps {
+  readonly thumbnailPath: string;
+  readonly renderPicture: () => Promise<string>;
+}
+
+interface BestFrameProps extends PictureProps {
   /** The picture's export key, or null to show the thumbnail alone. */
   readonly pictureKey: string | null;
 }
 
 /** Renders the picture once, when it mounts. */
-function RenderedPicture({ session }: { readonly session: Session }) {
-  const [path, setPath] = useState(session.thumbnailPath);
-  const render = useEffectEvent(() => renderPicture(session));
+function RenderedPicture({ thumbnailPath, renderPicture }: PictureProps) {
+  const [path, setPath] = useState(thumbnailPath);
+  const render = useEffectEvent(renderPicture);
   useEffect(() => {
     // On a failure the thumbnail stays. Save and Share try again, and report it.
     render().then(setPath, (error: unknown) =>
@@ -24,26 +26,24 @@ function RenderedPicture({ session }: { readonly session: Session }) {
     );
   }, []);
   return (
-    path !== session.thumbnailPath && (
+    path !== thumbnailPath && (
       <StoredImage path={path} fit="contain" style={styles.layer} />
     )
   );
 }
 
 /** The best frame, uncropped: the thumbnail, and over it the picture that would be sent. */
-export function BestFrame({ session, pictureKey }: BestFrameProps) {
+export function BestFrame({ pictureKey, ...picture }: BestFrameProps) {
   const { t } = useTranslation("video");
   return (
     <>
       <StoredImage
-        path={session.thumbnailPath}
+        path={picture.thumbnailPath}
         label={t("bestFrame.label")}
         fit="contain"
         style={styles.layer}
       />
-      {pictureKey !== null && (
-        <RenderedPicture key={pictureKey} session={session} />
-      )}
+      {pictureKey !== null && <RenderedPicture key={pictureKey} {...picture} />}
     </>
   );
 }

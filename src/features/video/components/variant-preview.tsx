@@ -68,7 +68,8 @@ export function VariantPreview({
         poster={
           held && (
             <BestFrame
-              session={session}
+              thumbnailPath={session.thumbnailPath}
+              renderPicture={sharing.renderPicture}
               pictureKey={chosen.span ? null : sharing.contentKey}
             />
           )

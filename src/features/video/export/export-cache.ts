@@ -1,10 +1,9 @@
 // Keeps the latest export of each kind in `exports/ID/`, named by its export key.
 import { files } from "@/core/device/files";
-import { logError } from "@/core/log/error-log";
-import { newId } from "@/core/records/fields";
 import { exportFolderOf, usingFilesOf } from "@/core/records/record-files";
 import type { Session } from "@/core/records/sessions";
 import { exportKey, type DrawnVersion } from "./export-plan";
+import { withScratchFile } from "./scratch-file";
 
 /**
  * Returns the path of the export, and calls `write` only if it does not exist.
@@ -27,16 +26,10 @@ export function cachedExport(
     for (const stale of earlier.filter((old) => old.startsWith(content))) {
       await files.remove(`${folder}/${stale}`);
     }
-    const scratch = `scratch/${newId()}.${extension}`;
-    try {
+    await withScratchFile(extension, async (scratch) => {
       await write(scratch);
       await files.move(scratch, path);
-      return path;
-    } finally {
-      // What cannot be removed now goes at the next launch.
-      await files
-        .remove(scratch)
-        .catch((error: unknown) => logError("export.removePartial", error));
-    }
+    });
+    return path;
   });
 }

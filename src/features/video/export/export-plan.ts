@@ -52,3 +52,9 @@ export function exportKey(
     Math.round(session.bestAtSec * 1000),
   ].join("-");
 }
+
+/**
+ * The picture of a session with no full-size frame is its thumbnail, which no
+ * setting changes. Format version 1 saved every picture so, under this key.
+ */
+export const THUMBNAIL_KEY = "picture";

@@ -11,9 +11,9 @@ import { trackPathOf } from "@/core/records/record-files";
 import type { Session } from "@/core/records/sessions";
 import {
   failure,
-  type ExportJob,
   type ExportOutcome,
   type ExportStop,
+  type VideoJob,
 } from "@/core/video-export/job";
 import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import { cachedExport } from "./export-cache";
@@ -23,7 +23,7 @@ type AttemptOutcome =
   { readonly kind: "ready"; readonly path: string } | ExportStop;
 
 type RunExporter = (
-  job: ExportJob,
+  job: VideoJob,
   paths: ExportPaths,
 ) => Promise<ExportOutcome>;
 
@@ -67,7 +67,8 @@ async function prepareJob(session: Session, version: DrawnVersion) {
   if (shortfall > 0) fail("noSpace", `${Math.ceil(shortfall / 1e6)} MB short`);
 
   const { showSkeleton, caption } = overlayStyleOf(session);
-  const job: ExportJob = {
+  const job: VideoJob = {
+    kind: "video",
     videoBytes: video.bytes,
     trackBytes,
     span,
@@ -79,7 +80,7 @@ async function prepareJob(session: Session, version: DrawnVersion) {
   return { job, inputs: { video: videoPath, track: trackPath } };
 }
 
-async function checkOutput(path: string, job: ExportJob, hasSound: boolean) {
+async function checkOutput(path: string, job: VideoJob, hasSound: boolean) {
   const found = await probeVideo(path);
   if (found.kind !== "playable") fail("failed", "The new file does not open");
   if (found.hasSound !== hasSound) {

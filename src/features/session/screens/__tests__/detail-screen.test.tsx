@@ -2,11 +2,13 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter, Image } from "react-native";
 import { files } from "@/core/device/files";
 import { decodeImage } from "@/core/overlay/decode-image";
+import { loggedErrors } from "@/core/log/error-log";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
 import { disk } from "@/testing/phone/fake-disk";
 import { fakeGallery } from "@/testing/phone/fake-gallery";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
+import { fakeWebView } from "@/testing/phone/fake-web-view";
 import {
   chipNames,
   choose,
@@ -53,17 +55,60 @@ test("a version saved on an earlier visit asks before it is saved again", async 
   expect(sessions.find("take").savedVersions).toEqual(["original"]);
 });
 
-test("a picture that format version 1 saved asks before it is saved again", async () => {
-  await recorded({ savedVersions: ["picture", "withAngle"] });
-  await openDetail();
-  // This export is trimmed and captioned, so it is not the file that was saved.
-  await choose("With angle");
-  screen.getByRole("button", { name: "Save video to gallery" });
-  await choose("Picture");
-  await press("Saved");
-  screen.getByText("Save another copy?");
-  await press("Cancel");
-  expect(fakeGallery.items).toEqual([]);
+describe("the picture of a version 1 session, which stored no frame", () => {
+  const savedVersions = ["picture", "withAngle"];
+
+  test("comes from its video, once, and is not the thumbnail that was saved", async () => {
+    await recorded({ savedVersions });
+    await openDetail();
+    // This export is trimmed and captioned, so it is not the file that was saved.
+    await choose("With angle");
+    screen.getByRole("button", { name: "Save video to gallery" });
+    await choose("Picture");
+    await press("Save picture");
+    await screen.findByRole("button", { name: "Saved" });
+    const picture = decodeImage(fakeGallery.items[0].bytes);
+    expect([picture.width(), picture.height()]).toEqual([720, 1280]);
+    expect(shownImages()).toHaveLength(2);
+
+    screen.unmount();
+    await openDetail();
+    await choose("Picture");
+    await waitFor(() => expect(shownImages()).toHaveLength(2));
+    expect(fakeWebView.loads).toBe(1);
+    expect(disk.appPaths().join()).not.toContain("scratch/");
+  });
+
+  test("is the thumbnail when the video cannot be decoded", async () => {
+    fakeWebView.page = (host) =>
+      host.end({ kind: "failed", fault: "unsupported", cause: "No decoder" });
+    await recorded({ savedVersions });
+    await openDetail();
+    await choose("Picture");
+    await press("Saved");
+    await press("Save again");
+    await waitFor(() =>
+      expect(fakeGallery.items).toMatchObject([
+        { bytes: Buffer.from("a picture") },
+      ]),
+    );
+    expect(loggedErrors()).toMatchObject([
+      { message: expect.stringContaining("No decoder"), count: 1 },
+    ]);
+  });
+
+  test("does not hold up a deletion while it is being taken", async () => {
+    fakeWebView.page = () => {};
+    await recorded();
+    await openDetail();
+    await choose("Picture");
+    await waitFor(() => expect(fakeWebView.loads).toBe(1));
+    await press("Delete");
+    await press("Delete");
+    await waitFor(() => expect(disk.appPaths()).toEqual([]), {
+      timeout: 10_000,
+    });
+  });
 });
 
 test.each([

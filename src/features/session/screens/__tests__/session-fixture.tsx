@@ -20,6 +20,7 @@ import { openRecords } from "@/core/records/all-records";
 import { bestFramePathOf, trackPathOf } from "@/core/records/record-files";
 import { holdsAngle, sessions } from "@/core/records/sessions";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
+import { fakeWebView } from "@/testing/phone/fake-web-view";
 import { aSession } from "@/testing/records";
 import { version1Best } from "@/testing/tracks";
 import { fakeVideoBytes } from "@/testing/video-bytes";
@@ -31,7 +32,17 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(async () => {
   await Promise.all([openRecords(), prepareSkiaPainter()]);
   fakePermissions.status.set("PHOTO_LIBRARY_ADD_ONLY", "granted");
+  fakeWebView.page = extractingPage;
 });
+
+/** The export page, as it answers a job for the frame at 8 s. */
+async function extractingPage(host) {
+  expect(await host.job()).toMatchObject({ kind: "frame", atSec: 8 });
+  const jpeg = renderJpeg(viewAt(8).size, () => {});
+  await host.truncate();
+  await host.write(0, Buffer.from(jpeg).toString("base64"));
+  await host.end({ kind: "written", hasSound: false });
+}
 
 /** She stands from 2 s to 17 s, and lifts her leg to 92.5° between 6 s and 11 s. */
 function viewAt(seconds) {

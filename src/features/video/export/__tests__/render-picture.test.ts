@@ -77,7 +77,7 @@ test("a picture is reused until it would change, and then replaced", async () =>
   expect(disk.appPaths()).toEqual([refiled, "frames/a.jpg"]);
 });
 
-test("a version 1 session, which has no stored frame, gives its thumbnail", async () => {
+test("a session with no stored frame gives its thumbnail", async () => {
   const old = aSession();
   expect(await renderPicture(old)).toBe(old.thumbnailPath);
 });

@@ -20,8 +20,12 @@ import {
   type StoredVideo,
 } from "@/features/video/domain/share-options";
 import { variantFile } from "@/features/video/domain/variant-file";
-import { bestTimeOf, exportKey } from "@/features/video/export/export-plan";
-import { renderPicture } from "@/features/video/export/render-picture";
+import {
+  bestTimeOf,
+  exportKey,
+  THUMBNAIL_KEY,
+} from "@/features/video/export/export-plan";
+import { usePicture } from "@/features/video/export/use-picture";
 import { useVideoExport } from "@/features/video/export/use-video-export";
 import { useStoredVideo } from "./use-stored-video";
 
@@ -36,15 +40,11 @@ export interface SessionSharing extends SaveAndShare, ShareOptions {
   readonly choose: (variant: ShareVariant) => void;
   /** Whether some version of the video has been saved or shared. */
   readonly videoSent: boolean;
-  /** An export's progress. The screen renders it. */
-  readonly sheet: ReactNode;
+  /** Gives the path of the picture that would be sent. */
+  readonly renderPicture: () => Promise<string>;
+  /** The exporter's views, such as its progress sheet. The screen renders them. */
+  readonly exportViews: ReactNode;
 }
-
-/**
- * The picture of a session with no full-size frame is its thumbnail, which no
- * setting changes. Format version 1 saved every picture so, under this key.
- */
-const THUMBNAIL_KEY = "picture";
 
 /** What `savedVersions` holds: a file counts as saved only while it would be the same. */
 function contentKeyOf(session: Session, variant: ShareVariant): string {
@@ -59,6 +59,7 @@ const isVideoKey = (key: string) => !key.startsWith("picture");
 export function useSessionSharing(session: Session): SessionSharing {
   const video = useStoredVideo(session);
   const exporter = useVideoExport();
+  const picture = usePicture(session);
   const [lastChoice, setLastChoice] = useState<Choice | null>(null);
   // Export keys contain the language and the settings, so subscribe to both.
   useTranslation();
@@ -86,7 +87,7 @@ export function useSessionSharing(session: Session): SessionSharing {
           ? THUMBNAIL_KEY
           : contentKeyOf(session, wanted),
     });
-    if (wanted === "picture") return fileAt(await renderPicture(session));
+    if (wanted === "picture") return fileAt(await picture.render());
     if (session.videoPath === null) return null;
     if (wanted === "original") return fileAt(session.videoPath);
     const prepared = await exporter.prepare(session, wanted);
@@ -122,6 +123,12 @@ export function useSessionSharing(session: Session): SessionSharing {
     },
     videoSent:
       Boolean(session.shared) || session.savedVersions.some(isVideoKey),
-    sheet: exporter.sheet,
+    renderPicture: picture.render,
+    exportViews: (
+      <>
+        {picture.exporterView}
+        {exporter.sheet}
+      </>
+    ),
   };
 }
