@@ -22,7 +22,7 @@ export const sessionSchema = v.object({
   confidence: numberField(0, 1),
   /** Keys of what is already in the gallery, so that saving it again asks first. */
   savedVersions: v.optional(v.array(v.string()), () => []),
-  /** Its video has been handed to a share sheet. */
+  /** Original or With angle has been handed to a share sheet. */
   shared: v.optional(v.boolean()),
   /** An unanswered offer: the best looked like this direction, not like `mode`. */
   suggestedMode: v.optional(v.picklist(MODES)),

@@ -38,7 +38,7 @@ export interface SessionSharing extends SaveAndShare, ShareOptions {
   /** Null until the user has tapped a version on this screen. */
   readonly lastChoice: Choice | null;
   readonly choose: (variant: ShareVariant) => void;
-  /** Whether some version of the video has been saved or shared. */
+  /** Whether Original or With angle has been saved or shared. */
   readonly videoSent: boolean;
   /** Gives the path of the picture that would be sent. */
   readonly renderPicture: () => Promise<string>;
@@ -54,7 +54,8 @@ function contentKeyOf(session: Session, variant: ShareVariant): string {
     : exportKey(session, variant);
 }
 
-const isVideoKey = (key: string) => !key.startsWith("picture");
+/** These hold all the dancing, which Best moment and the picture do not. */
+const isWholeVideo = (key: string) => /^(original|withAngle)/.test(key);
 
 export function useSessionSharing(session: Session): SessionSharing {
   const video = useStoredVideo(session);
@@ -105,7 +106,7 @@ export function useSessionSharing(session: Session): SessionSharing {
       void changeSession(session.id, { savedVersions });
     },
     onShared(key) {
-      if (isVideoKey(key)) void changeSession(session.id, { shared: true });
+      if (isWholeVideo(key)) void changeSession(session.id, { shared: true });
     },
   });
 
@@ -122,7 +123,7 @@ export function useSessionSharing(session: Session): SessionSharing {
       if (tapped !== "picture") settings.change({ videoVersion: tapped });
     },
     videoSent:
-      Boolean(session.shared) || session.savedVersions.some(isVideoKey),
+      Boolean(session.shared) || session.savedVersions.some(isWholeVideo),
     renderPicture: picture.render,
     exportViews: (
       <>

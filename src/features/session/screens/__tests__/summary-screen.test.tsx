@@ -159,6 +159,23 @@ describe("with videos not kept", () => {
     await press("Cancel");
   });
 
+  test.each([
+    ["bestMoment", "SessionSummary"],
+    ["withAngle", "Tabs"],
+  ])("after saving and sharing %s, Done ends on %s", async (version, ends) => {
+    settings.change({ videoVersion: version });
+    const { session, video } = await inReview();
+    await files.write(`exports/take/${exportKey(session, version)}.mp4`, video);
+    await openSummary();
+    await press("Share");
+    await press(SAVE);
+    await screen.findByRole("button", { name: "Saved" });
+    await press("Done");
+    expect(currentScreen()).toBe(ends);
+    if (ends !== "Tabs") await press(LEAVE);
+    await waitFor(() => expect(drafts.all()).toEqual([]));
+  });
+
   test("being torn down is not closing: the take and its video wait", async () => {
     await inReview();
     await openSummary();
