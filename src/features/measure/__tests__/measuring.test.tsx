@@ -236,9 +236,19 @@ test("one lost frame on a very slow phone does not ask her to step in", () => {
   expect(hintAfter(80, null, null)).toBe("stepIn");
 });
 
-test("a foot outside the picture asks her to step back", () => {
-  const sample = { angleDeg: 80, timestampMs: 0, footOutside: true };
-  expect(framingHintOf(nextView(EMPTY_VIEW, sample))).toBe("stepBack");
+test.each([
+  [[true, true, true, true], "stepBack"],
+  [[false, false, false, true], null],
+  [[true, true, false, true], null],
+])("a foot outside the picture in frames %j gives %s", (frames, hint) => {
+  const view = frames
+    .map((footOutside, at) => ({
+      angleDeg: 80,
+      timestampMs: 100 * at,
+      footOutside,
+    }))
+    .reduce(nextView, EMPTY_VIEW);
+  expect(framingHintOf(view)).toBe(hint);
 });
 
 test.each([

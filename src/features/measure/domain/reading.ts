@@ -5,6 +5,9 @@ import type { ReportedHold } from "./hold-group";
 /** One unsure frame greys the number; only a longer loss takes it away. */
 const LOST_AFTER_MS = 700;
 
+/** A foot that is misread for a frame or two must not flash "Step back". */
+const FOOT_OUTSIDE_AFTER_MS = 300;
+
 export interface LiveView {
   /** Null until the first frame. */
   readonly sample: LiveSample | null;
@@ -12,6 +15,8 @@ export interface LiveView {
   readonly counted: LiveSample | null;
   /** When the frames stopped counting; null while they count. */
   readonly lostAtMs: number | null;
+  /** When a foot left the picture; null while both are inside. */
+  readonly footOutsideAtMs: number | null;
   /** A lift has begun since a hold was last reported. */
   readonly liftedSinceHold: boolean;
   /** Frames have stopped coming, so `sample` is no longer live. */
@@ -22,6 +27,7 @@ export const EMPTY_VIEW: LiveView = {
   sample: null,
   counted: null,
   lostAtMs: null,
+  footOutsideAtMs: null,
   liftedSinceHold: false,
   stale: false,
 };
@@ -38,6 +44,9 @@ export function nextView(view: LiveView, sample: LiveSample): LiveView {
     sample,
     counted: lost ? null : last,
     lostAtMs,
+    footOutsideAtMs: sample.footOutside
+      ? (view.footOutsideAtMs ?? nowMs)
+      : null,
     liftedSinceHold: view.liftedSinceHold || liftBegins,
     stale: false,
   };
@@ -73,8 +82,9 @@ export function readingOf(
   return { kind, angleDeg, isNewBest };
 }
 
-export function framingHintOf({ sample, counted }: LiveView) {
+export function framingHintOf({ sample, counted, footOutsideAtMs }: LiveView) {
   if (!sample) return null;
-  if (sample.footOutside) return "stepBack";
+  const outsideMs = sample.timestampMs - (footOutsideAtMs ?? Infinity);
+  if (outsideMs >= FOOT_OUTSIDE_AFTER_MS) return "stepBack";
   return counted ? null : "stepIn";
 }
