@@ -109,13 +109,14 @@ async function runDeletion(targets: readonly Target[]): Promise<boolean> {
     return false;
   }
   const writeRecords = () =>
-    changeRecords(targets).catch((error: unknown) =>
-      logError("sessions.deleteRecords", error),
+    changeRecords(targets).then(
+      () => true,
+      (error: unknown) => logError("sessions.deleteRecords", error),
     );
-  await writeRecords();
+  const written = await writeRecords();
   await removeVideoFiles(targets);
   // With room made, this stores whatever a full disk has refused so far.
-  await writeRecords();
+  if (!written) await writeRecords();
   return true;
 }
 
