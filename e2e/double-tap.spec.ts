@@ -195,7 +195,30 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
     await tap("Measure", "tab");
   });
 
-  expect(downloads).toHaveLength(4);
+  await test.step("no camera, and an export that fails", async () => {
+    const { session, files } = storedSession();
+    await open({
+      camera: "none",
+      initScript: "delete VideoEncoder",
+      records: { sessions: [session] },
+      files,
+    });
+    await tap("Try again");
+    await tap("Open Protractor");
+    await isOn("Protractor");
+    await tap("History", "tab");
+    await tap(/92\.5°/);
+    await choose(/^With angle/);
+    await tap("Share");
+    await tap("Details");
+    await tap("Use the original video");
+    await expect.poll(() => downloads).toHaveLength(5);
+    await tap("Share");
+    await tap("Use the best-frame picture");
+    await expect.poll(() => downloads).toHaveLength(6);
+  });
+
+  expect(downloads).toHaveLength(6);
   const isDragHandle = (name) => /^(Vertex|Arm|Corner)/.test(name);
   expect(neverTapped().filter((name) => !isDragHandle(name))).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { AlertText } from "@/components/alert-text";
 import { AppText } from "@/components/app-text";
+import { acceptPress } from "@/components/tap-shield";
 import { useFileUri } from "@/components/use-file-uri";
 import { VideoSurface } from "@/core/device/player";
 import type { PlaybackControls } from "@/features/video/hooks/use-playback";
@@ -48,7 +49,7 @@ export function PlayerLayers({
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={playable ? playback.toggle : undefined}
+      onPress={(event) => playable && acceptPress(event) && playback.toggle()}
       style={styles.frame}
     >
       {videoPath !== null && holdsPlayer && (

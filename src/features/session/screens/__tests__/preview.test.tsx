@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { sessions } from "@/core/records/sessions";
 import { disk } from "@/testing/phone/fake-disk";
@@ -178,5 +178,14 @@ test("a video that will not play says so, and Play tries again", async () => {
   await screen.findByText(/could not be played/);
   phone.revive();
   await press("Play");
+  await waitFor(() => expect(fakePlayer.props.paused).toBe(false));
+});
+
+test("a double tap on the picture plays it, and does not pause it again", async () => {
+  await open();
+  const tap = { nativeEvent: { pageX: 200, pageY: 300 } };
+  const picture = poster();
+  fireEvent.press(picture, tap);
+  fireEvent.press(picture, tap);
   await waitFor(() => expect(fakePlayer.props.paused).toBe(false));
 });
