@@ -92,13 +92,7 @@ describe.each(["ios", "android14"])("on %s", (model) => {
     await wait();
     view.rerender(<>{camera()}</>);
     await wait();
-    expect(history.slice(1)).toEqual([
-      "starting",
-      "live",
-      "off",
-      "starting",
-      "live",
-    ]);
+    expect(history).toEqual(["starting", "live", "off", "starting", "live"]);
     expect(logged()).toEqual([]);
   });
 
@@ -131,7 +125,7 @@ describe.each(["ios", "android14"])("on %s", (model) => {
     fakeCamera.frozen = true;
     await open();
     await wait(OPEN_TIMEOUT_MS);
-    expect(history.slice(1)).toEqual(["starting", "neverOpened"]);
+    expect(history).toEqual(["starting", "neverOpened"]);
     expect(logged()).toEqual(["camera.neverOpened No frame in 10000 ms"]);
   });
 
@@ -222,7 +216,7 @@ describe("on an iPhone", () => {
     recording.stop();
     await wait();
     expect(microphoneIsOpen()).toBe(false);
-    expect(history.slice(1)).toEqual(["starting", "live"]);
+    expect(history).toEqual(["starting", "live"]);
   });
 
   test("a take during a call is silent", async () => {
@@ -244,7 +238,7 @@ describe("on an iPhone", () => {
       fakeCamera.session.interrupt("audio-device-in-use-by-another-client"),
     );
     await wait();
-    expect(history.slice(1)).toEqual(["starting", "live"]);
+    expect(history).toEqual(["starting", "live"]);
   });
 
   test("a take that is left while the microphone opens does not begin on return", async () => {
