@@ -113,7 +113,9 @@ test("with videos not kept, a reload keeps the take, Done asks, and a download i
   await page.reload();
   await expect(warning).toBeVisible();
   await button(page, "Done").click();
-  await expect(page.getByText("Leave without saving the video?")).toBeVisible();
+  await expect(
+    page.getByText("Leave without saving the whole video?"),
+  ).toBeVisible();
   await button(page, "Cancel").click();
 
   const download = await downloadAfter(page, () =>
