@@ -19,6 +19,8 @@ module.exports = {
   roots: ["src", "scripts", "__mocks__"].map((dir) => `<rootDir>/${dir}`),
   testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
   fakeTimers: { doNotFake: ["queueMicrotask"] },
+  // The default would leave one of two cores idle.
+  maxWorkers: "100%",
   testTimeout: 60_000,
   setupFilesAfterEnv: ["<rootDir>/jest.setup.js"],
   moduleNameMapper: {

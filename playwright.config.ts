@@ -4,8 +4,8 @@ const port = process.env.PORT ?? "8090";
 const url = `http://127.0.0.1:${port}/`;
 
 export default defineConfig({
-  // Live measuring needs two cores.
-  workers: "50%",
+  // Live measuring can keep two cores busy, but most tests spend their time waiting.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   expect: { timeout: 30_000 },
