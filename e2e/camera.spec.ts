@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { button, expect, openTab, test } from "./support/app";
-import { holding, startRecording } from "./support/measuring";
+import { holding, startRecording, waitForTimer } from "./support/measuring";
 import { storedFile, storedPaths } from "./support/storage";
 
 /** Replaces the camera with a canvas, which `window.camera` can stop and turn. */
@@ -60,7 +60,7 @@ test("a camera that never opens, stops or turns says so, and Technical details g
 
   await test.step("turns during a take, which ends and is kept", async () => {
     await startRecording(page);
-    await expect(page.getByRole("timer")).toHaveText(/0:0[3-9]/, slowly);
+    await waitForTimer(page, 3);
     await page.evaluate(() => void window.camera.resize(320, 180));
     await expect(message("Recording was interrupted")).toBeVisible(slowly);
     await expect(message("Session summary")).toBeVisible();

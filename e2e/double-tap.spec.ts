@@ -2,7 +2,7 @@
 // act once, and the test fails if it meets a control that it leaves out.
 import { button, expect, test } from "./support/app";
 import { doubleTapper } from "./support/double-tap";
-import { bestAngle, holding } from "./support/measuring";
+import { bestAngle, holding, waitForTimer } from "./support/measuring";
 import {
   dragHandle,
   editorOpens,
@@ -55,7 +55,7 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
     await tap("Reset best");
 
     await tap("Record");
-    await expect(page.getByRole("timer")).toHaveText(/0:0[2-9]|0:[1-5]/);
+    await waitForTimer(page, 2);
     await bestAngle(page);
     await tap("Stop");
     await isOn("Session summary");

@@ -9,7 +9,7 @@ import { ru } from "@/i18n/locales/ru";
 import { drawScene } from "@/testing/dancer/draw-dancer";
 import { aSession } from "@/testing/records";
 import { button, expect, test } from "./support/app";
-import { holding } from "./support/measuring";
+import { holding, waitForTimer } from "./support/measuring";
 
 function photoOf(angleDeg, width, height) {
   const canvas = createCanvas(width, height);
@@ -141,7 +141,7 @@ for (const [locale, words] of Object.entries({
     await look("measure", measure.firstHint);
     await tap(measure.gotIt);
     await tap(measure.record);
-    await expect(page.getByRole("timer")).toHaveText(/0:0[2-9]/);
+    await waitForTimer(page, 2);
     await best.waitFor();
     await look("recording", /^\d:\d\d$/);
     await tap(measure.stop);

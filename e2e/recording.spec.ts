@@ -1,6 +1,12 @@
 import { execFileSync } from "node:child_process";
 import { button, expect, openTab, test } from "./support/app";
-import { expectBestNear, holding, startRecording } from "./support/measuring";
+import {
+  expectBestNear,
+  holding,
+  startRecording,
+  waitForStoredVideo,
+  waitForTimer,
+} from "./support/measuring";
 import { storedPaths, storedRecords } from "./support/storage";
 
 /** Saves the video, and returns what ffprobe makes of the download. */
@@ -55,9 +61,7 @@ test("checks 5 and 6: a 20 s take, made offline, is one session and an upright H
   await expect(page.getByRole("radio")).toHaveCount(0);
   const { width, height } = await page.locator("video").boundingBox();
   expect((width * height) / (390 * 844)).toBeGreaterThan(0.5);
-  await expect(page.getByRole("timer")).toHaveText(/0:2\d/, {
-    timeout: 40_000,
-  });
+  await waitForTimer(page, 20);
   await expectBestNear(page, 110);
   await button(page, "Stop").click();
   const takeSeconds = await page.evaluate(
@@ -98,7 +102,7 @@ test("a reload in the middle of a take recovers it, silent if the microphone was
   });
   await startRecording(page);
   await expectBestNear(page, 90);
-  await expect(page.getByRole("timer")).toHaveText(/0:0[5-9]|0:[1-5]\d/);
+  await waitForStoredVideo(page, 3);
   await page.reload();
 
   await expect(summary(page)).toBeVisible();
@@ -117,7 +121,7 @@ test("a disk that fills during a take keeps what was written", async ({
   const page = await openApp({ camera: holding(90).path });
   await startRecording(page);
   await expectBestNear(page, 90);
-  await expect(page.getByRole("timer")).toHaveText(/0:0[3-9]|0:[1-5]\d/);
+  await waitForStoredVideo(page, 1);
   const browser = await page.context().newCDPSession(page);
   const origin = new URL(page.url()).origin;
   await browser.send("Storage.overrideQuotaForOrigin", {

@@ -4,9 +4,15 @@ import { version1Sample } from "@/testing/version-1";
 import { button, expect, openTab, test } from "./support/app";
 import { killBrowser } from "./support/chromium";
 import { chooseVersion, downloadOf } from "./support/export-app";
-import { expectBestNear, holding, startRecording } from "./support/measuring";
+import {
+  expectBestNear,
+  holding,
+  startRecording,
+  waitForStoredVideo,
+  waitForTimer,
+} from "./support/measuring";
 import { reading } from "./support/protractor";
-import { storedFile, storedPaths, storedRecords } from "./support/storage";
+import { storedPaths, storedRecords } from "./support/storage";
 
 const summary = (page) =>
   page.getByRole("heading", { name: "Session summary" });
@@ -32,7 +38,7 @@ test("a killed browser loses and doubles nothing, and nothing deleted returns", 
   async function recordFor3Seconds() {
     await startRecording(page);
     await expectBestNear(page, 110);
-    await expect(page.getByRole("timer")).not.toHaveText(/0:0[0-2]/);
+    await waitForTimer(page, 3);
   }
 
   /** Checks all that is stored, and gives the new sessions, oldest first. */
@@ -55,11 +61,7 @@ test("a killed browser loses and doubles nothing, and nothing deleted returns", 
   await test.step("during a take", async () => {
     page = await openApp({ camera, version1Records });
     await recordFor3Seconds();
-    // Chromium can take longer than that to hand over the first fragment.
-    await expect(async () => {
-      const path = (await storedPaths(page)).find((each) => /mp4$/.test(each));
-      expect((await storedFile(page, path)).includes("mdat")).toBe(true);
-    }).toPass({ timeout: 30_000 });
+    await waitForStoredVideo(page, 1);
     await killBrowser(page);
     page = await openApp({ camera });
     await expect(summary(page)).toBeVisible();

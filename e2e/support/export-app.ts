@@ -5,6 +5,7 @@ import { button, expect, openTab, test } from "./app";
 import { dancerVideo, PORTRAIT } from "./dancer-video";
 import { trackLagsMs } from "./export-frames";
 import { stampedCamera } from "./export-takes";
+import { waitForTimer } from "./measuring";
 import { storedFile, storedRecords } from "./storage";
 
 const CHIPS = { withAngle: "With angle", bestMoment: "Best moment" };
@@ -57,7 +58,7 @@ export async function recordAndExport(openApp) {
   });
   await expect(page.getByRole("img", { name: /^Leg angle \d/ })).toBeVisible();
   await button(page, "Record").click();
-  await expect(page.getByRole("timer")).toContainText(/0:(0[89]|[1-5]\d)/);
+  await waitForTimer(page, 8);
   await expect(
     page.getByRole("img", { name: /^Best angle 1\d\d/ }),
   ).toBeVisible();

@@ -1,5 +1,7 @@
+import { execFileSync } from "node:child_process";
 import { expect } from "@playwright/test";
 import { dancerVideo, PORTRAIT } from "./dancer-video";
+import { storedFile, storedPaths } from "./storage";
 
 export const timeline = (steps, stance = {}) => ({
   direction: "side",
@@ -42,4 +44,38 @@ export async function startRecording(page) {
     .click({ timeout: 60_000 });
   await page.getByRole("timer").waitFor();
   return Date.now();
+}
+
+/** Waits until the take's timer shows at least this. */
+export async function waitForTimer(page, seconds) {
+  await expect
+    .poll(
+      async () => {
+        const text = await page.getByRole("timer").innerText();
+        const [, minutes, rest] = /(\d+):(\d\d)/.exec(text).map(Number);
+        return 60 * minutes + rest;
+      },
+      { intervals: [100], timeout: 60_000 },
+    )
+    .toBeGreaterThanOrEqual(seconds);
+}
+
+/**
+ * Waits until more than this much of the only video is on disk. The timer does
+ * not tell: a busy Chromium hands over its fragments seconds late.
+ */
+export async function waitForStoredVideo(page, seconds) {
+  const args =
+    "-v error -select_streams v -show_entries packet=pts_time -of csv=p=0 -";
+  await expect(async () => {
+    const path = (await storedPaths(page)).find((each) => /mp4$/.test(each));
+    const times = execFileSync("ffprobe", args.split(" "), {
+      input: await storedFile(page, path),
+      encoding: "utf8",
+      stdio: "pipe",
+    });
+    expect(parseFloat(times.trim().split("\n").at(-1))).toBeGreaterThan(
+      seconds,
+    );
+  }).toPass({ timeout: 60_000 });
 }
