@@ -1,11 +1,11 @@
 // Renders a session's best frame to a JPEG file, through the export cache.
 import PQueue from "p-queue";
 import { files } from "@/core/device/files";
-import { drawBestPicture } from "@/core/overlay/best-picture";
+import { drawBestPicture, unpackBestView } from "@/core/overlay/best-picture";
+import { bestFramePathOf } from "@/core/records/record-files";
 import type { Session } from "@/core/records/sessions";
 import { cachedExport } from "./export-cache";
 import { overlayStyleOf } from "./export-plan";
-import { readBestFrame } from "./stored-frame";
 
 /** The preview and a tap on Save may ask for the same file at once. */
 const renders = new PQueue({ concurrency: 1 });
@@ -15,12 +15,14 @@ const renders = new PQueue({ concurrency: 1 });
  * A session with no whole stored frame gives its thumbnail.
  */
 export async function renderPicture(session: Session): Promise<string> {
-  const frame = await readBestFrame(session);
-  if (!frame) return session.thumbnailPath;
+  const path = bestFramePathOf(session.id);
+  const frame = (await files.size(path)) ? await files.read(path) : null;
+  const view = frame && unpackBestView(frame);
+  if (!view) return session.thumbnailPath;
   return renders.add(() => {
     const style = overlayStyleOf(session);
     return cachedExport(session, "picture", (output) =>
-      files.write(output, drawBestPicture(frame.jpeg, frame.view, style)),
+      files.write(output, drawBestPicture(frame, view, style)),
     );
   });
 }

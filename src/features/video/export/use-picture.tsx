@@ -5,7 +5,7 @@ import type { RunningExport } from "@/core/device/video-export";
 import { logError } from "@/core/log/error-log";
 import type { Session } from "@/core/records/sessions";
 import { renderPicture } from "./render-picture";
-import { restoreBestFrame } from "./stored-frame";
+import { restoreBestFrame } from "./restore-frame";
 
 interface Picture {
   /** The picture's path. It is the thumbnail's if no frame can be had. */
@@ -21,6 +21,8 @@ export function usePicture(session: Session): Picture {
 
   return {
     async render() {
+      const path = await renderPicture(session);
+      if (path !== session.thumbnailPath) return path;
       // Tried once, so that Save sends what the preview shows.
       await (restoring.current ??= restoreBestFrame(session, setExporter)
         .catch((error: unknown) => logError("picture.restoreFrame", error))

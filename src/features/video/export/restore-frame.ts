@@ -1,8 +1,8 @@
-// Reads a session's stored best frame, and restores a missing one from its video.
-// Format version 1 stored none, and a kill can cut one short.
+// Restores a session's missing best frame from its video. Format version 1 stored
+// none, and a kill can cut one short.
 import { files } from "@/core/device/files";
 import { startExport, type RunningExport } from "@/core/device/video-export";
-import { packBestFrame, unpackBestView } from "@/core/overlay/best-picture";
+import { packBestFrame } from "@/core/overlay/best-picture";
 import { openTrack } from "@/core/records/overlay-track";
 import { probeVideo } from "@/core/records/probe-video";
 import {
@@ -14,14 +14,6 @@ import type { Session } from "@/core/records/sessions";
 import { changeSession, findSession } from "@/core/sessions/lookup";
 import { THUMBNAIL_KEY } from "./export-plan";
 import { withScratchFile } from "./scratch-file";
-
-/** Null when there is no whole one. */
-export async function readBestFrame({ id }: Session) {
-  const path = bestFramePathOf(id);
-  const jpeg = (await files.size(path)) ? await files.read(path) : null;
-  const view = jpeg && unpackBestView(jpeg);
-  return view && { jpeg, view };
-}
 
 /** Null unless both the video and its track reach the best. */
 async function findBestInVideo(session: Session) {
@@ -50,7 +42,7 @@ async function unmarkSavedThumbnail(id: string): Promise<void> {
 const NO_LISTENER = { onStatus() {}, onEncoderError() {} };
 
 /**
- * Does nothing if the frame is there, or cannot be in the video. `mount` must
+ * Does nothing if the frame cannot be in the video. `mount` must
  * put the exporter's view on screen. Rejects when the exporter or the disk fails.
  */
 export function restoreBestFrame(
@@ -58,7 +50,6 @@ export function restoreBestFrame(
   mount: (exporter: RunningExport) => void,
 ): Promise<void> {
   return usingFilesOf(session.id, async () => {
-    if (await readBestFrame(session)) return;
     const best = await findBestInVideo(session);
     if (!best) return;
     await withScratchFile("jpg", async (output) => {
