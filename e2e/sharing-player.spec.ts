@@ -78,7 +78,11 @@ test("the preview draws each version in step with the video, by touch and keys",
     await chip(page, "Best moment").click();
     await jumpToBest();
     await page.setViewportSize({ width: 844, height: 390 });
-    await expect.poll(() => marksAnkle(page, session.bestAtSec)).toBe(true);
+    // Until the new layout, her ankle is off screen and the screenshot throws,
+    // which `poll` would not retry.
+    await expect(async () =>
+      expect(await marksAnkle(page, session.bestAtSec)).toBe(true),
+    ).toPass({ timeout: 30_000 });
     await button(page, "Play").click();
     await expect(poster).toBeVisible();
     await expect(button(page, "Play")).toBeVisible();
