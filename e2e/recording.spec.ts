@@ -1,9 +1,11 @@
-import { execFileSync } from "node:child_process";
 import { button, expect, openTab, test } from "./support/app";
+import { downloadOf } from "./support/export-app";
+import { probe } from "./support/export-frames";
 import {
   expectBestNear,
   holding,
   startRecording,
+  summary,
   waitForStoredVideo,
   waitForTimer,
 } from "./support/measuring";
@@ -11,31 +13,9 @@ import { storedPaths, storedRecords } from "./support/storage";
 
 /** Saves the video, and returns what ffprobe makes of the download. */
 async function savedVideo(page) {
-  const download = page.waitForEvent("download");
-  await button(page, "Save video to gallery").click();
-  const path = await (await download).path();
-  const options = [
-    "-v",
-    "error",
-    "-show_streams",
-    "-show_format",
-    "-of",
-    "json",
-  ];
-  const { streams, format } = JSON.parse(
-    execFileSync("ffprobe", [...options, path]),
-  );
-  const ofType = (type) =>
-    streams.find(({ codec_type }) => codec_type === type);
-  return {
-    picture: ofType("video"),
-    sound: ofType("audio"),
-    seconds: Number(format.duration),
-  };
+  const { video, audio, format } = probe(await downloadOf(page));
+  return { picture: video, sound: audio, seconds: Number(format.duration) };
 }
-
-const summary = (page) =>
-  page.getByRole("heading", { name: "Session summary" });
 
 /** Notes when the timer comes and when Stop is pressed, free of the driver's delays. */
 function timeTheTake() {

@@ -1,21 +1,20 @@
-import { execFileSync } from "node:child_process";
 import { aSession } from "@/testing/records";
 import { version1Sample } from "@/testing/version-1";
 import { button, expect, openTab, test } from "./support/app";
 import { killBrowser } from "./support/chromium";
 import { chooseVersion, downloadOf } from "./support/export-app";
+import { probe } from "./support/export-frames";
 import {
   expectBestNear,
   holding,
   startRecording,
+  summary,
   waitForStoredVideo,
   waitForTimer,
 } from "./support/measuring";
 import { reading } from "./support/protractor";
 import { storedPaths, storedRecords } from "./support/storage";
 
-const summary = (page) =>
-  page.getByRole("heading", { name: "Session summary" });
 const rows = (page) => page.getByRole("button", { name: /^[\d.]+°/ });
 const toast = (page, text) => page.getByRole("alert").filter({ hasText: text });
 
@@ -143,12 +142,7 @@ test("what version 1 stored opens, plays and exports, and its video can go from 
       .toBeGreaterThan(0.5);
     for (const version of ["withAngle", "bestMoment"]) {
       await chooseVersion(page, version);
-      const { streams, format } = JSON.parse(
-        execFileSync("ffprobe", [
-          ...["-v", "error", "-show_streams", "-show_format", "-of", "json"],
-          await downloadOf(page),
-        ]),
-      );
+      const { streams, format } = probe(await downloadOf(page));
       expect(streams).toMatchObject([
         { codec_name: "h264", width: 360, height: 640 },
         { codec_type: "audio" },

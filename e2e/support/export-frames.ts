@@ -27,7 +27,7 @@ export function probe(path) {
     execFileSync("ffprobe", [...args, path]),
   );
   const stream = (type) => streams.find((s) => s.codec_type === type);
-  return { format, video: stream("video"), audio: stream("audio") };
+  return { format, streams, video: stream("video"), audio: stream("audio") };
 }
 
 export const isLegLine = ([r, g, b]) => r < 110 && g > 165 && b > 190;

@@ -46,6 +46,9 @@ export async function startRecording(page) {
   return Date.now();
 }
 
+export const summary = (page) =>
+  page.getByRole("heading", { name: "Session summary" });
+
 /** Waits until the take's timer shows at least this. */
 export async function waitForTimer(page, seconds) {
   await expect
