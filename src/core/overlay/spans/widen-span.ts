@@ -61,7 +61,7 @@ function isUnobserved(track: OverlayTrack, cut: Span): boolean {
   );
 }
 
-/** `maxSize` is the leg length above which she is on her way to the phone. */
+/** `maxLegLength` is the leg length above which she is on her way to the phone. */
 export function widenSpan(
   span: Span,
   track: OverlayTrack,
