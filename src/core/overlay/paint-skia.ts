@@ -24,7 +24,6 @@ async function loadFont(file: (typeof FONT_FILES)[number]): Promise<SkFont> {
   const font = Skia.Font(typeface, 16);
   // Hinted widths are whole pixels, which spaces small text unevenly.
   font.setLinearMetrics(true);
-  font.setSubpixel(true);
   return font;
 }
 
