@@ -21,7 +21,7 @@ const numberFormats = [0, 1].map((digits) =>
   ),
 );
 
-export function formatDegrees(degrees: number, decimals: 0 | 1): string {
+export function formatAngle(degrees: number, decimals: 0 | 1): string {
   return `${numberFormats[decimals]().format(degrees)}°`;
 }
 

@@ -1,7 +1,7 @@
 // The app's pose pipeline in Node, for tests, benchmarks and `measure`.
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import type { Hold, LiveSample } from "@/core/pose/live-sample";
+import type { DetectedHold, LiveSample } from "@/core/pose/live-sample";
 import {
   acceptVerification,
   analyseFrame,
@@ -55,7 +55,7 @@ export async function loadModels(): Promise<Models> {
 export interface NodePipeline {
   readonly analyse: (picture: RgbaImage, timestampMs: number) => LiveSample;
   /** Waits for the holds that are being checked, as Stop does. Returns the best. */
-  readonly finish: () => Hold | null;
+  readonly finish: () => DetectedHold | null;
 }
 
 /**
@@ -67,7 +67,7 @@ export function startPipeline(
   verifyMs = DEFAULT_VERIFY_MS,
 ): NodePipeline {
   const pipeline = createPipeline<true>(1);
-  const holds = new Map<number, Hold>();
+  const holds = new Map<number, DetectedHold>();
   let running: { request: VerifyRequest; doneAtMs: number } | null = null;
   let isVerifyingHold = false;
 

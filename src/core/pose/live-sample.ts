@@ -37,7 +37,7 @@ export interface LiveSample extends TimedLegView {
 }
 
 /** An extension or a split that was held, and that both models saw. */
-export interface Hold extends TimedLegView {
+export interface DetectedHold extends TimedLegView {
   /** One for each lift, and another if the leg is carried to a new direction. */
   readonly id: number;
   readonly angleDeg: number;

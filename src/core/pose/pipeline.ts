@@ -13,7 +13,7 @@ import {
   trackHolds,
   type UnverifiedHold,
 } from "./holds/hold-tracker";
-import type { Hold, LiveSample } from "./live-sample";
+import type { DetectedHold, LiveSample } from "./live-sample";
 import {
   decodeMoveNet,
   MOVENET_SIDE,
@@ -64,7 +64,7 @@ export interface Pipeline<Picture> {
 }
 
 export interface HoldReport<Picture> {
-  readonly hold: Hold;
+  readonly hold: DetectedHold;
   /** Null when the hold's frame is the same as in its last report. */
   readonly picture: Picture | null;
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { formatDegrees } from "@/i18n/format";
+import { formatAngle } from "@/i18n/format";
 import { settings, useSettings } from "./settings";
 
 /** An angle with the user's decimals and language, such as 92.5° or 92,5°. */
 export function angleText(degrees: number): string {
-  return formatDegrees(degrees, settings.current().decimals);
+  return formatAngle(degrees, settings.current().decimals);
 }
 
 /** `angleText`, rendering again when the decimals or the language change. */

@@ -8,12 +8,12 @@ import {
   encodeHold,
   RECORD_BYTES,
 } from "@/core/overlay/track-format";
-import type { Hold, TimedLegView } from "@/core/pose/live-sample";
+import type { DetectedHold, TimedLegView } from "@/core/pose/live-sample";
 
 interface TrackWriter {
   add(sample: TimedLegView): void;
   /** Takes every report of a hold; the last one with its id stands. */
-  addHold(hold: Hold): void;
+  addHold(hold: DetectedHold): void;
   /** Resolves once all is written. Anything added later is ignored. */
   close(): Promise<void>;
 }

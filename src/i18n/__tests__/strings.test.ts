@@ -1,5 +1,5 @@
 import { phone } from "@/testing/phone/fake-phone";
-import { formatClock, formatDateAndTime, formatDegrees } from "../format";
+import { formatClock, formatDateAndTime, formatAngle } from "../format";
 import { followDeviceLanguage, i18n, STRINGS } from "../i18n";
 
 const flatten = (tree, prefix = "") =>
@@ -40,7 +40,7 @@ test("follows the device's first supported language, else English", () => {
   expect(i18n.t("tabs.History")).toBe("Historique");
   speak("de-DE");
   expect(i18n.t("tabs.History")).toBe("History");
-  expect(formatDegrees(92.5, 1)).toBe("92.5°");
+  expect(formatAngle(92.5, 1)).toBe("92.5°");
   speak("de-DE", "ru-RU");
   expect(i18n.resolvedLanguage).toBe("ru");
 });
@@ -48,13 +48,10 @@ test("follows the device's first supported language, else English", () => {
 test("French and Russian write a decimal comma", () => {
   for (const language of ["fr-FR", "ru-RU"]) {
     speak(language);
-    expect(formatDegrees(92.5, 1)).toBe("92,5°");
+    expect(formatAngle(92.5, 1)).toBe("92,5°");
   }
   speak("ko-KR");
-  expect([formatDegrees(90, 1), formatDegrees(92.5, 0)]).toEqual([
-    "90.0°",
-    "93°",
-  ]);
+  expect([formatAngle(90, 1), formatAngle(92.5, 0)]).toEqual(["90.0°", "93°"]);
 });
 
 test("a time reads as the clock did where it was taken", () => {

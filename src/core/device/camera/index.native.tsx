@@ -12,7 +12,7 @@ import { useStore } from "zustand";
 import { usePoseOutput } from "@/core/device/pose-feed/frame-output.native";
 import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import type { LiveCameraProps } from "./contract";
-import { SessionController } from "./session-controller.native";
+import { CameraLifecycle } from "./camera-lifecycle.native";
 import { useReportCameraState } from "./use-report-camera-state";
 import { useInterfaceOrientationSource } from "./use-interface-orientation.native";
 import { VIDEO_FPS, VIDEO_SIZE } from "./video-format";
@@ -30,7 +30,7 @@ const CONSTRAINTS: Constraint[] = [
 export const previewIsFlipped = () => false;
 
 export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
-  const [session] = useState(() => new SessionController());
+  const [session] = useState(() => new CameraLifecycle());
   const { restarts, withVideo, withSound } = useStore(session.config);
   const orientationSource = useInterfaceOrientationSource();
   const frameOutput = usePoseOutput(feed, session.onFrame, facing);

@@ -1,5 +1,5 @@
 // How the app listens to the pose pipeline, which runs off the main thread.
-import type { Hold, LiveSample } from "@/core/pose/live-sample";
+import type { DetectedHold, LiveSample } from "@/core/pose/live-sample";
 
 export const PICTURE_QUALITY = 0.9;
 
@@ -18,7 +18,7 @@ export interface PoseFeed {
    * hold's frame as a clean JPEG at the camera's size, and is the same array for
    * as long as the frame is the same.
    */
-  readonly onHold: (hold: Hold, picture: Uint8Array) => void;
+  readonly onHold: (hold: DetectedHold, picture: Uint8Array) => void;
   /** A model did not load, or stopped. The cause has been logged. */
   readonly onModelFailure: (cause: unknown) => void;
 }

@@ -2,7 +2,7 @@
 // has not seen waits, with a snapshot of its frame, until that is checked.
 import { isInside } from "@/core/pose/crop";
 import { readLegs } from "@/core/pose/leg-angle";
-import type { Hold, LiveSample } from "@/core/pose/live-sample";
+import type { DetectedHold, LiveSample } from "@/core/pose/live-sample";
 import {
   isContinuous,
   type FrameInfo,
@@ -25,7 +25,7 @@ import {
 } from "./lift";
 
 export interface HoldUpdate<Snapshot> {
-  readonly hold: Hold;
+  readonly hold: DetectedHold;
   /** Null when the hold's frame is the same as in its last update. */
   readonly snapshot: Snapshot | null;
 }
@@ -181,7 +181,7 @@ function trackLift<Snapshot>(
   const nowMs = frame.timestampMs;
   const { lift } = tracker;
   const leg = isRaised ? "raised" : angleDeg === null ? "unseen" : "lowered";
-  let ended: Hold[] = [];
+  let ended: DetectedHold[] = [];
   if (lift) {
     const endMs = isContinuous(tracker.lastFrame, frame)
       ? advanceLift(lift, nowMs, leg)

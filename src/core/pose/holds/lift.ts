@@ -1,6 +1,6 @@
 // A lift lasts from when a leg leaves the floor until it is down again. It has
 // one hold for each direction that the leg is held in: the highest.
-import type { Hold, LiveSample, Mode } from "@/core/pose/live-sample";
+import type { DetectedHold, LiveSample, Mode } from "@/core/pose/live-sample";
 import { SAME_POSE_DEG } from "@/core/pose/pose-frame";
 
 export interface Lift {
@@ -14,10 +14,10 @@ export interface Lift {
   isShown: boolean;
   /** The hold rule has been met, though the check may still be under way. */
   isHeld: boolean;
-  holds: Hold[];
+  holds: DetectedHold[];
 }
 
-export type HeldPose = Omit<Hold, "id" | "liftStartMs" | "liftEndMs">;
+export type HeldPose = Omit<DetectedHold, "id" | "liftStartMs" | "liftEndMs">;
 
 /** A développé passes through retiré, so its lift starts before it is an extension. */
 const MAX_LEAD_IN_MS = 4000;
@@ -65,7 +65,7 @@ export function liftStatus(lift: Lift | null): LiveSample["lift"] {
 }
 
 /** The hold that a pose in this direction competes with. */
-function holdFor(lift: Lift, direction: Mode | null): Hold | null {
+function holdFor(lift: Lift, direction: Mode | null): DetectedHold | null {
   "worklet";
   const latest = lift.holds[lift.holds.length - 1] ?? null;
   if (direction === null || latest?.direction === null) return latest;
@@ -97,14 +97,18 @@ export function mayBecomeHold(
   );
 }
 
-function store(lift: Lift, hold: Hold): Hold {
+function store(lift: Lift, hold: DetectedHold): DetectedHold {
   "worklet";
   lift.holds = lift.holds.filter(({ id }) => id !== hold.id).concat(hold);
   return hold;
 }
 
 /** Records a pose that `isHigher`. `newId` is used if it starts another hold. */
-export function raiseHold(lift: Lift, pose: HeldPose, newId: number): Hold {
+export function raiseHold(
+  lift: Lift,
+  pose: HeldPose,
+  newId: number,
+): DetectedHold {
   "worklet";
   const earlier = holdFor(lift, pose.direction);
   return store(lift, {
@@ -121,7 +125,10 @@ export function raiseHold(lift: Lift, pose: HeldPose, newId: number): Hold {
 }
 
 /** Gives a hold with no direction that of a later frame of the same pose. */
-export function assignDirection(lift: Lift, pose: HeldPose): Hold | null {
+export function assignDirection(
+  lift: Lift,
+  pose: HeldPose,
+): DetectedHold | null {
   "worklet";
   const hold = holdFor(lift, pose.direction);
   return hold?.direction === null &&
@@ -132,7 +139,7 @@ export function assignDirection(lift: Lift, pose: HeldPose): Hold | null {
 }
 
 /** Returns the lift's holds, now with its end. */
-export function endLift(lift: Lift, endMs: number): Hold[] {
+export function endLift(lift: Lift, endMs: number): DetectedHold[] {
   "worklet";
   lift.endMs = endMs;
   lift.holds = lift.holds.map((hold) => ({ ...hold, liftEndMs: endMs }));

@@ -15,7 +15,7 @@ import {
 } from "@/features/history/domain/chart-layout";
 import type { DailyBest } from "@/features/history/domain/daily-bests";
 import type { DaySpan } from "@/features/history/domain/history-filter";
-import { formatDate, formatDayAndMonth, formatDegrees } from "@/i18n/format";
+import { formatDate, formatDayAndMonth, formatAngle } from "@/i18n/format";
 import { colors, space } from "@/theme/tokens";
 import { chartShapes } from "./chart-shapes";
 
@@ -70,7 +70,7 @@ function Plot(props: BestChartProps & { readonly size: Size }) {
       {layout.angleTicks.map(({ angleDeg, y }) => (
         <AxisLabel
           key={angleDeg}
-          text={formatDegrees(angleDeg, 0)}
+          text={formatAngle(angleDeg, 0)}
           at={{
             top: y - LABEL_HEIGHT / 2,
             right: size.width - PLOT_INSET.left + space.md,

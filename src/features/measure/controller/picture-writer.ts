@@ -3,7 +3,7 @@
 import PQueue from "p-queue";
 import { files } from "@/core/device/files";
 import { drawThumbnail, packBestFrame } from "@/core/overlay/best-picture";
-import type { Hold } from "@/core/pose/live-sample";
+import type { DetectedHold } from "@/core/pose/live-sample";
 import { angleText } from "@/core/records/angle-text";
 import { reportWriteFailure } from "@/core/records/disk-space";
 import type { SessionDraft } from "@/core/records/drafts";
@@ -12,7 +12,7 @@ import { settings } from "@/core/records/settings";
 
 interface PictureJob {
   readonly draft: SessionDraft;
-  readonly hold: Hold;
+  readonly hold: DetectedHold;
   readonly picture: Uint8Array;
 }
 

@@ -1,6 +1,6 @@
 // Keeps the best hold of each direction, from a reset or Record until Stop or
 // leaving the screen. Pure: each change lists the drafts to store and to remove.
-import type { Hold, Mode } from "@/core/pose/live-sample";
+import type { DetectedHold, Mode } from "@/core/pose/live-sample";
 import type { SessionDraft } from "@/core/records/drafts";
 import { holdsAngle } from "@/core/records/sessions";
 import {
@@ -14,7 +14,7 @@ import { bestFields } from "./new-drafts";
 
 /** The latest report of a hold. Its draft is stored only if it is in `drafts`. */
 export interface ReportedHold {
-  readonly hold: Hold;
+  readonly hold: DetectedHold;
   readonly draft: SessionDraft;
   /** It beats every other hold of its direction. */
   readonly isBest: boolean;
@@ -61,7 +61,7 @@ function filingOf(group: HoldGroup, direction: Mode | null, chip: Mode) {
  */
 export function addHold(
   group: HoldGroup,
-  hold: Hold,
+  hold: DetectedHold,
   blank: SessionDraft,
   zeroMs: number,
 ): GroupChange {

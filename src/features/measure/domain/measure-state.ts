@@ -1,6 +1,6 @@
 // The states, events and effects of the Measure screen's state machine.
 import type { CameraState, Recorder } from "@/core/device/camera";
-import type { TimedLegView, Hold, Mode } from "@/core/pose/live-sample";
+import type { TimedLegView, DetectedHold, Mode } from "@/core/pose/live-sample";
 import type { SessionDraft } from "@/core/records/drafts";
 import type { RecordingOutcome } from "@/core/sessions/finish-recording";
 import type { HoldGroup } from "./hold-group";
@@ -12,7 +12,7 @@ export interface ActiveRecording {
   /** The `performance.now()` of the video's first frame. */
   readonly zeroMs: number;
   addSample(sample: TimedLegView): void;
-  addHold(hold: Hold): void;
+  addHold(hold: DetectedHold): void;
   stop(reason: StopReason): void;
   /** Settles when the video is closed, and never rejects. */
   readonly ended: Promise<RecordingOutcome>;
@@ -69,7 +69,7 @@ export type MeasureEvent =
       readonly type: "holdReported";
       /** The one that the pipeline was running with. */
       readonly resetToken: number;
-      readonly hold: Hold;
+      readonly hold: DetectedHold;
       readonly picture: Uint8Array;
     }
   /** By a chip, or by accepting an offer. Either accepts that mode's offers. */
@@ -104,7 +104,7 @@ export type Effect =
   | {
       readonly type: "storePictures";
       readonly draft: SessionDraft;
-      readonly hold: Hold;
+      readonly hold: DetectedHold;
       readonly picture: Uint8Array;
     }
   | { readonly type: "checkSpace" | "awaitLastHold" }
@@ -113,7 +113,7 @@ export type Effect =
   | {
       readonly type: "trackHold";
       readonly recording: ActiveRecording;
-      readonly hold: Hold;
+      readonly hold: DetectedHold;
     }
   | {
       readonly type: "stopRecording";

@@ -1,6 +1,6 @@
 // Builds the stored drafts of a take and of a hold.
 import { roundToTenth } from "@/core/geometry/angles";
-import type { Hold, Mode } from "@/core/pose/live-sample";
+import type { DetectedHold, Mode } from "@/core/pose/live-sample";
 import type { SessionDraft } from "@/core/records/drafts";
 import { localTimestamp } from "@/core/records/fields";
 import { thumbnailPathOf } from "@/core/records/record-files";
@@ -28,7 +28,7 @@ export function emptyDraft(
 }
 
 /** A hold as a session's best. `zeroMs` is when that session began. */
-export function bestFields(hold: Hold, zeroMs: number) {
+export function bestFields(hold: DetectedHold, zeroMs: number) {
   const secondsTo = (ms: number) => Math.max(0, (ms - zeroMs) / 1000);
   return {
     bestAngleDeg: roundToTenth(hold.angleDeg),

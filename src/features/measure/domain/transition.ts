@@ -1,6 +1,6 @@
 // The Measure screen's state machine, as a pure reducer that returns the next
 // state and the effects to run.
-import type { Hold, Mode } from "@/core/pose/live-sample";
+import type { DetectedHold, Mode } from "@/core/pose/live-sample";
 import type { SessionDraft } from "@/core/records/drafts";
 import { hasOffer, withDuration } from "@/core/sessions/draft-rules";
 import {
@@ -88,7 +88,7 @@ function onPresenceChanged(state: MeasureState, stamp: EventStamp): Step {
 
 function reportHold(
   state: MeasureState,
-  hold: Hold,
+  hold: DetectedHold,
   picture: Uint8Array,
   { newId, date, nowMs }: EventStamp,
 ): Step {

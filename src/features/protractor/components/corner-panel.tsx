@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AlertText } from "@/components/alert-text";
 import { AppText } from "@/components/app-text";
 import { Chips } from "@/components/chips";
-import { SwitchRow } from "@/components/switch-row";
+import { LabelledSwitch } from "@/components/labelled-switch";
 import { TextField } from "@/components/text-field";
 import {
   CORNER_SHAPES,
@@ -37,7 +37,7 @@ export function CornerPanel({ editor, form }: CornerPanelProps) {
 
   return (
     <>
-      <SwitchRow
+      <LabelledSwitch
         label={t("topDown.label")}
         value
         onChange={(on) => dispatch({ type: "switchFix", on })}

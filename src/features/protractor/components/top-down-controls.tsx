@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AlertText } from "@/components/alert-text";
 import { Button } from "@/components/button";
-import { SwitchRow } from "@/components/switch-row";
+import { LabelledSwitch } from "@/components/labelled-switch";
 import type { Editor } from "@/features/protractor/hooks/use-editor";
 import { colors } from "@/theme/tokens";
 
@@ -17,7 +17,7 @@ export function TopDownControls({ editor }: { readonly editor: Editor }) {
   return (
     <>
       <View>
-        <SwitchRow
+        <LabelledSwitch
           label={t("topDown.label")}
           detail={warning ? undefined : t(`topDown.${topDownMethod}`)}
           value={isOn}

@@ -2,10 +2,10 @@ import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/app-text";
 import { Chips } from "@/components/chips";
-import { SwitchRow } from "@/components/switch-row";
+import { LabelledSwitch } from "@/components/labelled-switch";
 import { MODES } from "@/core/pose/live-sample";
 import { settings, useSettings } from "@/core/records/settings";
-import { formatDegrees } from "@/i18n/format";
+import { formatAngle } from "@/i18n/format";
 import { SettingsGroup } from "./settings-group";
 
 const DECIMALS = [0, 1] as const;
@@ -34,13 +34,13 @@ export function MeasuringSettings() {
         value={current.defaultMode}
         onChange={(defaultMode) => settings.change({ defaultMode })}
       />
-      <SwitchRow
+      <LabelledSwitch
         label={t("keepVideos.label")}
         detail={t("keepVideos.detail")}
         value={current.keepVideos}
         onChange={(keepVideos) => settings.change({ keepVideos })}
       />
-      <SwitchRow
+      <LabelledSwitch
         label={t("showSkeleton.label")}
         detail={t("showSkeleton.detail")}
         value={current.showSkeleton}
@@ -49,9 +49,7 @@ export function MeasuringSettings() {
       <ChoiceRow
         label={t("decimals")}
         options={DECIMALS}
-        labelOf={(digits) =>
-          `${digits} (${formatDegrees(EXAMPLE_DEG, digits)})`
-        }
+        labelOf={(digits) => `${digits} (${formatAngle(EXAMPLE_DEG, digits)})`}
         value={current.decimals}
         onChange={(decimals) => settings.change({ decimals })}
       />

@@ -3,7 +3,7 @@ import { colors, radii, space } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
 
-interface SwitchRowProps {
+interface LabelledSwitchProps {
   readonly label: string;
   readonly detail?: string;
   readonly value: boolean;
@@ -11,7 +11,12 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the switch, so its target is never small. */
-export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
+export function LabelledSwitch({
+  label,
+  detail,
+  value,
+  onChange,
+}: LabelledSwitchProps) {
   return (
     <Touchable
       role="switch"

@@ -27,7 +27,7 @@ interface SessionProgress {
   readonly videoOutput: CameraVideoOutput | null;
 }
 
-export class SessionController {
+export class CameraLifecycle {
   readonly monitor = new CameraMonitor();
 
   /**
