@@ -20,7 +20,8 @@ Each line has these fields, which are null when there is nothing to report:
   angleDeg       the last frame's reading
   bestDeg        the highest held extension or split
   peakDeg        the highest reading shown
-  direction      the best's: side, front or back`;
+  direction      the best's: side, front or back; a straddle is side
+  split          whether the best is a split on the floor`;
 
 function numberOption(
   name: string,
@@ -42,8 +43,10 @@ function describe({
   bestDeg,
   peakDeg,
   direction,
+  split,
 }: Measurement) {
-  const best = degrees(bestDeg) + (direction ? ` (${direction})` : "");
+  const name = [direction, split && "split"].filter(Boolean).join(" ");
+  const best = degrees(bestDeg) + (name ? ` (${name})` : "");
   return `${file}: reading ${degrees(angleDeg)}, best ${best}, peak ${degrees(peakDeg)}`;
 }
 

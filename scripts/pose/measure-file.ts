@@ -31,6 +31,8 @@ export interface Measurement {
   readonly peakDeg: number | null;
   /** The best's. */
   readonly direction: Mode | null;
+  /** Whether the best is a split on the floor. */
+  readonly split: boolean | null;
   /** Why the file could not be read. */
   readonly error?: string;
 }
@@ -58,6 +60,7 @@ export async function measureFile(
       bestDeg: best?.angleDeg ?? null,
       peakDeg,
       direction: best?.direction ?? null,
+      split: best?.isSplit ?? null,
     };
   } catch (error) {
     return {
@@ -66,6 +69,7 @@ export async function measureFile(
       bestDeg: null,
       peakDeg: null,
       direction: null,
+      split: null,
       error: (error as Error).message.split("\n")[0],
     };
   }

@@ -55,5 +55,6 @@ export async function measureWithPeer(
     bestDeg: angleDeg,
     peakDeg: angleDeg,
     direction: null,
+    split: null,
   };
 }

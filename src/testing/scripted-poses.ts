@@ -17,6 +17,7 @@ export interface ScriptedPose {
   readonly confirmed?: boolean;
   /** False for a plié and the like. By default, any pose from 20° up is one. */
   readonly isExtension?: boolean;
+  readonly isSplit?: boolean;
   readonly direction?: Mode;
 }
 
@@ -55,6 +56,7 @@ function poseFrameOf(pose: ScriptedPose, frame: FrameInfo): PoseFrame {
     person,
     status: confirmed ? "verified" : "unverified",
     isExtension: pose.isExtension ?? angleDeg >= 20,
+    isSplit: pose.isSplit ?? false,
     direction: direction ?? null,
   };
 }

@@ -59,12 +59,14 @@ test("each file gets a line, however it was saved, and a bad one names its cause
     bestDeg: expect.closeTo(110, -1),
     peakDeg: expect.closeTo(110, -1),
     direction: "side",
+    split: false,
   };
   const none = {
     angleDeg: null,
     bestDeg: null,
     peakDeg: null,
     direction: null,
+    split: null,
   };
   expect(
     stdout

@@ -32,6 +32,8 @@ export interface LiveSample extends TimedLegView {
    * she has held it, which is when to say "keep holding".
    */
   readonly lift: "none" | "unheld" | "held";
+  /** Someone is wholly in view, whether or not her legs are read. */
+  readonly isInView: boolean;
   /** Someone is in view, with a foot outside the picture. */
   readonly footOutside: boolean;
 }
@@ -42,8 +44,10 @@ export interface DetectedHold extends TimedLegView {
   readonly id: number;
   readonly angleDeg: number;
   readonly confidence: number;
-  /** Null unless this was clearly an extension in one direction. */
+  /** Null in doubt. A straddle is `side`, and a front split `front`. */
   readonly direction: Mode | null;
+  /** A split on the floor. A standing split is an extension. */
+  readonly isSplit: boolean;
   /** When the leg left the floor. */
   readonly liftStartMs: number;
   /** Null while the leg is still up. */

@@ -32,6 +32,7 @@ export interface PoseFrame {
   readonly status: PoseStatus;
   /** The dancer in an extension or a split. Nothing else sets a best. */
   readonly isExtension: boolean;
+  readonly isSplit: boolean;
   /** Null unless the pose is clearly an extension in one direction. */
   readonly direction: Mode | null;
 }

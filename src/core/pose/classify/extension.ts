@@ -206,3 +206,14 @@ export function isExtensionOrSplit(
   const pose = shapeOf(legs, neck, frameSize);
   return isExtension(pose) || isSplit(pose);
 }
+
+/** Of a pose that may set a best: both legs are on the floor. */
+export function isFloorSplit(
+  legs: readonly [Leg, Leg],
+  neck: Point,
+  frameSize: Size,
+): boolean {
+  "worklet";
+  const pose = shapeOf(legs, neck, frameSize);
+  return isSplit(pose) && !isExtension(pose) && !liesWithLegRaised(pose);
+}

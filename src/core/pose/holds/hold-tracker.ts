@@ -238,6 +238,7 @@ export function trackHolds<Snapshot>(
         angleDeg,
         confidence,
         direction,
+        isSplit: pose.isSplit,
         correctedDeg: angleDeg,
         isVerified,
         snapshot: mayBecomeHold(lift, { angleDeg, direction }, isVerified)
@@ -247,18 +248,20 @@ export function trackHolds<Snapshot>(
     );
   }
   const isShown = pose !== null && pose.status !== "unknownBody";
+  // Beyond a knee that is cut off, the models fold the shin back into the picture.
+  const footOutside =
+    isShown &&
+    !!legs?.some(
+      ({ knee, ankle }) => !isInside(size, knee) || !isInside(size, ankle),
+    );
   const sample: LiveSample = {
     timestampMs,
     size,
     legs: isShown ? legs : null,
     angleDeg: isBelieved ? angleDeg : null,
     lift: liftStatus(lift),
-    // Beyond a knee that is cut off, the models fold the shin back into the picture.
-    footOutside:
-      isShown &&
-      !!legs?.some(
-        ({ knee, ankle }) => !isInside(size, knee) || !isInside(size, ankle),
-      ),
+    isInView: isShown && !footOutside,
+    footOutside,
   };
   return { sample, updates };
 }

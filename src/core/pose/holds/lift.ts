@@ -119,6 +119,7 @@ export function raiseHold(
     angleDeg: pose.angleDeg,
     confidence: pose.confidence,
     direction: pose.direction ?? earlier?.direction ?? null,
+    isSplit: pose.isSplit,
     liftStartMs: lift.startMs,
     liftEndMs: lift.endMs,
   });

@@ -3,7 +3,10 @@
 // synchronously or not. Both change the estimator's state.
 import type { Point } from "@/core/geometry/point";
 import { type Body, hipsOf, keypointsOf } from "@/core/pose/body";
-import { isExtensionOrSplit } from "@/core/pose/classify/extension";
+import {
+  isExtensionOrSplit,
+  isFloorSplit,
+} from "@/core/pose/classify/extension";
 import type { Crop } from "@/core/pose/crop";
 import { readLegs } from "@/core/pose/leg-angle";
 import {
@@ -112,6 +115,7 @@ function classify(
     person: subject.id,
     status,
     isExtension,
+    isSplit: isFloorSplit(readLegs(keypoints).legs, body.neck, frame),
     direction,
   };
 }

@@ -1,6 +1,9 @@
 // Judges a hold from BlazePose's results on the hold's own frame.
 import { keypointsOf, type Legs, poseGapDeg } from "@/core/pose/body";
-import { isExtensionOrSplit } from "@/core/pose/classify/extension";
+import {
+  isExtensionOrSplit,
+  isFloorSplit,
+} from "@/core/pose/classify/extension";
 import type { HeldPose } from "@/core/pose/holds/lift";
 import { readLegs } from "@/core/pose/leg-angle";
 import { mirrorKeypoints } from "@/core/pose/pose-frame";
@@ -64,5 +67,10 @@ export function judgeHold(check: HoldCheck): HeldPose | "retry" | "refused" {
   );
   if (angleDeg === null) return "refused";
   const direction = agreedDirection(trusted);
-  return { timestampMs, size, legs, angleDeg, confidence, direction };
+  const isSplit = isFloorSplit(
+    readLegs(keypoints).legs,
+    trusted[0].body.neck,
+    size,
+  );
+  return { timestampMs, size, legs, angleDeg, confidence, direction, isSplit };
 }
