@@ -42,7 +42,7 @@ const MAY_IMPORT = {
     "core/notices",
   ],
   "core/sharing": [...BASE, "core"],
-  "core/sessions": [...BASE, "core"],
+  "core/takes": [...BASE, "core"],
   components: [...BASE, ...PURE, "core/device", "core/log", "core/notices"],
   "features/video": BELOW_FEATURES,
   "features/protractor": BELOW_FEATURES,

@@ -2,15 +2,16 @@ import { closeSync, openSync, readSync, statSync } from "node:fs";
 
 /** What is already on the device when the app opens. */
 export interface Seed {
-  /** By key: `sessions`, `takes`, `measurements` or `settings`. */
+  /** By name: `takes`, `measurements` or `settings`. */
   readonly records?: Record<string, unknown>;
-  /** The same, in localStorage, where the first release kept them. */
+  /** Stored text by key, as an earlier release left it in IndexedDB. */
+  readonly values?: Record<string, string>;
+  /** Release 0.1.0's records by name, which it kept in localStorage. */
   readonly version1Records?: Record<string, unknown>;
   /** By the app's relative path: the bytes, or the path of a local file. */
   readonly files?: Record<string, Uint8Array | string>;
 }
 
-const PAGE_SIZE = 250;
 const PIECE_BYTES = 8 << 20;
 
 function* piecesOf(source) {
@@ -55,42 +56,48 @@ function openDatabase() {
   });
 }
 
-const encode = (data) => JSON.stringify({ version: 1, data });
+const encode = (data, version = 2) => JSON.stringify({ version, data });
 
-function pagesOf(name, data) {
-  if (!Array.isArray(data)) return [[name, encode(data)]];
-  return Array.from({ length: Math.ceil(data.length / PAGE_SIZE) }, (_, at) => [
-    `${name}.${at + 1}`,
-    encode(data.slice(at * PAGE_SIZE, (at + 1) * PAGE_SIZE)),
-  ]);
-}
+/** Such as `take.` for `takes`. */
+const prefixOf = (name) => `${name.slice(0, -1)}.`;
 
-/** Replaces all that is stored under each name. */
-async function writeRecords(page, records) {
+const valuesOf = (records) =>
+  Object.entries(records).flatMap(([name, data]) =>
+    (Array.isArray(data)
+      ? data.map((record) => [record.id, record])
+      : Object.entries(data)
+    ).map(([id, value]) => [prefixOf(name) + id, encode(value)]),
+  );
+
+/** Replaces all that is stored under each name in `records`. */
+async function writeValues(page, { records = {}, values = {} }: Seed) {
   const database = await page.evaluateHandle(openDatabase);
-  for (const [name, data] of Object.entries(records)) {
-    await database.evaluate(
-      (db, [list, pages]) => {
-        const transaction = db.transaction("values", "readwrite");
-        const store = transaction.objectStore("values");
-        store.delete(IDBKeyRange.bound(list, `${list}/`));
-        for (const [key, text] of pages) store.put(text, key);
-        return new Promise((done) => (transaction.oncomplete = done));
-      },
-      [name, pagesOf(name, data)],
-    );
-  }
+  await database.evaluate(
+    (db, [prefixes, entries]) => {
+      const transaction = db.transaction("values", "readwrite");
+      const store = transaction.objectStore("values");
+      for (const prefix of prefixes) {
+        store.delete(IDBKeyRange.bound(prefix, `${prefix}~`));
+      }
+      for (const [key, text] of JSON.parse(entries)) store.put(text, key);
+      return new Promise((done) => (transaction.oncomplete = done));
+    },
+    [
+      Object.keys(records).map(prefixOf),
+      JSON.stringify([...valuesOf(records), ...Object.entries(values)]),
+    ],
+  );
 }
 
 export async function seedStorage(page, baseURL, seed: Seed) {
-  const { records, version1Records, files } = seed;
-  if (!records && !version1Records && !files) return;
+  const { records, values, version1Records, files } = seed;
+  if (!records && !values && !version1Records && !files) return;
   await page.goto(`${baseURL}fonts/Lexend-OFL.txt`);
-  if (records) await writeRecords(page, records);
+  if (records || values) await writeValues(page, seed);
   for (const [name, data] of Object.entries(version1Records ?? {})) {
     await page.evaluate(
       ([key, text]) => localStorage.setItem(key, text),
-      [`records\\${name}`, encode(data)],
+      [`records\\${name}`, encode(data, 1)],
     );
   }
   for (const [path, source] of Object.entries(files ?? {})) {
@@ -98,21 +105,29 @@ export async function seedStorage(page, baseURL, seed: Seed) {
   }
 }
 
-/** What has committed under a name: a list's records, or the settings. */
-export async function storedRecords(page, name) {
+/** The keys and texts that have committed under a prefix. */
+export async function storedValues(page, prefix = "") {
   const database = await page.evaluateHandle(openDatabase);
-  const texts = await database.evaluate((db, list) => {
-    const request = db
-      .transaction("values")
-      .objectStore("values")
-      .getAll(IDBKeyRange.bound(list, `${list}/`));
+  return database.evaluate((db, start) => {
+    const store = db.transaction("values").objectStore("values");
+    const range = IDBKeyRange.bound(start, `${start}~`);
+    const [keys, texts] = [store.getAllKeys(range), store.getAll(range)];
     db.close();
     return new Promise((done) => {
-      request.onsuccess = () => done(request.result);
+      texts.onsuccess = () =>
+        done(keys.result.map((key, index) => [key, texts.result[index]]));
     });
-  }, name);
-  const values = texts.map((text) => JSON.parse(text).data);
-  return name === "settings" ? (values[0] ?? {}) : values.flat();
+  }, prefix);
+}
+
+/** What has committed under a name: a list's records, or the settings. */
+export async function storedRecords(page, name) {
+  const entries = (await storedValues(page, prefixOf(name))).map(
+    ([key, text]) => [key.split(".")[1], JSON.parse(text).data],
+  );
+  return name === "settings"
+    ? Object.fromEntries(entries)
+    : entries.map(([, record]) => record);
 }
 
 /** Every stored file's relative path, sorted. */

@@ -4,16 +4,16 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabRoutes = {
   Measure: undefined;
-  /** With `sessionId`, History brings that new session into view. */
-  History: { readonly sessionId: string } | undefined;
+  /** With `takeId`, History brings that new take's sessions into view. */
+  History: { readonly takeId: string } | undefined;
   Protractor: undefined;
   Settings: undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  SessionSummary: { readonly sessionId: string };
-  SessionDetail: { readonly sessionId: string };
+  SessionSummary: { readonly takeId: string };
+  SessionDetail: { readonly takeId: string; readonly holdId: string };
   TechnicalDetails: undefined;
   PhotoCapture: undefined;
   ProtractorEditor: undefined;

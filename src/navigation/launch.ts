@@ -4,13 +4,12 @@ import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
 import { openRecords } from "@/core/records/all-records";
 import {
   expireExports,
-  sweepSessionFiles,
+  sweepTakeFiles,
   sweepUnsavedWork,
 } from "@/core/records/sweep";
-import { dropTombstones, finishDeletions } from "@/core/sessions/deletion";
-import { recoverOrphanVideos } from "@/core/sessions/orphan-videos";
-import { recoverDrafts } from "@/core/sessions/recovery";
 import { sweepShareCopies } from "@/core/sharing/share-copies";
+import { recoverOrphanVideos } from "@/core/takes/orphan-videos";
+import { recoverTakes } from "@/core/takes/recovery";
 
 /** A step that fails is logged and tried at the next launch; it stops no other. */
 const attempt = (name: string, step: () => Promise<void>) =>
@@ -26,11 +25,9 @@ export async function expireCopies(): Promise<void> {
 export async function launch(showScreens = () => {}): Promise<void> {
   await Promise.all([openRecords(), prepareSkiaPainter()]);
   await attempt("sweepUnsavedWork", sweepUnsavedWork);
-  await attempt("finishDeletions", finishDeletions);
-  await attempt("recoverDrafts", recoverDrafts);
   await attempt("recoverVideos", recoverOrphanVideos);
-  await attempt("dropTombstones", dropTombstones);
+  await attempt("recoverTakes", recoverTakes);
   showScreens();
-  await attempt("sweepSessionFiles", sweepSessionFiles);
+  await attempt("sweepTakeFiles", sweepTakeFiles);
   await expireCopies();
 }

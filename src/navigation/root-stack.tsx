@@ -6,9 +6,9 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect } from "react";
-import { drafts } from "@/core/records/drafts";
+import { takes } from "@/core/records/takes";
 import type { StackRoutes } from "@/core/routes";
-import { draftInReview } from "@/core/sessions/review";
+import { takeInReview } from "@/core/takes/close-take";
 import { TechnicalDetailsScreen } from "@/features/diagnostics/screens/technical-details-screen";
 import { DetailScreen } from "@/features/session/screens/detail-screen";
 import { SummaryScreen } from "@/features/session/screens/summary-screen";
@@ -35,15 +35,15 @@ export function RootStack() {
 
   // However a take ended (Stop, a call, a kill), its Summary opens from here.
   const showWaitingSummary = useCallback(() => {
-    const take = draftInReview();
+    const take = takeInReview();
     if (!take || !navigation.isReady()) return;
     const routes = navigation.getRootState()?.routes ?? [];
     if (routes.some(({ name }) => name === "SessionSummary")) return;
-    navigation.navigate("SessionSummary", { sessionId: take.id });
+    navigation.navigate("SessionSummary", { takeId: take.id });
   }, [navigation]);
 
   useEffect(
-    () => drafts.useAll.subscribe(showWaitingSummary),
+    () => takes.useAll.subscribe(showWaitingSummary),
     [showWaitingSummary],
   );
 

@@ -1,31 +1,50 @@
 // Opens and erases all the record stores together.
+import * as v from "valibot";
 import { files } from "@/core/device/files";
 import { CACHE_FOLDERS, LASTING_FOLDERS } from "@/core/device/files/folders";
-import { deletions } from "./deletions";
-import { drafts } from "./drafts";
+import { clearErrorLog, logError } from "@/core/log/error-log";
 import { measurements } from "./measurements";
+import { migrateVersion1 } from "./migration/version-1";
 import { clearProbeCache } from "./probe-video";
-import { sessions } from "./sessions";
 import { settings } from "./settings";
-import { forgetUnreadWarnings, warnOfUnread } from "./unread";
+import { claimValues, eraseStorage, readStorage, writeValues } from "./storage";
+import { takes } from "./takes";
+import { warnOfUnread } from "./unread-warning";
 
-// Drafts come before sessions: one that outlived an erase would return to History.
-const STORES = [drafts, sessions, measurements, deletions, settings];
+/** Stored while everything is being erased, so that a launch finishes after a kill. */
+const ERASING_KEY = "erasing";
+
+function loadStores(): void {
+  for (const store of [takes, measurements, settings]) store.load();
+}
+
+const logEraseError = (error: unknown) => logError("records.erase", error);
 
 export async function openRecords(): Promise<void> {
   await files.prepare();
   clearProbeCache();
-  await Promise.all(STORES.map((store) => store.load()));
-  await warnOfUnread(STORES);
+  await readStorage();
+  if (claimValues(ERASING_KEY, v.literal(true)).length > 0) {
+    await eraseEverything().catch(logEraseError);
+  }
+  await migrateVersion1();
+  loadStores();
+  await warnOfUnread();
 }
 
-/** Every record, setting and file, exports and share copies too. Rejects on failure. */
+/** Every record, setting and file, and the error log. Rejects on failure. */
 export async function eraseEverything(): Promise<void> {
-  // First, since a video that outlived its record would be recovered.
-  await files.remove("videos");
-  for (const store of STORES) await store.erase();
-  await forgetUnreadWarnings();
-  await Promise.all(
-    [...LASTING_FOLDERS, ...CACHE_FOLDERS].map((name) => files.remove(name)),
-  );
+  // A full disk refuses this, and must not stop the one way to make room.
+  await writeValues([[ERASING_KEY, true]]).catch(logEraseError);
+  try {
+    // Files first, since a video that outlived its record would be recovered.
+    for (const folder of [...CACHE_FOLDERS, ...LASTING_FOLDERS]) {
+      await files.remove(folder);
+    }
+    await eraseStorage(ERASING_KEY).finally(loadStores);
+    clearErrorLog();
+  } finally {
+    // Also after a failure, or the next launch would erase what is added meanwhile.
+    await writeValues([[ERASING_KEY, undefined]]);
+  }
 }

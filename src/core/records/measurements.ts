@@ -47,8 +47,9 @@ export type ManualMeasurement = Readonly<
 >;
 
 export const measurements = recordList<ManualMeasurement>(
-  "measurements",
+  "measurement",
   measurementSchema,
+  (measurement) => measurement.createdAt,
 );
 
 export const photoPathOf = (id: string) => `photos/${id}.jpg`;

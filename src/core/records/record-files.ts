@@ -3,9 +3,12 @@
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 
-export const thumbnailPathOf = (id: string) => `thumbs/${id}.jpg`;
-/** The best's frame at the camera's full size, with nothing drawn on it. */
-export const bestFramePathOf = (id: string) => `frames/${id}.jpg`;
+/** Named by its frame's time too, because phones cache pictures by address. */
+export const picturePathOf = (
+  folder: "thumbs" | "frames",
+  id: string,
+  atSec: number,
+) => `${folder}/${id}.${Math.round(atSec * 1000)}.jpg`;
 export const videoPathOf = (id: string, extension: string) =>
   `videos/${id}.${extension}`;
 export const trackPathOf = (id: string) => `videos/${id}.track`;
@@ -30,9 +33,9 @@ export function usingFilesOf<T>(id: string, work: () => Promise<T>) {
 export async function removeFilesOf(
   id: string,
   paths: readonly (string | null)[],
-): Promise<void> {
+): Promise<boolean> {
   while (inUse.has(id)) await inUse.get(id);
-  await removeFiles(paths.filter((path) => path !== null));
+  return removeFiles(paths.filter((path) => path !== null));
 }
 
 /** Removes all that it can, and logs the rest. True when nothing is left. */

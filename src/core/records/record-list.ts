@@ -1,12 +1,9 @@
-// A list of records as a zustand store, written through a queue to paged storage.
-import PQueue from "p-queue";
+// A list of records as a zustand store, with each record stored under `NAME.ID`.
 import type * as v from "valibot";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { logError } from "@/core/log/error-log";
 import { reportWriteFailure } from "./disk-space";
-import { RecordPages, type Identified } from "./record-pages";
-import { eraseKeysOf } from "./stored-format";
-import { ALL_READ, type Unread } from "./unread";
+import { claimValues, writeValues } from "./storage";
 
 interface RecordChanges<T> {
   readonly put?: readonly T[];
@@ -17,67 +14,69 @@ interface RecordChanges<T> {
  * Stored records, held in memory too. A change shows in reads at once, and its
  * promise settles when storage has committed it.
  */
-export interface RecordList<T> {
-  /** A hook over every record, in the order they were added. */
+interface RecordList<T> {
+  /** A hook over every record, oldest first, and then as they were added. */
   readonly useAll: UseBoundStore<StoreApi<readonly T[]>>;
   readonly all: () => readonly T[];
-  find(id: string): T | undefined;
+  readonly find: (id: string) => T | undefined;
   /**
    * Adds or replaces. On failure it tells the user and gives false; the record
-   * stays in memory, and the list's next write stores it.
+   * stays in memory, and is stored as soon as it can be.
    */
   put(record: T): Promise<boolean>;
   /** On failure it tells the user and gives false, and the record is back. */
   remove(id: string): Promise<boolean>;
   /** On failure it undoes the changes and rejects, and tells nobody. */
   commit(changes: RecordChanges<T>): Promise<void>;
-  /** Like `commit`, but on failure the changes stay, for the next write to store. */
+  /** Like `commit`, but on failure the changes stay, to be stored later. */
   apply(changes: RecordChanges<T>): Promise<void>;
-  load(): Promise<void>;
-  unread(): Unread;
-  /** Removes everything, unreadable entries too. Rejects on failure. */
-  erase(): Promise<void>;
+  /** Takes its records from what `readStorage` found. */
+  load(): void;
 }
 
-export function recordList<T extends Identified>(
+export function recordList<T extends { readonly id: string }>(
   name: string,
   schema: v.GenericSchema<unknown, T>,
+  timestampOf: (record: T) => string,
 ): RecordList<T> {
+  type Edit = readonly [id: string, record: T | undefined];
+
   const useAll = create<readonly T[]>(() => []);
-  const queue = new PQueue({ concurrency: 1 });
-  let pages = new RecordPages(name, schema);
-  let unread = ALL_READ;
+  let records = new Map<string, T>();
 
-  const publish = () => useAll.setState(pages.all(), true);
+  const publish = () => useAll.setState([...records.values()], true);
 
-  function editInMemory({ put = [], remove = [] }: RecordChanges<T>) {
-    const edits = [
-      ...put.map((record) => ({ id: record.id, after: record })),
-      ...remove.map((id) => ({ id, after: undefined })),
-    ].map((edit) => ({ ...edit, before: pages.find(edit.id) }));
-    for (const { id, after } of edits) pages.set(id, after);
-    if (edits.length > 0) publish();
-    return edits;
-  }
+  const editsOf = ({ put = [], remove = [] }: RecordChanges<T>): Edit[] => [
+    ...put.map((record): Edit => [record.id, record]),
+    ...remove.map((id): Edit => [id, undefined]),
+  ];
 
-  function apply(changes: RecordChanges<T>): Promise<void> {
-    editInMemory(changes);
-    return queue.add(() => pages.write());
-  }
-
-  function commit(changes: RecordChanges<T>): Promise<void> {
-    const edits = editInMemory(changes);
-    // The undo is inside the queue, so that the next write does not store the edits.
-    return queue.add(() =>
-      pages.write().catch((error: unknown) => {
-        for (const { id, before, after } of edits) {
-          if (pages.find(id) === after) pages.set(id, before);
-        }
-        publish();
-        throw error;
-      }),
+  function edit(edits: readonly Edit[]): Promise<void> {
+    for (const [id, record] of edits) {
+      if (record) records.set(id, record);
+      else records.delete(id);
+    }
+    const writing = writeValues(
+      edits.map(([id, record]) => [`${name}.${id}`, record]),
     );
+    publish();
+    return writing;
   }
+
+  async function commit(changes: RecordChanges<T>): Promise<void> {
+    const edits = editsOf(changes);
+    const undo = edits.map(([id]): Edit => [id, records.get(id)]);
+    try {
+      await edit(edits);
+    } catch (error) {
+      await edit(
+        undo.filter(([id], index) => records.get(id) === edits[index][1]),
+      ).catch((again: unknown) => logError(`${name}.undo`, again));
+      throw error;
+    }
+  }
+
+  const apply = (changes: RecordChanges<T>) => edit(editsOf(changes));
 
   const succeeds = (writing: Promise<void>, action: "save" | "delete") =>
     writing.then(
@@ -91,31 +90,20 @@ export function recordList<T extends Identified>(
   return {
     useAll,
     all: useAll.getState,
-    find: (id) => pages.find(id),
+    find: (id) => records.get(id),
     commit,
     apply,
     put: (record) => succeeds(apply({ put: [record] }), "save"),
     remove: (id) => succeeds(commit({ remove: [id] }), "delete"),
 
-    load: () =>
-      queue.add(async () => {
-        const stored = new RecordPages(name, schema);
-        unread = await stored.read();
-        pages = stored;
-        publish();
-        await pages
-          .write()
-          .catch((error: unknown) => logError(`${name}.split`, error));
-      }),
-
-    unread: () => unread,
-
-    erase: () =>
-      queue.add(async () => {
-        await eraseKeysOf(name);
-        pages = new RecordPages(name, schema);
-        unread = ALL_READ;
-        publish();
-      }),
+    load() {
+      records = new Map(
+        claimValues(name, schema)
+          .map((record) => ({ record, ms: Date.parse(timestampOf(record)) }))
+          .sort((a, b) => a.ms - b.ms)
+          .map(({ record }) => [record.id, record]),
+      );
+      publish();
+    },
   };
 }

@@ -6,8 +6,8 @@ export type KeyValueChange = readonly [key: string, text: string | null];
  * rejects. On a phone, `files.prepare` must have finished first.
  */
 export interface KeyValueStore {
-  keys(): Promise<string[]>;
-  get(key: string): Promise<string | undefined>;
+  /** Everything that is stored. */
+  entries(): Promise<Map<string, string>>;
   /**
    * Resolves once the changes would survive a kill. They are made in order, so
    * a kill or a failure leaves none of them, or only the first ones.

@@ -19,8 +19,13 @@ function withMmkv<T>(use: (mmkv: MMKV) => T): Promise<T> {
 }
 
 export const keyValueStore: KeyValueStore = {
-  keys: () => withMmkv((mmkv) => mmkv.getAllKeys()),
-  get: (key) => withMmkv((mmkv) => mmkv.getString(key)),
+  entries: () =>
+    withMmkv(
+      (mmkv) =>
+        new Map(
+          mmkv.getAllKeys().map((key) => [key, mmkv.getString(key) ?? ""]),
+        ),
+    ),
   write: (changes) =>
     withMmkv((mmkv) => {
       for (const [key, text] of changes) {

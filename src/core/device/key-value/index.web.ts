@@ -1,5 +1,5 @@
 // The browser's key-value store: IndexedDB, since Chromium delays localStorage's
-// writes by up to minutes and a kill loses them. Version 1 used localStorage, and
+// writes by up to minutes and a kill loses them. Release 0.1.0 used localStorage, and
 // its values are imported here.
 import { openDB, type DBSchema, type IDBPDatabase } from "idb";
 import PQueue from "p-queue";
@@ -46,7 +46,7 @@ async function findLegacyValues(db: Connection["db"]) {
       localStorage.removeItem(name);
       continue;
     }
-    // The key is taken if version 1 has run again since an earlier import.
+    // The key is taken if 0.1.0 has run again since an earlier import.
     const key = name.slice(LEGACY_PREFIX.length);
     const taken = (await db.count("values", key)) > 0;
     found.set(taken ? `${key}.${Date.now()}` : key, { digest, text });
@@ -110,14 +110,16 @@ const connect = () =>
 const transactions = new PQueue({ concurrency: 1 });
 
 export const keyValueStore: KeyValueStore = {
-  async keys() {
+  async entries() {
     const { db, legacy } = await connect();
-    return [...legacy.keys(), ...(await db.getAllKeys("values"))];
-  },
-
-  async get(key) {
-    const { db, legacy } = await connect();
-    return legacy.get(key)?.text ?? db.get("values", key);
+    const { store } = db.transaction("values");
+    const [keys, texts] = await Promise.all([
+      store.getAllKeys(),
+      store.getAll(),
+    ]);
+    const entries = new Map(keys.map((key, index) => [key, texts[index]]));
+    legacy.forEach(({ text }, key) => entries.set(key, text));
+    return entries;
   },
 
   async write(changes) {

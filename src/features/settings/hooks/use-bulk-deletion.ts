@@ -1,12 +1,12 @@
 // Settings' two deletions, of all videos and of all data: ask, delete, report.
 import { useTranslation } from "react-i18next";
 import { useTask } from "@/core/hooks/use-task";
-import { clearErrorLog, logError } from "@/core/log/error-log";
+import { logError } from "@/core/log/error-log";
 import { confirm } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
 import { eraseEverything } from "@/core/records/all-records";
 import { videoBytes } from "@/core/records/disk-space";
-import { deleteAllVideos } from "@/core/sessions/deletion";
+import { deleteAllVideos } from "@/core/takes/deletion";
 
 /** Each gives false for a failure that it has reported, and rejects for any other. */
 const DELETIONS = {
@@ -18,7 +18,6 @@ const DELETIONS = {
   },
   async deleteAll() {
     await eraseEverything();
-    clearErrorLog();
     return true;
   },
 };

@@ -2,14 +2,13 @@
 import type { RecordingEnd } from "@/core/device/camera";
 import { notify } from "@/core/notices/notify";
 import { isDiskFull } from "@/core/records/disk-space";
-import { drafts, type SessionDraft } from "@/core/records/drafts";
 import { probeVideo, type VideoProbe } from "@/core/records/probe-video";
-import { holdsAngle, sessions } from "@/core/records/sessions";
+import { removeFiles, trackPathOf } from "@/core/records/record-files";
+import { takes, type Take } from "@/core/records/takes";
 import { i18n } from "@/i18n/i18n";
-import { adoptHold } from "./best-pictures";
-import { deleteVideo } from "./deletion";
-import { holdsDuring, mainHold, withDuration } from "./draft-rules";
-import { fileTake, listTake } from "./filing";
+import { deleteTake } from "./deletion";
+import { hasSessions } from "./sessions";
+import { picturesWritten } from "./store-hold";
 
 export interface RecordingOutcome {
   /** `unconfirmed`: the recorder never answered, and may still be writing. */
@@ -26,12 +25,12 @@ const WRITE_FAILURES = ["failed", "videoLost", "nothing"];
 
 /** The key of the message that says how the take ended; null when all went well. */
 function messageFor(
-  take: SessionDraft,
+  take: Take,
   probe: VideoProbe,
   { reason, soundExpected }: RecordingOutcome,
 ) {
   if (take.videoPath === null) {
-    if (holdsAngle(take)) return "videoLost";
+    if (hasSessions(take)) return "videoLost";
     const cutShort = reason === "stopped" || reason === "interrupted";
     return cutShort && take.durationSec <= TOO_SHORT_SEC
       ? "tooShort"
@@ -54,46 +53,42 @@ function announceOutcome(
   notify({ tone: "problem", text: text + cause });
 }
 
-async function withBest(take: SessionDraft): Promise<SessionDraft> {
-  // An earlier attempt, cut short by a kill, may have got as far as History.
-  const listed = sessions.find(take.id);
-  if (listed) return { ...take, ...listed };
-  const hold = mainHold(take, holdsDuring(take.id, drafts.all()));
-  if (!hold) return take;
-  // After a kill, the take is known to have lasted until its hold.
-  const durationSec = Math.max(take.durationSec, hold.durationSec);
-  return { ...take, ...(await adoptHold(take, hold)), durationSec };
+/** A recovered video can end before a hold, which then moves to its end. */
+function withDuration(take: Take, seconds: number): Take {
+  return {
+    ...take,
+    durationSec: Math.round(seconds),
+    holds: take.holds.map((hold) => ({
+      ...hold,
+      atSec: Math.min(hold.atSec, seconds),
+    })),
+  };
 }
 
 /** Idempotent, so the next launch can repeat it after a kill at any step. */
 export async function finishRecording(
-  recorded: SessionDraft,
+  id: string,
   outcome: RecordingOutcome,
 ): Promise<void> {
-  const [best, probe, diskFull] = await Promise.all([
-    withBest(recorded),
-    recorded.videoPath
-      ? probeVideo(recorded.videoPath)
-      : ({ kind: "broken" } as const),
+  const path = takes.find(id)?.videoPath;
+  const [probe, diskFull] = await Promise.all([
+    path ? probeVideo(path) : ({ kind: "broken" } as const),
     isDiskFull(outcome.failure),
+    picturesWritten(),
   ]);
   const lost = probe.kind === "broken" && outcome.reason !== "unconfirmed";
-  const take: SessionDraft = {
+  // Freeing the space first gives the record room on a full disk.
+  if (lost && path) await removeFiles([path, trackPathOf(id)]);
+
+  const recorded = takes.find(id);
+  if (!recorded) return;
+  const take: Take = {
     ...(probe.kind === "playable"
-      ? withDuration(best, probe.durationSec)
-      : best),
+      ? withDuration(recorded, probe.durationSec)
+      : recorded),
     videoPath: lost ? null : recorded.videoPath,
     stage: "review",
   };
-  // Freeing the space first gives the records room on a full disk.
-  if (lost) await deleteVideo(recorded);
-
-  if (holdsAngle(take) || !lost) {
-    await listTake(take);
-    await drafts.put(take);
-  } else {
-    await fileTake(take);
-  }
-
+  await (lost && !hasSessions(take) ? deleteTake(id) : takes.put(take));
   announceOutcome(messageFor(take, probe, outcome), diskFull);
 }
