@@ -7,7 +7,7 @@ import { Card } from "./card";
 import { StoredImage } from "./stored-image";
 
 interface RecordRowProps {
-  readonly imagePath: string;
+  readonly imagePath: string | null;
   readonly angle: string;
   readonly title: string;
   readonly date: string;
@@ -22,7 +22,12 @@ interface RecordRowProps {
 export function RecordRow(props: RecordRowProps) {
   return (
     <Card onPress={props.onPress} style={styles.row}>
-      <StoredImage path={props.imagePath} fit="cover" style={styles.picture} />
+      {/* A crop would cut off the feet of a split. */}
+      <StoredImage
+        path={props.imagePath}
+        fit="contain"
+        style={styles.picture}
+      />
       <View style={styles.texts}>
         <View style={styles.headline}>
           <AppText variant="figure" style={styles.angle}>
@@ -55,7 +60,7 @@ export function RecordRow(props: RecordRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", padding: space.md },
-  picture: { width: 68, height: 68 },
+  picture: { width: 80, height: 80 },
   texts: { flex: 1 },
   headline: { flexDirection: "row", alignItems: "center", gap: space.sm },
   angle: { fontSize: 24, lineHeight: 30 },

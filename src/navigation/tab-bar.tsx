@@ -4,7 +4,7 @@ import DraftingCompass from "lucide-react-native/icons/drafting-compass";
 import PersonStanding from "lucide-react-native/icons/person-standing";
 import Settings from "lucide-react-native/icons/settings";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Animated, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
 import type { TabRoutes } from "@/core/routes";
@@ -17,16 +17,22 @@ const ICONS = {
   Settings,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
   const clearance = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
   return (
-    <View role="tablist" style={[styles.bar, clearance]}>
+    <Animated.View role="tablist" style={[styles.bar, clearance, tabBarStyle]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const Icon = ICONS[name];
@@ -54,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -17,6 +17,8 @@ export function notify(notice: Notice): void {
   });
 }
 
+export const dismissNotice = () => Toast.hide();
+
 /** A browser cannot open its settings, so there this says where to find them. */
 export function openSystemSettings(): void {
   if (permissions.openSettings) void permissions.openSettings();

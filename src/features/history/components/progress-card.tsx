@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { useAngleText } from "@/core/records/angle-text";
-import type { Session } from "@/core/records/sessions";
+import type { Session } from "@/core/takes/sessions";
 import { chartSpan } from "@/features/history/domain/chart-layout";
 import { dailyBests, peakOf } from "@/features/history/domain/daily-bests";
 import { daysBetween, type Day } from "@/features/history/domain/days";

@@ -8,7 +8,7 @@ import {
 } from "react-native";
 import { pageContent } from "@/components/page";
 import { logError } from "@/core/log/error-log";
-import type { Session } from "@/core/records/sessions";
+import type { Session } from "@/core/takes/sessions";
 import { space } from "@/theme/tokens";
 import { SessionRow } from "./session-row";
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { RecordRow } from "@/components/record-row";
 import { useAngleText } from "@/core/records/angle-text";
-import type { Session } from "@/core/records/sessions";
+import { kindName } from "@/core/takes/kind-name";
+import type { Session } from "@/core/takes/sessions";
 import { formatDateAndTime } from "@/i18n/format";
 import { VideoMark } from "./video-mark";
 
@@ -14,21 +14,23 @@ interface SessionRowProps {
 export const SessionRow = memo(function SessionRow({
   session,
 }: SessionRowProps) {
-  const { t } = useTranslation();
   const angleText = useAngleText();
   const navigation = useNavigation();
   return (
     <RecordRow
       imagePath={session.thumbnailPath}
       angle={angleText(session.bestAngleDeg)}
-      title={t(`mode.${session.mode}`)}
+      title={kindName(session)}
       date={formatDateAndTime(session.startedAt)}
       note={session.note.trim().replace(/\s+/g, " ")}
       mark={
         session.videoPath !== null && <VideoMark path={session.videoPath} />
       }
       onPress={() =>
-        navigation.navigate("SessionDetail", { sessionId: session.id })
+        navigation.navigate("SessionDetail", {
+          takeId: session.takeId,
+          holdId: session.id,
+        })
       }
     />
   );

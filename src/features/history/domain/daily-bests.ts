@@ -1,4 +1,4 @@
-import type { Session } from "@/core/records/sessions";
+import type { Session } from "@/core/takes/sessions";
 import { dayOf, type Day } from "./days";
 
 export interface DailyBest {

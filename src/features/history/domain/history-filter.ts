@@ -1,6 +1,6 @@
 // Filters History by mode and date range, and sorts it.
 import { MODES } from "@/core/pose/live-sample";
-import type { Session } from "@/core/records/sessions";
+import type { Session } from "@/core/takes/sessions";
 import { dayOf, shiftDay, type Day } from "./days";
 
 export const MODE_FILTERS = ["all", ...MODES] as const;
@@ -39,33 +39,29 @@ function matcher({ mode, range }: HistoryFilter, today: Day) {
     dayOf(session.startedAt) >= firstDay;
 }
 
-/** The same filter, with whichever of its parts hides this session lifted. */
+/** The same filter, with whichever of its parts hides one of these lifted. */
 export function widenToShow(
   { mode, range }: HistoryFilter,
-  session: Session,
+  sessions: readonly Session[],
   today: Day,
 ): HistoryFilter {
   const shows = (part: Partial<HistoryFilter>) =>
-    matcher({ ...NO_FILTER, ...part }, today)(session);
+    sessions.every(matcher({ ...NO_FILTER, ...part }, today));
   return {
     mode: shows({ mode }) ? mode : "all",
     range: shows({ range }) ? range : "all",
   };
 }
 
-/** Newest first. */
+/** Newest first. Those of the same second keep their order. */
 export function filterSessions(
   all: readonly Session[],
   filter: HistoryFilter,
   today: Day,
 ): Session[] {
-  return (
-    all
-      .filter(matcher(filter, today))
-      .map((session) => ({ session, at: Date.parse(session.startedAt) }))
-      // Of two that started in the same second, the later added comes first.
-      .reverse()
-      .sort((a, b) => b.at - a.at)
-      .map(({ session }) => session)
-  );
+  return all
+    .filter(matcher(filter, today))
+    .map((session) => ({ session, at: Date.parse(session.startedAt) }))
+    .sort((a, b) => b.at - a.at)
+    .map(({ session }) => session);
 }

@@ -3,7 +3,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState, useSyncExternalStore } from "react";
 import { onAppReturn } from "@/core/device/app-state";
 import { localTimestamp } from "@/core/records/fields";
-import { sessions, type Session } from "@/core/records/sessions";
+import { takes } from "@/core/records/takes";
+import { sessionsOfAll } from "@/core/takes/sessions";
 import { dayOf, type Day } from "@/features/history/domain/days";
 import {
   filterSessions,
@@ -12,15 +13,16 @@ import {
 } from "@/features/history/domain/history-filter";
 
 /**
- * The sessions as they were when the tab was last in view, so that a save on
- * another screen does not wait for a sort and a chart that nobody sees.
+ * The sessions, last added first, as they were when the tab was last in view: a
+ * hold on Measure must not wait for a sort and a chart that nobody sees.
  */
 function useSessionsInView() {
   const focused = useIsFocused();
-  const stored = sessions.useAll();
-  const [seen, setSeen] = useState(stored);
-  if (seen !== stored && (focused || stored.length === 0)) setSeen(stored);
-  return seen;
+  const stored = takes.useAll((all) => (focused ? all : null));
+  const [seen, setSeen] = useState(takes.all);
+  if (stored && stored !== seen) setSeen(stored);
+  const latest = stored ?? seen;
+  return useMemo(() => sessionsOfAll([...latest].reverse()), [latest]);
 }
 
 /** Read at each render, and when the app comes back to the front. */
@@ -28,8 +30,8 @@ const useToday = (): Day =>
   useSyncExternalStore(onAppReturn, () => dayOf(localTimestamp()));
 
 /**
- * History's list and filter. A session that has just been added is never hidden
- * by an old filter, and the one that Summary names is shown under its own mode.
+ * History's list and filter. A take that has just been added is never hidden by
+ * an old filter. The one that Summary names is shown under its mode, if it has one.
  */
 export function useHistory(finishedId: string | undefined) {
   const all = useSessionsInView();
@@ -37,22 +39,28 @@ export function useHistory(finishedId: string | undefined) {
   const [filter, setFilter] = useState(NO_FILTER);
   /** The latest arrival, which the list brings into view. */
   const [newId, setNewId] = useState<string>();
-  const [seenCount, setSeenCount] = useState(all.length);
+  const newest = { takeId: all.at(0)?.takeId, count: all.length };
+  const [seen, setSeen] = useState(newest);
   const [seenFinishedId, setSeenFinishedId] = useState<string>();
 
-  function reveal(session: Session, mode = filter.mode): void {
-    setFilter(widenToShow({ ...filter, mode }, session, today));
-    setNewId(session.id);
+  function reveal(takeId: string | undefined): void {
+    const sessions = all.filter((session) => session.takeId === takeId);
+    if (sessions.length === 0) return;
+    const { mode } = takeId === finishedId ? sessions[0] : filter;
+    setFilter(widenToShow({ ...filter, mode }, sessions, today));
+    setNewId(sessions[0].id);
   }
 
-  if (all.length !== seenCount) {
-    setSeenCount(all.length);
-    if (all.length > seenCount) reveal(all[all.length - 1]);
+  if (newest.takeId !== seen.takeId || newest.count !== seen.count) {
+    setSeen(newest);
+    // Neither a deletion nor a correction is an arrival.
+    if (newest.takeId !== seen.takeId && newest.count > seen.count) {
+      reveal(newest.takeId);
+    }
   }
   if (finishedId !== seenFinishedId) {
     setSeenFinishedId(finishedId);
-    const finished = finishedId && sessions.find(finishedId);
-    if (finished) reveal(finished, finished.mode);
+    reveal(finishedId);
   }
 
   const shown = useMemo(

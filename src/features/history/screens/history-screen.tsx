@@ -23,7 +23,7 @@ export function HistoryScreen({ route }: HistoryScreenProps) {
   const { t } = useTranslation(["history", "common"]);
   const navigation = useNavigation();
   const { isEmpty, shown, newId, today, filter, setFilter } = useHistory(
-    route.params?.sessionId,
+    route.params?.takeId,
   );
 
   if (isEmpty) {

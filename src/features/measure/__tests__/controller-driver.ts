@@ -18,12 +18,13 @@ const videoOutput = {
 
 let holdId = 0;
 
-export function aHold(angleDeg, direction = null) {
+export function aReport(angleDeg, direction = null, isSplit = false) {
   const now = performance.now();
   return {
     id: ++holdId,
     angleDeg,
     direction,
+    isSplit,
     size: { width: 720, height: 1280 },
     legs: null,
     confidence: 0.9,
@@ -64,7 +65,7 @@ export function startController(extension = "mov") {
     controller,
     state,
     report,
-    hold: (angleDeg, direction = null) => report(aHold(angleDeg, direction)),
+    hold: (...pose) => report(aReport(...pose)),
     async choose(mode) {
       await controller.chooseMode(mode);
       await pause();
@@ -74,9 +75,12 @@ export function startController(extension = "mov") {
       controller.record();
       return (await leavePhases("starting")).kind === "recording";
     },
+    /** Summary then covers the screen, until `arrive`. */
     async stop() {
       controller.stop();
-      await leavePhases("recording", "stopping", "finishing");
+      await leavePhases("recording", "stopping");
+      controller.setPresence(false, true);
+      await leavePhases("finishing");
     },
     async leave() {
       controller.setPresence(false, true);

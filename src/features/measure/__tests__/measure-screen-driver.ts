@@ -2,8 +2,8 @@
 import { act, cleanup, screen } from "@testing-library/react-native";
 import Toast from "react-native-toast-message";
 import { loggedErrors } from "@/core/log/error-log";
-import { drafts } from "@/core/records/drafts";
-import { sessions } from "@/core/records/sessions";
+import { takes } from "@/core/records/takes";
+import { sessionsOfAll } from "@/core/takes/sessions";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { mountApp, settle, tap } from "@/testing/phone/mount-app";
 import { perform } from "@/testing/phone/scripted-output";
@@ -15,9 +15,8 @@ beforeEach(() => toasts.mockClear());
 // Unmounting ends a take, which must be stored before the next test starts.
 afterEach(async () => {
   cleanup();
-  const isRecording = () =>
-    drafts.all().some(({ stage }) => stage === "recording");
-  for (let tries = 0; tries < 100 && isRecording(); tries++) await settle();
+  const isOpen = () => takes.all().some(({ stage }) => stage === "open");
+  for (let tries = 0; tries < 100 && isOpen(); tries++) await settle();
   await settle();
 });
 
@@ -56,8 +55,13 @@ export const shownBest = () =>
     .getByLabelText(/^Best angle/)
     .props["aria-label"].replace("Best angle ", "");
 
+export const sessions = () => sessionsOfAll(takes.all());
+
 export const history = () =>
-  sessions.all().map(({ mode, bestAngleDeg }) => `${mode} ${bestAngleDeg}`);
+  sessions().map(
+    ({ mode, split, bestAngleDeg }) =>
+      `${mode}${split ? " split" : ""} ${bestAngleDeg}`,
+  );
 
 export const summary = () =>
   screen.findByText("Session summary", {}, { timeout: 10_000 });

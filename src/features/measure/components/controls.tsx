@@ -11,7 +11,8 @@ import { Chips } from "@/components/chips";
 import { Shutter } from "@/components/shutter";
 import { Touchable } from "@/components/touchable";
 import { MODES } from "@/core/pose/live-sample";
-import { isTake } from "@/features/measure/domain/measure-state";
+import { isRecording } from "@/features/measure/domain/measure-state";
+import { useBests } from "@/features/measure/hooks/use-bests";
 import type { ScreenProps } from "@/features/measure/hooks/use-measure-screen";
 import { colors, radii, sizes, space } from "@/theme/tokens";
 import { RecordingTimer } from "./recording-timer";
@@ -46,6 +47,7 @@ export function MeasuringControls({ screen }: ScreenProps) {
   const { t } = useTranslation(["common", "measure"]);
   const { controller, phase, mode, camera, lowSpace } = screen;
   const analysing = useStore(controller.liveView, ({ sample }) => !!sample);
+  const { best } = useBests(screen);
   const busy = phase.kind !== "measuring";
   const live = camera.kind === "live";
   const noRecorder = live && !camera.recorder;
@@ -54,22 +56,9 @@ export function MeasuringControls({ screen }: ScreenProps) {
     : lowSpace
       ? "lowSpace"
       : null;
-  // A small screen has room for one piece of advice at a time.
-  const prompting = screen.offer !== undefined || screen.showsFirstHint;
 
   return (
     <View style={styles.controls}>
-      {screen.settingUp && !(screen.compact && prompting) && (
-        <AppText
-          variant="caption"
-          color={colors.onRoomQuiet}
-          centered
-          maxFontSizeMultiplier={1.4}
-          style={styles.stance}
-        >
-          {t(`measure:stance.${mode}`)}
-        </AppText>
-      )}
       <Chips
         label={t("modeLabel")}
         look="room"
@@ -101,8 +90,8 @@ export function MeasuringControls({ screen }: ScreenProps) {
         <SideButton
           label={t("measure:resetBest")}
           icon={RotateCcw}
-          disabled={busy}
-          onPress={controller.resetBest}
+          disabled={busy || !best}
+          onPress={() => void controller.resetBest()}
         />
       </View>
     </View>
@@ -126,7 +115,9 @@ export function TakeControls({ screen }: ScreenProps) {
   return (
     <View style={styles.row}>
       <View style={styles.side}>
-        {isTake(phase) && <RecordingTimer zeroMs={phase.recording.zeroMs} />}
+        {isRecording(phase) && (
+          <RecordingTimer zeroMs={phase.recording.zeroMs} />
+        )}
         {landscape && modeName}
       </View>
       <Shutter
@@ -142,8 +133,6 @@ export function TakeControls({ screen }: ScreenProps) {
 
 const styles = StyleSheet.create({
   controls: { gap: space.xs },
-  // Two lines, so that the picture keeps its size from mode to mode.
-  stance: { minHeight: 36 },
   row: { flexDirection: "row", alignItems: "center" },
   side: { flex: 1, alignItems: "center", gap: 2 },
   disc: {

@@ -5,8 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { AppText } from "@/components/app-text";
+import { useSize } from "@/components/use-size";
 import { useAngleText } from "@/core/records/angle-text";
+import { kindName } from "@/core/takes/kind-name";
 import { readingOf } from "@/features/measure/domain/reading";
+import { useBests } from "@/features/measure/hooks/use-bests";
 import type { ScreenProps } from "@/features/measure/hooks/use-measure-screen";
 import { colors, radii, space } from "@/theme/tokens";
 
@@ -14,6 +17,13 @@ const NO_ANGLE = "–";
 
 /** The largest at which three digits stay clear of the best beside them. */
 const FIGURE_SIZE = { regular: 96, besideChips: 86, compact: 72 };
+
+/** At the regular size, capitals are about 5 minutes of arc high from 3 m. */
+const STATUS_SIZE = { regular: 38, compact: 28, quiet: 22 };
+
+/** A generous width for a line of text. Korean and Japanese letters are square. */
+const widthInEms = (text: string) =>
+  [...text].reduce((sum, letter) => sum + (letter > "\u3000" ? 1 : 0.56), 0);
 
 /** iOS keeps a font's whole descent and cuts the top of a line lower than this. */
 const LINE_HEIGHT_EM = 1.11;
@@ -64,10 +74,12 @@ function Figure({ label, text, size, color }: FigureProps) {
 export function Readout({ screen }: ScreenProps) {
   const { t } = useTranslation(["common", "measure"]);
   const angleText = useAngleText();
-  const { best, mode, latestHold, compact, landscape, inTake } = screen;
+  const { compact, landscape, inTake } = screen;
+  const { best, latest } = useBests(screen);
+  const [line, onLineLayout] = useSize();
   const { kind, angleDeg, isNewBest } = useStore(
     screen.controller.liveView,
-    useShallow((view) => readingOf(view, latestHold)),
+    useShallow((view) => readingOf(view, latest)),
   );
 
   const stacked = landscape && inTake;
@@ -79,6 +91,15 @@ export function Readout({ screen }: ScreenProps) {
   const bestLabel = t(isNewBest ? "measure:newBest" : "best");
   const showsHold = kind === "held" || kind === "lastHeld";
   const highlighted = kind === "held" || kind === "keepHolding";
+  const status = t(`measure:status.${kind === "unsure" ? "live" : kind}`, {
+    kind: latest && kindName(latest),
+  });
+  const largest = STATUS_SIZE[compact ? "compact" : "regular"];
+  const statusSize = Math.min(
+    showsHold || highlighted ? largest : STATUS_SIZE.quiet,
+    (line?.width || Infinity) / widthInEms(status),
+  );
+  const bestText = textOf(best?.bestAngleDeg ?? null);
 
   return (
     <View
@@ -91,13 +112,16 @@ export function Readout({ screen }: ScreenProps) {
         numberOfLines={1}
         color={textColor(highlighted ? colors.arc : colors.onRoomQuiet)}
         allowFontScaling={false}
-        style={compact ? styles.compactStatus : styles.status}
+        style={[
+          styles.status,
+          { fontSize: statusSize, lineHeight: largest * 1.25 },
+        ]}
       >
-        {t(`measure:status.${kind === "unsure" ? "live" : kind}`)}
+        {status}
       </AppText>
-      <View>
+      <View onLayout={onLineLayout}>
         <Figure
-          label={t(`measure:status.${showsHold ? kind : "live"}`)}
+          label={showsHold ? status : t("measure:status.live")}
           text={textOf(angleDeg)}
           size={size}
           color={textColor(kind === "unsure" ? colors.greyLine : colors.onRoom)}
@@ -105,7 +129,7 @@ export function Readout({ screen }: ScreenProps) {
         <View
           accessible
           role="img"
-          aria-label={`${t("bestAngle")} ${textOf(best.angleDeg)}`}
+          aria-label={`${t("bestAngle")} ${bestText}`}
           style={stacked ? styles.bestBelow : styles.bestBeside}
         >
           <AppText
@@ -114,9 +138,7 @@ export function Readout({ screen }: ScreenProps) {
             maxFontSizeMultiplier={1.2}
             style={styles.bestLabel}
           >
-            {best.direction === mode
-              ? bestLabel
-              : `${bestLabel}\n${t(`mode.${best.direction}`)}`}
+            {best?.split ? `${bestLabel}\n${t("measure:split")}` : bestLabel}
           </AppText>
           <AppText
             variant="figure"
@@ -124,7 +146,7 @@ export function Readout({ screen }: ScreenProps) {
             allowFontScaling={false}
             style={fontStyle(Math.round(size * 0.37))}
           >
-            {textOf(best.angleDeg)}
+            {bestText}
           </AppText>
         </View>
       </View>
@@ -141,8 +163,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   newBest: { backgroundColor: colors.arc },
-  status: { fontSize: 24, lineHeight: 30, marginBottom: -space.sm },
-  compactStatus: { fontSize: 19, lineHeight: 24, marginBottom: -space.xs },
+  status: { marginBottom: -space.sm },
   figure: {
     alignSelf: "flex-start",
     flexDirection: "row",

@@ -8,31 +8,10 @@ import { AppText } from "@/components/app-text";
 import { useSize } from "@/components/use-size";
 import { LiveCamera, previewIsFlipped } from "@/core/device/camera";
 import { fitInside } from "@/core/geometry/fit";
-import { framingHintOf } from "@/features/measure/domain/reading";
 import type { ScreenProps } from "@/features/measure/hooks/use-measure-screen";
 import { colors, radii, space } from "@/theme/tokens";
+import { Advice } from "./advice";
 import { LiveOverlay } from "./live-overlay";
-
-/** Shown on the bottom edge; in landscape in a corner, clear of the standing foot. */
-function FramingHint({ screen }: ScreenProps) {
-  const { t } = useTranslation("measure");
-  const hint = useStore(screen.controller.liveView, framingHintOf);
-  if (!hint) return null;
-  return (
-    <View style={[styles.hint, screen.landscape && styles.cornerHint]}>
-      <AppText
-        variant="button"
-        role="status"
-        color={colors.arc}
-        centered
-        allowFontScaling={false}
-        style={!screen.compact && styles.largeHint}
-      >
-        {t(hint)}
-      </AppText>
-    </View>
-  );
-}
 
 function PrivacyStrip() {
   const { t } = useTranslation("measure");
@@ -52,7 +31,7 @@ function PrivacyStrip() {
 }
 
 export function Viewfinder({ screen }: ScreenProps) {
-  const { controller, facing, settingUp, showsFirstHint, compact } = screen;
+  const { controller, facing, showsFirstHint, compact } = screen;
   const [area, onLayout] = useSize();
   const frame = useStore(
     controller.liveView,
@@ -61,7 +40,7 @@ export function Viewfinder({ screen }: ScreenProps) {
   const box = area && frame && fitInside(frame, area);
   return (
     <View style={styles.viewfinder}>
-      {showsFirstHint && settingUp && !compact && <PrivacyStrip />}
+      {showsFirstHint && !compact && <PrivacyStrip />}
       <View onLayout={onLayout} style={styles.area}>
         <View
           style={[
@@ -80,8 +59,8 @@ export function Viewfinder({ screen }: ScreenProps) {
             flipped={previewIsFlipped(facing)}
           />
         </View>
-        <FramingHint screen={screen} />
       </View>
+      <Advice screen={screen} />
     </View>
   );
 }
@@ -106,15 +85,4 @@ const styles = StyleSheet.create({
   area: { flex: 1, alignItems: "center", justifyContent: "center" },
   picture: { position: "absolute", overflow: "hidden" },
   whole: { width: "100%", height: "100%" },
-  hint: {
-    position: "absolute",
-    bottom: space.xs,
-    maxWidth: "96%",
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radii.card,
-    backgroundColor: colors.pill,
-  },
-  cornerHint: { left: space.xs, maxWidth: "42%", paddingHorizontal: space.xs },
-  largeHint: { fontSize: 24, lineHeight: 30 },
 });

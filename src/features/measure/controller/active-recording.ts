@@ -5,7 +5,7 @@ import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { startTrack } from "@/core/records/overlay-track";
 import { trackPathOf } from "@/core/records/record-files";
-import type { RecordingOutcome } from "@/core/sessions/finish-recording";
+import type { RecordingOutcome } from "@/core/takes/finish-recording";
 import type { ActiveRecording } from "@/features/measure/domain/measure-state";
 import {
   MAX_TAKE_SECONDS,
@@ -68,6 +68,7 @@ export async function openRecording(
   });
 
   return {
+    takeId,
     zeroMs: recording.zeroMs,
     addSample: (sample) => track.add(sample),
     addHold: (hold) => track.addHold(hold),

@@ -1,5 +1,5 @@
-// Runs the Measure screen's state machine: it holds the state, feeds it events
-// and carries out the effects of each transition.
+// Moves the Measure screen from phase to phase, on taps and on news from the
+// camera, the pose pipeline and the app.
 import { createStore } from "zustand";
 import type { CameraState } from "@/core/device/camera";
 import { files } from "@/core/device/files";
@@ -7,153 +7,154 @@ import type { PoseFeed } from "@/core/device/pose-feed/pose-feed";
 import { holdsVerified } from "@/core/device/pose-feed/status";
 import { logError } from "@/core/log/error-log";
 import type { Mode } from "@/core/pose/live-sample";
-import { drafts } from "@/core/records/drafts";
 import { newId } from "@/core/records/fields";
-import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
-import { discardHold, fileHolds } from "@/core/sessions/filing";
-import { finishRecording } from "@/core/sessions/finish-recording";
 import {
-  acceptOffer,
-  dismissOffer,
-  filedOffersOfToday,
-} from "@/core/sessions/offers";
-import { draftInReview } from "@/core/sessions/review";
-import {
+  acceptsHolds,
   initialState,
-  isTake,
-  type Effect,
-  type MeasureEvent,
+  isPresent,
+  isRecording,
+  type Phase,
+  type StopReason,
 } from "@/features/measure/domain/measure-state";
-import { hasRoomToRecord } from "@/features/measure/domain/recording-limits";
-import { transition } from "@/features/measure/domain/transition";
+import {
+  hasRoomToRecord,
+  MIN_TAKE_MS,
+} from "@/features/measure/domain/recording-limits";
 import { createLiveView } from "./live-view";
-import { createPictureWriter } from "./picture-writer";
-import { startTake } from "./start-take";
+import { reportHold, saveTake, strikeMode } from "./open-take";
+import { finishTake, startTake } from "./recorded-take";
+
+const logFailure = (source: string, work: Promise<void>) =>
+  void work.catch((error: unknown) => logError(`measure.${source}`, error));
 
 export function createMeasureController() {
-  const store = createStore(() => initialState(settings.current().defaultMode));
+  const store = createStore(() =>
+    initialState(newId(), settings.current().defaultMode),
+  );
+  const { getState, setState } = store;
   const liveView = createLiveView();
-  const pictures = createPictureWriter();
 
-  function dispatch(event: MeasureEvent): void {
-    const stamp = {
-      newId: newId(),
-      date: new Date(),
-      nowMs: performance.now(),
-    };
-    const [state, ...effects] = transition(store.getState(), event, stamp);
-    store.setState(state, true);
-    for (const effect of effects) {
-      run(effect).catch((error: unknown) =>
-        logError(`measure.${effect.type}`, error),
-      );
+  const restartTracking = () =>
+    setState({ resetToken: getState().resetToken + 1, modelFailed: false });
+
+  const checkSpace = async () =>
+    setState({ lowSpace: !hasRoomToRecord(await files.freeBytes()) });
+
+  function beginTake(takeId: string): void {
+    setState({ takeId, latestHoldId: null });
+    restartTracking();
+  }
+
+  function enter(phase: Phase): void {
+    setState({ phase });
+    followPresence();
+  }
+
+  /** Starts, leaves or stops as the screen and the camera come and go. Other phases end by themselves. */
+  function followPresence(): void {
+    const { phase, camera, focused } = getState();
+    const present = isPresent(getState());
+    if (phase.kind === "away" && present) {
+      beginTake(newId());
+      enter({ kind: "measuring" });
+      logFailure("checkSpace", checkSpace());
+    } else if (phase.kind === "measuring" && !present) {
+      logFailure("leave", leave());
+    } else if (!present || camera.kind !== "live") {
+      stopRecording(focused ? "interrupted" : "stopped");
     }
   }
 
-  async function checkSpace(): Promise<void> {
-    const lowSpace = !hasRoomToRecord(await files.freeBytes());
-    dispatch({ type: "spaceChecked", lowSpace });
+  async function leave(): Promise<void> {
+    const { takeId } = getState();
+    enter({ kind: "leaving" });
+    await holdsVerified();
+    enter({ kind: "away" });
+    await saveTake(takeId);
   }
 
-  async function run(effect: Effect): Promise<unknown> {
-    switch (effect.type) {
-      case "storeDrafts":
-        return Promise.all(effect.drafts.map((draft) => drafts.put(draft)));
-      case "storePictures":
-        return pictures.write(effect);
-      case "discardHolds":
-        return Promise.all(effect.drafts.map(discardHold));
-      case "fileHolds":
-        await pictures.written();
-        return fileHolds(effect.drafts);
-      case "checkSpace":
-        return checkSpace();
-      case "awaitLastHold":
-        await holdsVerified();
-        return dispatch({ type: "left" });
-      case "startRecording":
-        dispatch(await startTake(store, liveView.store, effect.take));
-        return checkSpace();
-      case "trackHold":
-        return effect.recording.addHold(effect.hold);
-      case "stopRecording":
-        return effect.recording.stop(effect.reason);
-      case "watchRecording": {
-        const outcome = await effect.recording.ended;
-        dispatch({ type: "recordingEnded" });
-        await holdsVerified();
-        return dispatch({ type: "takeComplete", outcome });
-      }
-      case "finishTake":
-        try {
-          await Promise.all([
-            effect.recording.closeTrack(),
-            pictures.written(),
-          ]);
-          return await finishRecording(effect.take, effect.outcome);
-        } finally {
-          const hasSummary = draftInReview() !== undefined;
-          dispatch({ type: "takeStored", hasSummary });
-        }
+  async function record(): Promise<void> {
+    const { phase, takeId: earlierId } = getState();
+    if (phase.kind !== "measuring") return;
+    enter({ kind: "starting" });
+    const recording = await startTake(store, liveView.store);
+    if (!recording) {
+      enter({ kind: "measuring" });
+      return checkSpace();
     }
+    logFailure("saveTake", saveTake(earlierId));
+    beginTake(recording.takeId);
+    setState({ zeroMs: recording.zeroMs });
+    enter({ kind: "recording", recording });
+    await finishTake(store, recording).finally(() => enter({ kind: "away" }));
+  }
+
+  function stopRecording(reason: StopReason): void {
+    const { phase } = getState();
+    if (phase.kind !== "recording") return;
+    enter({ ...phase, kind: "stopping" });
+    phase.recording.stop(reason);
   }
 
   return {
     store,
     liveView: liveView.store,
 
-    setPresence: (focused: boolean, inFront: boolean) =>
-      dispatch({ type: "presenceChanged", focused, inFront }),
+    setPresence: (focused: boolean, inFront: boolean) => {
+      setState({ focused, inFront });
+      followPresence();
+    },
 
     onCameraState: (camera: CameraState) => {
       if (camera.kind !== "live") liveView.clear();
-      dispatch({ type: "cameraChanged", camera });
+      setState({ camera });
+      followPresence();
     },
 
     feed: (resetToken: number): PoseFeed => ({
       resetToken,
       onSample(sample) {
-        const { phase } = store.getState();
+        const { phase } = getState();
         liveView.show(sample);
         if (phase.kind === "recording") phase.recording.addSample(sample);
       },
       onHold(hold, picture) {
+        const { phase, resetToken: current } = getState();
+        if (resetToken !== current || !acceptsHolds(phase)) return;
         liveView.noteHold();
-        dispatch({ type: "holdReported", resetToken, hold, picture });
+        if (isRecording(phase)) phase.recording.addHold(hold);
+        logFailure("storeHold", reportHold(store, hold, picture));
       },
       onModelFailure() {
         liveView.clear();
-        dispatch({ type: "modelFailed" });
+        setState({ modelFailed: true });
       },
     }),
 
-    retryModel: () => dispatch({ type: "modelRetried" }),
+    retryModel: restartTracking,
 
-    /** A change in Settings moves the chip, and answers no offer in History. */
-    setDefaultMode: (mode: Mode) => dispatch({ type: "modeChosen", mode }),
-
-    /** For a chip and for an offer's button: both accept that mode's offers. */
     chooseMode: async (mode: Mode) => {
-      // A take shows only its own offers.
-      const inTake = isTake(store.getState().phase);
-      const filed = inTake ? [] : filedOffersOfToday(sessions.all());
-      for (const { id, direction } of filed) {
-        if (direction === mode) void acceptOffer(id);
-      }
       // A hold that is still being checked belongs to the mode that it was danced in.
       await holdsVerified();
-      dispatch({ type: "modeChosen", mode });
+      setState({ mode, latestHoldId: null });
     },
 
-    dismissOffer: (id: string) => {
-      if (sessions.find(id)) void dismissOffer(id);
-      else dispatch({ type: "offerDismissed", id });
+    resetBest: async () => {
+      const { takeId, mode } = getState();
+      await holdsVerified();
+      setState({ latestHoldId: null });
+      restartTracking();
+      await strikeMode(takeId, mode);
     },
 
-    resetBest: () => dispatch({ type: "resetTapped" }),
-    record: () => dispatch({ type: "recordTapped" }),
-    stop: () => dispatch({ type: "stopTapped" }),
+    record: () => logFailure("record", record()),
+
+    stop: () => {
+      const { zeroMs, latestHoldId } = getState();
+      const justStarted = performance.now() - zeroMs < MIN_TAKE_MS;
+      if (!justStarted || latestHoldId) stopRecording("stopped");
+    },
   };
 }
 

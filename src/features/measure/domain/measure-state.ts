@@ -1,14 +1,13 @@
-// The states, events and effects of the Measure screen's state machine.
+// The Measure screen's state. The holds are not in it: they are in the stored take.
 import type { CameraState, Recorder } from "@/core/device/camera";
-import type { TimedLegView, DetectedHold, Mode } from "@/core/pose/live-sample";
-import type { SessionDraft } from "@/core/records/drafts";
-import type { RecordingOutcome } from "@/core/sessions/finish-recording";
-import type { HoldGroup } from "./hold-group";
+import type { DetectedHold, Mode, TimedLegView } from "@/core/pose/live-sample";
+import type { RecordingOutcome } from "@/core/takes/finish-recording";
 
 export type StopReason = "stopped" | "interrupted";
 
 /** A running recording, with its overlay track and timers. */
 export interface ActiveRecording {
+  readonly takeId: string;
   /** The `performance.now()` of the video's first frame. */
   readonly zeroMs: number;
   addSample(sample: TimedLegView): void;
@@ -20,31 +19,32 @@ export interface ActiveRecording {
   closeTrack(): Promise<void>;
 }
 
-interface TakePhase {
+interface RecordingPhase {
   /** `stopping`: waiting for the video to close and for the last hold's check. */
   readonly kind: "recording" | "stopping";
-  readonly group: HoldGroup;
-  readonly take: SessionDraft;
   readonly recording: ActiveRecording;
 }
 
-/** Each phase owns what exists only while it lasts. */
 export type Phase =
   /** The screen, or the app, is not in view. */
   | { readonly kind: "away" }
-  | { readonly kind: "measuring"; readonly group: HoldGroup }
+  | { readonly kind: "measuring" }
   /** The screen has gone out of view, and the last hold's check is awaited. */
-  | { readonly kind: "leaving"; readonly group: HoldGroup }
+  | { readonly kind: "leaving" }
   /** Record was tapped: waiting for the microphone and the camera. */
-  | { readonly kind: "starting"; readonly group: HoldGroup }
-  | TakePhase
-  /** The take is being stored. */
-  | { readonly kind: "finishing" }
-  /** Its Summary is about to open. Holds are ignored until then. */
-  | { readonly kind: "awaitingSummary" };
+  | { readonly kind: "starting" }
+  | RecordingPhase
+  /** The recording is being stored, until its Summary opens. */
+  | { readonly kind: "finishing" };
 
 export interface MeasureState {
   readonly phase: Phase;
+  /** The take that holds go to. Without Record, its first hold stores it. */
+  readonly takeId: string;
+  /** When that take began, on the frames' clock. */
+  readonly zeroMs: number;
+  /** The hold that the figures show. */
+  readonly latestHoldId: string | null;
   /** The chosen chip. */
   readonly mode: Mode;
   /** A new value makes the pose pipeline forget its lift, and retry a failed model. */
@@ -56,79 +56,11 @@ export interface MeasureState {
   readonly lowSpace: boolean;
 }
 
-export type MeasureEvent =
-  | {
-      readonly type: "presenceChanged";
-      readonly focused: boolean;
-      readonly inFront: boolean;
-    }
-  | { readonly type: "cameraChanged"; readonly camera: CameraState }
-  | { readonly type: "spaceChecked"; readonly lowSpace: boolean }
-  | { readonly type: "modelFailed" | "modelRetried" }
-  | {
-      readonly type: "holdReported";
-      /** The one that the pipeline was running with. */
-      readonly resetToken: number;
-      readonly hold: DetectedHold;
-      readonly picture: Uint8Array;
-    }
-  /** By a chip, or by accepting an offer. Either accepts that mode's offers. */
-  | { readonly type: "modeChosen"; readonly mode: Mode }
-  | { readonly type: "offerDismissed"; readonly id: string }
-  | { readonly type: "resetTapped" | "recordTapped" | "stopTapped" }
-  /** After leaving, the last hold's check is over. */
-  | { readonly type: "left" }
-  | {
-      readonly type: "recordingStarted";
-      readonly take: SessionDraft;
-      readonly recording: ActiveRecording;
-    }
-  | { readonly type: "startAbandoned" | "recordingEnded" }
-  /** After the recording has ended, the last hold's check is over. */
-  | { readonly type: "takeComplete"; readonly outcome: RecordingOutcome }
-  | { readonly type: "takeStored"; readonly hasSummary: boolean };
-
-/** The id and the times that go with an event, so that transitions stay pure. */
-export interface EventStamp {
-  readonly newId: string;
-  readonly date: Date;
-  /** `performance.now()`, which a change of the system clock does not move. */
-  readonly nowMs: number;
-}
-
-export type Effect =
-  | {
-      readonly type: "storeDrafts" | "discardHolds" | "fileHolds";
-      readonly drafts: readonly SessionDraft[];
-    }
-  | {
-      readonly type: "storePictures";
-      readonly draft: SessionDraft;
-      readonly hold: DetectedHold;
-      readonly picture: Uint8Array;
-    }
-  | { readonly type: "checkSpace" | "awaitLastHold" }
-  | { readonly type: "startRecording"; readonly take: SessionDraft }
-  | { readonly type: "watchRecording"; readonly recording: ActiveRecording }
-  | {
-      readonly type: "trackHold";
-      readonly recording: ActiveRecording;
-      readonly hold: DetectedHold;
-    }
-  | {
-      readonly type: "stopRecording";
-      readonly recording: ActiveRecording;
-      readonly reason: StopReason;
-    }
-  | {
-      readonly type: "finishTake";
-      readonly take: SessionDraft;
-      readonly recording: ActiveRecording;
-      readonly outcome: RecordingOutcome;
-    };
-
-export const initialState = (mode: Mode): MeasureState => ({
+export const initialState = (takeId: string, mode: Mode): MeasureState => ({
   phase: { kind: "away" },
+  takeId,
+  zeroMs: 0,
+  latestHoldId: null,
   mode,
   resetToken: 0,
   focused: false,
@@ -141,8 +73,15 @@ export const initialState = (mode: Mode): MeasureState => ({
 export const isPresent = ({ focused, inFront }: MeasureState) =>
   focused && inFront;
 
-export const isTake = (phase: Phase): phase is TakePhase =>
-  phase.kind === "recording" || phase.kind === "stopping";
+export const isRecording = (phase: Phase): phase is RecordingPhase =>
+  "recording" in phase;
+
+/** From the video's first frame until its Summary opens. */
+export const isInTake = ({ phase }: MeasureState) =>
+  isRecording(phase) || phase.kind === "finishing";
+
+export const acceptsHolds = ({ kind }: Phase) =>
+  kind !== "away" && kind !== "finishing";
 
 export const recorderOf = ({ camera }: MeasureState): Recorder | null =>
   camera.kind === "live" ? camera.recorder : null;

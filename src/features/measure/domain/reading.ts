@@ -1,12 +1,8 @@
 // Decides, frame by frame, what the large figures and the framing hint say.
 import type { LiveSample } from "@/core/pose/live-sample";
-import type { ReportedHold } from "./hold-group";
 
 /** One unsure frame greys the number; only a longer loss takes it away. */
 const LOST_AFTER_MS = 700;
-
-/** A foot that is misread for a frame or two must not flash "Step back". */
-const FOOT_OUTSIDE_AFTER_MS = 300;
 
 export interface LiveView {
   /** Null until the first frame. */
@@ -15,8 +11,6 @@ export interface LiveView {
   readonly counted: LiveSample | null;
   /** When the frames stopped counting; null while they count. */
   readonly lostAtMs: number | null;
-  /** When a foot left the picture; null while both are inside. */
-  readonly footOutsideAtMs: number | null;
   /** A lift has begun since a hold was last reported. */
   readonly liftedSinceHold: boolean;
   /** Frames have stopped coming, so `sample` is no longer live. */
@@ -27,7 +21,6 @@ export const EMPTY_VIEW: LiveView = {
   sample: null,
   counted: null,
   lostAtMs: null,
-  footOutsideAtMs: null,
   liftedSinceHold: false,
   stale: false,
 };
@@ -44,9 +37,6 @@ export function nextView(view: LiveView, sample: LiveSample): LiveView {
     sample,
     counted: lost ? null : last,
     lostAtMs,
-    footOutsideAtMs: sample.footOutside
-      ? (view.footOutsideAtMs ?? nowMs)
-      : null,
     liftedSinceHold: view.liftedSinceHold || liftBegins,
     stale: false,
   };
@@ -62,29 +52,29 @@ export interface Reading {
 /** She may not see the screen with her leg up, so a hold shows until her next lift. */
 export function readingOf(
   { sample, counted, liftedSinceHold, stale }: LiveView,
-  latest: ReportedHold | null,
+  latest: { readonly angleDeg: number; readonly isBest: boolean } | undefined,
 ): Reading {
   if (!sample) return { kind: "waiting", angleDeg: null, isNewBest: false };
-  const ofLastLift = latest !== null && !liftedSinceHold;
-  const isNewBest = ofLastLift && latest.isBest;
+  const ofLastLift = latest !== undefined && !liftedSinceHold;
+  // "Step back" shows alone, without praise or a call to keep holding.
+  const isNewBest = ofLastLift && latest.isBest && !sample.footOutside;
   if (latest && sample.lift === "none") {
     // A lift that was not held may be a kick, or only a wobble on the way down.
     const kind = ofLastLift ? "held" : "lastHeld";
-    return { kind, angleDeg: latest.draft.bestAngleDeg, isNewBest };
+    return { kind, angleDeg: latest.angleDeg, isNewBest };
   }
   const angleDeg = counted?.angleDeg ?? null;
   if (stale || angleDeg === null)
     return { kind: "unsure", angleDeg, isNewBest };
-  if (sample.lift === "unheld") {
+  if (sample.lift === "unheld" && !sample.footOutside) {
     return { kind: "keepHolding", angleDeg, isNewBest };
   }
   const kind = sample.angleDeg === null ? "unsure" : "live";
   return { kind, angleDeg, isNewBest };
 }
 
-export function framingHintOf({ sample, counted, footOutsideAtMs }: LiveView) {
-  if (!sample) return null;
-  const outsideMs = sample.timestampMs - (footOutsideAtMs ?? Infinity);
-  if (outsideMs >= FOOT_OUTSIDE_AFTER_MS) return "stepBack";
-  return counted ? null : "stepIn";
+export function framingHintOf({ sample, counted }: LiveView) {
+  if (sample?.footOutside) return "stepBack";
+  if (!sample || counted) return null;
+  return sample.isInView ? "unread" : "stepIn";
 }

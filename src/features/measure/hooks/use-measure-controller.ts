@@ -12,7 +12,7 @@ export function useMeasureController() {
   const defaultMode = useSettings((settings) => settings.defaultMode);
 
   useEffect(
-    () => controller.setDefaultMode(defaultMode),
+    () => void controller.chooseMode(defaultMode),
     [controller, defaultMode],
   );
   // Android can pause the app and answer a permission request before any render.

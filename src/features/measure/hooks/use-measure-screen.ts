@@ -4,55 +4,51 @@ import { useEffect, useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 import { useKeepAwake } from "@/core/device/keep-awake";
-import { sessions } from "@/core/records/sessions";
 import { settings, useSettings } from "@/core/records/settings";
-import { filedOffersOfToday, offersAmong } from "@/core/sessions/offers";
 import type { MeasureController } from "@/features/measure/controller/measure-controller";
-import { emptyGroup, shownBest } from "@/features/measure/domain/hold-group";
-import { isPresent, isTake } from "@/features/measure/domain/measure-state";
+import {
+  isInTake,
+  isPresent,
+  isRecording,
+} from "@/features/measure/domain/measure-state";
 
 /** On a screen whose long side is shorter, the figures give some room to the picture. */
 const COMPACT_BELOW = 700;
 
-const NO_HOLDS = emptyGroup("");
-
-/** A video keeps the orientation that it began in, so the screen must too. */
-function useOrientationLock(locked: boolean, landscape: boolean): void {
+/** Hides the tab bar, and locks the orientation, as a video keeps the one it began in. */
+function useTakeOptions(inTake: boolean, landscape: boolean): void {
   const navigation = useNavigation();
   useEffect(() => {
-    if (!locked) return undefined;
+    if (!inTake) return undefined;
     const stack = navigation.getParent();
+    navigation.setOptions({ tabBarStyle: { display: "none" } });
     stack?.setOptions({ orientation: landscape ? "landscape" : "portrait_up" });
-    return () => stack?.setOptions({ orientation: "default" });
-  }, [navigation, locked, landscape]);
+    return () => {
+      navigation.setOptions({ tabBarStyle: undefined });
+      stack?.setOptions({ orientation: "default" });
+    };
+  }, [navigation, inTake, landscape]);
 }
 
 export function useMeasureScreen(controller: MeasureController) {
   const state = useStore(controller.store);
-  const { phase, camera, mode, resetToken } = state;
+  const { phase, camera, resetToken } = state;
   const { width, height } = useWindowDimensions();
   const facing = useSettings((now) => now.facing);
   const firstRunDone = useSettings((now) => now.firstRunDone);
 
   const present = isPresent(state);
-  const inTake = isTake(phase) || phase.kind === "finishing";
+  const inTake = isInTake(state);
   const landscape = width > height;
-  const group = "group" in phase ? phase.group : NO_HOLDS;
+  const settingUp = !inTake && state.latestHoldId === null;
 
   useKeepAwake(present && camera.kind === "live");
-  useOrientationLock(inTake, landscape);
+  useTakeOptions(inTake, landscape);
 
   const feed = useMemo(
     () => controller.feed(resetToken),
     [controller, resetToken],
   );
-  // While another screen is in front, its edits must not render this one.
-  const history = sessions.useAll((all) => (present ? all : null));
-  const filedOffers = useMemo(
-    () => filedOffersOfToday(history ?? []),
-    [history],
-  );
-  const offers = [...(inTake ? [] : filedOffers), ...offersAmong(group.drafts)];
 
   return {
     ...state,
@@ -63,14 +59,10 @@ export function useMeasureScreen(controller: MeasureController) {
     compact: Math.max(width, height) < COMPACT_BELOW,
     inTake,
     // A take that is ending needs its camera until the file is closed.
-    cameraActive: present || isTake(phase),
-    best: shownBest(group, mode),
-    latestHold: group.latest,
-    /** The newest; the next shows when it has been answered. */
-    offer: offers.at(-1),
+    cameraActive: present || isRecording(phase),
     /** The set-up advice is hidden after the first hold, to enlarge the picture. */
-    settingUp: !inTake && group.drafts.length === 0,
-    showsFirstHint: !firstRunDone && !inTake,
+    settingUp,
+    showsFirstHint: settingUp && !firstRunDone,
     dismissFirstHint: () => settings.change({ firstRunDone: true }),
     flip: () =>
       settings.change({ facing: facing === "front" ? "back" : "front" }),

@@ -1,5 +1,6 @@
 // The Measure tab: lays out the figures, the camera and the controls.
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { CameraGate } from "@/components/camera-gate";
 import { CameraLayout } from "@/components/camera-layout";
 import { CameraErrorView } from "@/features/measure/components/camera-error-view";
@@ -7,10 +8,10 @@ import {
   MeasuringControls,
   TakeControls,
 } from "@/features/measure/components/controls";
-import { Prompt } from "@/features/measure/components/prompts";
 import { Readout } from "@/features/measure/components/readout";
 import { Viewfinder } from "@/features/measure/components/viewfinder";
 import type { MeasureController } from "@/features/measure/controller/measure-controller";
+import { isInTake } from "@/features/measure/domain/measure-state";
 import { useMeasureController } from "@/features/measure/hooks/use-measure-controller";
 import { useMeasureScreen } from "@/features/measure/hooks/use-measure-screen";
 import { space } from "@/theme/tokens";
@@ -29,7 +30,7 @@ function MeasureView({ controller }: MeasureViewProps) {
   const screen = useMeasureScreen(controller);
   const { camera, landscape, compact, inTake } = screen;
   const cameraError = camera.kind === "unavailable" ? camera : null;
-  // During a take, Stop must stay within reach: `Prompt` shows the failure.
+  // During a take, Stop must stay within reach: `Advice` shows the failure.
   const modelError =
     screen.modelFailed && !inTake
       ? ({ fault: "model", retry: controller.retryModel } as const)
@@ -50,7 +51,6 @@ function MeasureView({ controller }: MeasureViewProps) {
         <View style={styles.stage}>
           {!landscape && readout}
           <Viewfinder screen={screen} />
-          <Prompt screen={screen} />
         </View>
         <ScrollView
           style={[
@@ -80,8 +80,9 @@ function MeasureView({ controller }: MeasureViewProps) {
 
 export function MeasureScreen() {
   const controller = useMeasureController();
+  const inTake = useStore(controller.store, isInTake);
   return (
-    <CameraLayout underTab>
+    <CameraLayout underTab={!inTake}>
       <CameraGate>
         <MeasureView controller={controller} />
       </CameraGate>

@@ -1,5 +1,5 @@
-// From the tap on Record to a running recording: the microphone prompt, the wait
-// for the camera, the free-space check and the take's first stored draft.
+// The two ends of a recorded take: from the tap on Record to a running recording,
+// and from that recording's end to its Summary.
 import type { StoreApi } from "zustand";
 import type { Recorder } from "@/core/device/camera";
 import { files } from "@/core/device/files";
@@ -9,12 +9,16 @@ import { until } from "@/core/device/waiting";
 import { logError } from "@/core/log/error-log";
 import { notify } from "@/core/notices/notify";
 import { isDiskFull } from "@/core/records/disk-space";
-import { drafts, type SessionDraft } from "@/core/records/drafts";
+import { localTimestamp, newId } from "@/core/records/fields";
 import { videoPathOf } from "@/core/records/record-files";
-import { deleteSession } from "@/core/sessions/deletion";
+import { newTake, takes } from "@/core/records/takes";
+import { takeInReview } from "@/core/takes/close-take";
+import { deleteTake } from "@/core/takes/deletion";
+import { changeTake } from "@/core/takes/edits";
+import { finishRecording } from "@/core/takes/finish-recording";
 import {
   recorderOf,
-  type MeasureEvent,
+  type ActiveRecording,
   type MeasureState,
 } from "@/features/measure/domain/measure-state";
 import type { LiveView } from "@/features/measure/domain/reading";
@@ -23,6 +27,7 @@ import { i18n } from "@/i18n/i18n";
 import { openRecording } from "./active-recording";
 
 const CAMERA_TIMEOUT_MS = 8000;
+const SUMMARY_TIMEOUT_MS = 8000;
 
 async function microphoneAllowed(): Promise<boolean> {
   try {
@@ -46,12 +51,12 @@ function waitForRecorder(store: StoreApi<MeasureState>) {
   );
 }
 
-/** Resolves with the event that ends the `starting` phase. It never rejects. */
+/** Null when no recording could start. It never rejects. */
 export async function startTake(
   store: StoreApi<MeasureState>,
   liveView: StoreApi<LiveView>,
-  blank: SessionDraft,
-): Promise<MeasureEvent> {
+): Promise<ActiveRecording | null> {
+  const takeId = newId();
   try {
     const withSound = await microphoneAllowed();
     // A hold from before Record must not be lost when tracking restarts.
@@ -60,24 +65,45 @@ export async function startTake(
     await until(liveView, ({ stale }) => !stale || null, CAMERA_TIMEOUT_MS);
     const recorder = await waitForRecorder(store);
     const freeBytes = await files.freeBytes();
-    if (recorder === "left" || !hasRoomToRecord(freeBytes)) {
-      return { type: "startAbandoned" };
-    }
+    if (recorder === "left" || !hasRoomToRecord(freeBytes)) return null;
 
-    // The draft comes first, so that a kill leaves no video without one.
-    const path = videoPathOf(blank.id, recorder.extension);
-    const take = { ...blank, videoPath: path };
-    await drafts.put(take);
-    const plan = { takeId: take.id, path, withSound, freeBytes };
-    const recording = await openRecording(recorder, plan);
-    return { type: "recordingStarted", take, recording };
+    // The record comes first, so that a kill leaves no video without one.
+    const path = videoPathOf(takeId, recorder.extension);
+    await takes.put({
+      ...newTake(takeId, localTimestamp()),
+      videoPath: path,
+      earlierId: store.getState().takeId,
+    });
+    const plan = { takeId, path, withSound, freeBytes };
+    return await openRecording(recorder, plan);
   } catch (error) {
     logError("recording.start", error);
     const full = await isDiskFull(error);
-    const stored = drafts.find(blank.id);
-    if (stored) await deleteSession(stored);
+    await deleteTake(takeId);
     const text = i18n.t(full ? "measure:diskFull" : "measure:startFailed");
     notify({ tone: "problem", text });
-    return { type: "startAbandoned" };
+    return null;
+  }
+}
+
+/** Waits for the recording to end, however it does, and stores its take. */
+export async function finishTake(
+  store: StoreApi<MeasureState>,
+  recording: ActiveRecording,
+): Promise<void> {
+  const { takeId, zeroMs } = recording;
+  const outcome = await recording.ended;
+  const durationSec = Math.round((performance.now() - zeroMs) / 1000);
+  store.setState({ phase: { kind: "stopping", recording } });
+  await holdsVerified();
+  store.setState({ phase: { kind: "finishing" } });
+  await Promise.all([
+    recording.closeTrack(),
+    changeTake(takeId, { durationSec }),
+  ]);
+  await finishRecording(takeId, outcome);
+  // A leg that is still up must not begin another take before Summary opens.
+  if (takeInReview()) {
+    await until(store, ({ focused }) => !focused || null, SUMMARY_TIMEOUT_MS);
   }
 }
