@@ -4,7 +4,7 @@ import { withLongSide } from "@/core/geometry/fit";
 import type { Size } from "@/core/geometry/point";
 import { FilterMode, MipmapMode } from "@shopify/react-native-skia";
 import type { LegView } from "@/core/pose/live-sample";
-import { captionShapes, placeCaption } from "./caption";
+import { placeCaption, withCaption } from "./caption";
 import { decodeImage } from "./decode-image";
 import { legShapes } from "./leg-shapes";
 import { paintWithSkia } from "./paint-skia";
@@ -76,16 +76,15 @@ export function drawBestPicture(
   view: LegView,
   style: OverlayStyle,
 ): Uint8Array {
-  const { caption } = style;
-  const { corner, covered } = placeCaption(caption, view.size, [view]);
+  const { parts } = style.caption;
+  const { size } = view;
+  const place = placeCaption([parts], size, [view]);
   return render(
     jpeg,
     (frame) => frame,
-    (target) => [
-      ...(covered.length > 0
-        ? []
-        : captionShapes(caption, corner, view.size, target)),
-      ...legShapes(view, { ...style, target }),
-    ],
+    (target) => {
+      const legs = legShapes(view, { ...style, target });
+      return withCaption(legs, parts, place, { size, target });
+    },
   );
 }

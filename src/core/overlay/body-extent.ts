@@ -15,8 +15,8 @@ export interface Box {
 // All in leg lengths.
 /** From the hips to the fingertips of a raised arm. */
 const ARM_REACH = 1.45;
-/** How far below the hips a penché carries her head and hands. */
-const TRUNK_DROP = 0.6;
+/** How far below her hips her hands appear, on the floor in front of a split. */
+const HAND_DROP = 0.6;
 /** Around a knee or an ankle: half a shin, or a pointed foot. */
 const JOINT_RADIUS = 0.27;
 
@@ -37,17 +37,22 @@ function distanceToBox({ x, y }: Point, box: Box): number {
   );
 }
 
-/** Whether any part of her may be in the box. It errs towards yes. */
-export function mayTouch(legs: LegPair, box: Box): boolean {
-  const length = legLength(legs);
+/**
+ * How deep the box lies in the space that she may fill: 0 when it is certainly
+ * clear of her, and 1 when it covers a joint. Her hands may be anywhere within
+ * reach, down to the floor.
+ */
+export function intrusion(legs: LegPair, box: Box): number {
+  const length = legLength(legs) || 1;
   const hips = hipCenter(legs);
-  const reaches = (point: Point, radius: number) =>
-    distanceToBox(point, box) < radius * length;
-  return (
-    (box.top < hips.y + TRUNK_DROP * length && reaches(hips, ARM_REACH)) ||
-    legs.some(
-      ({ knee, ankle }) =>
-        reaches(knee, JOINT_RADIUS) || reaches(ankle, JOINT_RADIUS),
-    )
+  const depth = (point: Point, radius: number) =>
+    1 - distanceToBox(point, box) / (radius * length);
+  const floorY = Math.max(
+    hips.y + HAND_DROP * length,
+    Math.max(legs[0].ankle.y, legs[1].ankle.y) + JOINT_RADIUS * length,
   );
+  const legDepth = ({ knee, ankle }: Leg) =>
+    Math.max(depth(knee, JOINT_RADIUS), depth(ankle, JOINT_RADIUS));
+  const armDepth = box.top < floorY ? depth(hips, ARM_REACH) : 0;
+  return Math.max(0, armDepth, legDepth(legs[0]), legDepth(legs[1]));
 }

@@ -1,94 +1,153 @@
-// Lays a caption out in the corner of the picture that the dancer needs least.
+// Lays a caption out where the dancer needs the picture least, and keeps text clear
+// of the parts that story apps cover.
 import { fitInside } from "@/core/geometry/fit";
 import type { Size } from "@/core/geometry/point";
 import type { LegView } from "@/core/pose/live-sample";
 import { colors } from "@/theme/tokens";
-import { mayTouch, type Box } from "./body-extent";
-import { PILL, type Label } from "./shapes";
+import { intrusion, type Box } from "./body-extent";
+import { PILL, type Label, type Shape } from "./shapes";
 
-/** The mode and the best angle, then the date. */
-export type Caption = readonly [string, string];
+/** Such as the mode, the held angle and the date. A line breaks only between parts. */
+export type CaptionParts = readonly string[];
 
-export interface Corner {
-  readonly side: "left" | "right";
-  readonly edge: "top" | "bottom";
+export interface Caption {
+  /** Shown whenever none of `lifts` is. */
+  readonly parts: CaptionParts;
+  /** Each is shown during the lift around its time. In time order. */
+  readonly lifts: readonly {
+    readonly atSec: number;
+    readonly parts: CaptionParts;
+  }[];
 }
 
-/** In order of preference: the floor is emptier than the air above her. */
-const CORNERS: readonly Corner[] = [
-  { edge: "bottom", side: "left" },
-  { edge: "bottom", side: "right" },
-  { edge: "top", side: "left" },
-  { edge: "top", side: "right" },
-];
+/** A corner of the picture, or of the part of it that story apps leave clear. */
+interface Place {
+  readonly side: "left" | "right";
+  readonly edge: "top" | "bottom";
+  readonly isStorySafe: boolean;
+}
+
+/** In order of preference. */
+const PLACES = [true, false].flatMap((isStorySafe) =>
+  (["top", "bottom"] as const).flatMap((edge) =>
+    (["left", "right"] as const).map((side) => ({ side, edge, isStorySafe })),
+  ),
+);
+
+/** What story apps cover of an upright picture, as fractions of its height. */
+const STORY_BARS = { top: 0.14, bottom: 0.2 };
+/** The mean intrusion that is accepted to stay clear of them: a fingertip's. */
+const STORY_BAR_COST = 0.04;
 
 // In hundredths of the picture's short side.
-const FONT_SIZES = [3.8, 3];
+const FONT_SIZE = 5.6;
 const MARGIN = 2;
-const LINE_GAP = 0.5;
-const LINE_HEIGHTS = FONT_SIZES.map((size) => size * PILL.height);
-const HEIGHT = LINE_HEIGHTS[0] + LINE_GAP + LINE_HEIGHTS[1];
+const LINE_HEIGHT = FONT_SIZE * PILL.height + 0.5;
 
 /** Korean and Japanese start here; their letters are a whole font size wide. */
 const FIRST_WIDE_LETTER = "\u3000";
 
-/** An upper bound in font sizes, as only a painter can measure text. */
-const widestText = (text: string) =>
-  [...text].reduce(
-    (sum, letter) => sum + (letter >= FIRST_WIDE_LETTER ? 1 : 0.52),
-    0,
-  );
+function letterWidth(letter: string): number {
+  if (letter >= FIRST_WIDE_LETTER) return 1;
+  return /[\s·.,°]/.test(letter) ? 0.3 : 0.58;
+}
 
-/** Where the caption lies in a picture of this size. */
-export function captionBox(caption: Caption, corner: Corner, size: Size): Box {
-  const unit = Math.min(size.width, size.height) / 100;
-  const widths = caption.map(
-    (text, line) => (widestText(text) + 2 * PILL.padding) * FONT_SIZES[line],
-  );
-  const [width, height] = [Math.max(...widths) * unit, HEIGHT * unit];
-  const margin = MARGIN * unit;
-  const left = corner.side === "left" ? margin : size.width - margin - width;
-  const top = corner.edge === "top" ? margin : size.height - margin - height;
+/** An upper bound, as only a painter can measure text. */
+const pillWidth = (text: string) =>
+  FONT_SIZE *
+  [...text].reduce((sum, each) => sum + letterWidth(each), 2 * PILL.padding);
+
+const unitOf = ({ width, height }: Size) => Math.min(width, height) / 100;
+
+function linesOf([first, ...rest]: CaptionParts, size: Size): string[] {
+  const lines = [first];
+  for (const part of rest) {
+    const longer = `${lines[lines.length - 1]} · ${part}`;
+    const fits = pillWidth(longer) + 2 * MARGIN <= size.width / unitOf(size);
+    if (fits) lines[lines.length - 1] = longer;
+    else lines.push(part);
+  }
+  return lines;
+}
+
+function textArea(size: Size, isStorySafe: boolean): Box {
+  const { width, height } = size;
+  const margin = MARGIN * unitOf(size);
+  const hasBars = isStorySafe && height > width;
+  return {
+    left: margin,
+    right: width - margin,
+    top: hasBars ? STORY_BARS.top * height : margin,
+    bottom: height - (hasBars ? STORY_BARS.bottom * height : margin),
+  };
+}
+
+function captionBox(lines: readonly string[], place: Place, size: Size): Box {
+  const width = Math.max(...lines.map(pillWidth)) * unitOf(size);
+  const height = lines.length * LINE_HEIGHT * unitOf(size);
+  const area = textArea(size, place.isStorySafe);
+  const left = place.side === "left" ? area.left : area.right - width;
+  const top = place.edge === "top" ? area.top : area.bottom - height;
   return { left, top, right: left + width, bottom: top + height };
 }
 
-/** The corner that covers her in the fewest of the views, with those views. */
-export function placeCaption<View extends LegView>(
-  caption: Caption,
+/** The one place where the longest of these captions covers least of her. */
+export function placeCaption(
+  captions: readonly CaptionParts[],
   size: Size,
-  views: readonly View[],
-): { readonly corner: Corner; readonly covered: readonly View[] } {
-  let best = { corner: CORNERS[0], covered: views.filter(({ legs }) => legs) };
-  for (const corner of CORNERS) {
-    if (best.covered.length === 0) break;
-    const box = captionBox(caption, corner, size);
-    const covered = views.filter(({ legs }) => legs && mayTouch(legs, box));
-    if (covered.length < best.covered.length) best = { corner, covered };
-  }
-  return best;
+  views: readonly LegView[],
+): Place {
+  const longest = captions.reduce((a, b) =>
+    pillWidth(b.join()) > pillWidth(a.join()) ? b : a,
+  );
+  const poses = views.flatMap(({ legs }) => (legs ? [legs] : []));
+  const costs = PLACES.map((place) => {
+    const box = captionBox(linesOf(longest, size), place, size);
+    return poses.reduce(
+      (cost, legs) => cost + intrusion(legs, box) / poses.length,
+      place.isStorySafe ? 0 : STORY_BAR_COST,
+    );
+  });
+  return PLACES[costs.indexOf(Math.min(...costs))];
 }
 
-/** For a picture of `size` that is fitted whole and centred in `target`. */
-export function captionShapes(
-  caption: Caption,
-  corner: Corner,
-  size: Size,
-  target: Size,
-): Label[] {
-  const frame = fitInside(size, target);
-  const unit = Math.min(frame.width, frame.height) / 100;
-  const box = captionBox(caption, corner, frame);
-  const middles = [
-    box.top + (LINE_HEIGHTS[0] * unit) / 2,
-    box.bottom - (LINE_HEIGHTS[1] * unit) / 2,
-  ];
-  return caption.map((text, line) => ({
+/**
+ * Adds the caption under her shapes, and moves their number clear of the story
+ * bars. The picture, of `size`, is fitted whole and centred in `target`.
+ */
+export function withCaption(
+  shapes: readonly Shape[],
+  parts: CaptionParts,
+  place: Place,
+  { size, target }: { readonly size: Size; readonly target: Size },
+): Shape[] {
+  const { x, y, scale } = fitInside(size, target);
+  const unit = unitOf(size) * scale;
+  const lines = linesOf(parts, size);
+  const box = captionBox(lines, place, size);
+  const caption = lines.map((text, line): Label => ({
     kind: "label",
     text,
-    center: { x: frame.x + box[corner.side], y: frame.y + middles[line] },
-    align: corner.side,
+    center: {
+      x: x + box[place.side] * scale,
+      y: y + box.top * scale + (line + 0.5) * LINE_HEIGHT * unit,
+    },
+    align: place.side,
     within: target,
-    fontSize: FONT_SIZES[line] * unit,
+    fontSize: FONT_SIZE * unit,
     color: colors.onRoom,
   }));
+
+  const area = textArea(size, true);
+  function storySafe(label: Label): Label {
+    const half = (label.fontSize * PILL.height) / 2;
+    const highest = y + area.top * scale + half;
+    const lowest = y + area.bottom * scale - half;
+    const middle = Math.max(highest, Math.min(label.center.y, lowest));
+    return { ...label, center: { x: label.center.x, y: middle } };
+  }
+  return [
+    ...caption,
+    ...shapes.map((each) => (each.kind === "label" ? storySafe(each) : each)),
+  ];
 }

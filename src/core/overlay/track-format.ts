@@ -21,6 +21,7 @@ const HOLD_AT = {
   liftStart: 12,
   liftEnd: 16,
   confidence: 20,
+  isSplit: 22,
 };
 /** `best` is only read: version 1 marked the frame of each new best with it. */
 const FLAG = { best: 1, legs: 2, knee: [4, 8] };
@@ -36,6 +37,8 @@ export interface HoldRecord {
   readonly angleDeg: number;
   readonly confidence: number;
   readonly direction: Mode | null;
+  /** False in tracks from before it was written, which left its byte at 0. */
+  readonly isSplit: boolean;
   readonly liftStartMs: number;
   /** Null while the leg is still up. */
   readonly liftEndMs: number | null;
@@ -105,6 +108,7 @@ export function encodeHold(hold: HoldRecord): Uint8Array {
     data.setInt32(HOLD_AT.liftStart, Math.round(hold.liftStartMs));
     data.setInt32(HOLD_AT.liftEnd, Math.round(liftEndMs ?? NO_TIME));
     data.setUint16(HOLD_AT.confidence, Math.round(hold.confidence * 1000));
+    data.setUint8(HOLD_AT.isSplit, hold.isSplit ? 1 : 0);
   });
 }
 
@@ -140,6 +144,7 @@ function decodeHold(data: DataView, offset: number): HoldRecord {
     angleDeg: data.getUint16(offset + AT.angle) / 10,
     confidence: data.getUint16(offset + HOLD_AT.confidence) / 1000,
     direction: MODES[data.getUint8(offset + HOLD_AT.direction) - 1] ?? null,
+    isSplit: data.getUint8(offset + HOLD_AT.isSplit) === 1,
     liftStartMs: data.getInt32(offset + HOLD_AT.liftStart),
     liftEndMs: liftEndMs === NO_TIME ? null : liftEndMs,
   };

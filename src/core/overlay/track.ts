@@ -21,12 +21,13 @@ export interface TrackFrame extends LegView {
   readonly atSec: number;
 }
 
-interface TrackHold {
+export interface TrackHold {
   readonly atSec: number;
   readonly angleDeg: number;
   /** Null in a version 1 track, as are `direction` and `lift`. */
   readonly confidence: number | null;
   readonly direction: Mode | null;
+  readonly isSplit: boolean;
   /** A lift that had not ended when the recording did ends at its hold. */
   readonly lift: Span | null;
 }
@@ -39,8 +40,6 @@ export interface OverlayTrack {
   readonly frames: readonly TrackFrame[];
   /** In time order. A version 1 track has only those that were a new best. */
   readonly holds: readonly TrackHold[];
-  /** The highest hold. */
-  readonly best: TrackHold | null;
 }
 
 /** Over a longer gap the legs' path is unknown, so none is made up. */
@@ -117,6 +116,7 @@ function latestHolds(records: readonly HoldRecord[]): TrackHold[] {
     angleDeg: hold.angleDeg,
     confidence: hold.confidence,
     direction: hold.direction,
+    isSplit: hold.isSplit,
     lift: {
       start: hold.liftStartMs / 1000,
       end: (hold.liftEndMs ?? hold.atMs) / 1000,
@@ -142,6 +142,7 @@ export function parseTrack(bytes: Uint8Array): OverlayTrack | null {
       angleDeg: viewOf(entry).angleDeg ?? 0,
       confidence: null,
       direction: null,
+      isSplit: false,
       lift: null,
     }));
   const holds = [...version1Holds, ...latestHolds(records.holds)].sort(
@@ -177,9 +178,5 @@ export function parseTrack(bytes: Uint8Array): OverlayTrack | null {
       })));
     },
     holds,
-    best: holds.reduce<TrackHold | null>(
-      (best, hold) => (best && best.angleDeg >= hold.angleDeg ? best : hold),
-      null,
-    ),
   };
 }

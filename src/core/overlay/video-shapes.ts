@@ -1,9 +1,10 @@
 // What is drawn over a recorded video, in the preview and in the export alike.
 import type { Size } from "@/core/geometry/point";
-import { captionShapes, placeCaption, type Caption } from "./caption";
+import { placeCaption, withCaption, type Caption } from "./caption";
 import { legShapes, type LegStyle } from "./leg-shapes";
-import { findAppearances, isWithin, spanOf, splitAtGaps } from "./presence";
+import { findAppearances, isWithin } from "./presence";
 import type { Shape } from "./shapes";
+import { movementAt } from "./spans/movement";
 import type { OverlayTrack, Span } from "./track";
 
 export interface OverlayStyle extends Omit<LegStyle, "target" | "flipped"> {
@@ -15,12 +16,36 @@ export type ShapesAt = (seconds: number, target: Size) => Shape[];
 
 /** Covers the time between two of a track's thinned frames. */
 const FRAME_SLACK_SEC = 0.2;
-/** The caption stays hidden over shorter gaps than this, so that it does not blink. */
-const SHORTEST_SHOWING_SEC = 2;
+/** A lift's caption stays through a shorter pause, so that it does not flicker. */
+const SHORTEST_PAUSE_SEC = 2;
+
+/** When the caption's text changes, as a subtitle track would list it. */
+function cuesOf(track: OverlayTrack, span: Span, caption: Caption) {
+  const cues = [{ fromSec: -Infinity, parts: caption.parts }];
+  let last = { atSec: -Infinity, end: span.start };
+  for (const { atSec, parts } of caption.lifts) {
+    const { start, end } = movementAt(track, atSec);
+    if (start - last.end >= SHORTEST_PAUSE_SEC) {
+      cues.push({ fromSec: last.end, parts: caption.parts });
+      cues.push({ fromSec: start, parts });
+    } else if (cues.length === 1) {
+      cues.push({ fromSec: -Infinity, parts });
+    } else {
+      // Two holds share a lift when the leg is carried round.
+      const sum = Math.min(last.end, atSec) + Math.max(start, last.atSec);
+      cues.push({ fromSec: sum / 2, parts });
+    }
+    last = { atSec, end };
+  }
+  if (span.end - last.end >= SHORTEST_PAUSE_SEC) {
+    cues.push({ fromSec: last.end, parts: caption.parts });
+  }
+  return cues;
+}
 
 /**
- * Nothing is drawn while the dancer is out of the picture. The caption keeps
- * one corner for the whole span, and hides whenever she moves into it.
+ * The caption shows in one place for the whole span. No lines are drawn while the
+ * dancer is out of the picture.
  */
 export function videoShapes(
   track: OverlayTrack,
@@ -30,27 +55,22 @@ export function videoShapes(
   const appearances = findAppearances(track);
   const isPresent = (seconds: number) =>
     appearances.some((each) => isWithin(each, seconds, FRAME_SLACK_SEC));
-  const { corner, covered } = placeCaption(
-    style.caption,
+  const latestFirst = cuesOf(track, span, style.caption).reverse();
+  const place = placeCaption(
+    latestFirst.map(({ parts }) => parts),
     track.size,
     // Frames that did not count too: a foot past the edge puts her in a corner.
     track.frames.filter(
       ({ atSec }) => isWithin(span, atSec, FRAME_SLACK_SEC) && isPresent(atSec),
     ),
   );
-  const hidden = splitAtGaps(covered, SHORTEST_SHOWING_SEC).map(spanOf);
 
   return (seconds, target) => {
-    const view = track.at(seconds);
-    // One missed frame must not blink the caption.
-    const hasLegs =
-      view.legs ??
-      track.at(seconds - FRAME_SLACK_SEC).legs ??
-      track.at(seconds + FRAME_SLACK_SEC).legs;
-    if (!hasLegs || !isPresent(seconds)) return [];
-    const legs = legShapes(view, { ...style, target });
-    return hidden.some((each) => isWithin(each, seconds, FRAME_SLACK_SEC))
-      ? legs
-      : [...captionShapes(style.caption, corner, track.size, target), ...legs];
+    const { parts } =
+      latestFirst.find(({ fromSec }) => fromSec <= seconds) ?? style.caption;
+    const legs = isPresent(seconds)
+      ? legShapes(track.at(seconds), { ...style, target })
+      : [];
+    return withCaption(legs, parts, place, { size: track.size, target });
   };
 }

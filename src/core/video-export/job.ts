@@ -74,8 +74,10 @@ export interface ExportFailure {
   readonly cause: unknown;
 }
 
+export const CANCELLED = { kind: "cancelled" } as const;
+
 /** Why an export ended without a video. */
-export type ExportStop = { readonly kind: "cancelled" } | ExportFailure;
+export type ExportStop = typeof CANCELLED | ExportFailure;
 
 export type ExportOutcome =
   { readonly kind: "written"; readonly hasSound: boolean } | ExportStop;

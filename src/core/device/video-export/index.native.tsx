@@ -4,6 +4,7 @@
 import * as fs from "@dr.pogodin/react-native-fs";
 import { exportPageHtml } from "export-page";
 import { createRef } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { Platform, StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
 import { files } from "@/core/device/files";
@@ -72,9 +73,9 @@ export const startExport: typeof contract.startExport = async (
   const receive = hostExportPage(job, run, (script) =>
     webView.current?.injectJavaScript(script),
   );
-  const fail = (cause: string) => run.end(failure("failed", cause));
+  const fail = (cause: unknown) => run.end(failure("failed", cause));
 
-  const preview = (
+  const Page = () => (
     <WebView
       ref={webView}
       source={{ uri: fileUrl(pagePath) }}
@@ -98,6 +99,12 @@ export const startExport: typeof contract.startExport = async (
       scrollEnabled={false}
       style={styles.page}
     />
+  );
+  // The boundary also catches a WebView library that fails to load.
+  const preview = (
+    <ErrorBoundary key={folder} fallback={null} onError={fail}>
+      <Page />
+    </ErrorBoundary>
   );
   return { preview, stop: run.end, ended: run.ended.finally(removeFolder) };
 };

@@ -11,11 +11,10 @@ import {
 } from "@/core/overlay/presence";
 import type { OverlayTrack, Span } from "@/core/overlay/track";
 import type { LegView } from "@/core/pose/live-sample";
-import { bestMomentSpan } from "./best-moment";
+import { liftSpan } from "./lift";
 import { widenSpan } from "./widen-span";
 import { movementAt } from "./movement";
 import { medianPosition } from "./median-position";
-import type { TakeTimes } from "./take-times";
 
 /** A brisk stride seen from the side reaches 55°. */
 const WIDE_DEG = 65;
@@ -75,14 +74,18 @@ function withoutCloseUps(
  * phone. It has every hold, every wide movement and the best moment. It is the
  * whole video when the track shows none of those, nor her standing still.
  */
-export function dancingSpan(track: OverlayTrack, take: TakeTimes): Span {
-  const whole = { start: 0, end: take.durationSec };
+export function dancingSpan(
+  track: OverlayTrack,
+  durationSec: number,
+  holds: readonly { readonly atSec: number; readonly struck: boolean }[],
+): Span {
+  const whole = { start: 0, end: durationSec };
   const appearances = findAppearances(track);
   const heldSec = track.holds
     // Version 1 has no lifts, and took standing and walking for holds too.
     .filter(({ lift }) => lift !== null)
     .map(({ atSec }) => atSec)
-    .concat(take.bestAtSec ?? []);
+    .concat(holds.map(({ atSec }) => atSec));
   const trusted = withoutCloseUps(
     appearances,
     heldSec.map((atSec) => track.at(atSec)),
@@ -106,7 +109,7 @@ export function dancingSpan(track: OverlayTrack, take: TakeTimes): Span {
   const maxLegLength = NEAR_PHONE_SCALE * medianPosition(dancing).legLength;
   const keptSec = [
     ...outerPeaks
-      .map((atSec) => movementAt(track, appearances, atSec))
+      .map((atSec) => movementAt(track, atSec))
       .flatMap(({ start, end }) => [start, end]),
     ...trusted.flatMap((appearance) => [
       ...firstSettled(appearance.frames, maxLegLength),
@@ -115,9 +118,11 @@ export function dancingSpan(track: OverlayTrack, take: TakeTimes): Span {
   ];
   if (keptSec.length === 0) return whole;
 
-  const moment = bestMomentSpan(track, take);
-  if (moment) keptSec.push(moment.start, moment.end);
+  for (const { atSec } of holds) {
+    const lift = liftSpan(track, durationSec, atSec);
+    if (lift) keptSec.push(lift.start, lift.end);
+  }
   const certain = { start: Math.min(...keptSec), end: Math.max(...keptSec) };
-  const span = widenSpan(certain, track, maxLegLength, take.durationSec);
+  const span = widenSpan(certain, track, maxLegLength, durationSec);
   return span.end - span.start >= SHORTEST_SPAN_SEC ? span : whole;
 }

@@ -2,15 +2,15 @@
 // its peak to the valley on each side.
 import { legLength } from "@/core/overlay/body-extent";
 import {
+  findAppearances,
   isWithin,
-  type Appearance,
   type CountedFrame,
 } from "@/core/overlay/presence";
 import type { OverlayTrack, Span } from "@/core/overlay/track";
 
 /** Shown before a leg leaves the floor, and after it is down. */
-export const LEAD_SEC = 1;
-export const TAIL_SEC = 0.7;
+const LEAD_SEC = 1;
+const TAIL_SEC = 0.7;
 
 /** The ankles' difference in height, in leg lengths, up to a pointed foot's. */
 const FEET_LEVEL = 0.22;
@@ -47,17 +47,13 @@ function valleySec(frames: readonly CountedFrame[], peakDeg: number) {
  * The lift around a time, with its lead and tail. Where the frames lose her
  * before the leg is down, a hold's recorded lift stands in for them.
  */
-export function movementAt(
-  track: OverlayTrack,
-  appearances: readonly Appearance[],
-  atSec: number,
-): Span {
+export function movementAt(track: OverlayTrack, atSec: number): Span {
   const moment = { start: atSec, end: atSec };
   const lift =
     track.holds
       .flatMap((hold) => hold.lift ?? [])
       .find((span) => isWithin(span, atSec)) ?? moment;
-  const appearance = appearances.find((span) =>
+  const appearance = findAppearances(track).find((span) =>
     isWithin(span, atSec, TAIL_SEC),
   ) ?? {
     ...moment,

@@ -1,9 +1,13 @@
-// Keeps the latest export of each kind in `exports/ID/`, named by its export key.
+// Keeps exports in `exports/ID/`, named by their export keys: the latest video of
+// each version, and the latest picture of each hold.
 import { files } from "@/core/device/files";
-import { exportFolderOf, usingFilesOf } from "@/core/records/record-files";
-import type { Session } from "@/core/records/sessions";
-import { exportKey, type DrawnVersion } from "./export-plan";
-import { withScratchFile } from "./scratch-file";
+import { newId } from "@/core/records/fields";
+import {
+  exportFolderOf,
+  removeFiles,
+  usingFilesOf,
+} from "@/core/records/record-files";
+import { exportKey, type ExportRequest } from "./export-plan";
 
 /**
  * Returns the path of the export, and calls `write` only if it does not exist.
@@ -11,25 +15,30 @@ import { withScratchFile } from "./scratch-file";
  * a failure or a kill never leaves a partial file to be reused.
  */
 export function cachedExport(
-  session: Session,
-  content: DrawnVersion | "picture",
+  request: ExportRequest,
   write: (scratchPath: string) => Promise<void>,
 ): Promise<string> {
-  const extension = content === "picture" ? "jpg" : "mp4";
-  const folder = exportFolderOf(session.id);
-  const name = `${exportKey(session, content)}.${extension}`;
+  const { take, hold, version } = request;
+  const [slot, extension] =
+    version === "picture" ? [hold?.id, "jpg"] : [version, "mp4"];
+  const folder = exportFolderOf(take.id);
+  const name = `${slot}.${exportKey(request)}.${extension}`;
   const path = `${folder}/${name}`;
 
-  return usingFilesOf(session.id, async () => {
+  return usingFilesOf(take.id, async () => {
     const earlier = await files.list(folder);
     if (earlier.includes(name)) return path;
-    for (const stale of earlier.filter((old) => old.startsWith(content))) {
+    for (const stale of earlier.filter((old) => old.startsWith(`${slot}.`))) {
       await files.remove(`${folder}/${stale}`);
     }
-    await withScratchFile(extension, async (scratch) => {
+    const scratch = `scratch/${newId()}.${extension}`;
+    try {
       await write(scratch);
       await files.move(scratch, path);
-    });
+    } finally {
+      // What cannot be removed now goes at the next launch.
+      await removeFiles([scratch]);
+    }
     return path;
   });
 }

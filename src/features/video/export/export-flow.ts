@@ -4,14 +4,14 @@ import type { ReactElement } from "react";
 import { files } from "@/core/device/files";
 import { startExport, type RunningExport } from "@/core/device/video-export";
 import { logError } from "@/core/log/error-log";
-import type { Session } from "@/core/records/sessions";
-import type {
-  ExportFailure,
-  ExportFault,
-  ExporterStatus,
-  ExportStop,
+import {
+  CANCELLED,
+  type ExportFailure,
+  type ExportFault,
+  type ExporterStatus,
+  type ExportStop,
 } from "@/core/video-export/job";
-import type { DrawnVersion } from "./export-plan";
+import type { DrawnVersion, ExportRequest } from "./export-plan";
 import { makeExport } from "./make-export";
 
 export type Prepared =
@@ -44,8 +44,6 @@ export interface ExportFlow {
   readonly interrupt: (why: ExportStop) => void;
 }
 
-const CANCELLED = { kind: "cancelled" } as const;
-
 const RETRYABLE: readonly ExportFault[] = [
   "noSpace",
   "disk",
@@ -54,10 +52,13 @@ const RETRYABLE: readonly ExportFault[] = [
   "failed",
 ];
 
-async function choicesAfter(fault: ExportFault, session: Session) {
-  const hasPicture = await files
-    .size(session.thumbnailPath)
-    .catch((error: unknown) => logError("export.findPicture", error));
+async function choicesAfter(fault: ExportFault, { hold }: ExportRequest) {
+  const path = hold?.thumbnailPath ?? hold?.framePath;
+  const hasPicture =
+    path &&
+    (await files
+      .size(path)
+      .catch((error: unknown) => logError("export.findPicture", error)));
   const choices: Choice[] = [];
   if (RETRYABLE.includes(fault)) choices.push("retry");
   if (fault !== "noVideo") choices.push("original");
@@ -67,10 +68,10 @@ async function choicesAfter(fault: ExportFault, session: Session) {
 
 /** Exports until it works, or the user cancels or takes something else. */
 export function startExportFlow(
-  session: Session,
-  version: DrawnVersion,
+  request: ExportRequest<DrawnVersion>,
   show: (step: ExportStep) => void,
 ): ExportFlow {
+  const { version } = request;
   let cancelled = false;
   let running: RunningExport | undefined;
   let dismissFailure: (() => void) | undefined;
@@ -88,7 +89,7 @@ export function startExportFlow(
       const { preview } = running;
       show({ kind: "working", version, preview, progress: next.progress });
     }
-    const result = await makeExport(session, version, async (job, paths) => {
+    const result = await makeExport(request, async (job, paths) => {
       if (cancelled) return CANCELLED;
       onStatus({ ...status, stage: "loading" });
       running = await startExport(job, paths, {
@@ -105,7 +106,7 @@ export function startExportFlow(
   }
 
   async function askAfter(failed: ExportFailure, status: ExporterStatus) {
-    const choices = await choicesAfter(failed.fault, session);
+    const choices = await choicesAfter(failed.fault, request);
     if (cancelled) return null;
     return new Promise<Choice | null>((choose) => {
       dismissFailure = () => choose(null);

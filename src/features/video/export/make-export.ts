@@ -2,28 +2,32 @@
 // the file whole before it is cached.
 import { files } from "@/core/device/files";
 import type { ExportPaths } from "@/core/device/video-export";
-import { bestMomentSpan, dancingSpan } from "@/core/overlay/spans";
+import { dancingSpan, liftSpan } from "@/core/overlay/spans";
 import { angleText } from "@/core/records/angle-text";
 import { isDiskFull, spaceShortfall } from "@/core/records/disk-space";
 import { openTrack } from "@/core/records/overlay-track";
 import { probeVideo } from "@/core/records/probe-video";
 import { trackPathOf } from "@/core/records/record-files";
-import type { Session } from "@/core/records/sessions";
 import {
   failure,
+  type ExportJob,
   type ExportOutcome,
   type ExportStop,
   type VideoJob,
 } from "@/core/video-export/job";
 import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
 import { cachedExport } from "./export-cache";
-import { bestTimeOf, overlayStyleOf, type DrawnVersion } from "./export-plan";
+import {
+  overlayStyleOf,
+  type DrawnVersion,
+  type ExportRequest,
+} from "./export-plan";
 
 type AttemptOutcome =
   { readonly kind: "ready"; readonly path: string } | ExportStop;
 
-type RunExporter = (
-  job: VideoJob,
+export type RunExporter = (
+  job: ExportJob,
   paths: ExportPaths,
 ) => Promise<ExportOutcome>;
 
@@ -42,31 +46,31 @@ function fail(...why: Parameters<typeof failure>): never {
   throw new ExportStopped(failure(...why));
 }
 
-async function prepareJob(session: Session, version: DrawnVersion) {
-  const { videoPath, startedAt } = session;
-  if (videoPath === null) fail("noVideo", "The session has no video");
+async function prepareJob(request: ExportRequest<DrawnVersion>) {
+  const { take, hold, version } = request;
+  const { videoPath, startedAt } = take;
+  if (videoPath === null) fail("noVideo", "The take has no video");
   const video = await probeVideo(videoPath);
   if (video.kind === "broken") fail("noVideo", "The video is missing or empty");
   if (video.kind === "unknown") fail("disk", "The video could not be read");
   if (video.kind === "unparsed")
     fail("unsupported", "The video has no readable index");
 
-  const trackPath = trackPathOf(session.id);
+  const trackPath = trackPathOf(take.id);
   const track = await openTrack(trackPath);
   const trackBytes = await files.size(trackPath);
   if (!track || !trackBytes) fail("noTrack", "The track does not open");
 
-  const findSpan = version === "bestMoment" ? bestMomentSpan : dancingSpan;
-  const span = findSpan(track, {
-    durationSec: video.durationSec,
-    bestAtSec: bestTimeOf(session),
-  });
-  if (!span) fail("noMoment", "The video ends before the best");
+  const span =
+    version === "withAngle"
+      ? dancingSpan(track, video.durationSec, take.holds)
+      : hold && liftSpan(track, video.durationSec, hold.atSec);
+  if (!span) fail("noMoment", "The video ends before the hold");
   const bytes = ((span.end - span.start) * VIDEO_BITS_PER_SECOND) / 8;
   const shortfall = await spaceShortfall(bytes * SIZE_MARGIN);
   if (shortfall > 0) fail("noSpace", `${Math.ceil(shortfall / 1e6)} MB short`);
 
-  const { showSkeleton, caption } = overlayStyleOf(session);
+  const { showSkeleton, caption } = overlayStyleOf(request);
   const job: VideoJob = {
     kind: "video",
     videoBytes: video.bytes,
@@ -100,13 +104,12 @@ const diskFailure = async (cause: unknown) =>
 
 /** Finds or makes the export. It never rejects, and leaves no partial file. */
 export async function makeExport(
-  session: Session,
-  version: DrawnVersion,
+  request: ExportRequest<DrawnVersion>,
   run: RunExporter,
 ): Promise<AttemptOutcome> {
   try {
-    const path = await cachedExport(session, version, async (output) => {
-      const { job, inputs } = await prepareJob(session, version);
+    const path = await cachedExport(request, async (output) => {
+      const { job, inputs } = await prepareJob(request);
       const outcome = await run(job, { ...inputs, output });
       if (outcome.kind === "written") {
         return checkOutput(output, job, outcome.hasSound);

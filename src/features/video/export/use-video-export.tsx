@@ -9,22 +9,18 @@ import {
 import { useAppInFront } from "@/core/device/app-state";
 import { useKeepAwake } from "@/core/device/keep-awake";
 import { failure } from "@/core/video-export/job";
-import type { Session } from "@/core/records/sessions";
 import {
   startExportFlow,
   type ExportFlow,
   type ExportStep,
   type Prepared,
 } from "./export-flow";
-import type { DrawnVersion } from "./export-plan";
+import type { DrawnVersion, ExportRequest } from "./export-plan";
 import { ExportSheet } from "./export-sheet";
 
 interface VideoExport {
   /** Never rejects. Leaving the screen cancels it. */
-  readonly prepare: (
-    session: Session,
-    version: DrawnVersion,
-  ) => Promise<Prepared>;
+  readonly prepare: (request: ExportRequest<DrawnVersion>) => Promise<Prepared>;
   /** Progress, or the cause of a failure. Render it anywhere in the screen. */
   readonly sheet: ReactNode;
 }
@@ -51,17 +47,14 @@ export function useVideoExport(): VideoExport {
     };
   }, []);
 
-  const prepare = useCallback<VideoExport["prepare"]>(
-    async (session, version) => {
-      if (flow.current || !mounted.current) return { kind: "cancelled" };
-      flow.current = startExportFlow(session, version, setStep);
-      const prepared = await flow.current.result;
-      flow.current = null;
-      setStep(null);
-      return prepared;
-    },
-    [],
-  );
+  const prepare = useCallback<VideoExport["prepare"]>(async (request) => {
+    if (flow.current || !mounted.current) return { kind: "cancelled" };
+    flow.current = startExportFlow(request, setStep);
+    const prepared = await flow.current.result;
+    flow.current = null;
+    setStep(null);
+    return prepared;
+  }, []);
 
   const cancel = useCallback(() => flow.current?.cancel(), []);
   return {
