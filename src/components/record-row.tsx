@@ -25,7 +25,7 @@ export function RecordRow(props: RecordRowProps) {
       {/* A crop would cut off the feet of a split. */}
       <StoredImage
         path={props.imagePath}
-        fit="contain"
+
         style={styles.picture}
       />
       <View style={styles.texts}>

@@ -13,15 +13,15 @@ import { useFileUri } from "./use-file-uri";
 
 interface StoredImageProps {
   /** Phones cache pictures by URI, so a changed picture needs a new path. */
-  readonly path: string;
+  readonly path: string | null;
   /** Leave out where the picture only accompanies a row's text. */
   readonly label?: string;
-  readonly fit: "cover" | "contain";
   /** Gives the box its size. */
   readonly style: StyleProp<ViewStyle>;
 }
 
-export function StoredImage({ path, label, fit, style }: StoredImageProps) {
+/** The whole picture, as a crop would cut the feet off a split. */
+export function StoredImage({ path, label, style }: StoredImageProps) {
   const { t } = useTranslation();
   const file = useFileUri(path);
   const [damagedPath, setDamagedPath] = useState<string>();
@@ -37,7 +37,7 @@ export function StoredImage({ path, label, fit, style }: StoredImageProps) {
       {!missing && file.kind === "open" && (
         <Image
           source={{ uri: file.uri }}
-          resizeMode={fit}
+          resizeMode="contain"
           onError={() => setDamagedPath(path)}
           style={StyleSheet.absoluteFill}
         />

@@ -6,11 +6,12 @@ type FileUri =
   | { readonly kind: "opening" | "missing" }
   | { readonly kind: "open"; readonly uri: string };
 
-/** A stored file's URI, for as long as the component shows it. */
-export function useFileUri(path: string): FileUri {
+/** A stored file's URI, for as long as the component shows it. No path is `missing`. */
+export function useFileUri(path: string | null): FileUri {
   const [known, setKnown] = useState<{ path: string; file: FileUri }>();
 
   useEffect(() => {
+    if (path === null) return undefined;
     let wanted = true;
     const show = (file: FileUri) => wanted && setKnown({ path, file });
     const opening = files.openUri(path).catch((error: unknown) => {
@@ -26,5 +27,6 @@ export function useFileUri(path: string): FileUri {
     };
   }, [path]);
 
+  if (path === null) return { kind: "missing" };
   return known?.path === path ? known.file : { kind: "opening" };
 }

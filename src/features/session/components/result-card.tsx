@@ -1,91 +1,103 @@
-import type { ReactNode } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
 import { Card } from "@/components/card";
-import { useAngleText } from "@/core/records/angle-text";
-import { holdsAngle, type Session } from "@/core/records/sessions";
+import { Sheet } from "@/components/sheet";
+import { Touchable } from "@/components/touchable";
+import { takes, type Take } from "@/core/records/takes";
+import {
+  comparedSessions,
+  takesBefore,
+} from "@/features/session/domain/comparison";
 import { formatClock, formatDateAndTime } from "@/i18n/format";
 import { colors, space } from "@/theme/tokens";
-import { GraduatedTrack } from "./graduated-track";
-import { ModeButton } from "./mode-button";
+import { SessionResult } from "./session-result";
 
-interface ResultCardProps {
-  readonly session: Session;
-  /** `compact` leaves out the scale, and `minimal` all but the angle and the mode. */
-  readonly size: "full" | "compact" | "minimal";
-  /** The mode must not change during a save, whose caption shows it. */
-  readonly modeLocked: boolean;
-  /** Shown under the angle, in place of "Best angle". */
-  readonly subtitle: ReactNode;
+const METHOD_LINES = ["vertex", "precision", "place"] as const;
+
+function MethodLink() {
+  const { t } = useTranslation(["session", "common"]);
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <Touchable onPress={() => setOpen(true)} style={styles.link}>
+      <AppText variant="label" color={colors.action}>
+        {t("method.title")}
+      </AppText>
+      {open && (
+        <Sheet title={t("method.title")} onDismiss={close}>
+          {METHOD_LINES.map((line) => (
+            <AppText key={line} color={colors.secondText}>
+              {t(`method.${line}`)}
+            </AppText>
+          ))}
+          <Button label={t("common:close")} look="outlined" onPress={close} />
+        </Sheet>
+      )}
+    </Touchable>
+  );
 }
 
-/** A session's best angle, with its mode, date and duration. */
-export function ResultCard({
-  session,
-  size,
-  modeLocked,
-  subtitle,
-}: ResultCardProps) {
-  const { t } = useTranslation(["common", "session"]);
-  const angleText = useAngleText();
-  const angle = angleText(session.bestAngleDeg);
-  const minimal = size === "minimal";
-  const defaultSubtitle = (
-    <AppText aria-hidden variant="label" color={colors.secondText}>
-      {t("bestAngle")}
-    </AppText>
-  );
+interface ResultCardProps {
+  readonly take: Take;
+  readonly disabled: boolean;
+  readonly onChoose: (holdId: string) => void;
+}
+
+/** The whole practice: each of a take's sessions, with its date and duration. */
+export function ResultCard({ take, disabled, onChoose }: ResultCardProps) {
+  const { t } = useTranslation("session");
+  const [before] = useState(() => takesBefore(take, takes.all()));
+  // It reads all of History, which a tap on a hold must not wait for.
+  const results = useMemo(() => comparedSessions(take, before), [take, before]);
+  const emptyCause = take.holds.length > 0 ? "allStruck" : "noAngle";
   return (
-    <Card style={[styles.card, minimal && styles.minimalCard]}>
-      {holdsAngle(session) ? (
-        <>
-          <View style={styles.row}>
-            <AppText
-              testID="session-angle"
-              aria-label={`${t("bestAngle")} ${angle}`}
-              variant="figure"
-              style={size !== "full" && styles.smallFigure}
-            >
-              {angle}
-            </AppText>
-            <ModeButton session={session} disabled={modeLocked} />
-          </View>
-          {!minimal && (subtitle ?? defaultSubtitle)}
-          {size === "full" && <GraduatedTrack degrees={session.bestAngleDeg} />}
-        </>
-      ) : (
-        <View style={styles.noAngle}>
-          <AppText variant="heading">{t("session:noAngle.title")}</AppText>
+    <Card style={styles.card}>
+      {results.length === 0 && (
+        <View>
+          <AppText variant="heading">{t(`${emptyCause}.title`)}</AppText>
           <AppText variant="caption" color={colors.secondText}>
-            {t("session:noAngle.body")}
+            {t(`${emptyCause}.body`)}
           </AppText>
         </View>
       )}
-      {!minimal && (
-        <View style={styles.row}>
-          <AppText variant="caption" color={colors.quietText}>
-            {formatDateAndTime(session.startedAt)}
-          </AppText>
-          <AppText variant="caption" color={colors.quietText}>
-            {`${t("session:duration")} ${formatClock(session.durationSec)}`}
-          </AppText>
-        </View>
-      )}
+      <View style={[styles.row, styles.results]}>
+        {results.map((result) => (
+          <SessionResult
+            key={result.session.id}
+            {...result}
+            disabled={disabled}
+            onPress={() => onChoose(result.session.id)}
+          />
+        ))}
+      </View>
+      <View style={[styles.row, styles.footer]}>
+        <AppText variant="caption" color={colors.quietText}>
+          {formatDateAndTime(take.startedAt)}
+          {`\n${t("duration")} ${formatClock(take.durationSec)}`}
+        </AppText>
+        <MethodLink />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.md },
-  minimalCard: { paddingBottom: space.xs },
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
+  card: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
+  results: { rowGap: space.xs },
+  footer: {
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: space.sm,
+    paddingTop: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.field,
   },
-  smallFigure: { fontSize: 44, lineHeight: 52 },
-  noAngle: { gap: space.xs, paddingTop: space.sm },
+  link: { flexShrink: 1, justifyContent: "center" },
 });

@@ -8,9 +8,9 @@ export interface LeaveRules {
   /** Runs in place of leaving. */
   readonly intercept: (() => void) | null;
   /** Must be confirmed before leaving. */
-  readonly question?: Question | null;
+  readonly question: Question | null;
   /** Runs as the screen closes. An unmount after a render error is not closing. */
-  readonly onLeave?: () => void;
+  readonly onLeave: () => void;
 }
 
 export function useLeaveGuard({ intercept, question, onLeave }: LeaveRules) {
@@ -21,14 +21,14 @@ export function useLeaveGuard({ intercept, question, onLeave }: LeaveRules) {
     if (intercept || !question) return intercept?.();
     void confirm(question).then((confirmed) => {
       if (!confirmed) return;
-      onLeave?.();
+      onLeave();
       // The action records that this screen has seen it, so the guard lets it pass.
       navigation.dispatch(data.action);
     });
   });
 
   const onUnguardedLeave = useEffectEvent(() => {
-    if (!guarded) onLeave?.();
+    if (!guarded) onLeave();
   });
   useEffect(
     () => navigation.addListener("beforeRemove", () => onUnguardedLeave()),

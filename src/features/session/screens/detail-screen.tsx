@@ -1,56 +1,80 @@
-// Session Detail: a session from History, with the ways to delete it.
+// Session Detail: a session from History within its take, with the ways to delete it.
 import VideoOff from "lucide-react-native/icons/video-off";
 import { useReducer } from "react";
 import { useTranslation } from "react-i18next";
-import type { Session } from "@/core/records/sessions";
+import type { Take } from "@/core/records/takes";
 import type { StackScreenProps } from "@/core/routes";
-import { deleteSession, deleteVideo } from "@/core/sessions/deletion";
+import { deleteSession, deleteVideo } from "@/core/takes/deletion";
+import { kindName } from "@/core/takes/kind-name";
+import { withoutSessions } from "@/core/takes/pruning";
+import { hasSessions } from "@/core/takes/sessions";
 import { DeleteButton } from "@/features/session/components/delete-button";
-import { SessionView } from "@/features/session/components/session-view";
-import { useRouteSession } from "@/features/session/hooks/use-route-session";
-import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
+import { TakeView } from "@/features/session/components/take-view";
+import { useRouteTake } from "@/features/session/hooks/use-route-take";
+import { useTakeSharing } from "@/features/video/hooks/use-take-sharing";
 
-function Detail({ session }: { readonly session: Session }) {
+type ScreenProps = StackScreenProps<"SessionDetail">;
+
+function Detail({
+  take,
+  route,
+  navigation,
+}: ScreenProps & { readonly take: Take }) {
   const { t } = useTranslation(["session", "common"]);
-  const sharing = useSessionSharing(session);
+  const sharing = useTakeSharing(take, route.params.holdId);
   const busy = sharing.busy !== null;
   // The rendered picture is deleted with the video, so the page then starts afresh.
   const [viewKey, remountView] = useReducer((count: number) => count + 1, 0);
 
-  const questionFor = (deletion: "delete" | "deleteVideo") => ({
-    title: t(`${deletion}.title`),
-    body: t(`${deletion}.body`),
-    confirmLabel: t("common:delete"),
-  });
+  // Delete acts on the session on show. A hold that only the track has is in none.
+  const kind =
+    take.holds.find((hold) => hold === sharing.request.hold) ?? take.holds[0];
+  const othersStay = hasSessions(withoutSessions(take, [kind]));
+  const whatStays = take.videoPath ? "videoStays" : "othersStay";
+  const mode = kindName(kind);
+
+  async function deleteAndLeave() {
+    if ((await deleteSession(take.id, kind)) && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   return (
-    <SessionView
+    <TakeView
       key={viewKey}
       title={t("detailTitle")}
-      session={session}
+      take={take}
       sharing={sharing}
     >
-      {session.videoPath !== null && (
+      {take.videoPath !== null && (
         <DeleteButton
           label={t("deleteVideo.label")}
           icon={VideoOff}
           look="outlined"
           disabled={busy}
-          question={questionFor("deleteVideo")}
-          onConfirm={() => deleteVideo(session).then(() => remountView())}
+          question={{
+            title: t("deleteVideo.title"),
+            body: t("deleteVideo.body"),
+            confirmLabel: t("common:delete"),
+          }}
+          onConfirm={() => deleteVideo(take.id).then(() => remountView())}
         />
       )}
       <DeleteButton
         label={t("common:delete")}
         disabled={busy}
-        question={questionFor("delete")}
-        onConfirm={() => deleteSession(session)}
+        question={{
+          title: t(othersStay ? "delete.titleOfOne" : "delete.title", { mode }),
+          body: t(`delete.${othersStay ? whatStays : "body"}`),
+          confirmLabel: t("common:delete"),
+        }}
+        onConfirm={deleteAndLeave}
       />
-    </SessionView>
+    </TakeView>
   );
 }
 
-export function DetailScreen({ route }: StackScreenProps<"SessionDetail">) {
-  const session = useRouteSession(route.params.sessionId);
-  return session && <Detail key={session.id} session={session} />;
+export function DetailScreen(props: ScreenProps) {
+  const take = useRouteTake(props.route.params.takeId);
+  return take && <Detail key={take.id} take={take} {...props} />;
 }

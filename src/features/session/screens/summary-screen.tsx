@@ -1,64 +1,39 @@
-// Session Summary: opens when a take ends. Closing it files the take, and may
-// delete its video.
-import { useEffect } from "react";
+// Session Summary: opens when a recording ends, and shows the whole take.
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
-import { holdsAngle, type Session } from "@/core/records/sessions";
-import { useSettings } from "@/core/records/settings";
+import type { Take } from "@/core/records/takes";
 import type { StackScreenProps } from "@/core/routes";
-import { closeReview, discardReview, keepsVideo } from "@/core/sessions/review";
-import { ComparisonLine } from "@/features/session/components/comparison-line";
+import { deleteTake } from "@/core/takes/deletion";
+import { hasSessions } from "@/core/takes/sessions";
 import { DeleteButton } from "@/features/session/components/delete-button";
-import { SessionView } from "@/features/session/components/session-view";
-import { VideoWarning } from "@/features/session/components/video-warning";
-import { useRouteSession } from "@/features/session/hooks/use-route-session";
-import { useSessionSharing } from "@/features/video/hooks/use-session-sharing";
+import { TakeView } from "@/features/session/components/take-view";
+import { openingHold } from "@/features/session/domain/opening-hold";
+import { useRouteTake } from "@/features/session/hooks/use-route-take";
+import { useTakeSharing } from "@/features/video/hooks/use-take-sharing";
 import { sizes, space } from "@/theme/tokens";
 
 type ScreenProps = StackScreenProps<"SessionSummary">;
 
 interface SummaryProps extends Pick<ScreenProps, "navigation"> {
-  readonly session: Session;
+  readonly take: Take;
 }
 
-function Summary({ session, navigation }: SummaryProps) {
+function Summary({ take, navigation }: SummaryProps) {
   const { t } = useTranslation(["session", "common"]);
-  const sharing = useSessionSharing(session);
-  const keepVideos = useSettings((state) => state.keepVideos);
-  const held = holdsAngle(session);
+  const sharing = useTakeSharing(take, openingHold(take)?.id);
   const busy = sharing.busy !== null;
-  const deletesVideo =
-    "path" in sharing.video && !keepsVideo(session, keepVideos);
-  const cause = held ? "setting" : "noAngle";
-
-  // An accidental swipe back must not delete the video.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: !deletesVideo }),
-    [navigation, deletesVideo],
-  );
-
-  const leaveQuestion = {
-    title: t("unsavedVideo.title"),
-    body: t(`unsavedVideo.${cause}`),
-    confirmLabel: t("unsavedVideo.confirm"),
-    destructive: true,
-  };
 
   function showInHistory() {
-    const params = held ? { sessionId: session.id } : undefined;
+    const params = hasSessions(take) ? { takeId: take.id } : undefined;
     navigation.popTo("Tabs", { screen: "History", params });
   }
 
   return (
-    <SessionView
+    <TakeView
       title={t("summaryTitle")}
-      session={session}
+      take={take}
       sharing={sharing}
-      leaveRules={{
-        question: deletesVideo && !sharing.videoSent ? leaveQuestion : null,
-        onLeave: () => void closeReview(session.id),
-      }}
       headerAction={
         <Button
           label={t("common:done")}
@@ -68,8 +43,6 @@ function Summary({ session, navigation }: SummaryProps) {
           style={styles.done}
         />
       }
-      subtitle={<ComparisonLine session={session} />}
-      warning={deletesVideo && <VideoWarning text={t(`videoGoes.${cause}`)} />}
     >
       <DeleteButton
         label={t("discard.label")}
@@ -79,19 +52,15 @@ function Summary({ session, navigation }: SummaryProps) {
           body: t("delete.body"),
           confirmLabel: t("discard.label"),
         }}
-        onConfirm={() => discardReview(session.id)}
+        onConfirm={() => deleteTake(take.id)}
       />
-    </SessionView>
+    </TakeView>
   );
 }
 
 export function SummaryScreen({ route, navigation }: ScreenProps) {
-  const session = useRouteSession(route.params.sessionId);
-  return (
-    session && (
-      <Summary key={session.id} session={session} navigation={navigation} />
-    )
-  );
+  const take = useRouteTake(route.params.takeId);
+  return take && <Summary key={take.id} take={take} navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({

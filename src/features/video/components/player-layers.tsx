@@ -2,12 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { AlertText } from "@/components/alert-text";
-import { AppText } from "@/components/app-text";
 import { acceptPress } from "@/components/tap-shield";
 import { useFileUri } from "@/components/use-file-uri";
 import { VideoSurface } from "@/core/device/player";
 import type { PlaybackControls } from "@/features/video/hooks/use-playback";
-import { colors, radii, space } from "@/theme/tokens";
+import { colors, space } from "@/theme/tokens";
 
 interface VideoLayerProps {
   readonly path: string;
@@ -29,11 +28,11 @@ interface PlayerLayersProps {
   /** Whether a video is chosen, and not the picture. */
   readonly playable: boolean;
   readonly overlay: ReactNode;
-  /** Covers the video until it plays. Without one, its first frame shows. */
+  /** Covers the video until it plays. It may be empty. */
   readonly poster: ReactNode;
 }
 
-/** The preview's picture area: the video, its overlay and its poster, in layers. */
+/** The preview's picture area: the video, its poster and its overlay, in layers. */
 export function PlayerLayers({
   videoPath,
   playback,
@@ -55,26 +54,18 @@ export function PlayerLayers({
       {videoPath !== null && holdsPlayer && (
         <VideoLayer path={videoPath} playback={playback} />
       )}
-      {overlay}
       {poster && (
         <View
+          accessible
+          role="img"
+          aria-label={t("holds.picture")}
           aria-hidden={showsVideo}
-          style={[styles.poster, showsVideo && styles.hidden]}
+          style={[StyleSheet.absoluteFill, showsVideo && styles.hidden]}
         >
           {poster}
-          {playable && (
-            <AppText
-              aria-hidden
-              variant="label"
-              color={colors.onRoom}
-              maxFontSizeMultiplier={1.3}
-              style={styles.badge}
-            >
-              {t("bestFrame.badge")}
-            </AppText>
-          )}
         </View>
       )}
+      {overlay}
       {playable && surface === "failed" && (
         <AlertText
           variant="label"
@@ -96,21 +87,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.viewfinder,
   },
-  poster: {
-    position: "absolute",
-    width: "100%",
-    height: "100%",
-    backgroundColor: colors.viewfinder,
-  },
   hidden: { opacity: 0 },
-  badge: {
-    alignSelf: "flex-start",
-    overflow: "hidden",
-    margin: space.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radii.field,
-    backgroundColor: colors.pill,
-  },
   failure: { padding: space.md, backgroundColor: colors.pill },
 });

@@ -1,56 +1,57 @@
 // The video with its overlay and controls. It renders for every video frame, so
 // the parts that do not change with the frame come as props.
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/app-text";
-import type { OverlayStyle } from "@/core/overlay/video-shapes";
-import type { ShareOption } from "@/features/video/domain/share-options";
+import { Image, StyleSheet, View } from "react-native";
+import type { ShapesAt } from "@/core/overlay/video-shapes";
+import { angleText } from "@/core/records/angle-text";
 import { usePlayback } from "@/features/video/hooks/use-playback";
-import type { SessionSharing } from "@/features/video/hooks/use-session-sharing";
-import { colors, space } from "@/theme/tokens";
+import type { TakeSharing } from "@/features/video/hooks/use-take-sharing";
+import { space } from "@/theme/tokens";
+import { HoldPicture } from "./hold-picture";
 import { PlayerControls } from "./player-controls";
-import { PlayerOverlay } from "./player-overlay";
 import { PlayerLayers } from "./player-layers";
+import { PlayerOverlay } from "./player-overlay";
+import type { Mark } from "./seek-bar";
 
 interface PlayerProps {
-  readonly sharing: SessionSharing;
-  readonly chosen: ShareOption;
-  readonly bestAtSec: number | null;
-  readonly overlayStyle: OverlayStyle;
+  readonly sharing: TakeSharing;
+  /** Null for a version that has nothing drawn over it. */
+  readonly shapesAt: ShapesAt | null;
+  readonly marks: readonly Mark[];
   readonly suspended: boolean;
   readonly frameHeight: number;
-  readonly poster: ReactNode;
-  readonly sideChips: ReactNode;
+  readonly sidePanel: ReactNode;
   readonly enlargeButton: ReactNode;
 }
 
 const NO_SPAN = { start: 0, end: 0 };
 
 export function Player({
-  sharing: { video, lastChoice },
-  chosen: { variant, span },
-  bestAtSec,
-  overlayStyle,
+  sharing,
+  shapesAt,
+  marks,
   suspended,
   frameHeight,
-  poster,
-  sideChips,
+  sidePanel,
   enlargeButton,
 }: PlayerProps) {
-  const { t } = useTranslation("video");
-  const playback = usePlayback(span ?? NO_SPAN, lastChoice, suspended);
-  const track = video.kind === "playable" ? video.track : null;
-  const drawn = span !== null && variant !== "original";
-  // Under the poster the best frame's lines are painted unseen. That compiles
-  // their shaders, which would otherwise delay the first version chosen.
-  const warmUp =
-    !playback.showsVideo && playback.surface === "ready" && bestAtSec !== null
-      ? { span: { start: bestAtSec, end: bestAtSec }, atSec: bestAtSec }
-      : { span: NO_SPAN, atSec: null };
-  const overlayAt =
-    drawn && playback.showsVideo ? { span, atSec: playback.atSec } : warmUp;
-  const angleDeg = drawn ? track?.at(playback.atSec).angleDeg : null;
+  const { video, frameUri, cue } = sharing;
+  const { hold } = sharing.request;
+  const span = sharing.chosen?.span ?? null;
+  const holdSec = hold?.atSec ?? span?.start ?? 0;
+  const playback = usePlayback(span ?? NO_SPAN, holdSec, cue, suspended);
+  const atSec = playback.showsVideo ? playback.atSec : holdSec;
+  const hasFrame = playback.surface === "ready" || frameUri !== null;
+  const angleDeg = shapesAt && video.track?.at(playback.atSec).angleDeg;
+
+  // The video rests on the same frame, but a stored one needs no seek.
+  const cleanFrame = frameUri && (
+    <Image
+      source={{ uri: frameUri }}
+      resizeMode="contain"
+      style={styles.fill}
+    />
+  );
   return (
     <>
       <View style={[styles.main, { height: frameHeight }]}>
@@ -58,31 +59,36 @@ export function Player({
           videoPath={"path" in video ? video.path : null}
           playback={playback}
           playable={span !== null}
-          poster={poster}
+          poster={
+            hold && (
+              <>
+                {span ? (
+                  cleanFrame
+                ) : (
+                  <HoldPicture sharing={sharing} hold={hold} />
+                )}
+              </>
+            )
+          }
           overlay={
-            track && (
+            video.track && (
               <PlayerOverlay
-                track={track}
-                style={overlayStyle}
-                {...overlayAt}
+                shapesAt={hasFrame ? shapesAt : null}
+                atSec={atSec}
               />
             )
           }
         />
-        {sideChips}
+        {sidePanel}
       </View>
       <View style={styles.controls}>
-        {span ? (
+        {span && (
           <PlayerControls
             playback={playback}
             span={span}
-            bestAtSec={bestAtSec}
-            reading={angleDeg ? overlayStyle.angleText(angleDeg) : null}
+            marks={marks}
+            reading={angleDeg ? angleText(angleDeg) : null}
           />
-        ) : (
-          <AppText variant="label" color={colors.onRoom} style={styles.title}>
-            {t("bestFrame.badge")}
-          </AppText>
         )}
         {enlargeButton}
       </View>
@@ -92,10 +98,11 @@ export function Player({
 
 const styles = StyleSheet.create({
   main: { flexDirection: "row", flexShrink: 1 },
+  fill: { flex: 1 },
   controls: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "flex-end",
     paddingHorizontal: space.xs,
   },
-  title: { flex: 1, paddingHorizontal: space.md },
 });

@@ -1,15 +1,22 @@
-import { useRef } from "react";
+import { useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { useSize } from "@/components/use-size";
 import { useArrowKeys } from "@/core/device/mouse-and-keys";
+import type { Span } from "@/core/overlay/track";
 import { formatClock } from "@/i18n/format";
 import { colors, radii, sizes } from "@/theme/tokens";
 
-interface SeekBarProps {
+export interface Mark {
   readonly atSec: number;
-  readonly durationSec: number;
-  readonly bestAtSec: number | null;
+  readonly chosen: boolean;
+}
+
+/** Times are in seconds of the take. */
+interface SeekBarProps {
+  readonly span: Span;
+  readonly atSec: number;
+  readonly marks: readonly Mark[];
   /** Spoken after the time. */
   readonly reading: string | null;
   readonly onSeek: (seconds: number) => void;
@@ -20,27 +27,44 @@ const STEP_SEC = 1;
 const STEPS = [{ name: "increment" }, { name: "decrement" }];
 
 /**
- * The video's time line, with a mark at the best moment. A tap, a drag, the
+ * The video's time line, with a mark at each hold. A tap, a drag, the
  * arrow keys or a screen reader's swipe seeks.
  */
 export function SeekBar({
+  span: { start, end },
   atSec,
-  durationSec,
-  bestAtSec,
+  marks,
   reading,
   onSeek,
 }: SeekBarProps) {
   const { t } = useTranslation("video");
   const [size, onLayout] = useSize();
   const length = Math.max(1, (size?.width ?? 0) - KNOB);
-  const offsetOf = (seconds: number) =>
-    length * Math.min(1, seconds / (durationSec || 1));
+  const pixelsPerSec = length / (end - start || 1);
+  const played = (atSec - start) * pixelsPerSec;
+  // The bar renders for every video frame, and a take may have hundreds of holds.
+  const ticks = useMemo(
+    () =>
+      marks
+        .filter((mark) => mark.atSec >= start && mark.atSec <= end)
+        .map((mark, index) => (
+          <View
+            key={index}
+            style={[
+              styles.mark,
+              mark.chosen && styles.chosenMark,
+              { left: (mark.atSec - start) * pixelsPerSec },
+            ]}
+          />
+        )),
+    [marks, start, end, pixelsPerSec],
+  );
 
   // `locationX` is correct only while the finger is over the bar.
   const leftEdge = useRef(0);
   function seekToTouch({ nativeEvent }: GestureResponderEvent) {
     const along = nativeEvent.pageX - leftEdge.current - KNOB / 2;
-    onSeek((along / length) * durationSec);
+    onSeek(start + along / pixelsPerSec);
   }
   function startDrag(event: GestureResponderEvent) {
     leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
@@ -62,9 +86,11 @@ export function SeekBar({
       accessibilityRole="adjustable"
       aria-label={t("player.position")}
       aria-valuemin={0}
-      aria-valuemax={Math.floor(durationSec)}
-      aria-valuenow={Math.floor(atSec)}
-      aria-valuetext={[formatClock(atSec), reading].filter(Boolean).join(", ")}
+      aria-valuemax={Math.floor(end - start)}
+      aria-valuenow={Math.floor(atSec - start)}
+      aria-valuetext={[formatClock(atSec - start), reading]
+        .filter(Boolean)
+        .join(", ")}
       accessibilityActions={STEPS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onSeek(atSec + (actionName === "increment" ? STEP_SEC : -STEP_SEC))
@@ -77,11 +103,9 @@ export function SeekBar({
       style={styles.bar}
     >
       <View pointerEvents="none" style={styles.rail}>
-        <View style={[styles.played, { width: offsetOf(atSec) }]} />
-        {bestAtSec !== null && (
-          <View style={[styles.best, { left: offsetOf(bestAtSec) }]} />
-        )}
-        <View style={[styles.knob, { left: offsetOf(atSec) }]} />
+        <View style={[styles.played, { width: played }]} />
+        {ticks}
+        <View style={[styles.knob, { left: played }]} />
       </View>
     </View>
   );
@@ -101,8 +125,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.bright,
   },
-  best: {
+  mark: {
     position: "absolute",
+    width: 1,
+    height: 10,
+    backgroundColor: colors.onRoomQuiet,
+  },
+  chosenMark: {
+    zIndex: 1,
     width: 4,
     height: 22,
     marginLeft: -2,
@@ -111,6 +141,7 @@ const styles = StyleSheet.create({
   },
   knob: {
     position: "absolute",
+    zIndex: 2,
     width: KNOB,
     height: KNOB,
     marginLeft: -KNOB / 2,

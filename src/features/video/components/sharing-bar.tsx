@@ -4,15 +4,15 @@ import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
-import type { SessionSharing } from "@/features/video/hooks/use-session-sharing";
+import type { TakeSharing } from "@/features/video/hooks/use-take-sharing";
 import { space } from "@/theme/tokens";
 
 /** The Save and Share buttons, which act on the version that the preview shows. */
-export function SharingBar({ sharing }: { readonly sharing: SessionSharing }) {
+export function SharingBar({ sharing }: { readonly sharing: TakeSharing }) {
   const { t } = useTranslation(["common", "video", "sharing"]);
   const { chosen, busy, saved } = sharing;
   const saveLabel = t(
-    chosen?.variant === "picture" ? "video:savePicture" : "video:saveVideo",
+    chosen?.version === "picture" ? "video:savePicture" : "video:saveVideo",
   );
   return (
     <View style={styles.buttons}>

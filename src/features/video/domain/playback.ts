@@ -2,12 +2,20 @@
 // trimmed version is previewed from the recorded file with no export.
 import type { Span } from "@/core/overlay/track";
 
+/**
+ * What a tap asks of the player: to `show` the poster, to `play` from the start,
+ * or to `jump` to the hold. Each is a new object, so a second tap acts again.
+ */
+export interface Cue {
+  readonly kind: "show" | "play" | "jump";
+}
+
 interface Playback {
   readonly span: Span;
   /** `released`: no native player is held, so neither sound nor a decoder. */
   readonly surface: "released" | "loading" | "ready" | "failed";
   /**
-   * - `poster`: the best frame covers the video, before play and after the end.
+   * - `poster`: it rests on the hold's frame, before play and after the end.
    * - `paused`: stopped in play; the last frames' times may still arrive.
    * - `seeked`: paused by a seek; late or rounded times do not move it.
    */

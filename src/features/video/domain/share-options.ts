@@ -1,105 +1,80 @@
-// Which versions of a session can be saved or shared, given the state of its files.
-import {
-  bestMomentSpan,
-  dancingSpan,
-  type TakeTimes,
-} from "@/core/overlay/spans";
+// Which versions of a take can be saved or shared, given the state of its files.
+import { dancingSpan, liftSpan } from "@/core/overlay/spans";
 import type { OverlayTrack, Span } from "@/core/overlay/track";
-import { VIDEO_VERSIONS, type VideoVersion } from "@/core/records/sessions";
-
-/** A version of the video, or the picture of the best frame. */
-export type ShareVariant = VideoVersion | "picture";
+import type { Hold, Take } from "@/core/records/takes";
+import type { Version } from "@/features/video/export/export-plan";
 
 export interface ShareOption {
-  readonly variant: ShareVariant;
+  readonly version: Version;
   /** The part of the take that a video shows; null for the picture. */
   readonly span: Span | null;
-}
-
-/** A tap on a version. Each is a new object, so tapping one again replays it. */
-export interface Choice {
-  readonly variant: ShareVariant;
+  /** The lift is too long for its clip to show all of it. */
+  readonly cut?: boolean;
 }
 
 export type StoredVideo =
-  | { readonly kind: "none" | "missing" }
-  /** `unparsed`: our parser finds no picture in it, though a gallery may. */
-  | { readonly kind: "inspecting" | "unparsed"; readonly path: string }
+  | { readonly kind: "none" | "missing"; readonly track?: undefined }
   | {
-      readonly kind: "playable";
+      /** `unparsed`: our parser finds no picture in it, though a gallery may. */
+      readonly kind: "inspecting" | "unparsed" | "playable";
       readonly path: string;
       readonly durationSec: number;
-      readonly track: OverlayTrack | null;
+      readonly track?: OverlayTrack;
     };
 
-type UnavailableReason =
-  | "noVideo"
-  | "brokenVideo"
-  | "unparsedVideo"
-  | "noTrack"
-  | "noAngle"
-  | "noMoment";
-
-export interface ShareOptions {
-  readonly options: readonly ShareOption[];
-  /** Why some versions are not offered. */
-  readonly unavailableReason: UnavailableReason | null;
+/** The versions of the whole take. Finding the dancing reads all of its track. */
+export function takeOptions(
+  video: StoredVideo,
+  holds: Take["holds"],
+): ShareOption[] {
+  if (!("path" in video)) return [];
+  const { kind, track, durationSec } = video;
+  const whole = { start: 0, end: durationSec };
+  const options: ShareOption[] = [{ version: "original", span: whole }];
+  // Save works before the files have been looked at, on the version last used.
+  if (track || kind === "inspecting") {
+    const span = track ? dancingSpan(track, durationSec, holds) : whole;
+    options.push({ version: "withAngle", span });
+  }
+  return options;
 }
 
-/** `take` comes from the session's record; a probed length replaces its own. */
-export function shareOptionsOf(
-  video: StoredVideo,
-  take: TakeTimes,
-): ShareOptions {
-  const held = take.bestAtSec !== null;
-  const optionsFor = (
-    spans: Partial<Record<VideoVersion, Span | null>>,
-    unavailableReason: UnavailableReason | null,
-  ): ShareOptions => ({
-    options: [
-      ...VIDEO_VERSIONS.flatMap((variant) => {
-        const span = spans[variant];
-        return span ? [{ variant, span }] : [];
-      }),
-      ...(held ? [{ variant: "picture", span: null } as const] : []),
-    ],
-    unavailableReason,
-  });
+function liftOf(video: StoredVideo, { atSec }: Hold) {
+  return video.kind === "inspecting"
+    ? { start: 0, end: video.durationSec, isWhole: true }
+    : video.track && liftSpan(video.track, video.durationSec, atSec);
+}
 
-  const { durationSec } = video.kind === "playable" ? video : take;
-  const original = { start: 0, end: durationSec };
+/** The versions of one hold. A picture that was not stored can come from the video. */
+export function holdOptions(
+  video: StoredVideo,
+  hold: Hold,
+  hasStoredPicture: boolean,
+): ShareOption[] {
+  const lift = liftOf(video, hold);
+  const picture = { version: "picture", span: null } as const;
+  if (!lift) return hasStoredPicture ? [picture] : [];
+  return [{ version: "bestMoment", span: lift, cut: !lift.isWhole }, picture];
+}
+
+/** Why some versions are not among the options; null when all are. */
+export function unavailableReasonOf(
+  video: StoredVideo,
+  hold: Hold | null,
+  options: readonly ShareOption[],
+) {
+  if (options.some(({ version }) => version === "bestMoment")) return null;
+  if (hold && options.length === 0) return "noFiles";
   switch (video.kind) {
     case "none":
-      return optionsFor({}, "noVideo");
+      return "noVideo";
     case "missing":
-      return optionsFor({}, "brokenVideo");
+      return "brokenVideo";
     case "unparsed":
-      return optionsFor({ original }, "unparsedVideo");
-    // Save works before the files have been looked at, on the version last used.
-    case "inspecting": {
-      const bestMoment = held ? original : null;
-      return optionsFor({ original, withAngle: original, bestMoment }, null);
-    }
-    case "playable": {
-      const { track } = video;
-      if (!track) return optionsFor({ original }, "noTrack");
-      const withAngle = dancingSpan(track, { ...take, durationSec });
-      const bestMoment = bestMomentSpan(track, { ...take, durationSec });
-      const reason = held ? "noMoment" : "noAngle";
-      return optionsFor(
-        { original, withAngle, bestMoment },
-        bestMoment ? null : reason,
-      );
-    }
+      return "unparsedVideo";
+    case "inspecting":
+      return null;
+    case "playable":
+      return video.track ? hold && "noMoment" : "noTrack";
   }
-}
-
-/** The wanted version if it is offered, else the first; null when there is none. */
-export function chooseOption(
-  options: readonly ShareOption[],
-  wanted: ShareVariant,
-): ShareOption | null {
-  return (
-    options.find(({ variant }) => variant === wanted) ?? options.at(0) ?? null
-  );
 }

@@ -8,8 +8,8 @@ import type { Span } from "@/core/overlay/track";
 import {
   initialPlayback,
   playbackReducer,
+  type Cue,
 } from "@/features/video/domain/playback";
-import type { Choice } from "@/features/video/domain/share-options";
 
 /**
  * The surface loads behind the poster, so that a newly chosen video plays at
@@ -17,7 +17,8 @@ import type { Choice } from "@/features/video/domain/share-options";
  */
 export function usePlayback(
   span: Span,
-  lastChoice: Choice | null,
+  holdSec: number,
+  cue: Cue | null,
   suspended: boolean,
 ) {
   const [playback, dispatch] = useReducer(
@@ -35,11 +36,12 @@ export function usePlayback(
     dispatch({ kind: wanted ? "load" : "release" });
   }
 
-  const [shownChoice, setShownChoice] = useState(lastChoice);
-  if (lastChoice !== shownChoice) {
-    setShownChoice(lastChoice);
+  const [followedCue, setFollowedCue] = useState(cue);
+  if (cue !== followedCue) {
+    setFollowedCue(cue);
     dispatch({ kind: "choose", span });
-    if (wanted && lastChoice?.variant !== "picture") dispatch({ kind: "play" });
+    if (cue?.kind === "jump") dispatch({ kind: "seek", atSec: holdSec });
+    if (cue?.kind === "play" && wanted) dispatch({ kind: "play" });
   } else if (
     span.start !== playback.span.start ||
     span.end !== playback.span.end
@@ -48,10 +50,11 @@ export function usePlayback(
   }
 
   const ref = useRef<Seekable>(null);
+  const toSec = playback.state === "poster" ? holdSec : seek.toSec;
   // A layout effect, so that the decoder seeks while the overlay is being painted.
   useLayoutEffect(() => {
-    if (surface === "ready") ref.current?.seek(seek.toSec);
-  }, [surface, seek]);
+    if (surface === "ready") ref.current?.seek(toSec);
+  }, [surface, seek, toSec]);
 
   return {
     surface,
@@ -60,11 +63,6 @@ export function usePlayback(
     showsVideo: surface === "ready" && playback.state !== "poster",
     toggle: () => dispatch({ kind: playing ? "pause" : "play" }),
     seek: (atSec: number) => dispatch({ kind: "seek", atSec }),
-
-    pauseAt(atSec: number) {
-      dispatch({ kind: "pause" });
-      dispatch({ kind: "seek", atSec });
-    },
 
     surfaceProps: {
       ref,

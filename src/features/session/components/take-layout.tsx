@@ -1,4 +1,4 @@
-// Lays a session's page out in one column or two, and sizes the preview to fit.
+// Lays a take's page out in one column or two.
 import type { ReactNode } from "react";
 import {
   ScrollView,
@@ -9,31 +9,20 @@ import {
 import { useSize } from "@/components/use-size";
 import { sizes, space } from "@/theme/tokens";
 
-interface SessionLayoutProps {
+interface TakeLayoutProps {
   readonly twoColumns: boolean;
   /** Gives one part the whole page. The other parts stay mounted. */
   readonly only: "preview" | "details" | null;
-  readonly result: ReactNode;
-  /** Given the height that keeps it and the result in sight together. */
-  readonly preview: (maxHeight: number) => ReactNode;
+  /** Comes first, so that it needs no scrolling. */
+  readonly warning: ReactNode;
+  /** Given the height to fill, or null where the page scrolls. */
+  readonly preview: (height: number | null) => ReactNode;
   readonly details: ReactNode;
   /** Pinned under the second column. One column uses the page's bottom bar. */
   readonly actions: ReactNode;
 }
 
 const MARGIN = space.md;
-/** Fits four stacked chips over the controls, at the normal text size. */
-const ALL_CHIPS_HEIGHT = 250;
-/** With less room than this the preview keeps its height, and the page scrolls to it. */
-const MIN_PREVIEW_HEIGHT = 180;
-
-/** Where there is room, the top of the details stays in sight as a cue to scroll. */
-function stackedPreviewHeight(room: number): number {
-  if (room < MIN_PREVIEW_HEIGHT) return ALL_CHIPS_HEIGHT;
-  if (room < ALL_CHIPS_HEIGHT) return room;
-  const detailsShown = room >= 432 ? 72 : 30;
-  return Math.max(ALL_CHIPS_HEIGHT, room - detailsShown);
-}
 
 /** A phone on its side, or a wide window. */
 export function useTwoColumns(): boolean {
@@ -42,32 +31,20 @@ export function useTwoColumns(): boolean {
 }
 
 /**
- * The result over the preview, or beside it. The preview keeps its place in the
+ * The preview over the details, or beside them. The preview keeps its place in the
  * tree, so that turning the phone or enlarging does not restart the video.
  */
-export function SessionLayout({
+export function TakeLayout({
   twoColumns,
   only,
-  result,
+  warning,
   preview,
   details,
   actions,
-}: SessionLayoutProps) {
+}: TakeLayoutProps) {
   const [page, onPageLayout] = useSize();
-  const [resultSize, onResultLayout] = useSize();
   const fixed = twoColumns || only === "preview";
-  const pageHeight = (page?.height ?? 0) - 2 * MARGIN;
-  const underResult = pageHeight - (resultSize?.height ?? 0) - MARGIN;
-  const previewHeight = fixed ? pageHeight : stackedPreviewHeight(underResult);
-
-  const resultBlock = (
-    <View
-      onLayout={onResultLayout}
-      style={[styles.stack, only && styles.hidden]}
-    >
-      {result}
-    </View>
-  );
+  const pageHeight = Math.max(0, (page?.height ?? 0) - 2 * MARGIN);
   return (
     <ScrollView
       scrollEnabled={!fixed}
@@ -78,14 +55,14 @@ export function SessionLayout({
         fixed ? styles.fixed : styles.column,
       ]}
     >
-      {!twoColumns && resultBlock}
+      {!twoColumns && warning}
       <View
         style={[
           fixed && styles.previewColumn,
           only === "details" && styles.hidden,
         ]}
       >
-        {preview(previewHeight)}
+        {preview(fixed ? pageHeight : null)}
       </View>
       <View
         style={[
@@ -101,7 +78,7 @@ export function SessionLayout({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.stack}
             >
-              {resultBlock}
+              {warning}
               {details}
             </ScrollView>
             {actions}
@@ -115,15 +92,11 @@ export function SessionLayout({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: MARGIN,
-    paddingHorizontal: space.lg,
-    paddingVertical: MARGIN,
-  },
+  content: { gap: space.sm, padding: MARGIN },
   column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },
-  fixed: { height: "100%", flexDirection: "row" },
-  previewColumn: { flex: 1 },
+  fixed: { height: "100%", flexDirection: "row", gap: MARGIN },
+  previewColumn: { flex: 1.25 },
   detailsColumn: { flex: 1, maxWidth: sizes.column },
-  stack: { gap: MARGIN },
+  stack: { gap: space.sm },
   hidden: { display: "none" },
 });

@@ -1,53 +1,44 @@
 import ImageIcon from "lucide-react-native/icons/image";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
-import type {
-  ShareOption,
-  ShareVariant,
-} from "@/features/video/domain/share-options";
+import type { TakeSharing } from "@/features/video/hooks/use-take-sharing";
 import { formatClock } from "@/i18n/format";
 import { colors, radii, space } from "@/theme/tokens";
 
-interface VariantChipsProps {
-  readonly options: readonly ShareOption[];
-  readonly chosen: ShareVariant;
-  readonly onChoose: (variant: ShareVariant) => void;
+interface VersionChipsProps {
+  readonly sharing: TakeSharing;
   /** A column beside an upright picture, in place of a row under it. */
   readonly vertical: boolean;
-  readonly disabled: boolean;
 }
 
 /** Larger text would leave the picture no room. */
 const MAX_TEXT_SCALE = 1.3;
 
 /** The choice of what to save or share, with each video's length. */
-export function VariantChips({
-  options,
-  chosen,
-  onChoose,
-  vertical,
-  disabled,
-}: VariantChipsProps) {
+export function VersionChips({ sharing, vertical }: VersionChipsProps) {
   const { t } = useTranslation("video");
-  const chips = options.map(({ variant, span }) => {
-    const checked = variant === chosen;
+  const { options, request, bests } = sharing;
+  const isBest = bests.some((best) => best === request.hold);
+  const chips = options.map(({ version, span }) => {
+    const checked = version === request.version;
+    const isLift = version === "bestMoment";
     const captionColor = checked ? colors.room : colors.onRoomQuiet;
-    const name = t(`version.${variant}`);
+    const name = t(`version.${isLift && !isBest ? "thisLift" : version}`);
     const length = span && formatClock(Math.round(span.end - span.start));
     return (
       <Touchable
-        key={variant}
+        key={version}
         role="radio"
         aria-label={length ? `${name}, ${length}` : name}
         aria-checked={checked}
-        disabled={disabled}
-        onPress={() => onChoose(variant)}
+        disabled={sharing.busy !== null}
+        onPress={() => sharing.chooseVersion(version)}
         style={[
           styles.chip,
           vertical && styles.stackedChip,
-          !vertical && variant === "bestMoment" && styles.longChip,
+          !vertical && isLift && styles.longChip,
           checked && styles.checked,
         ]}
       >
@@ -73,7 +64,7 @@ export function VariantChips({
       </Touchable>
     );
   });
-  const group = (
+  return (
     <View
       role="radiogroup"
       aria-label={t("versionLabel")}
@@ -81,17 +72,6 @@ export function VariantChips({
     >
       {chips}
     </View>
-  );
-  return vertical ? (
-    <ScrollView
-      nestedScrollEnabled
-      style={styles.scroll}
-      contentContainerStyle={styles.scrollContent}
-    >
-      {group}
-    </ScrollView>
-  ) : (
-    group
   );
 }
 
@@ -105,15 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingBottom: space.sm,
   },
-  scroll: { flexGrow: 0, flexShrink: 0, maxWidth: "50%" },
-  scrollContent: { flexGrow: 1 },
-  column: {
-    flexGrow: 1,
-    justifyContent: "center",
-    gap: GAP,
-    paddingHorizontal: space.sm,
-    paddingTop: space.sm,
-  },
+  column: { flexGrow: 1, justifyContent: "flex-end", gap: space.xs },
   chip: {
     flexGrow: 1,
     alignItems: "center",
@@ -123,7 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.roomControl,
   },
-  stackedChip: { minWidth: 96, maxHeight: 76 },
+  stackedChip: { maxHeight: 60 },
   // The longest name wraps inside its chip, so that the row itself does not.
   longChip: { flexBasis: 64, flexGrow: 20, maxWidth: 132 },
   icon: { marginVertical: 1 },

@@ -1,0 +1,136 @@
+// Every hold of a take in time order, as a row of radio buttons. It is a
+// virtualised list, so only the pictures near the screen are loaded.
+import Star from "lucide-react-native/icons/star";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/app-text";
+import { StoredImage } from "@/components/stored-image";
+import { Touchable } from "@/components/touchable";
+import { useSize } from "@/components/use-size";
+import { angleText } from "@/core/records/angle-text";
+import type { Hold } from "@/core/records/takes";
+import { kindName } from "@/core/takes/kind-name";
+import type { TakeSharing } from "@/features/video/hooks/use-take-sharing";
+import { formatClock } from "@/i18n/format";
+import { colors, opacity, radii, space } from "@/theme/tokens";
+import { HoldPicture } from "./hold-picture";
+
+const TILE_WIDTH = 80;
+
+interface HoldStripProps {
+  readonly sharing: TakeSharing;
+}
+
+function HoldTile({ sharing, hold }: HoldStripProps & { readonly hold: Hold }) {
+  const { t } = useTranslation("video");
+  const checked = hold === sharing.request.hold;
+  const best = sharing.bests.includes(hold);
+  const [kind, angle] = [kindName(hold), angleText(hold.angleDeg)];
+  const state = best ? t("holds.best") : hold.struck && t("holds.struck");
+  return (
+    <Touchable
+      role="radio"
+      aria-label={[kind, angle, formatClock(hold.atSec), state]
+        .filter(Boolean)
+        .join(", ")}
+      aria-checked={checked}
+      disabled={sharing.busy !== null}
+      onPress={() => sharing.chooseHold(hold.id)}
+      style={styles.tile}
+    >
+      <View style={[styles.ring, checked && styles.checked]}>
+        <View style={[styles.picture, hold.struck && styles.faded]}>
+          {hold.thumbnailPath ? (
+            <StoredImage path={hold.thumbnailPath} style={styles.picture} />
+          ) : (
+            <HoldPicture sharing={sharing} hold={hold} />
+          )}
+        </View>
+      </View>
+      <View style={styles.angle}>
+        {best && <Star color={colors.action} fill={colors.action} size={12} />}
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={1.3}
+          style={hold.struck && styles.struck}
+        >
+          {angle}
+        </AppText>
+      </View>
+      <AppText
+        variant="caption"
+        color={colors.secondText}
+        centered
+        maxFontSizeMultiplier={1.15}
+        style={styles.kind}
+      >
+        {kind}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function HoldStrip({ sharing }: HoldStripProps) {
+  const { t } = useTranslation("video");
+  const { take, hold } = sharing.request;
+  const index = take.holds.findIndex((each) => each === hold);
+  const list = useRef<FlatList<Hold>>(null);
+  const [size, onLayout] = useSize();
+  const width = size?.width;
+  const scrolled = useRef(0);
+  // Only a tile that is not wholly in sight moves, so none slides from under a tap.
+  useEffect(() => {
+    const left = index * TILE_WIDTH - scrolled.current;
+    if (!width || (left >= 0 && left + TILE_WIDTH <= width)) return;
+    const offset = Math.max(0, (index + 0.5) * TILE_WIDTH - width / 2);
+    list.current?.scrollToOffset({ offset, animated: Math.abs(left) < width });
+  }, [index, width]);
+
+  return (
+    <View role="radiogroup" aria-label={t("holds.label")} onLayout={onLayout}>
+      <FlatList
+        ref={list}
+        horizontal
+        data={take.holds}
+        renderItem={({ item }) => <HoldTile sharing={sharing} hold={item} />}
+        getItemLayout={(_, at) => ({
+          index: at,
+          length: TILE_WIDTH,
+          offset: at * TILE_WIDTH,
+        })}
+        onScroll={({ nativeEvent }) => {
+          scrolled.current = nativeEvent.contentOffset.x;
+        }}
+        initialNumToRender={5}
+        windowSize={3}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: TILE_WIDTH },
+  ring: {
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radii.card,
+    borderColor: colors.clear,
+  },
+  checked: { borderColor: colors.action },
+  picture: {
+    height: 72,
+    overflow: "hidden",
+    borderRadius: radii.field,
+    backgroundColor: colors.field,
+  },
+  faded: { opacity: opacity.disabled },
+  angle: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+  },
+  struck: { textDecorationLine: "line-through" },
+  kind: { fontSize: 12, lineHeight: 14 },
+});
