@@ -1,15 +1,15 @@
+// Recorded takes of the drawn dancer, each as a record and its files. Needs ffmpeg.
 import { execFileSync } from "node:child_process";
-import { randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 import { existsSync, renameSync } from "node:fs";
-import { encodeFrame } from "@/core/overlay/track-format";
-import { developpe, poseAt } from "@/testing/dancer/timeline";
-import { aSession } from "@/testing/records";
-import { version1Best } from "@/testing/tracks";
+import { encodeFrame, encodeHold } from "@/core/overlay/track-format";
+import { developpe, poseAt, secondsOf } from "@/testing/dancer/timeline";
+import { aTake } from "@/testing/records";
+import { dancerView } from "@/testing/tracks";
 import { openTab } from "./app";
-import { dancerVideo } from "./dancer-video";
+import { dancerVideo, PORTRAIT } from "./dancer-video";
 
 const TIMELINE = developpe(92.5);
-const BEST_AT_SEC = 5.5;
 const SAMPLES_PER_SEC = 15;
 
 export const angleAt = (seconds) => poseAt(TIMELINE, seconds).angleDeg;
@@ -25,69 +25,110 @@ function made(path, args) {
   return path;
 }
 
-/** The dancer's loop at the recorder's bit rate, with sound. */
-function videoFile(seconds) {
-  const { path } = dancer();
-  const loop = made(`${path}.loop.mp4`, [
-    ["-framerate", "30", "-i", path, "-f", "lavfi", "-i", "sine", "-shortest"],
+/** The lifts in a row, at the recorder's bit rate and with sound. */
+function loopFile(lifts, size) {
+  const paths = lifts.map((lift) => dancerVideo(lift, size).path);
+  return made(`${paths[0]}.${hash("md5", paths.join())}.mp4`, [
+    ["-f", "mjpeg", "-framerate", "30", "-i", `concat:${paths.join("|")}`],
+    [
+      "-f",
+      "lavfi",
+      "-i",
+      "sine",
+      "-t",
+      `${lifts.length * secondsOf(lifts[0])}`,
+    ],
     ["-c:v", "libx264", "-preset", "ultrafast", "-pix_fmt", "yuv420p"],
     ["-g", "30", "-b:v", "4M", "-minrate", "4M", "-maxrate", "4M"],
     ["-bufsize", "4M", "-x264-params", "filler=1", "-c:a", "aac"],
   ]);
-  return made(`${path}.${seconds}s.mp4`, [
-    ["-stream_loop", "-1", "-i", loop, "-t", `${seconds}`, "-c", "copy"],
-  ]);
 }
 
-/** As format version 1 wrote it, with no hold records. */
-function trackBytes(seconds) {
-  const { size, jointsAt, seconds: loopSec } = dancer();
-  const record = (atSec, encode) => {
-    const { standing, working } = jointsAt(atSec % loopSec);
-    const legs = [standing, working].map((leg) => ({ ...leg, end: "ankle" }));
-    const angleDeg = angleAt(atSec % loopSec);
-    return encode(atSec * 1000, { size, legs, angleDeg });
-  };
-  return Buffer.concat([
-    ...Array.from({ length: seconds * SAMPLES_PER_SEC }, (_, index) =>
-      record(index / SAMPLES_PER_SEC, encodeFrame),
-    ),
-    record(BEST_AT_SEC, version1Best),
-  ]);
-}
-
-/** A recorded développé to 92.5°, as a record and its files. Needs ffmpeg. */
-export function storedSession(change = {}) {
-  const { id = "take", durationSec = 9 } = change;
-  const videoPath = `videos/${id}.mp4`;
-  const session = aSession({
+/** Lifts of one length, looped to fill the take. Each is held `holdSec` into it. */
+function storedTake(
+  lifts,
+  holdSec,
+  { size = PORTRAIT, holdCount, angleDeg, ...change },
+) {
+  const liftSec = secondsOf(lifts[0]);
+  const { id = "take", durationSec = lifts.length * liftSec } = change;
+  const liftAt = (atSec) => lifts[Math.floor(atSec / liftSec) % lifts.length];
+  const length = holdCount ?? Math.floor(durationSec / liftSec);
+  const take = aTake({
     id,
     durationSec,
-    videoPath,
-    bestAtSec: BEST_AT_SEC,
+    videoPath: `videos/${id}.mp4`,
+    holds: Array.from({ length }, (_, index) => {
+      const atSec = index * liftSec + holdSec;
+      const pose = poseAt(liftAt(atSec), atSec);
+      const kind = { mode: pose.direction, split: Boolean(pose.figure) };
+      return { atSec, angleDeg: angleDeg ?? pose.angleDeg, ...kind };
+    }),
     ...change,
   });
-  const video = videoFile(durationSec);
-  const thumbnail = made(`${video}.jpg`, [
-    ["-ss", `${BEST_AT_SEC}`, "-i", video],
-    ["-frames:v", "1", "-vf", "scale=-1:480"],
+
+  const track = Buffer.concat([
+    ...Array.from({ length: durationSec * SAMPLES_PER_SEC }, (_, index) => {
+      const atSec = index / SAMPLES_PER_SEC;
+      return encodeFrame(atSec * 1000, dancerView(liftAt(atSec), atSec, size));
+    }),
+    ...take.holds.map((hold, index) =>
+      encodeHold({
+        ...hold,
+        id: index,
+        atMs: hold.atSec * 1000,
+        direction: hold.mode,
+        isSplit: hold.split,
+        liftStartMs: (index + 0.25) * liftSec * 1000,
+        liftEndMs: (index + 0.95) * liftSec * 1000,
+      }),
+    ),
   ]);
-  return {
-    session,
-    /** The same, as it is while its Summary waits. */
-    take: { ...session, stage: "review", earlierId: null },
-    video,
-    files: {
-      [videoPath]: video,
-      [`videos/${id}.track`]: trackBytes(durationSec),
-      [session.thumbnailPath]: thumbnail,
-    },
-  };
+  const loop = loopFile(lifts, size);
+  const video = made(`${loop}.${durationSec}s.mp4`, [
+    ["-stream_loop", "-1", "-i", loop, "-t", `${durationSec}`, "-c", "copy"],
+  ]);
+  const files = { [take.videoPath]: video, [`videos/${id}.track`]: track };
+  for (const hold of take.holds) {
+    const atSec = (hold.atSec % (lifts.length * liftSec)).toFixed(1);
+    files[hold.thumbnailPath] = made(`${loop}.${atSec}.jpg`, [
+      ["-ss", atSec, "-i", loop, "-frames:v", "1"],
+      ["-vf", "scale=480:480:force_original_aspect_ratio=decrease"],
+    ]);
+  }
+  return { take, video, files };
 }
 
-export async function openDetail(page) {
+/** One développé to 92.5°. `angleDeg` changes what its record says. */
+export const storedSession = (change = {}) =>
+  storedTake([TIMELINE], 5.5, { holdCount: 1, ...change });
+
+const PRACTICE = [
+  ...[38, 121.4, 138.2, 112.7, 117.3].map((deg) => [deg, "side"]),
+  ...[104.6, 118.1, 96.2, 101.5, 110].map((deg) => [deg, "front"]),
+  ...[85, 98.4, 109, 82.3, 91.6].map((deg) => [deg, "back"]),
+  ...[164.2, 171.5, 168].map((deg) => [deg, "side", "straddle"]),
+];
+
+/** Lifts of 3 s, each `[angle, direction, figure of a split]`: 18 unless given. */
+export function storedPractice({ lifts = PRACTICE, ...change } = {}) {
+  const timelines = lifts.map(([toDeg, direction, figure], index) => ({
+    direction,
+    figure,
+    facing: index % 5 < 3 ? "right" : "left",
+    steps: [
+      { kind: "stand", seconds: 0.5 },
+      { kind: "rise", seconds: 1, toDeg },
+      { kind: "hold", seconds: 1 },
+      { kind: "lower", seconds: 0.5 },
+    ],
+  }));
+  return storedTake(timelines, 2, change);
+}
+
+export async function openDetail(page, angle = "92.5°") {
   await openTab(page, "History");
   await page.getByRole("radio", { name: "All time" }).click();
-  await page.getByRole("button").filter({ hasText: "92.5°" }).click();
+  await page.getByRole("button").filter({ hasText: angle }).click();
   await page.getByRole("heading", { name: "Session", exact: true }).waitFor();
 }

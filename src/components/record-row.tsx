@@ -22,7 +22,6 @@ interface RecordRowProps {
 export function RecordRow(props: RecordRowProps) {
   return (
     <Card onPress={props.onPress} style={styles.row}>
-      {/* A crop would cut off the feet of a split. */}
       <StoredImage
         path={props.imagePath}
 
