@@ -24,7 +24,7 @@ interface StoredImageProps {
 export function StoredImage({ path, label, style }: StoredImageProps) {
   const { t } = useTranslation();
   const file = useFileUri(path);
-  const [damagedPath, setDamagedPath] = useState<string>();
+  const [damagedPath, setDamagedPath] = useState<string | null>();
   const missing = file.kind === "missing" || damagedPath === path;
   return (
     <View

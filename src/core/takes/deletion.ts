@@ -91,6 +91,9 @@ async function deleteFrom(id: string, prune: (take: Take) => Take) {
 /** Deletes a take with all its sessions and files. False when it failed. */
 export const deleteTake = (id: string) => deleteFrom(id, tombstoneOf);
 
+/** Deletes a take's video, and keeps its sessions. False when it failed. */
+export const deleteVideo = (id: string) => deleteFrom(id, withoutVideo);
+
 /** Deletes a take's holds of one kind. False when it failed. */
 export const deleteSession = (takeId: string, kind: HoldKind) =>
   deleteFrom(takeId, (take) => withoutSessions(take, [kind]));
