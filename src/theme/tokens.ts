@@ -24,6 +24,10 @@ export const colors = {
   caution: "#B45309",
   danger: "#DC2626",
 
+  /** The chart's second line, and its dots when they are crowded. */
+  splitLine: "#D97706",
+  splitFaint: "#FBBF24",
+
   room: "#0A2029",
   viewfinder: "#081820",
   onRoom: "#FFFFFF",

@@ -13,7 +13,7 @@ import {
   layOutChart,
   PLOT_INSET,
 } from "@/features/history/domain/chart-layout";
-import type { DailyBest } from "@/features/history/domain/daily-bests";
+import type { Series } from "@/features/history/domain/daily-bests";
 import type { DaySpan } from "@/features/history/domain/history-filter";
 import { formatDate, formatDayAndMonth, formatAngle } from "@/i18n/format";
 import { colors, space } from "@/theme/tokens";
@@ -29,8 +29,10 @@ const DAY_LABELS = {
 };
 
 interface BestChartProps {
-  /** At least one, oldest first. */
-  readonly bests: readonly DailyBest[];
+  /** At least one. */
+  readonly series: readonly Series[];
+  /** Their names, unless extensions are all there is. */
+  readonly names: readonly string[];
   readonly span: DaySpan;
   readonly withYear: boolean;
 }
@@ -49,12 +51,12 @@ function AxisLabel(props: { readonly text: string; readonly at: TextStyle }) {
 }
 
 function Plot(props: BestChartProps & { readonly size: Size }) {
-  const { bests, span, size } = props;
+  const { series, span, size } = props;
   const { format, width, room } =
     DAY_LABELS[props.withYear ? "withYear" : "short"];
   const layout = useMemo(
-    () => layOutChart(bests, span, size, room),
-    [bests, span, size, room],
+    () => layOutChart(series, span, size, room),
+    [series, span, size, room],
   );
   const draw = useCallback(
     (canvas: SkCanvas) => paintWithSkia(canvas, chartShapes(layout)),
@@ -89,20 +91,20 @@ export function BestChart(props: BestChartProps) {
   const { t } = useTranslation("history");
   const angleText = useAngleText();
   const [size, onLayout] = useSize();
-  const named = props.bests.slice(-MAX_NAMED_DAYS);
-  const points = named
-    .map(({ day, angleDeg }) => `${formatDate(day)}: ${angleText(angleDeg)}`)
-    .join("; ");
-  const total = props.bests.length;
-  const label =
-    named.length < total
-      ? t("chart.latestPoints", { named: named.length, total, points })
-      : t("chart.points", { points });
+  const lines = props.series.flatMap(({ bests }, index) => {
+    const points = bests
+      .slice(-MAX_NAMED_DAYS)
+      .map(({ day, angleDeg }) => `${formatDate(day)}: ${angleText(angleDeg)}`)
+      .join("; ");
+    const days = { named: MAX_NAMED_DAYS, total: bests.length };
+    const cut = days.total > days.named && t("chart.latestDays", days);
+    return [props.names[index], cut, points].filter(Boolean);
+  });
   return (
     <View
       accessible
       role="img"
-      aria-label={label}
+      aria-label={t("chart.points", { points: lines.join(". ") })}
       onLayout={onLayout}
       style={styles.chart}
     >

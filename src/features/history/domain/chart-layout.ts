@@ -1,6 +1,6 @@
 // Lays out the progress chart in pixels: axes, ticks, dots and line.
 import type { Point, Size } from "@/core/geometry/point";
-import { peakOf, type DailyBest } from "./daily-bests";
+import { peakOf, type DailyBest, type Series } from "./daily-bests";
 import { daysBetween, shiftDay, type Day } from "./days";
 import type { DaySpan } from "./history-filter";
 
@@ -13,11 +13,8 @@ const MAX_ANGLE_STEPS = 4;
 const MAX_JOINED_DAYS = 90;
 const CROWDED_LINE_POINTS = 30;
 
-export interface ChartLayout {
-  readonly left: number;
-  readonly right: number;
-  readonly angleTicks: readonly { angleDeg: number; y: number }[];
-  readonly dayTicks: readonly { day: Day; x: number }[];
+export interface SeriesLayout {
+  readonly split: boolean;
   /** One for each day. */
   readonly dots: readonly Point[];
   readonly peak: Point;
@@ -26,14 +23,25 @@ export interface ChartLayout {
   readonly crowded: boolean;
 }
 
+export interface ChartLayout {
+  readonly left: number;
+  readonly right: number;
+  readonly angleTicks: readonly { angleDeg: number; y: number }[];
+  readonly dayTicks: readonly { day: Day; x: number }[];
+  readonly series: readonly SeriesLayout[];
+}
+
 /** The chosen range, grown to hold every day. Without one, just those days. */
 export function chartSpan(
-  bests: readonly DailyBest[],
+  series: readonly Series[],
   range: DaySpan | null,
 ): DaySpan {
-  const last = bests[bests.length - 1].day;
+  const ends = series
+    .flatMap(({ bests }) => [bests[0].day, bests[bests.length - 1].day])
+    .sort();
+  const last = ends[ends.length - 1];
   return {
-    first: range?.first ?? bests[0].day,
+    first: range?.first ?? ends[0],
     last: range && range.last > last ? range.last : last,
   };
 }
@@ -76,7 +84,7 @@ function bucketPeaks(dots: readonly Point[]): Point[] {
 
 /** Places at least one day's best on a time axis, where rest days take room. */
 export function layOutChart(
-  bests: readonly DailyBest[],
+  series: readonly Series[],
   span: DaySpan,
   size: Size,
   dayLabelWidth: number,
@@ -89,7 +97,7 @@ export function layOutChart(
   const xOf = (day: Day) =>
     left + width * (days === 0 ? 0.5 : daysBetween(span.first, day) / days);
 
-  const angles = angleAxis(bests);
+  const angles = angleAxis(series.flatMap(({ bests }) => bests));
   const highest = angles[angles.length - 1];
   const yOf = (angleDeg: number) =>
     top + (height * (highest - angleDeg)) / (highest - angles[0]);
@@ -98,8 +106,6 @@ export function layOutChart(
     x: xOf(day),
     y: yOf(angleDeg),
   });
-  const dots = bests.map(place);
-  const crowded = dots.length > MAX_JOINED_DAYS;
   return {
     left,
     right: left + width,
@@ -108,9 +114,11 @@ export function layOutChart(
       day,
       x: xOf(day),
     })),
-    dots,
-    peak: place(peakOf(bests)),
-    line: crowded ? bucketPeaks(dots) : dots,
-    crowded,
+    series: series.map(({ split, bests }) => {
+      const dots = bests.map(place);
+      const crowded = dots.length > MAX_JOINED_DAYS;
+      const line = crowded ? bucketPeaks(dots) : dots;
+      return { split, dots, peak: place(peakOf(bests)), line, crowded };
+    }),
   };
 }

@@ -18,6 +18,21 @@ export function dailyBests(sessions: readonly Session[]): DailyBest[] {
     .sort((a, b) => (a.day < b.day ? -1 : 1));
 }
 
+export interface Series {
+  readonly split: boolean;
+  /** At least one, oldest first. */
+  readonly bests: readonly DailyBest[];
+}
+
+/** The chart's lines: extensions, then splits, each only if there are any. */
+export const seriesOf = (sessions: readonly Session[]): Series[] =>
+  [false, true]
+    .map((split) => ({
+      split,
+      bests: dailyBests(sessions.filter((session) => session.split === split)),
+    }))
+    .filter(({ bests }) => bests.length > 0);
+
 /** The first day that reached the highest angle, of at least one day. */
 export const peakOf = (bests: readonly DailyBest[]): DailyBest =>
   bests.reduce((peak, next) => (next.angleDeg > peak.angleDeg ? next : peak));

@@ -50,11 +50,7 @@ export function HistoryScreen({ route }: HistoryScreenProps) {
           <View style={styles.header}>
             <FilterChips filter={filter} onChange={setFilter} />
             {shown.length > 0 && (
-              <ProgressCard
-                sessions={shown}
-                range={filter.range}
-                today={today}
-              />
+              <ProgressCard sessions={shown} filter={filter} today={today} />
             )}
           </View>
         }

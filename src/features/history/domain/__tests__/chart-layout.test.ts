@@ -1,8 +1,9 @@
 import fc from "fast-check";
+import { sessionsOf } from "@/core/takes/sessions";
 import { chartShapes } from "@/features/history/components/chart-shapes";
-import { aSession } from "@/testing/records";
+import { aTake } from "@/testing/records";
 import { chartSpan, layOutChart, PLOT_INSET } from "../chart-layout";
-import { dailyBests } from "../daily-bests";
+import { seriesOf } from "../daily-bests";
 import { shiftDay } from "../days";
 import { filterSessions, RANGES, spanOfRange } from "../history-filter";
 
@@ -10,18 +11,23 @@ const TODAY = "2027-01-06";
 const SIZE = { width: 294, height: 168 };
 const LABEL_WIDTH = 84;
 
-const sessionOf = ([daysAgo, bestAngleDeg]) =>
-  aSession({
-    startedAt: `${shiftDay(TODAY, -daysAgo)}T18:30:00+09:00`,
-    bestAngleDeg,
-  });
+const sessionOf = ([daysAgo, angleDeg, split = false]) =>
+  sessionsOf(
+    aTake({
+      startedAt: `${shiftDay(TODAY, -daysAgo)}T18:30:00+09:00`,
+      holds: [{ angleDeg, split }],
+    }),
+  )[0];
 
+/** The chart, with its first line's parts beside its own. */
 function chartOf(entries, range = "all") {
   const filter = { mode: "all", range };
-  const shown = filterSessions(entries.map(sessionOf), filter, TODAY);
-  const bests = dailyBests(shown);
-  const span = chartSpan(bests, spanOfRange(range, TODAY));
-  return { bests, ...layOutChart(bests, span, SIZE, LABEL_WIDTH) };
+  const series = seriesOf(
+    filterSessions(entries.map(sessionOf), filter, TODAY),
+  );
+  const span = chartSpan(series, spanOfRange(range, TODAY));
+  const chart = layOutChart(series, span, SIZE, LABEL_WIDTH);
+  return { ...chart, ...series[0], ...chart.series[0] };
 }
 
 /** What a reader takes from the axis at this height. */
@@ -39,6 +45,23 @@ test("one day is one dot in the middle, over its date", () => {
   expect(chart.dots).toEqual([{ x: middle, y: expect.any(Number) }]);
   expect(angleAt(chart, chart.dots[0].y)).toBeCloseTo(85);
   expect(chart.dayTicks).toEqual([{ day: TODAY, x: middle }]);
+});
+
+test("splits are a second line, on the same axes", () => {
+  const chart = chartOf([
+    [4, 171, true],
+    [2, 100],
+    [2, 173, true],
+    [0, 104],
+  ]);
+  const read = ({ x, y }) => [
+    (x - chart.left) / (chart.right - chart.left),
+    Math.round(angleAt(chart, y)),
+  ];
+  expect(chart.series.map(({ line }) => line.flatMap(read))).toEqual([
+    [0.5, 100, 1, 104],
+    [0, 171, 0.5, 173],
+  ]);
 });
 
 test("rest days take room and add no point", () => {

@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
-import { aSession } from "@/testing/records";
+import { sessionsOf } from "@/core/takes/sessions";
+import { aTake } from "@/testing/records";
 import { dailyBests } from "../daily-bests";
 import { filterSessions, NO_FILTER } from "../history-filter";
 
@@ -16,8 +17,8 @@ function sessionsIn(zone, anglesByInstant) {
     ["--require", "tsx/cjs", "-e", STAMP, ...Object.keys(anglesByInstant)],
     { env: { ...process.env, TZ: zone }, encoding: "utf8" },
   ).split("\n");
-  return Object.values(anglesByInstant).map((bestAngleDeg, index) =>
-    aSession({ startedAt: stamps[index], bestAngleDeg }),
+  return Object.values(anglesByInstant).flatMap((angleDeg, index) =>
+    sessionsOf(aTake({ startedAt: stamps[index], holds: [{ angleDeg }] })),
   );
 }
 

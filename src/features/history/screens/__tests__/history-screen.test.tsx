@@ -9,22 +9,23 @@ import {
 import { files } from "@/core/device/files";
 import { openRecords } from "@/core/records/all-records";
 import { localTimestamp } from "@/core/records/fields";
-import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
+import { takes } from "@/core/records/takes";
+import { changeHolds } from "@/core/takes/edits";
 import { phone } from "@/testing/phone/fake-phone";
-import { aSession } from "@/testing/records";
+import { aTake } from "@/testing/records";
 import { HistoryScreen } from "../history-screen";
 
 jest.useFakeTimers();
 
 const inJanuary = (day) => new Date(2027, 0, day, 18);
 const settle = (change) => act(async () => void change());
-const save = (day, bestAngleDeg, rest) =>
+const save = (day, angleDeg, { mode = "side", ...rest } = {}) =>
   settle(() =>
-    sessions.put(
-      aSession({
+    takes.put(
+      aTake({
         startedAt: localTimestamp(inJanuary(day)),
-        bestAngleDeg,
+        holds: [{ angleDeg, mode }],
         ...rest,
       }),
     ),
@@ -68,7 +69,7 @@ test("list and chart follow the decimals", async () => {
 test("a filter does not outlive the last session", async () => {
   await save(30, 70, { id: "only", mode: "back" });
   await choose("Back");
-  await settle(() => sessions.remove("only"));
+  await settle(() => takes.remove("only"));
   await save(30, 85, { mode: "side" });
   expect(listed()).toEqual(["85.0°"]);
 });
@@ -94,12 +95,56 @@ test("after Done the session is first under its mode, and the chips still work",
   await save(30, 85, { mode: "side" });
   await choose("Side");
   await choose("30 days");
-  const route = { params: { sessionId: "done" } };
+  const route = { params: { takeId: "done" } };
   await settle(() => screen.rerender(<HistoryScreen route={route} />));
   expect(chosen()).toEqual(["Front", "All time"]);
   expect(listed()).toEqual(["70.0°"]);
   await choose("All modes");
   expect(listed()).toEqual(["85.0°", "70.0°"]);
+});
+
+const STRADDLE = { angleDeg: 172, split: true };
+
+test("after Done a whole practice is shown, whichever mode was chosen", async () => {
+  const holds = [STRADDLE, { angleDeg: 109, mode: "back" }, { angleDeg: 120 }];
+  await save(30, null, { id: "done", holds });
+  await choose("Side");
+  const route = { params: { takeId: "done" } };
+  await settle(() => screen.rerender(<HistoryScreen route={route} />));
+  expect(listed()).toEqual(["120.0°", "109.0°", "172.0°"]);
+  expect(screen.getByText("Straddle")).toBeOnTheScreen();
+});
+
+test("correcting an old hold leaves the filter alone", async () => {
+  const holds = [{ angleDeg: 80 }, { id: "wrong", angleDeg: 109 }];
+  await save(20, null, { id: "old", holds });
+  await save(30, 70, { mode: "front" });
+  await choose("Side");
+  await settle(() => changeHolds("old", ["wrong"], { mode: "back" }));
+  expect(listed()).toEqual(["80.0°"]);
+});
+
+test("a daily straddle neither hides her développés nor counts against them", async () => {
+  await save(2, null, { holds: [{ angleDeg: 100 }, STRADDLE] });
+  await save(9, null, { holds: [{ angleDeg: 102 }, STRADDLE] });
+  await save(23, null, { holds: [{ angleDeg: 107 }, STRADDLE] });
+  await save(30, 109);
+  expect(screen.queryByText(/two weeks/)).toBeNull();
+
+  await choose("Side");
+  const chart = screen.getByLabelText(/^Chart/).props["aria-label"];
+  expect(chart.match(/Extensions|Splits|\d+(?=\.0°)/g).join(" ")).toBe(
+    "Extensions 100 102 107 109 Splits 172 172 172",
+  );
+  for (const text of [
+    "Extensions",
+    "Highest: 109.0° on Jan 30, 2027",
+    "Splits",
+    "Highest: 172.0° on Jan 2, 2027",
+    "Side: your latest two weeks are about 7° higher than the first two shown.",
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 test("a row shows its note on one line, and tells a missing video from a kept one", async () => {
