@@ -37,11 +37,12 @@ export async function eraseEverything(): Promise<void> {
   // A full disk refuses this, and must not stop the one way to make room.
   await writeValues([[ERASING_KEY, true]]).catch(logEraseError);
   try {
-    // Files first, since a video that outlived its record would be recovered.
-    for (const folder of [...CACHE_FOLDERS, ...LASTING_FOLDERS]) {
+    // First, since a video that outlived its record would be recovered.
+    await files.remove("videos");
+    await eraseStorage(ERASING_KEY, loadStores);
+    for (const folder of [...LASTING_FOLDERS, ...CACHE_FOLDERS]) {
       await files.remove(folder);
     }
-    await eraseStorage(ERASING_KEY).finally(loadStores);
     clearErrorLog();
   } finally {
     // Also after a failure, or the next launch would erase what is added meanwhile.

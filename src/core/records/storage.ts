@@ -121,11 +121,15 @@ export function replaceUnread(changes: readonly Change[]): Promise<void> {
   return retryWrites();
 }
 
-/** Removes every key but one, unreadable ones too. */
-export async function eraseStorage(spared: string): Promise<void> {
+/** Removes every key but one, unreadable ones too. `onErase` marks the point of no return. */
+export async function eraseStorage(
+  spared: string,
+  onErase: () => void,
+): Promise<void> {
   const stored = await keyValueStore.entries();
   unread.clear();
   readFailed = false;
+  onErase();
   await writeValues(
     [...stored.keys(), ...unwritten.keys()]
       .filter((key) => key !== spared)

@@ -55,21 +55,23 @@ export async function pruneTakes(
   action: "save" | "delete" = "delete",
 ): Promise<boolean> {
   const rests = whole.map(prune);
-  let videoGone = false;
+  const restorable = [...whole];
   try {
     await takes.apply({ put: rests }).catch(async (error: unknown) => {
       // A full disk refuses even this write until the videos have made room.
       logError("takes.prune", error);
       for (const [index, take] of whole.entries()) {
-        if (losesVideo(take, rests[index])) videoGone = await removeVideo(take);
+        if (!losesVideo(take, rests[index])) continue;
+        await removeVideo(take);
+        restorable[index] = { ...take, videoPath: null };
       }
-      await takes.apply({ put: rests });
+      await takes.apply({});
     });
   } catch (error) {
     await takes
-      .apply({ put: whole })
+      .apply({ put: restorable })
       .catch((again: unknown) => logError("takes.restore", again));
-    if (videoGone) {
+    if (restorable.some((take, index) => take !== whole[index])) {
       logError("takes.prune", error);
       notify({ tone: "problem", text: i18n.t("storage:delete.onlyVideo") });
     } else await reportWriteFailure("takes.prune", error, action);
@@ -83,7 +85,10 @@ export async function pruneTakes(
 
 async function deleteFrom(id: string, prune: (take: Take) => Take) {
   // No record lists these copies, so they go first and no kill can leave them.
-  await removeFilesOf(id, [shareFolderOf(id), exportFolderOf(id)]);
+  if (!(await removeFilesOf(id, [shareFolderOf(id), exportFolderOf(id)]))) {
+    notify({ tone: "problem", text: i18n.t("storage:delete.failed") });
+    return false;
+  }
   const take = takes.find(id);
   return !take || pruneTakes([take], prune);
 }

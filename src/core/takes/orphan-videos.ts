@@ -33,7 +33,8 @@ async function rebuildTake(
 ): Promise<Take> {
   // A track that fails to be read rejects, so that the next launch tries again.
   const track = await ifStored(trackPathOf(id));
-  const tracked = (track && parseTrack(await files.read(track))?.holds) || [];
+  const { holds: tracked = [], best } =
+    (track && parseTrack(await files.read(track))) || {};
   const seconds = probedSec ?? Math.max(0, tracked.at(-1)?.atSec ?? 0);
   const holds = await Promise.all(
     tracked.map(async (hold) => ({
@@ -43,7 +44,10 @@ async function rebuildTake(
       confidence: hold.confidence ?? 0,
       ...kindOf(hold, settings.current().defaultMode),
       struck: false,
-      thumbnailPath: await ifStored(picturePathOf("thumbs", id, hold.atSec)),
+      thumbnailPath:
+        (await ifStored(picturePathOf("thumbs", id, hold.atSec))) ??
+        // Format version 1 kept one picture, under the take's id alone.
+        (hold === best ? await ifStored(`thumbs/${id}.jpg`) : null),
       framePath: await ifStored(picturePathOf("frames", id, hold.atSec)),
     })),
   );

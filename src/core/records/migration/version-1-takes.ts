@@ -30,6 +30,8 @@ export const draftSchema = v.object({
   stage: v.picklist(["pending", "recording", "review"]),
   /** For a hold: its take, or the holds that were measured with it. */
   groupId: v.optional(idField),
+  /** For a take: the group that was being measured when Record was tapped. */
+  earlierId: v.nullable(idField),
   /** For a hold: the direction that was recognised, if it was not the chip's. */
   suggestedMode: v.optional(v.picklist(MODES)),
 });
@@ -61,11 +63,11 @@ const holdOf = (session: Session): Hold => ({
   framePath: `frames/${session.id}.jpg`,
 });
 
-const takeOf = (session: Session, stage: Take["stage"] = "closed"): Take => ({
+const takeOf = (session: Session): Take => ({
   id: session.id,
   startedAt: session.startedAt,
   durationSec: session.durationSec,
-  stage,
+  stage: "closed",
   videoPath: session.videoPath,
   note: session.note,
   holds: session.bestAngleDeg > 0 ? [holdOf(session)] : [],
@@ -95,7 +97,11 @@ export function takesOfVersion1(
 
   for (const [id, draft] of drafts) {
     if (draft.groupId !== undefined) continue;
-    takes.set(id, takeOf(sessions.get(id) ?? draft, STAGES[draft.stage]));
+    takes.set(id, {
+      ...takeOf(sessions.get(id) ?? draft),
+      stage: STAGES[draft.stage],
+      earlierId: draft.earlierId ?? undefined,
+    });
   }
 
   for (const [id, { scope }] of deletions) {

@@ -43,11 +43,9 @@ export function migrateVersion1(): Promise<void> {
     ...(settings.success ? settingChanges(settings.output) : []),
   ];
   // Tombstones go after the records that they cover.
-  const removed: Change[] = [
-    ...[drafts, sessions, deletions, measurements].flatMap(
-      ({ removal }) => removal,
-    ),
-  ];
+  const removed = [drafts, sessions, deletions, measurements].flatMap(
+    ({ removal }) => removal,
+  );
   if (settings.success) removed.push(["settings", undefined]);
   if (stored.has("unreadWarnings")) removed.push(["unreadWarnings", undefined]);
 

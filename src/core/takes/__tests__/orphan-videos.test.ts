@@ -1,21 +1,25 @@
 import { files } from "@/core/device/files";
-import { drafts } from "@/core/records/drafts";
 import { localTimestamp } from "@/core/records/fields";
 import { startTrack } from "@/core/records/overlay-track";
-import { sessions } from "@/core/records/sessions";
+import { takes } from "@/core/records/takes";
 import { launch } from "@/navigation/launch";
 import { developpe } from "@/testing/dancer/timeline";
 import { disk } from "@/testing/phone/fake-disk";
 import { phone } from "@/testing/phone/fake-phone";
-import { aSession } from "@/testing/records";
-import { storeVersion1, watchToasts } from "@/testing/storage";
+import { aTake } from "@/testing/records";
+import {
+  allSessions,
+  storeTakes,
+  storeVersion1,
+  watchToasts,
+} from "@/testing/storage";
 import { dancerView, version1Best } from "@/testing/tracks";
 import { fakeVideoBytes } from "@/testing/video-bytes";
-import { deleteSession } from "../deletion";
+import { deleteTake } from "../deletion";
 
 const toasts = watchToasts();
 const ENDED = new Date(2027, 0, 5, 18, 30, 20);
-const FILES = ["thumbs/lost.x.jpg", "videos/lost.mov", "videos/lost.track"];
+const FILES = ["thumbs/lost.6000.jpg", "videos/lost.mov", "videos/lost.track"];
 const viewOf = (angleDeg) => ({ ...dancerView(developpe(90), 6), angleDeg });
 
 let video;
@@ -25,7 +29,7 @@ beforeAll(async () => {
 
 /** A take with two holds, whose record is gone. */
 async function storeOrphan(bytes = video) {
-  await files.write("thumbs/lost.x.jpg", Uint8Array.of(1));
+  await files.write("thumbs/lost.6000.jpg", Uint8Array.of(1));
   await files.write("videos/lost.mov", bytes);
   disk.modifiedMs.set("/documents/data/videos/lost.mov", ENDED.getTime());
   const track = startTrack("videos/lost.track", 0);
@@ -36,6 +40,7 @@ async function storeOrphan(bytes = video) {
       timestampMs: 6000 * (id + 1),
       confidence: 0.8,
       direction: "back",
+      isSplit: false,
       liftStartMs: 0,
       liftEndMs: null,
     }),
@@ -44,14 +49,14 @@ async function storeOrphan(bytes = video) {
 }
 
 const RECOVERED = {
-  id: "lost",
+  takeId: "lost",
   startedAt: localTimestamp(new Date(2027, 0, 5, 18, 30)),
   durationSec: 20,
   mode: "back",
   bestAngleDeg: 104.6,
   bestAtSec: 6,
   confidence: expect.closeTo(0.8),
-  thumbnailPath: "thumbs/lost.x.jpg",
+  thumbnailPath: "thumbs/lost.6000.jpg",
   videoPath: "videos/lost.mov",
 };
 
@@ -59,7 +64,11 @@ test("a video without a record returns to History with its best, once", async ()
   await storeOrphan();
   await launch();
   await launch();
-  expect(sessions.all()).toMatchObject([RECOVERED]);
+  expect(allSessions()).toMatchObject([RECOVERED]);
+  expect(takes.find("lost").holds).toMatchObject([
+    { angleDeg: 104.6 },
+    { angleDeg: 80 },
+  ]);
   expect(disk.appPaths()).toEqual(FILES);
   expect(toasts()).toEqual([
     "A video that was missing from History is back: Jan 5, 2027. Check its mode.",
@@ -71,7 +80,7 @@ test("a version 1 track names no direction, so the default mode is taken", async
   await storeOrphan();
   await files.write("videos/lost.track", version1Best(8400, viewOf(97.5)));
   await launch();
-  expect(sessions.all()).toMatchObject([
+  expect(allSessions()).toMatchObject([
     { mode: "front", bestAngleDeg: 97.5, bestAtSec: 8.4 },
   ]);
 });
@@ -80,8 +89,8 @@ test("one without a best waits on Summary, where it can be saved", async () => {
   await files.write("videos/lost.mov", video);
   await launch();
   await launch();
-  expect(sessions.all()).toEqual([]);
-  expect(drafts.all()).toMatchObject([
+  expect(allSessions()).toEqual([]);
+  expect(takes.all()).toMatchObject([
     { stage: "review", videoPath: "videos/lost.mov", durationSec: 20 },
   ]);
 });
@@ -89,7 +98,7 @@ test("one without a best waits on Summary, where it can be saved", async () => {
 test("one that the parser cannot open is recovered too", async () => {
   await storeOrphan(video.subarray(0, 2000));
   await launch();
-  expect(sessions.all()).toMatchObject([
+  expect(allSessions()).toMatchObject([
     { bestAngleDeg: 104.6, videoPath: "videos/lost.mov" },
   ]);
 });
@@ -99,68 +108,47 @@ test.each([
     "has no picture",
     () => files.write("videos/lost.mov", video.subarray(0, 40)),
   ],
-  [
-    "has a tombstone",
-    () => storeVersion1("deletions", [{ id: "lost", scope: "session" }]),
-  ],
+  ["has a tombstone", () => storeTakes(aTake({ id: "lost", holds: [] }))],
 ])("one that %s is removed with all its files", async (_, spoil) => {
   await storeOrphan();
   await spoil();
   await launch();
-  expect([sessions.all(), drafts.all(), toasts()]).toEqual([[], [], []]);
+  expect([allSessions(), takes.all(), toasts()]).toEqual([[], [], []]);
   expect([...disk.appPaths(), ...disk.values.keys()]).toEqual([]);
 });
 
 test("one whose session was kept without it is removed", async () => {
-  storeVersion1("sessions", [aSession({ id: "lost" })]);
+  storeTakes(aTake({ id: "lost", holds: [{ atSec: 6 }] }));
   await storeOrphan();
   await launch();
-  expect(disk.appPaths()).toEqual(["thumbs/lost.x.jpg"]);
+  expect(disk.appPaths()).toEqual(["thumbs/lost.6000.jpg"]);
 });
 
-describe("one whose record is damaged", () => {
-  const record = aSession({ id: "lost", videoPath: "videos/lost.mov" });
-  const damaged = { ...record, bestAngleDeg: "high" };
-  const mendRecord = () =>
-    disk.values.set(
-      "sessions",
-      disk.values.get("sessions").replace('"high"', record.bestAngleDeg),
-    );
+test("one whose record is damaged is recovered, and that record is set aside", async () => {
+  const damaged = aTake({ id: "lost", note: "Exam day", stage: "?" });
+  storeTakes(damaged);
+  await storeOrphan();
+  await launch();
+  await launch();
+  expect(allSessions()).toMatchObject([RECOVERED]);
+  expect([...disk.values.values()].join()).toContain("Exam day");
 
-  beforeEach(async () => {
-    storeVersion1("sessions", [damaged]);
-    await storeOrphan();
-    await launch();
-  });
-
-  test("is recovered, and the record takes its place if it can be read again", async () => {
-    await launch();
-    expect(sessions.all()).toMatchObject([RECOVERED]);
-    mendRecord();
-    await launch();
-    expect([sessions.all(), disk.appPaths()]).toEqual([[record], FILES]);
-  });
-
-  test("stays deleted if the record can be read again", async () => {
-    await deleteSession(sessions.find("lost"));
-    await launch();
-    mendRecord();
-    await launch();
-    expect([sessions.all(), disk.appPaths()]).toEqual([[], []]);
-  });
+  await deleteTake("lost");
+  await launch();
+  expect([allSessions(), disk.appPaths()]).toEqual([[], []]);
 });
 
 test("one whose record failed to be read is left for that record", async () => {
-  const record = aSession({ id: "lost", videoPath: "videos/lost.mov" });
-  storeVersion1("sessions", [record]);
+  const record = aTake({ id: "lost", videoPath: "videos/lost.mov" });
+  storeTakes(record);
   await storeOrphan();
   phone.faultAt = (step) =>
-    step === "mmkv.getString sessions" ? "fail" : undefined;
+    step === "mmkv.getString take.lost" ? "fail" : undefined;
   await launch();
-  expect([sessions.all(), disk.appPaths()]).toEqual([[], FILES]);
+  expect([allSessions(), disk.appPaths()]).toEqual([[], FILES]);
   phone.revive();
   await launch();
-  expect(sessions.all()).toEqual([record]);
+  expect(takes.all()).toEqual([record]);
 });
 
 test("a kill or a failure at any step of the launch only delays the recovery", async () => {
@@ -178,7 +166,7 @@ test("a kill or a failure at any step of the launch only delays the recovery", a
       await launch().catch(() => {});
       phone.revive();
       await launch();
-      expect(sessions.all()).toMatchObject([RECOVERED]);
+      expect(allSessions()).toMatchObject([RECOVERED]);
       expect(disk.appPaths()).toEqual(FILES);
     }
   }

@@ -21,11 +21,7 @@ function relaunch() {
   return store;
 }
 
-async function contentsOf(store) {
-  const keys = await store.keys();
-  const texts = await Promise.all(keys.map((key) => store.get(key)));
-  return Object.fromEntries(keys.map((key, index) => [key, texts[index]]));
-}
+const contentsOf = async (store) => Object.fromEntries(await store.entries());
 
 /** Aborts the transaction at its nth write, as a kill or a full disk does. */
 function abortAtWrite(nth) {
@@ -46,8 +42,8 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-test("version 1's values move, and nothing else in localStorage is touched", async () => {
-  await relaunch().keys();
+test("0.1.0's values move, and nothing else in localStorage is touched", async () => {
+  await relaunch().entries();
   expect({ ...localStorage }).toEqual({ errorLog: "[]" });
   expect(await contentsOf(relaunch())).toEqual({
     sessions: "[1]",
@@ -87,8 +83,8 @@ test("an old copy that a kill brings back is not imported again", async () => {
   expect({ ...localStorage }).toEqual({});
 });
 
-test("what version 1 stores after an import is added beside it", async () => {
-  await relaunch().keys();
+test("what 0.1.0 stores after an import is added beside it", async () => {
+  await relaunch().entries();
   setLocalStorage({ "records\\sessions": "[2]" });
   expect(Object.entries(await contentsOf(relaunch()))).toEqual([
     ["sessions", "[1]"],
