@@ -7,7 +7,12 @@ import { measurements } from "./measurements";
 import { migrateVersion1 } from "./migration/version-1";
 import { clearProbeCache } from "./probe-video";
 import { settings } from "./settings";
-import { claimValues, eraseStorage, readStorage, writeValues } from "./storage";
+import {
+  claimValues,
+  readStorage,
+  releaseAllKeys,
+  writeValues,
+} from "./storage";
 import { takes } from "./takes";
 import { warnOfUnread } from "./unread-warning";
 
@@ -39,7 +44,9 @@ export async function eraseEverything(): Promise<void> {
   try {
     // First, since a video that outlived its record would be recovered.
     await files.remove("videos");
-    await eraseStorage(ERASING_KEY, loadStores);
+    const keys = (await releaseAllKeys()).filter((key) => key !== ERASING_KEY);
+    loadStores();
+    await writeValues(keys.map((key) => [key, undefined]));
     for (const folder of [...LASTING_FOLDERS, ...CACHE_FOLDERS]) {
       await files.remove(folder);
     }

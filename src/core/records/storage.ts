@@ -39,7 +39,9 @@ export const unreadStorage = () => ({ entries: [...unread], readFailed });
 /** Whether a record with this id may be among what could not be read. */
 export const mayBeUnread = (id: string): boolean =>
   readFailed ||
-  [...unread].some(([key, text]) => key.includes(id) || text.includes(id));
+  [...unread].some(
+    ([key, text]) => key.split(".").includes(id) || text.includes(id),
+  );
 
 /** The schema of a stored text that holds `data`. */
 export const storedText = <T>(
@@ -121,18 +123,10 @@ export function replaceUnread(changes: readonly Change[]): Promise<void> {
   return retryWrites();
 }
 
-/** Removes every key but one, unreadable ones too. `onErase` marks the point of no return. */
-export async function eraseStorage(
-  spared: string,
-  onErase: () => void,
-): Promise<void> {
+/** For an erase: gives every key, and stops protecting those that are unread. */
+export async function releaseAllKeys(): Promise<string[]> {
   const stored = await keyValueStore.entries();
   unread.clear();
   readFailed = false;
-  onErase();
-  await writeValues(
-    [...stored.keys(), ...unwritten.keys()]
-      .filter((key) => key !== spared)
-      .map((key) => [key, undefined]),
-  );
+  return [...stored.keys(), ...unwritten.keys()];
 }

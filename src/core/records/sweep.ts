@@ -10,36 +10,42 @@ import { picturesOf, takes } from "./takes";
 /** An export can be made again, so it is kept only for sending it on. */
 const EXPORT_LIFE_MS = 24 * 3600_000;
 
-async function sweep(
-  folder: string,
-  isOwned: (id: string, path: string) => unknown,
-): Promise<void> {
-  const strays = (await files.list(folder)).flatMap((name) => {
-    const [id, path] = [ownerOf(name), `${folder}/${name}`];
-    return isOwned(id, path) || mayBeUnread(id) ? [] : path;
-  });
-  await removeFiles(strays);
+async function entriesIn(...folders: string[]) {
+  const entries = [];
+  for (const folder of folders) {
+    for (const name of await files.list(folder)) {
+      entries.push({ id: ownerOf(name), path: `${folder}/${name}` });
+    }
+  }
+  return entries;
 }
+
+const removeStrays = (strays: readonly { id: string; path: string }[]) =>
+  removeFiles(strays.flatMap(({ id, path }) => (mayBeUnread(id) ? [] : path)));
 
 /** These files are written before their records, so no screen may be open yet. */
 export async function sweepUnsavedWork(): Promise<void> {
   await removeFiles(["scratch"]);
-  await sweep("photos", measurements.find);
-  await sweep("renders", measurements.find);
+  const images = await entriesIn("photos", "renders");
+  await removeStrays(images.filter(({ id }) => !measurements.find(id)));
 }
 
 /** Safe while the app is in use, as a take's record comes before its files. */
 export async function sweepTakeFiles(): Promise<void> {
-  // A video that could not be recovered this time keeps its pictures for the next.
+  const exported = await entriesIn("exports");
+  await removeStrays(exported.filter(({ id }) => !takes.find(id)));
+
   const withVideo = new Set((await files.list("videos")).map(ownerOf));
-  function isPictureOwned(id: string, path: string) {
+  /** A take still getting its pictures, or a video that is yet to be recovered. */
+  function isUnsettled(id: string) {
     const take = takes.find(id);
-    if (!take) return withVideo.has(id);
-    return take.stage !== "closed" || picturesOf(take.holds).includes(path);
+    return take ? take.stage !== "closed" : withVideo.has(id);
   }
-  await sweep("thumbs", isPictureOwned);
-  await sweep("frames", isPictureOwned);
-  await sweep("exports", takes.find);
+  const pictures = await entriesIn("thumbs", "frames");
+  const inUse = new Set(takes.all().flatMap(({ holds }) => picturesOf(holds)));
+  await removeStrays(
+    pictures.filter(({ id, path }) => !inUse.has(path) && !isUnsettled(id)),
+  );
 }
 
 export async function expireExports(): Promise<void> {

@@ -14,28 +14,31 @@ export const takeInReview = () =>
 export const keepsVideo = (take: Take, keepVideos: boolean): boolean =>
   hasSessions(take) && (keepVideos || take.stage === "closed");
 
+async function removeSuperseded(earlier: Take, recorded: Take): Promise<void> {
+  const superseded = supersededSessions(earlier, recorded);
+  if (superseded.length === 0) return;
+  await pruneTakes(
+    [earlier],
+    (take) => withoutSessions(take, superseded),
+    "save",
+  );
+}
+
 /**
- * A take with no session is deleted. Copies that were shared stay until they
- * expire, as another app may still be reading them. The stage changes before
- * anything is awaited, so Summary does not open again.
+ * True once that is stored. A take with no session is deleted. Copies that were
+ * shared stay until they expire, as another app may still be reading them. The
+ * stage changes before anything is awaited, so Summary does not open again.
  */
-export async function closeTake(id: string): Promise<void> {
+export async function closeTake(id: string): Promise<boolean> {
   const take = takes.find(id);
-  if (!take || (take.stage === "closed" && hasSessions(take))) return;
+  if (!take || (take.stage === "closed" && hasSessions(take))) return true;
   const { earlierId, ...rest } = take;
   const stored = await pruneTakes(
     [{ ...rest, stage: "closed" }],
     keepsVideo(take, settings.current().keepVideos) ? compacted : withoutVideo,
     "save",
   );
-
-  const earlier = stored && earlierId && takes.find(earlierId);
-  if (!earlier) return;
-  const superseded = supersededSessions(earlier, take);
-  if (superseded.length === 0) return;
-  await pruneTakes(
-    [earlier],
-    (whole) => withoutSessions(whole, superseded),
-    "save",
-  );
+  const earlier = earlierId && takes.find(earlierId);
+  if (stored && earlier) await removeSuperseded(earlier, take);
+  return stored;
 }

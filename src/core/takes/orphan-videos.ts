@@ -33,8 +33,8 @@ async function rebuildTake(
 ): Promise<Take> {
   // A track that fails to be read rejects, so that the next launch tries again.
   const track = await ifStored(trackPathOf(id));
-  const { holds: tracked = [], best } =
-    (track && parseTrack(await files.read(track))) || {};
+  const tracked = (track && parseTrack(await files.read(track))?.holds) || [];
+  const [best] = [...tracked].sort((a, b) => b.angleDeg - a.angleDeg);
   const seconds = probedSec ?? Math.max(0, tracked.at(-1)?.atSec ?? 0);
   const holds = await Promise.all(
     tracked.map(async (hold) => ({

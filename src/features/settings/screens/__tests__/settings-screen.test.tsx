@@ -4,14 +4,14 @@ import { SheetHost } from "@/components/sheet-host";
 import { files } from "@/core/device/files";
 import { loggedErrors } from "@/core/log/error-log";
 import { openRecords } from "@/core/records/all-records";
-import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
+import { takes } from "@/core/records/takes";
 import { sizeText } from "@/features/settings/domain/size-text";
 import { STORE_LINK } from "@/features/settings/domain/store-link";
 import { disk } from "@/testing/phone/fake-disk";
 import { phone, PHONE_MODELS } from "@/testing/phone/fake-phone";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
-import { aSession } from "@/testing/records";
+import { aTake } from "@/testing/records";
 import { watchToasts } from "@/testing/storage";
 import { SettingsScreen } from "../settings-screen";
 
@@ -22,7 +22,7 @@ const lastToast = () => toasts().at(-1);
 const PATHS = [
   "exports/a/clip.mp4",
   "share/a/clip.mp4",
-  "thumbs/a.jpg",
+  "thumbs/a.8000.jpg",
   "videos/a.mp4",
 ];
 const DELETE_VIDEOS = "Delete all videos, keep results";
@@ -34,7 +34,7 @@ async function press(name, { role = "button" } = {}) {
 
 beforeEach(async () => {
   await openRecords();
-  await sessions.put(aSession({ id: "a", videoPath: "videos/a.mp4" }));
+  await takes.put(aTake({ id: "a", videoPath: "videos/a.mp4" }));
   for (const path of PATHS) await files.write(path, new Uint8Array(400_000));
   render(
     <>
@@ -70,7 +70,7 @@ test.each([[["Cancel"]], [["Delete", "Cancel"]]])(
   "answering %j deletes nothing",
   async (answers) => {
     for (const name of ["Delete all data", ...answers]) await press(name);
-    expect(sessions.all()).toHaveLength(1);
+    expect(takes.all()).toHaveLength(1);
     expect(disk.appPaths()).toEqual(PATHS);
     expect(lastToast()).toBeUndefined();
     expect(screen.getByLabelText("Delete all data")).toBeEnabled();
@@ -85,7 +85,7 @@ test("a double tap does not answer the second question", async () => {
     await act(() => jest.advanceTimersByTimeAsync(400));
   }
   await press("Cancel");
-  expect(sessions.all()).toHaveLength(1);
+  expect(takes.all()).toHaveLength(1);
 });
 
 test("a deletion that fails says so, and the next try finishes it", async () => {
@@ -110,9 +110,9 @@ test("the space used is shown, and falls when the videos are deleted", async () 
 
   for (const name of [DELETE_VIDEOS, "Delete videos"]) await press(name);
   expect(lastToast()).toBe("Videos deleted. Your results are kept.");
-  expect(disk.appPaths()).toEqual(["thumbs/a.jpg"]);
-  expect(sessions.all()).toMatchObject([
-    { bestAngleDeg: 92.5, videoPath: null },
+  expect(disk.appPaths()).toEqual(["thumbs/a.8000.jpg"]);
+  expect(takes.all()).toMatchObject([
+    { holds: [{ angleDeg: 92.5 }], videoPath: null },
   ]);
   expect(screen.getByText("1 MB")).toBeOnTheScreen();
   expect(screen.getByLabelText(DELETE_VIDEOS)).toBeDisabled();
@@ -124,7 +124,7 @@ test("a video that cannot be removed is not reported as deleted", async () => {
   expect(lastToast()).toBe("Some videos could not be deleted. Try again.");
   phone.revive();
   for (const name of [DELETE_VIDEOS, "Delete videos"]) await press(name);
-  expect(disk.appPaths()).toEqual(["thumbs/a.jpg"]);
+  expect(disk.appPaths()).toEqual(["thumbs/a.8000.jpg"]);
 });
 
 test("sizes are rounded up to a megabyte, and long ones read in gigabytes", () => {
