@@ -1,31 +1,27 @@
-import { ErrorBoundary } from "react-error-boundary";
 import { StatusBar, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { SheetHost } from "@/components/sheet-host";
 import { TapShield } from "@/components/tap-shield";
 import { Toasts } from "@/components/toasts";
-import { CrashScreen } from "@/navigation/crash-screen";
+import { CrashBoundary } from "@/navigation/crash-boundary";
 import { Launcher } from "@/navigation/launcher";
 import { colors } from "@/theme/tokens";
 
 export function App() {
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <StatusBar barStyle="dark-content" />
+    <SafeAreaProvider style={styles.root}>
+      <StatusBar barStyle="dark-content" />
+      <CrashBoundary source="app.crash">
         <SheetHost>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <Launcher />
-          </ErrorBoundary>
+          <Launcher />
         </SheetHost>
-        <Toasts />
-        <TapShield />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+      </CrashBoundary>
+      <Toasts />
+      <TapShield />
+    </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.page },
+  root: { backgroundColor: colors.page },
 });

@@ -36,4 +36,4 @@ function Video({ ref, ...props }) {
   return null;
 }
 
-module.exports = { __esModule: true, default: Video };
+module.exports = { Video };

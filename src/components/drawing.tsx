@@ -6,8 +6,17 @@ import {
   type SkPicture,
 } from "@shopify/react-native-skia";
 import { useEffect, useMemo, useState } from "react";
+import { ErrorBoundary, useErrorBoundary } from "react-error-boundary";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Size } from "@/core/geometry/point";
+import { logError } from "@/core/log/error-log";
+import {
+  isSkiaPainterReady,
+  prepareSkiaPainter,
+} from "@/core/overlay/paint-skia";
+import { colors, space } from "@/theme/tokens";
+import { AlertText } from "./alert-text";
 import { useSize } from "./use-size";
 
 interface DrawingProps {
@@ -47,16 +56,60 @@ function PictureView({ draw, size }: DrawingProps & { readonly size: Size }) {
   return <SkiaPictureView picture={picture} style={size} />;
 }
 
-/** A Skia canvas that fills its parent and lets touches through. */
-export function Drawing({ draw }: DrawingProps) {
+function Canvas({ draw }: DrawingProps) {
   const [size, onLayout] = useSize();
+  const [ready, setReady] = useState(isSkiaPainterReady);
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => {
+    if (!ready) prepareSkiaPainter().then(() => setReady(true), showBoundary);
+  }, [ready, showBoundary]);
   return (
     <View
       pointerEvents="none"
       onLayout={onLayout}
       style={StyleSheet.absoluteFill}
     >
-      {size && <PictureView draw={draw} size={size} />}
+      {ready && size && <PictureView draw={draw} size={size} />}
     </View>
   );
 }
+
+function DrawingFailed() {
+  const { t } = useTranslation();
+  return (
+    <AlertText
+      variant="label"
+      color={colors.onRoom}
+      centered
+      style={styles.failed}
+    >
+      {t("drawingFailed")}
+    </AlertText>
+  );
+}
+
+/**
+ * A Skia canvas that fills its parent and lets touches through. If Skia or its
+ * fonts fail, it says so, and the rest of the screen goes on.
+ */
+export function Drawing({ draw }: DrawingProps) {
+  return (
+    <ErrorBoundary
+      FallbackComponent={DrawingFailed}
+      onError={(error) => logError("drawing", error)}
+    >
+      <Canvas draw={draw} />
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  failed: {
+    position: "absolute",
+    top: 0,
+    width: "100%",
+    padding: space.sm,
+    pointerEvents: "none",
+    backgroundColor: colors.pill,
+  },
+});

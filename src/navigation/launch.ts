@@ -1,6 +1,5 @@
 // The steps of a launch, in their order.
 import { logError } from "@/core/log/error-log";
-import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
 import { openRecords } from "@/core/records/all-records";
 import {
   expireExports,
@@ -24,7 +23,7 @@ export async function expireCopies(): Promise<void> {
 
 /** Reads what is stored, recovers what a kill cut short, and removes what is left over. */
 export async function launch(showScreens = () => {}): Promise<void> {
-  await Promise.all([openRecords(), prepareSkiaPainter()]);
+  await openRecords();
   await attempt("sweepUnsavedWork", sweepUnsavedWork);
   await attempt("finishDeletions", finishDeletions);
   await attempt("recoverDrafts", recoverDrafts);

@@ -6,8 +6,9 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { drafts } from "@/core/records/drafts";
-import type { StackRoutes } from "@/core/routes";
+import type { StackRoutes, StackScreenProps } from "@/core/routes";
 import { draftInReview } from "@/core/sessions/review";
 import { TechnicalDetailsScreen } from "@/features/diagnostics/screens/technical-details-screen";
 import { DetailScreen } from "@/features/session/screens/detail-screen";
@@ -15,6 +16,7 @@ import { SummaryScreen } from "@/features/session/screens/summary-screen";
 import { EditorScreen } from "@/features/protractor/screens/editor-screen";
 import { PhotoScreen } from "@/features/protractor/screens/photo-screen";
 import { colors } from "@/theme/tokens";
+import { CrashBoundary } from "./crash-boundary";
 import { Tabs } from "./tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -29,6 +31,15 @@ const SCREEN_OPTIONS = {
   // From iOS 26 a swipe back starts anywhere, and would take the seek bar's drag.
   fullScreenGestureEnabled: false,
 };
+
+/** Only the editor has gestures, so only it loads their library, and Reanimated. */
+function EditorWithGestures(props: StackScreenProps<"ProtractorEditor">) {
+  return (
+    <GestureHandlerRootView>
+      <EditorScreen {...props} />
+    </GestureHandlerRootView>
+  );
+}
 
 export function RootStack() {
   const navigation = useNavigationContainerRef<StackRoutes>();
@@ -55,7 +66,17 @@ export function RootStack() {
       onReady={showWaitingSummary}
       onStateChange={showWaitingSummary}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ route, navigation: screen, children }) => (
+          <CrashBoundary
+            source={`screen.${route.name}`}
+            onBack={route.name === "Tabs" ? undefined : () => screen.goBack()}
+          >
+            {children}
+          </CrashBoundary>
+        )}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SessionSummary" component={SummaryScreen} />
         <Stack.Screen name="SessionDetail" component={DetailScreen} />
@@ -71,7 +92,7 @@ export function RootStack() {
         />
         <Stack.Screen
           name="ProtractorEditor"
-          component={EditorScreen}
+          component={EditorWithGestures}
           // Dragging a handle at the edge must not swipe the screen away.
           options={{ gestureEnabled: false }}
         />

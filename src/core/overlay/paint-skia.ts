@@ -27,14 +27,34 @@ async function loadFont(file: (typeof FONT_FILES)[number]): Promise<SkFont> {
   return font;
 }
 
-/** Call once at launch. */
-export async function prepareSkiaPainter(): Promise<void> {
-  if (resources) return;
+async function loadResources(): Promise<void> {
   const fonts = await Promise.all(FONT_FILES.map(loadFont));
   const paint = Skia.Paint();
   paint.setAntiAlias(true);
   paint.setStrokeCap(StrokeCap.Round);
   resources = { paint, fonts };
+}
+
+/** Android's Skia never answers for a file that it cannot read. */
+const LOAD_TIMEOUT_MS = 10_000;
+
+let loading: Promise<void> | undefined;
+
+export const isSkiaPainterReady = () => resources !== undefined;
+
+/** Await it before painting. It loads the fonts once, or again after a failure. */
+export async function prepareSkiaPainter(): Promise<void> {
+  if (resources) return;
+  await (loading ??= new Promise((resolve, reject) => {
+    const late = new Error("The overlay's fonts did not load in time");
+    const timer = setTimeout(() => reject(late), LOAD_TIMEOUT_MS);
+    loadResources()
+      .finally(() => {
+        clearTimeout(timer);
+        loading = undefined;
+      })
+      .then(resolve, reject);
+  }));
 }
 
 function getResources() {

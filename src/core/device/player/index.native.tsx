@@ -1,12 +1,14 @@
 import { useImperativeHandle, useMemo, useRef } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet } from "react-native";
-import Video, { type VideoRef } from "react-native-video";
+// By name, as Metro loads a default import at once, and so outside the boundary.
+import { Video, type VideoRef } from "react-native-video";
 import type * as contract from "./contract";
 
 const FRAME_MS = 33;
 
 /** react-native-video, kept off iOS's audio session, which recording needs. */
-export const VideoSurface: typeof contract.VideoSurface = ({
+const NativeVideo: typeof contract.VideoSurface = ({
   ref,
   uri,
   playing,
@@ -27,6 +29,8 @@ export const VideoSurface: typeof contract.VideoSurface = ({
       paused={!playing}
       resizeMode="contain"
       disableAudioSessionManagement
+      // Else Control Centre would pause it, with no event.
+      playWhenInactive
       progressUpdateInterval={FRAME_MS}
       onLoad={onReady}
       onProgress={({ currentTime }) => onTime(currentTime)}
@@ -40,3 +44,9 @@ export const VideoSurface: typeof contract.VideoSurface = ({
     />
   );
 };
+
+export const VideoSurface: typeof contract.VideoSurface = (props) => (
+  <ErrorBoundary fallback={null} onError={props.onError}>
+    <NativeVideo {...props} />
+  </ErrorBoundary>
+);

@@ -1,12 +1,9 @@
 // The facts that Technical details shows, and the plain text that it shares.
-import type { PoseStats } from "@/core/device/pose-feed/status";
-import type { LoggedError } from "@/core/log/error-log";
-
-interface Versions {
-  readonly app: string;
-  readonly reactNative: string;
-  readonly system: string;
-}
+import { describeSystem } from "@/core/device/diagnostics";
+import { poseStats } from "@/core/device/pose-feed/status";
+import { loggedErrors, type LoggedError } from "@/core/log/error-log";
+// eslint-disable-next-line no-restricted-imports -- the versions are stated only there
+import manifest from "../../../../package.json";
 
 /** In English, whatever the app's language, as the report is for its developers. */
 const LABELS = {
@@ -18,23 +15,26 @@ const LABELS = {
   verifyMs: "Second model (ms)",
 };
 
-type FactName = keyof typeof LABELS;
+interface Report {
+  /** A figure is null until it has been measured. */
+  readonly facts: readonly (readonly [keyof typeof LABELS, string | null])[];
+  /** Newest first. */
+  readonly errors: readonly LoggedError[];
+}
 
-/** A figure is null until it has been measured. */
-type Facts = readonly (readonly [FactName, string | null])[];
-
-export function collectFacts(
-  versions: Versions,
-  pose: PoseStats | null,
-): Facts {
-  return [
-    ["app", versions.app],
-    ["reactNative", versions.reactNative],
-    ["system", versions.system],
-    ["cameraSize", pose && `${pose.size.width} × ${pose.size.height}`],
-    ["fps", pose?.fps?.toFixed(0) ?? null],
-    ["verifyMs", pose?.verifyMs?.toFixed(0) ?? null],
-  ];
+export function currentReport(): Report {
+  const pose = poseStats();
+  return {
+    facts: [
+      ["app", manifest.version],
+      ["reactNative", manifest.dependencies["react-native"]],
+      ["system", describeSystem()],
+      ["cameraSize", pose && `${pose.size.width} × ${pose.size.height}`],
+      ["fps", pose?.fps?.toFixed(0) ?? null],
+      ["verifyMs", pose?.verifyMs?.toFixed(0) ?? null],
+    ],
+    errors: [...loggedErrors()].reverse(),
+  };
 }
 
 export const errorTitle = ({ source, count }: LoggedError) =>
@@ -43,7 +43,7 @@ export const errorTitle = ({ source, count }: LoggedError) =>
 export const errorTime = ({ at }: LoggedError) =>
   `${at.slice(0, 19).replace("T", " ")} UTC`;
 
-export function reportText(facts: Facts, errors: readonly LoggedError[]) {
+export function reportText({ facts, errors }: Report) {
   return [
     ...facts.map(([name, value]) => `${LABELS[name]}: ${value ?? "-"}`),
     `Errors: ${errors.length}`,

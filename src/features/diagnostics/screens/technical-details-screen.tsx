@@ -8,37 +8,20 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Page } from "@/components/page";
-import { describeSystem } from "@/core/device/diagnostics";
-import { poseStats } from "@/core/device/pose-feed/status";
-import { loggedErrors } from "@/core/log/error-log";
 import { shareText } from "@/core/sharing/share";
 import {
-  collectFacts,
+  currentReport,
   errorTime,
   errorTitle,
   reportText,
 } from "@/features/diagnostics/domain/report";
 import { colors, space } from "@/theme/tokens";
-// eslint-disable-next-line no-restricted-imports -- the versions are stated only there
-import manifest from "../../../../package.json";
-
-/** Taken once, so that what is shared is exactly what was shown. */
-function takeSnapshot() {
-  const versions = {
-    app: manifest.version,
-    reactNative: manifest.dependencies["react-native"],
-    system: describeSystem(),
-  };
-  return {
-    facts: collectFacts(versions, poseStats()),
-    errors: [...loggedErrors()].reverse(),
-  };
-}
 
 export function TechnicalDetailsScreen() {
   const { t } = useTranslation(["diagnostics", "common"]);
   const navigation = useNavigation();
-  const [{ facts, errors }] = useState(takeSnapshot);
+  // Taken once, so that what is shared is exactly what was shown.
+  const [{ facts, errors }] = useState(currentReport);
   return (
     <Page
       title={t("title")}
@@ -47,7 +30,7 @@ export function TechnicalDetailsScreen() {
         <Button
           label={t("common:share")}
           icon={Share2}
-          onPress={() => void shareText(reportText(facts, errors))}
+          onPress={() => void shareText(reportText({ facts, errors }))}
         />
       }
     >
