@@ -36,6 +36,7 @@
         margin: auto;
         padding: 20px;
         text-align: center;
+        white-space: pre-line;
       }
     </style>
   </head>

@@ -18,7 +18,7 @@ export type LoggedError = v.InferOutput<typeof LoggedError>;
 
 export const MAX_LOGGED_ERRORS = 50;
 
-/** The whole log, while storage refuses it. A full disk is a likely cause. */
+/** The whole log, until storage has taken it, which a full disk may not. */
 let unsaved: readonly LoggedError[] | null = null;
 
 /** Oldest first. */
@@ -33,12 +33,12 @@ export function loggedErrors(): readonly LoggedError[] {
 
 /** Records why something failed. It never throws. */
 export function logError(source: string, cause: unknown): void {
-  save(withEntry(loggedErrors(), entryFor(source, cause)));
+  // eslint-disable-next-line no-restricted-syntax -- the log cannot log its own failure
+  save(withEntry(loggedErrors(), entryFor(source, cause))).catch(() => {});
 }
 
-export function clearErrorLog(): void {
-  save([]);
-}
+/** Resolves once no kill can bring the entries back, and rejects if one could. */
+export const clearErrorLog = (): Promise<void> => save([]);
 
 function entryFor(source: string, cause: unknown): LoggedError {
   const at = new Date().toISOString();
@@ -56,12 +56,8 @@ function withEntry(log: readonly LoggedError[], entry: LoggedError) {
   ].slice(-MAX_LOGGED_ERRORS);
 }
 
-function save(log: readonly LoggedError[]): void {
-  try {
-    logStorage.write(log.length > 0 ? JSON.stringify(log) : null);
-    unsaved = null;
-    // eslint-disable-next-line no-restricted-syntax -- the log cannot log its own failure
-  } catch {
-    unsaved = log;
-  }
+async function save(log: readonly LoggedError[]): Promise<void> {
+  unsaved = log;
+  await logStorage.write(JSON.stringify(log));
+  if (unsaved === log) unsaved = null;
 }

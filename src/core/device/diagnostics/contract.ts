@@ -1,13 +1,13 @@
 // What the error log and Technical details need of the platform.
 
-/**
- * One text, stored synchronously so that a write just before a crash lasts. It
- * is kept apart from the records, whose failures it must be able to hold.
- */
+/** One text, kept apart from the records, whose failures it must be able to hold. */
 export interface LogStorage {
   read(): string | null;
-  /** Null removes it. */
-  write(text: string | null): void;
+  /**
+   * Resolves once the text would survive a kill. A phone has stored it when the
+   * call returns, so a write just before a crash lasts.
+   */
+  write(text: string): Promise<void>;
 }
 
 export declare const logStorage: LogStorage;

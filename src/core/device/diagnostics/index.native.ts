@@ -21,10 +21,7 @@ const mmkv = () => (instance ??= createMMKV({ id: "error-log" }));
 
 export const logStorage: contract.LogStorage = {
   read: () => mmkv().getString(KEY) ?? null,
-  write(text) {
-    if (text === null) mmkv().remove(KEY);
-    else mmkv().set(KEY, text);
-  },
+  write: (text) => Promise.resolve(mmkv().set(KEY, text)),
 };
 
 export const onUncaughtError: typeof contract.onUncaughtError = (listener) => {

@@ -23,7 +23,7 @@ function thrownBy(action) {
 
 afterEach(() => {
   jest.restoreAllMocks();
-  clearErrorLog();
+  return clearErrorLog();
 });
 
 describe("the log", () => {
@@ -33,7 +33,7 @@ describe("the log", () => {
       "camera.start Error: No lens ×1",
     ]);
     clearErrorLog();
-    expect([logStorage.read(), loggedErrors()]).toEqual([null, []]);
+    expect([logStorage.read(), loggedErrors()]).toEqual(["[]", []]);
   });
 
   test("goes on from what an earlier run stored", () => {

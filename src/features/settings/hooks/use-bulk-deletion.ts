@@ -18,7 +18,7 @@ const DELETIONS = {
   },
   async deleteAll() {
     await eraseEverything();
-    clearErrorLog();
+    await clearErrorLog();
     return true;
   },
 };
