@@ -28,7 +28,7 @@ interface SessionProgress {
 }
 
 export class CameraLifecycle {
-  readonly monitor = new CameraMonitor();
+  readonly monitor = new CameraMonitor(() => this.tryAgain());
 
   /**
    * Changing the sound rebuilds the video output, which restarts the camera.
@@ -49,7 +49,7 @@ export class CameraLifecycle {
     videoOutput: null,
   }));
 
-  private errorsSinceFrame = 0;
+  private failedAttempts = 0;
 
   readonly recorder: InterruptibleRecorder = {
     // An iPhone writes QuickTime, whatever the file is called.
@@ -59,7 +59,7 @@ export class CameraLifecycle {
 
   /** Watches a camera that is being opened. Returns the effect's clean-up. */
   open(): () => void {
-    this.errorsSinceFrame = 0;
+    this.failedAttempts = 0;
     this.progress.setState({ stage: "configuring" });
     this.monitor.start();
     const unsubscribe = this.monitor.status.subscribe((status, before) => {
@@ -76,7 +76,7 @@ export class CameraLifecycle {
   }
 
   readonly retry = (): void => {
-    this.errorsSinceFrame = 0;
+    this.failedAttempts = 0;
     this.monitor.start();
     this.restart({ withVideo: true });
   };
@@ -89,23 +89,20 @@ export class CameraLifecycle {
     const { stage } = this.progress.getState();
     if (stage === "configured") this.progress.setState({ stage: "flowing" });
     else if (stage !== "flowing") return;
-    this.errorsSinceFrame = 0;
+    this.failedAttempts = 0;
     this.monitor.onFrame();
   };
 
   /**
-   * Tries the same session again, then one without video, as some phones cannot
-   * run preview, frames and video together. Only then does it give up.
+   * Android reports one error several times, and again to the session that
+   * replaces the failed one. So a later attempt has failed only if no frame comes.
    */
   readonly onError = (error: Error): void => {
     // On Android a stopped session still hears of the protractor's camera.
     if (this.isOff()) return;
-    this.progress.setState({ stage: "failed" });
-    this.errorsSinceFrame++;
-    if (this.errorsSinceFrame > 2) return this.monitor.fail("failed", error);
-    logError("camera.restart", error);
-    this.monitor.start();
-    this.restart({ withVideo: this.errorsSinceFrame === 1 });
+    logError("camera.failed", error);
+    if (this.failedAttempts === 0) this.tryAgain();
+    else this.monitor.shortenWait();
   };
 
   readonly onInterruptionStarted = (reason: InterruptionReason): void => {
@@ -125,6 +122,18 @@ export class CameraLifecycle {
 
   private isOff(): boolean {
     return this.monitor.status.getState() === "off";
+  }
+
+  /**
+   * Tries the same session again, then one without video, as some phones cannot
+   * run preview, frames and video together. Only then does it give up.
+   */
+  private tryAgain(): boolean {
+    if (++this.failedAttempts > 2) return false;
+    this.progress.setState({ stage: "failed" });
+    this.monitor.start();
+    this.restart({ withVideo: this.failedAttempts === 1 });
+    return true;
   }
 
   private restart(change: Partial<SessionConfig> = {}): void {

@@ -19,10 +19,18 @@ export class CameraMonitor {
   private silentMs = 0;
   private recording: InterruptibleRecording | null = null;
 
-  /** Waits for a first frame, showing `status` until it comes. */
-  start(status: CameraStatus = "starting"): void {
-    this.reset(status);
+  /** `tryAgain` is asked when no first frame comes, and gives false to give up. */
+  constructor(private readonly tryAgain = () => false) {}
+
+  /** Waits for a first frame. */
+  start(): void {
+    this.reset("starting");
     this.timer = setInterval(() => this.tick(), TICK_MS);
+  }
+
+  /** Waits at most `STALL_MS` more for the first frame. */
+  shortenWait(): void {
+    this.silentMs = Math.max(this.silentMs, OPEN_TIMEOUT_MS - STALL_MS);
   }
 
   stop(): void {
@@ -81,8 +89,8 @@ export class CameraMonitor {
       logError("camera.stalled", `No frame for ${STALL_MS} ms`);
       this.setStatus("stalled");
     } else if (status === "starting" && this.silentMs >= OPEN_TIMEOUT_MS) {
-      logError("camera.neverOpened", `No frame in ${OPEN_TIMEOUT_MS} ms`);
-      this.setStatus("neverOpened");
+      logError("camera.neverOpened", "No first frame");
+      if (!this.tryAgain()) this.setStatus("neverOpened");
     }
   }
 }

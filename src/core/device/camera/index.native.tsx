@@ -41,8 +41,10 @@ export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
   });
 
   // The library starts a session only when `isActive` changes, so a restart
-  // turns it off for the one render in which the deferred value lags.
-  const running = useDeferredValue(restarts) === restarts && active;
+  // turns it off for the one render in which the deferred value lags. A flip
+  // restarts too, as the other camera's fault may have stopped the session.
+  const run = `${facing} ${restarts}`;
+  const running = useDeferredValue(run) === run && active;
   // It binds the camera again only when the outputs change, and on Android any
   // other camera unbinds this one. So a stopped session gives its outputs up.
   const outputs = !running

@@ -338,7 +338,7 @@ test("a busy camera says so, and comes back by itself", async () => {
 test("a camera that cannot start links to the Protractor", async () => {
   fakeCamera.maxOutputs = 0;
   await openMeasure();
-  await screen.findByText("Camera unavailable");
+  await screen.findByText("Camera unavailable", {}, { timeout: 30_000 });
   await tap("Open Protractor");
   expect(screen.getByRole("tab", { name: "Protractor" })).toBeSelected();
 });

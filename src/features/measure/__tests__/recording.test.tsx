@@ -237,9 +237,9 @@ test("a take stops cleanly when something else fills the disk", async () => {
 test("a phone that cannot run three streams still measures", async () => {
   fakeCamera.maxOutputs = 1;
   await openMeasure();
+  await screen.findByText(/but not record/, {}, { timeout: 30_000 });
   await hold(77);
   expect(shownBest()).toBe("77.0°");
-  expect(screen.getByText(/can measure, but not record/)).toBeTruthy();
   expect(screen.getByRole("button", { name: "Record" })).toBeDisabled();
 });
 

@@ -46,7 +46,7 @@ export function CameraErrorView({
             onPress={openSystemSettings}
           />
         )}
-        {(fault === "failed" || fault === "neverOpened") && (
+        {fault !== "denied" && fault !== "model" && (
           <Button label={t("measure:flip")} look="room" onPress={onFlip} />
         )}
       </CameraMessage>

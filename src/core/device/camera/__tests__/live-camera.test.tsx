@@ -124,21 +124,49 @@ describe.each(["ios", "android14"])("on %s", (model) => {
   test("a session that starts but gives no frame never counts as live", async () => {
     fakeCamera.frozen = true;
     await open();
-    await wait(OPEN_TIMEOUT_MS);
+    await wait(3 * OPEN_TIMEOUT_MS);
     expect(history).toEqual(["starting", "neverOpened"]);
-    expect(logged()).toEqual(["camera.neverOpened No frame in 10000 ms"]);
+    expect(logged()).toEqual(["camera.neverOpened No first frame"]);
+
+    fakeCamera.frozen = false;
+    await wait();
+    expect(state.kind).toBe("live");
+  });
+
+  test("a phone whose three streams stay silent measures without video", async () => {
+    fakeCamera.frozen = true;
+    await open();
+    for (let seconds = 0; seconds < 25; seconds++) {
+      fakeCamera.frozen = fakeCamera.session?.props.outputs.length !== 1;
+      await wait(1000);
+    }
+    expect(state).toEqual({ kind: "live", recorder: null });
+  });
+
+  test("an error that is reported again and again does not cost the recorder", async () => {
+    await open();
+    const { session } = fakeCamera;
+    fakeCamera.frozen = true;
+    for (let reports = 0; reports < 4; reports++) {
+      act(() => session.props.onError(new Error("ERROR_CAMERA_FATAL_ERROR")));
+      await wait(200);
+    }
+    fakeCamera.frozen = false;
+    await wait();
+    expect(state).toMatchObject({ kind: "live", recorder: expect.anything() });
   });
 
   test("one error at start-up does not cost the recorder", async () => {
     fakeCamera.configureErrors = 1;
     await open();
     expect(state).toMatchObject({ kind: "live", recorder: expect.anything() });
-    expect(logged()).toEqual(["camera.restart Error: ERROR_STREAM_CONFIG"]);
+    expect(logged()).toEqual(["camera.failed Error: ERROR_STREAM_CONFIG"]);
   });
 
   test("a phone that refuses three streams measures, and tries video again later", async () => {
     fakeCamera.maxOutputs = 1;
     const view = await open();
+    await wait(STALL_MS);
     expect(state).toEqual({ kind: "live", recorder: null });
 
     fakeCamera.maxOutputs = 3;
@@ -150,8 +178,9 @@ describe.each(["ios", "android14"])("on %s", (model) => {
   test("a camera that cannot start says so, and a retry brings video back", async () => {
     fakeCamera.maxOutputs = 0;
     await open();
-    expect(state.fault).toBe("failed");
-    expect(logged().at(-1)).toMatch(/^camera.failed .*No supported surface/);
+    await wait(2 * STALL_MS);
+    expect(state.fault).toBe("neverOpened");
+    expect(logged()[0]).toMatch(/^camera.failed .*No supported surface/);
 
     fakeCamera.maxOutputs = 3;
     act(() => state.retry());
