@@ -1,7 +1,6 @@
 // Finds out whether a stored video plays, and how long it is, from its index.
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
-import { certainlyHasNoPicture } from "@/core/video-file/mp4-boxes";
 import {
   openVideo,
   skipTo,
@@ -17,10 +16,13 @@ export type VideoProbe =
     }
   /** It may hold a picture, though our parser finds none. Keep it, and offer it as it is. */
   | { readonly kind: "unparsed"; readonly bytes: number }
-  /** Missing, empty, or certainly without a picture. Only this may be deleted. */
+  /** Missing, or too small to hold a picture. Only this may be deleted. */
   | { readonly kind: "broken" }
   /** The disk could not be read, which says nothing about the file. */
   | { readonly kind: "unknown" };
+
+/** Less than a container's header and one camera frame. */
+const TINY_BYTES = 1024;
 
 /** Null when the parser finds no picture; it throws on what it does not expect. */
 async function parse(source: VideoSource): Promise<VideoProbe | null> {
@@ -50,9 +52,7 @@ async function inspect(path: string, bytes: number): Promise<VideoProbe> {
     return null;
   });
   if (parsed) return parsed;
-  return (await certainlyHasNoPicture({ bytes, read }))
-    ? { kind: "broken" }
-    : { kind: "unparsed", bytes };
+  return bytes < TINY_BYTES ? { kind: "broken" } : { kind: "unparsed", bytes };
 }
 
 const CACHE_SIZE = 8;
