@@ -8,12 +8,13 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { Page } from "@/components/page";
+import { describeSystem } from "@/core/device/diagnostics";
 import { shareLink } from "@/core/sharing/share";
 import { MeasuringSettings } from "@/features/settings/components/measuring-settings";
 import { SettingsGroup } from "@/features/settings/components/settings-group";
 import { StorageSettings } from "@/features/settings/components/storage-settings";
 import { ValueRow } from "@/features/settings/components/value-row";
-import { STORE_LINK } from "@/features/settings/domain/store-link";
+import { storeLinkFor } from "@/features/settings/domain/store-link";
 import { useBulkDeletion } from "@/features/settings/hooks/use-bulk-deletion";
 import { useStorageUse } from "@/features/settings/hooks/use-storage-use";
 import { colors, sizes, space } from "@/theme/tokens";
@@ -39,7 +40,7 @@ export function SettingsScreen() {
           label={t("shareApp")}
           icon={Share2}
           look="outlined"
-          onPress={() => void shareLink(STORE_LINK)}
+          onPress={() => void shareLink(storeLinkFor(describeSystem()))}
         />
         <Button
           label={t("diagnostics:title")}

@@ -7,7 +7,6 @@ import { openRecords } from "@/core/records/all-records";
 import { sessions } from "@/core/records/sessions";
 import { settings } from "@/core/records/settings";
 import { sizeText } from "@/features/settings/domain/size-text";
-import { STORE_LINK } from "@/features/settings/domain/store-link";
 import { disk } from "@/testing/phone/fake-disk";
 import { phone, PHONE_MODELS } from "@/testing/phone/fake-phone";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
@@ -60,10 +59,12 @@ test("each choice is stored", async () => {
   });
 });
 
-test.each(PHONE_MODELS)("%s offers the store link", async (model) => {
+test.each(PHONE_MODELS)("%s offers its own store's link", async (model) => {
   phone.become(model);
   await press("Share this app");
-  expect(fakeShareSheet.offers).toMatchObject([{ text: STORE_LINK }]);
+  expect(new URL(fakeShareSheet.offers[0].text).host).toBe(
+    model === "ios" ? "appstore.com" : "play.google.com",
+  );
 });
 
 test.each([[["Cancel"]], [["Delete", "Cancel"]]])(
