@@ -3,7 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, {
   type ToastConfigParams,
@@ -23,6 +23,9 @@ const TONES = {
 
 /** A problem that is replaced sooner than this has not been read. */
 const UNREAD_MS = 1000;
+
+/** Clears a page's header, even one whose title takes two lines. */
+const HEADER_HEIGHT = 64;
 
 function NoticeCard({ tone, text, action }: Notice) {
   const { Icon, color } = TONES[tone];
@@ -58,6 +61,7 @@ function NoticeCard({ tone, text, action }: Notice) {
  */
 export function Toasts() {
   const { top } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const lastProblem = useRef<{ notice: Notice; shownMs: number }>(null);
   const [shown, setShown] = useState<readonly Notice[]>([]);
 
@@ -81,7 +85,7 @@ export function Toasts() {
     <Toast
       config={{ notice: renderCards }}
       type="notice"
-      topOffset={top + space.sm}
+      topOffset={top + HEADER_HEIGHT * Math.max(fontScale, 1)}
       onShow={onShow}
     />
   );
