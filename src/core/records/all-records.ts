@@ -50,7 +50,7 @@ export async function eraseEverything(): Promise<void> {
     for (const folder of [...LASTING_FOLDERS, ...CACHE_FOLDERS]) {
       await files.remove(folder);
     }
-    clearErrorLog();
+    await clearErrorLog();
   } finally {
     // Also after a failure, or the next launch would erase what is added meanwhile.
     await writeValues([[ERASING_KEY, undefined]]);
