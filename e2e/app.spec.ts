@@ -1,5 +1,5 @@
 import { formatISO } from "date-fns/formatISO";
-import { aSession } from "@/testing/records";
+import { aTake } from "@/testing/records";
 import { expect, openTab, test } from "./support/app";
 
 test("a second tab waits, so that it cannot write over the first", async ({
@@ -18,7 +18,7 @@ test("a second tab waits, so that it cannot write over the first", async ({
 
 test("without WebGL, the chart is still drawn", async ({ openApp }) => {
   const page = await openApp({
-    records: { sessions: [aSession({ startedAt: formatISO(new Date()) })] },
+    records: { takes: [aTake({ startedAt: formatISO(new Date()) })] },
     initScript: () => {
       const { getContext } = HTMLCanvasElement.prototype;
       HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {

@@ -1,10 +1,10 @@
 import { disk } from "@/testing/phone/fake-disk";
 import { phone } from "@/testing/phone/fake-phone";
-import { aSession } from "@/testing/records";
+import { aTake } from "@/testing/records";
 import { watchToasts } from "@/testing/storage";
 import { openRecords } from "../all-records";
 import { isDiskFull, spaceShortfall } from "../disk-space";
-import { sessions } from "../sessions";
+import { takes } from "../takes";
 
 const toasts = watchToasts();
 const errorWith = (fields) => Object.assign(new Error("Failed"), fields);
@@ -31,6 +31,6 @@ test("MMKV gives no cause, so a full disk is named from the free space", async (
   await openRecords();
   disk.capacity = 4096;
   phone.faultAt = (step) => (/mmkv.set/.test(step) ? "fail" : undefined);
-  await sessions.put(aSession());
+  await takes.put(aTake());
   expect(toasts()).toEqual([expect.stringMatching(/storage is full/)]);
 });
