@@ -1,15 +1,14 @@
 import sharp from "sharp";
-import { aSession } from "@/testing/records";
+import { aTake } from "@/testing/records";
 import { colors } from "@/theme/tokens";
 import { button, expect, openTab, test } from "./support/app";
 
 const DAY_MS = 86_400_000;
 
-const daysAgo = (days, bestAngleDeg, rest = {}) =>
-  aSession({
+const daysAgo = (days, angleDeg, rest = {}) =>
+  aTake({
     startedAt: `${new Date(Date.now() - days * DAY_MS).toISOString().slice(0, 19)}+00:00`,
-    bestAngleDeg,
-    ...rest,
+    holds: [{ angleDeg, ...rest }],
   });
 
 const rows = (page) => page.getByRole("button", { name: /^[\d.]+°/ });
@@ -20,9 +19,9 @@ const choose = (page, group, name) =>
     .getByRole("radio", { name })
     .click();
 
-async function openHistory(openApp, sessions, timezoneId = "UTC") {
+async function openHistory(openApp, takes, timezoneId = "UTC") {
   const page = await openApp({
-    records: { sessions },
+    records: { takes },
     context: { timezoneId },
   });
   await openTab(page, "History");
@@ -79,15 +78,17 @@ test("check 7: 70° and 85° on one day are one point at 85, and two rows", asyn
   openApp,
 }) => {
   // In UTC, the morning session falls on the day before.
-  const sessions = [
-    aSession({
+  const takes = [
+    aTake({
       startedAt: "2027-01-06T19:00:00+09:00",
-      bestAngleDeg: 70,
-      mode: "back",
+      holds: [{ angleDeg: 70, mode: "back" }],
     }),
-    aSession({ startedAt: "2027-01-06T07:30:00+09:00", bestAngleDeg: 85 }),
+    aTake({
+      startedAt: "2027-01-06T07:30:00+09:00",
+      holds: [{ angleDeg: 85 }],
+    }),
   ];
-  const page = await openHistory(openApp, sessions, "Asia/Seoul");
+  const page = await openHistory(openApp, takes, "Asia/Seoul");
   await expect(rows(page)).toHaveText([
     /^70.0°BackJan 6, 2027, 7:00\sPM$/,
     /^85.0°SideJan 6, 2027, 7:30\sAM$/,
@@ -130,12 +131,12 @@ test("mode and range filter both the chart and the list, and a deletion redraws 
 test("after Done the session is in view on a short screen, and a long list scrolls to its end", async ({
   openApp,
 }) => {
-  const sessions = Array.from({ length: 150 }, (_, day) =>
-    daysAgo(day, 170 - day),
+  const takes = Array.from({ length: 150 }, (_, day) =>
+    daysAgo(day + 1, 170 - day),
   );
-  const take = { ...daysAgo(0, 99), stage: "review", earlierId: null };
+  const take = { ...daysAgo(0, 99), stage: "review" };
   const page = await openApp({
-    records: { sessions, takes: [take] },
+    records: { takes: [...takes, take] },
     context: { viewport: { width: 844, height: 390 } },
   });
   await button(page, "Done").click();

@@ -2,9 +2,13 @@
 import sharp from "sharp";
 import { expect, openTab, test } from "./support/app";
 import { isLegLine } from "./support/export-frames";
-import { expectBestNear, liveAngle } from "./support/measuring";
-import { hasRealFootage, realFootage } from "./support/real-footage";
-import { storedFile, storedRecords } from "./support/storage";
+import { expectBestNear, liveAngle, storedSessions } from "./support/measuring";
+import {
+  hasRealFootage,
+  realFootage,
+  realPhotos,
+} from "./support/real-footage";
+import { storedFile } from "./support/storage";
 
 test.skip(!hasRealFootage, "MOTION_CLIPS is not set");
 
@@ -41,13 +45,30 @@ test("pliés leave History empty, and an arabesque adds one session with its pic
   await expect(page.getByText("No sessions yet")).toBeVisible();
 
   page = await openApp({ camera: realFootage("arabesque_barre") });
-  await page.getByRole("radio", { name: /^Back/ }).click();
   await expectBestNear(page, 86);
   await openTab(page, "History");
-  await expect.poll(() => storedRecords(page, "sessions")).toHaveLength(1);
-  const [session] = await storedRecords(page, "sessions");
+  await expect.poll(() => storedSessions(page)).toHaveLength(1);
+  const [session] = await storedSessions(page);
   expect(session.mode).toBe("back");
   expect(Math.abs(session.bestAngleDeg - 86)).toBeLessThanOrEqual(6);
   const thumbnail = await storedFile(page, session.thumbnailPath);
   expect(await legLinesAspect(thumbnail)).toBeGreaterThan(0.8);
+});
+
+test("a side extension and then a penché are a Side and a Back session", async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    camera: realPhotos("extension_030", "extension_063"),
+  });
+  const filed = async () =>
+    (await storedSessions(page)).map(({ mode, split, bestAngleDeg }) => [
+      mode,
+      split,
+      bestAngleDeg,
+    ]);
+  await expect.poll(filed, { timeout: 60_000 }).toEqual([
+    ["side", false, expect.closeTo(138, -1)],
+    ["back", false, expect.closeTo(176, -1)],
+  ]);
 });

@@ -1,7 +1,8 @@
 import { execFileSync } from "node:child_process";
 import { expect } from "@playwright/test";
+import { sessionsOfAll } from "@/core/takes/sessions";
 import { dancerVideo, PORTRAIT } from "./dancer-video";
-import { storedFile, storedPaths } from "./storage";
+import { storedFile, storedPaths, storedRecords } from "./storage";
 
 export const timeline = (steps, stance = {}) => ({
   direction: "side",
@@ -35,6 +36,14 @@ export async function expectBestNear(page, degrees) {
       timeout: 60_000,
     })
     .toBeLessThanOrEqual(4);
+}
+
+/** The sessions of the takes that have committed, oldest first. */
+export async function storedSessions(page) {
+  const takes = await storedRecords(page, "takes");
+  return sessionsOfAll(
+    takes.sort((a, b) => a.startedAt.localeCompare(b.startedAt)),
+  );
 }
 
 /** Resolves with the time at which the timer appeared. */

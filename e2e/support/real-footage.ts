@@ -1,6 +1,6 @@
-// Converts a clip of a real person to a Motion JPEG file for Chromium's fake camera.
-// The clips may not be redistributed, so tests that use them skip unless
-// MOTION_CLIPS names the folder that holds them.
+// Converts clips and photos of real people to Motion JPEG files for Chromium's fake
+// camera. They may not be redistributed, so tests that use them skip unless
+// MOTION_CLIPS names the clips' folder, which has the photos in `ballet` beside it.
 import { execFileSync } from "node:child_process";
 import path from "node:path";
 import { CAMERA_FPS, cameraFile } from "./camera-file";
@@ -18,17 +18,30 @@ const FILTERS = [
   "format=yuvj420p",
 ].join(",");
 
+const encode = (...input: string[]) =>
+  execFileSync(
+    "ffmpeg",
+    [
+      ...["-v", "error", ...input, "-an", "-vf", FILTERS],
+      ...["-q:v", "5", "-f", "mjpeg", "-"],
+    ],
+    { maxBuffer: Infinity },
+  );
+
 /** The path of the camera file for a clip, which is named without `.mp4`. */
 export function realFootage(clip: string): string {
   const source = path.join(CLIPS, `${clip}.mp4`);
-  return cameraFile(source, [__filename], () =>
-    execFileSync(
-      "ffmpeg",
-      [
-        ...["-v", "error", "-i", source, "-an", "-vf", FILTERS],
-        ...["-q:v", "5", "-f", "mjpeg", "-"],
-      ],
-      { maxBuffer: Infinity },
+  return cameraFile(source, [__filename], () => encode("-i", source));
+}
+
+/** A camera file that shows each photo for 5 s. They are named without `.jpg`. */
+export function realPhotos(...photos: string[]): string {
+  const sources = photos.map((name) =>
+    path.join(CLIPS, `../ballet/${name}.jpg`),
+  );
+  return cameraFile(sources, [__filename], () =>
+    Buffer.concat(
+      sources.map((source) => encode("-loop", "1", "-t", "5", "-i", source)),
     ),
   );
 }

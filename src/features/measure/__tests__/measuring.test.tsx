@@ -79,7 +79,10 @@ test("a held best is saved once on leaving, with a 480 px thumbnail", async () =
 test("check 4: unsure joints grey the reading and leave the best alone", async () => {
   await openMeasure();
   await hold(70);
-  await dance(Array(12).fill({ angleDeg: 150, scores: { leftHip: 0.49 } }));
+  await dance(Array(20).fill({ angleDeg: 150, scores: { leftHip: 0.49 } }));
+  expect(screen.getByText("Can’t make out your legs")).toBeTruthy();
+  expect(screen.getByText(/^Try more light/)).toBeTruthy();
+  await dance(Array(30).fill(null));
   expect(screen.getByText("Step fully into frame")).toBeTruthy();
   expect(shownBest()).toBe("70.0°");
 });
@@ -91,7 +94,8 @@ test("an empty room, a kick, a best under 5° and a reset leave nothing behind",
   await dance([null, 20, 80, 140, 80, 20, null]);
   await hold(4.9);
   await tap("History", "tab");
-  expect([history(), disk.appPaths(), said()]).toEqual([[], [], []]);
+  expect([history(), disk.appPaths()]).toEqual([[], []]);
+  expect(said()).toEqual(["Cleared: Side, 120.0°"]);
 });
 
 test("every hold shows until the next lift, and only a new best lights up", async () => {
