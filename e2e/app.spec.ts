@@ -1,6 +1,7 @@
 import { formatISO } from "date-fns/formatISO";
 import { aTake } from "@/testing/records";
-import { expect, openTab, test } from "./support/app";
+import { button, expect, openTab, test } from "./support/app";
+import { killBrowser } from "./support/chromium";
 
 test("a second tab waits, so that it cannot write over the first", async ({
   openApp,
@@ -39,4 +40,47 @@ test("without WebGL, the chart is still drawn", async ({ openApp }) => {
         return data.filter((value, at) => at % 4 === 3 && value > 0).length;
       });
   await expect.poll(paintedPixels).toBeGreaterThan(500);
+});
+
+test("it starts without its fonts and logs why, and a kill does not bring a deleted log back", async ({
+  openApp,
+}) => {
+  async function openDetails(options) {
+    const opened = await openApp(options);
+    await openTab(opened, "Settings");
+    await button(opened, "Technical details").click();
+    return opened;
+  }
+  await openDetails({
+    initScript: () => {
+      FontFace.prototype.load = () => Promise.reject(new Error("No font"));
+    },
+  });
+
+  let page = await openDetails();
+  await expect(page.getByText("No font")).toBeVisible();
+  await button(page, "Go back").click();
+  for (const name of ["Delete all data", "Delete", "Delete everything"])
+    await button(page, name).click();
+  await expect(page.getByRole("alert")).toHaveText("All data deleted");
+  await killBrowser(page);
+
+  page = await openDetails();
+  await expect(page.getByText("No errors have been recorded.")).toBeVisible();
+
+  await test.step("a toast lies between the header and the actions", async () => {
+    await page.setViewportSize({ width: 568, height: 320 });
+    await button(page, "Share").click();
+    const edges = async (part) => {
+      const { y, height } = await part.boundingBox();
+      return { top: y, bottom: y + height };
+    };
+    await expect(async () => {
+      const toast = await edges(page.getByRole("alert"));
+      const back = await edges(button(page, "Go back"));
+      const action = await edges(button(page, "Share"));
+      expect(toast.top).toBeGreaterThan(back.bottom);
+      expect(toast.bottom).toBeLessThan(action.top);
+    }).toPass({ timeout: 10_000 });
+  });
 });

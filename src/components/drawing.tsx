@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   failed: {
     position: "absolute",
     top: 0,
+    zIndex: 1,
     width: "100%",
     padding: space.sm,
     pointerEvents: "none",
