@@ -10,8 +10,7 @@ import { createStore } from "zustand";
 import { until } from "@/core/device/waiting";
 import { logError } from "@/core/log/error-log";
 import { CameraMonitor, OPEN_TIMEOUT_MS } from "./camera-monitor";
-import type { RecordingRequest } from "./contract";
-import type { InterruptibleRecorder } from "./recorder";
+import type { Recorder, RecordingRequest } from "./contract";
 import { recordFrom } from "./recorder.native";
 
 interface SessionConfig {
@@ -51,7 +50,7 @@ export class CameraLifecycle {
 
   private failedAttempts = 0;
 
-  readonly recorder: InterruptibleRecorder = {
+  readonly recorder: Recorder = {
     // An iPhone writes QuickTime, whatever the file is called.
     extension: Platform.OS === "ios" ? "mov" : "mp4",
     start: (request) => this.record(request),

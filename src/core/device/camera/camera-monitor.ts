@@ -2,8 +2,7 @@
 // that stops or never starts, so only an arriving frame counts as live.
 import { createStore } from "zustand";
 import { logError } from "@/core/log/error-log";
-import type { CameraFault, Recorder } from "./contract";
-import type { InterruptibleRecorder, InterruptibleRecording } from "./recorder";
+import type { CameraFault, Recorder, Recording } from "./contract";
 
 type CameraStatus = "off" | "starting" | "live" | CameraFault;
 
@@ -17,7 +16,7 @@ export class CameraMonitor {
   readonly status = createStore<CameraStatus>(() => "off");
   private timer: ReturnType<typeof setInterval> | null = null;
   private silentMs = 0;
-  private recording: InterruptibleRecording | null = null;
+  private recording: Recording | null = null;
 
   /** `tryAgain` is asked when no first frame comes, and gives false to give up. */
   constructor(private readonly tryAgain = () => false) {}
@@ -51,11 +50,11 @@ export class CameraMonitor {
 
   /** Ends the running recording and keeps its file. */
   interruptRecording(): void {
-    this.recording?.interrupt();
+    this.recording?.stop("interrupted");
   }
 
   /** The same recorder, whose recordings end when the camera stops being live. */
-  interruptWhenLost(recorder: InterruptibleRecorder): Recorder {
+  interruptWhenLost(recorder: Recorder): Recorder {
     return {
       extension: recorder.extension,
       start: async (request) => {
@@ -64,7 +63,7 @@ export class CameraMonitor {
         void recording.ended.then(() => {
           if (this.recording === recording) this.recording = null;
         });
-        if (this.status.getState() !== "live") recording.interrupt();
+        if (this.status.getState() !== "live") recording.stop("interrupted");
         return recording;
       },
     };

@@ -20,8 +20,8 @@ export type RecordingEnd =
 export interface Recording {
   /** The `performance.now()` of the video's first frame, as nearly as it is known. */
   readonly zeroMs: number;
-  /** Harmless when the recording has ended already. */
-  stop(): void;
+  /** `reason` becomes its end. Harmless when the recording has ended already. */
+  stop(reason?: RecordingEnd): void;
   /** Settles when the file is closed, and never rejects. */
   readonly ended: Promise<RecordingEnd>;
   /** The error behind a `failed` end, which is logged already. */

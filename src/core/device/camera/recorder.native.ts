@@ -6,8 +6,7 @@ import type {
 } from "react-native-vision-camera";
 import { absolutePath } from "@/core/device/files/paths.native";
 import { logError } from "@/core/log/error-log";
-import type { RecordingEnd, RecordingRequest } from "./contract";
-import type { InterruptibleRecording } from "./recorder";
+import type { Recording, RecordingEnd, RecordingRequest } from "./contract";
 
 const ENDS: Record<RecordingFinishedReason, RecordingEnd> = {
   // Android reports a lost camera as an ordinary stop. A stop that the app made
@@ -24,7 +23,7 @@ const running = new Set<NativeRecorder>();
 export async function recordFrom(
   output: CameraVideoOutput,
   request: RecordingRequest,
-): Promise<InterruptibleRecording> {
+): Promise<Recording> {
   // An iPhone would write HEVC, which some receivers cannot play.
   await output.setOutputSettings({ codec: "h264" });
   const recorder = await output.createRecorder({
@@ -53,7 +52,7 @@ export async function recordFrom(
   running.add(recorder);
   void ended.then(() => running.delete(recorder));
 
-  function stop(reason: RecordingEnd): void {
+  function stop(reason: RecordingEnd = "stopped"): void {
     // Android rejects a stop once it has been stopped, by us or by a limit.
     if (requestedEnd || !running.has(recorder)) return;
     requestedEnd = reason;
@@ -66,7 +65,6 @@ export async function recordFrom(
     zeroMs: performance.now(),
     ended,
     failure: () => failure,
-    stop: () => stop("stopped"),
-    interrupt: () => stop("interrupted"),
+    stop,
   };
 }

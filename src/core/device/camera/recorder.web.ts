@@ -3,8 +3,12 @@ import PQueue from "p-queue";
 import { files } from "@/core/device/files";
 import { logError } from "@/core/log/error-log";
 import { VIDEO_BITS_PER_SECOND } from "@/core/video-file/bit-rate";
-import type { RecordingEnd, RecordingRequest } from "./contract";
-import type { InterruptibleRecorder, InterruptibleRecording } from "./recorder";
+import type {
+  Recorder,
+  Recording,
+  RecordingEnd,
+  RecordingRequest,
+} from "./contract";
 import { stopTracks } from "./use-camera-stream.web";
 import { VIDEO_FPS } from "./video-format";
 
@@ -32,7 +36,7 @@ function record(
   camera: MediaStream,
   microphone: MediaStream | null,
   request: RecordingRequest,
-): InterruptibleRecording {
+): Recording {
   const tracks = [
     ...camera.getVideoTracks(),
     ...(microphone?.getTracks() ?? []),
@@ -50,7 +54,7 @@ function record(
   let writeError: unknown;
   let recorderError: unknown;
 
-  function stop(reason: RecordingEnd): void {
+  function stop(reason: RecordingEnd = "stopped"): void {
     end ??= reason;
     if (recorder.state !== "inactive") recorder.stop();
   }
@@ -96,8 +100,7 @@ function record(
     zeroMs,
     ended,
     failure: () => writeError ?? recorderError,
-    stop: () => stop("stopped"),
-    interrupt: () => stop("interrupted"),
+    stop,
   };
 }
 
@@ -114,7 +117,7 @@ async function openMicrophone(): Promise<MediaStream | null> {
 }
 
 /** Null in a browser that cannot write H.264 MP4. */
-export function recorderFor(camera: MediaStream): InterruptibleRecorder | null {
+export function recorderFor(camera: MediaStream): Recorder | null {
   if (!MediaRecorder.isTypeSupported(mp4With())) return null;
   return {
     extension: "mp4",

@@ -1,8 +1,7 @@
 // Reports a monitored camera's status as the contract's `CameraState`.
 import { useEffect } from "react";
 import type { CameraMonitor } from "./camera-monitor";
-import type { CameraState } from "./contract";
-import type { InterruptibleRecorder } from "./recorder";
+import type { CameraState, Recorder } from "./contract";
 
 /**
  * A change is reported at once, not after a render, so that a closed camera is
@@ -10,7 +9,7 @@ import type { InterruptibleRecorder } from "./recorder";
  */
 export function useReportCameraState(
   monitor: CameraMonitor,
-  recorder: InterruptibleRecorder | null,
+  recorder: Recorder | null,
   retry: () => void,
   onState: (state: CameraState) => void,
 ): void {

@@ -4,11 +4,12 @@ import {
   deactivateKeepAwake,
 } from "@sayem314/react-native-keep-awake";
 import { useEffect } from "react";
+import type * as contract from "./contract";
 
 // The library is a plain switch, so the callers are counted here.
 let holders = 0;
 
-export function useKeepAwake(active: boolean): void {
+export const useKeepAwake: typeof contract.useKeepAwake = (active) => {
   useEffect(() => {
     if (!active) return undefined;
     if (holders++ === 0) activateKeepAwake();
@@ -16,4 +17,4 @@ export function useKeepAwake(active: boolean): void {
       if (--holders === 0) deactivateKeepAwake();
     };
   }, [active]);
-}
+};
