@@ -5,9 +5,8 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { takes } from "@/core/records/takes";
-import { takeInReview } from "@/core/takes/close-take";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import type { StackRoutes, StackScreenProps } from "@/core/routes";
 import { TechnicalDetailsScreen } from "@/features/diagnostics/screens/technical-details-screen";
@@ -43,15 +42,20 @@ function EditorWithGestures(props: StackScreenProps<"ProtractorEditor">) {
 
 export function RootStack() {
   const navigation = useNavigationContainerRef<StackRoutes>();
+  // Each opens once a launch, so that one that fails to render can be left.
+  const [opened] = useState(() => new Set<string>());
 
   // However a take ended (Stop, a call, a kill), its Summary opens from here.
   const showWaitingSummary = useCallback(() => {
-    const take = takeInReview();
+    const take = takes
+      .all()
+      .find(({ id, stage }) => stage === "review" && !opened.has(id));
     if (!take || !navigation.isReady()) return;
     const routes = navigation.getRootState()?.routes ?? [];
     if (routes.some(({ name }) => name === "SessionSummary")) return;
+    opened.add(take.id);
     navigation.navigate("SessionSummary", { takeId: take.id });
-  }, [navigation]);
+  }, [navigation, opened]);
 
   useEffect(
     () => takes.useAll.subscribe(showWaitingSummary),

@@ -1,9 +1,10 @@
 // A part that fails costs only itself. Failures on import depend on Metro's lazy
 // loading, so `check:phone` injects those into the real bundles.
 import { Skia } from "@shopify/react-native-skia";
-import { act, screen } from "@testing-library/react-native";
+import { act, configure, screen } from "@testing-library/react-native";
 import { files } from "@/core/device/files";
 import { loggedErrors } from "@/core/log/error-log";
+import { i18n } from "@/i18n/i18n";
 import { fakeCamera } from "@/testing/phone/fake-camera";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
@@ -14,6 +15,8 @@ import { lift } from "@/testing/scripted-poses";
 jest.mock("@/core/device/pose-feed/frame-output.native", () =>
   require("@/testing/phone/scripted-output"),
 );
+
+configure({ asyncUtilTimeout: 30_000 });
 
 const breakCall = (object, name) =>
   jest.spyOn(object, name).mockImplementation(() => {
@@ -83,6 +86,37 @@ test("a pushed screen that fails can be left", async () => {
   broken.mockRestore();
 });
 
+async function recordATake() {
+  await mountApp();
+  await cameraIsLive();
+  await tap("Record");
+  await screen.findByRole("button", { name: "Stop", disabled: false });
+  act(() => perform(lift({ angleDeg: 100 })));
+  await tap("Stop");
+}
+
+test("without the player, Summary says so and still saves the video", async () => {
+  const broken = breakCall(require("react-native-video"), "Video");
+  await recordATake();
+  await tap(/^Original/, "radio");
+  await screen.findByText(i18n.t("video:player.failed"));
+  await tap("Save video to gallery");
+  await screen.findByRole("button", { name: "Saved" });
+  broken.mockRestore();
+});
+
+test("a Summary that fails can be left, and its take is in History", async () => {
+  const broken = breakCall(
+    require("@/features/session/hooks/use-route-take"),
+    "useRouteTake",
+  );
+  await recordATake();
+  await tap("Go back");
+  await tap("History", "tab");
+  await screen.findByRole("button", { name: /100\.0°/ });
+  broken.mockRestore();
+});
+
 test("a launch that cannot open the records gives and shares its cause", async () => {
   const broken = breakCall(files, "prepare");
   const mounting = mountApp();
@@ -113,7 +147,7 @@ test.each([
   await tap("Flip camera");
   await cameraIsLive();
   act(spoil);
-  await screen.findByText("Camera unavailable", {}, { timeout: 30_000 });
+  await screen.findByText("Camera unavailable");
 
   fakeCamera.maxOutputs = 3;
   await tap("Flip camera");
