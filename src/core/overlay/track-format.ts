@@ -11,7 +11,7 @@ import {
 export const RECORD_BYTES = 40;
 
 /** The first byte. Format version 1 wrote only frame records. */
-const TYPE = { frame: 1, hold: 2 };
+const TYPE = { frame: 1, hold: 2, shift: 3 };
 /** Byte offsets: in every record, in a frame record, and in a hold record. */
 const AT = { angle: 2, time: 4, checksum: 36 };
 const FRAME_AT = { flags: 1, size: 8, joints: 12 };
@@ -112,6 +112,10 @@ export function encodeHold(hold: HoldRecord): Uint8Array {
   });
 }
 
+/** Closes a track whose zero proved wrong: readers add `shiftMs` to every time. */
+export const encodeShift = (shiftMs: number) =>
+  encodeRecord(TYPE.shift, shiftMs, null, () => {});
+
 export function decodeFrame(data: DataView, offset: number): LegView {
   const flags = data.getUint8(offset + FRAME_AT.flags);
   const tenths = data.getUint16(offset + AT.angle);
@@ -136,40 +140,49 @@ export function decodeFrame(data: DataView, offset: number): LegView {
   };
 }
 
-function decodeHold(data: DataView, offset: number): HoldRecord {
+function decodeHold(
+  data: DataView,
+  offset: number,
+  shiftMs: number,
+): HoldRecord {
   const liftEndMs = data.getInt32(offset + HOLD_AT.liftEnd);
   return {
     id: data.getUint32(offset + HOLD_AT.id),
-    atMs: data.getInt32(offset + AT.time),
+    atMs: data.getInt32(offset + AT.time) + shiftMs,
     angleDeg: data.getUint16(offset + AT.angle) / 10,
     confidence: data.getUint16(offset + HOLD_AT.confidence) / 1000,
     direction: MODES[data.getUint8(offset + HOLD_AT.direction) - 1] ?? null,
     isSplit: data.getUint8(offset + HOLD_AT.isSplit) === 1,
-    liftStartMs: data.getInt32(offset + HOLD_AT.liftStart),
-    liftEndMs: liftEndMs === NO_TIME ? null : liftEndMs,
+    liftStartMs: data.getInt32(offset + HOLD_AT.liftStart) + shiftMs,
+    liftEndMs: liftEndMs === NO_TIME ? null : liftEndMs + shiftMs,
   };
 }
+
+const isRecordAt = (data: DataView, offset: number, type: number) =>
+  data.getUint8(offset) === type &&
+  data.getInt32(offset + AT.checksum) === checksum(data, offset);
 
 /** Every whole record, in file order. After damage it finds the next one. */
 export function findRecords(data: DataView) {
   const frames: FrameEntry[] = [];
   const holds: HoldRecord[] = [];
+  const last = data.byteLength - RECORD_BYTES;
+  const isShifted = last >= 0 && isRecordAt(data, last, TYPE.shift);
+  const shiftMs = isShifted ? data.getInt32(last + AT.time) : 0;
   let offset = 0;
-  while (offset + RECORD_BYTES <= data.byteLength) {
-    const type = data.getUint8(offset);
-    const isWhole =
-      (type === TYPE.frame || type === TYPE.hold) &&
-      data.getInt32(offset + AT.checksum) === checksum(data, offset);
-    if (isWhole && type === TYPE.hold) holds.push(decodeHold(data, offset));
-    else if (isWhole) {
+  while (offset <= last) {
+    const isHold = isRecordAt(data, offset, TYPE.hold);
+    const isFrame = isRecordAt(data, offset, TYPE.frame);
+    if (isHold) holds.push(decodeHold(data, offset, shiftMs));
+    if (isFrame) {
       frames.push({
         offset,
-        atMs: data.getInt32(offset + AT.time),
+        atMs: data.getInt32(offset + AT.time) + shiftMs,
         isVersion1Best:
           (data.getUint8(offset + FRAME_AT.flags) & FLAG.best) !== 0,
       });
     }
-    offset += isWhole ? RECORD_BYTES : 1;
+    offset += isHold || isFrame ? RECORD_BYTES : 1;
   }
   return { frames, holds };
 }

@@ -6,6 +6,7 @@ import { parseTrack, type OverlayTrack } from "@/core/overlay/track";
 import {
   encodeFrame,
   encodeHold,
+  encodeShift,
   RECORD_BYTES,
 } from "@/core/overlay/track-format";
 import type { DetectedHold, TimedLegView } from "@/core/pose/live-sample";
@@ -75,6 +76,17 @@ export function startTrack(path: string, zeroMs: number): TrackWriter {
       return flush();
     },
   };
+}
+
+/** Moves every time of a closed track. Gives the shift that is stored: 0 after a failure. */
+export async function shiftTrack(path: string, shiftMs: number) {
+  try {
+    await files.append(path, encodeShift(shiftMs));
+    return shiftMs;
+  } catch (error) {
+    logError("track.shift", error);
+    return 0;
+  }
 }
 
 /** Null when the track is missing, cannot be read, or has no whole frame. */

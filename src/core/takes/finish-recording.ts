@@ -2,6 +2,7 @@
 import type { RecordingEnd } from "@/core/device/camera";
 import { notify } from "@/core/notices/notify";
 import { isDiskFull } from "@/core/records/disk-space";
+import { shiftTrack } from "@/core/records/overlay-track";
 import { probeVideo, type VideoProbe } from "@/core/records/probe-video";
 import { removeFiles, trackPathOf } from "@/core/records/record-files";
 import { takes, type Take } from "@/core/records/takes";
@@ -16,10 +17,15 @@ export interface RecordingOutcome {
   readonly soundExpected: boolean;
   /** The error behind a `failed` recording. */
   readonly failure?: unknown;
+  /** See `Recording.clockedMs`. */
+  readonly clockedMs?: number;
 }
 
 /** A recorder that is stopped this soon may not have written a frame yet. */
 const TOO_SHORT_SEC = 1;
+
+/** A file that differs more from the clock has lost its end, and not its start. */
+const MAX_SHIFT_MS = 1000;
 
 const WRITE_FAILURES = ["failed", "videoLost", "nothing"];
 
@@ -53,14 +59,22 @@ function announceOutcome(
   notify({ tone: "problem", text: text + cause });
 }
 
+/** Anchors the track on the video's end. Gives the seconds by which it moved. */
+async function alignTrack(id: string, probe: VideoProbe, clockedMs?: number) {
+  if (probe.kind !== "playable" || clockedMs === undefined) return 0;
+  const shiftMs = Math.round(probe.durationSec * 1000 - clockedMs);
+  if (Math.abs(shiftMs) > MAX_SHIFT_MS) return 0;
+  return (await shiftTrack(trackPathOf(id), shiftMs)) / 1000;
+}
+
 /** A recovered video can end before a hold, which then moves to its end. */
-function withDuration(take: Take, seconds: number): Take {
+function withDuration(take: Take, seconds: number, shiftSec: number): Take {
   return {
     ...take,
     durationSec: Math.round(seconds),
     holds: take.holds.map((hold) => ({
       ...hold,
-      atSec: Math.min(hold.atSec, seconds),
+      atSec: Math.max(0, Math.min(hold.atSec + shiftSec, seconds)),
     })),
   };
 }
@@ -79,12 +93,13 @@ export async function finishRecording(
   const lost = probe.kind === "broken" && outcome.reason !== "unconfirmed";
   // Freeing the space first gives the record room on a full disk.
   if (lost && path) await removeFiles([path, trackPathOf(id)]);
+  const shiftSec = await alignTrack(id, probe, outcome.clockedMs);
 
   const recorded = takes.find(id);
   if (!recorded) return;
   const take: Take = {
     ...(probe.kind === "playable"
-      ? withDuration(recorded, probe.durationSec)
+      ? withDuration(recorded, probe.durationSec, shiftSec)
       : recorded),
     videoPath: lost ? null : recorded.videoPath,
     stage: "review",

@@ -20,6 +20,11 @@ export type RecordingEnd =
 export interface Recording {
   /** The `performance.now()` of the video's first frame, as nearly as it is known. */
   readonly zeroMs: number;
+  /**
+   * The time from `zeroMs` to `stop`, where the file is known to end just then.
+   * Its difference from the file's length is the error of `zeroMs`.
+   */
+  clockedMs?(): number | undefined;
   /** `reason` becomes its end. Harmless when the recording has ended already. */
   stop(reason?: RecordingEnd): void;
   /** Settles when the file is closed, and never rejects. */

@@ -1,4 +1,5 @@
 // Records one video through a VisionCamera video output.
+import { Platform } from "react-native";
 import type {
   CameraVideoOutput,
   RecordingFinishedReason,
@@ -51,18 +52,25 @@ export async function recordFrom(
   ]);
   running.add(recorder);
   void ended.then(() => running.delete(recorder));
+  const zeroMs = performance.now();
+  let clockedMs: number | undefined;
 
   function stop(reason: RecordingEnd = "stopped"): void {
     // Android rejects a stop once it has been stopped, by us or by a limit.
     if (requestedEnd || !running.has(recorder)) return;
     requestedEnd = reason;
+    // CameraX begins at a key frame, whenever one comes, but ends at this call.
+    if (Platform.OS === "android" && reason !== "interrupted") {
+      clockedMs = performance.now() - zeroMs;
+    }
     recorder
       .stopRecording()
       .catch((error) => logError("camera.stopRecording", error));
   }
 
   return {
-    zeroMs: performance.now(),
+    zeroMs,
+    clockedMs: () => clockedMs,
     ended,
     failure: () => failure,
     stop,

@@ -64,7 +64,12 @@ export async function openRecording(
     stopReason ??= "stopped";
     clearInterval(spaceCheck);
     clearTimeout(closeTimer);
-    return { reason, soundExpected: withSound, failure: recording.failure() };
+    return {
+      reason,
+      soundExpected: withSound,
+      failure: recording.failure(),
+      clockedMs: recording.clockedMs?.(),
+    };
   });
 
   return {
