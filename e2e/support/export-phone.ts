@@ -56,14 +56,14 @@ export function webKitWebView(url, onMessage) {
   };
 }
 
-const videoJobOf = ({ session, video, track, span, caption }) => ({
+const videoJobOf = ({ record, video, track, span, caption }) => ({
   kind: "video",
   videoBytes: fs.statSync(video).size,
   trackBytes: track.length,
   span,
-  startedAt: session.startedAt,
+  startedAt: record.startedAt,
   showSkeleton: true,
-  caption,
+  caption: { parts: caption, lifts: [] },
   angleTexts: Array.from(
     { length: 1801 },
     (_, at) => `${(at / 10).toFixed(1)}°`,

@@ -4,11 +4,11 @@ import { createHash, randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { bestMomentSpan, dancingSpan } from "@/core/overlay/spans";
+import { dancingSpan, liftSpan } from "@/core/overlay/spans";
 import { parseTrack } from "@/core/overlay/track";
 import { encodeFrame, encodeHold } from "@/core/overlay/track-format";
 import { poseAt } from "@/testing/dancer/timeline";
-import { aSession } from "@/testing/records";
+import { aTake as aRecord } from "@/testing/records";
 import { dancerView, version1Best } from "@/testing/tracks";
 import { dancerVideo } from "./dancer-video";
 
@@ -140,38 +140,37 @@ function trackOf(dancer, timeline, take) {
 }
 
 /**
- * A session of the drawn dancer with its video and track, as a recorder leaves
+ * A take of the drawn dancer with its video and track, as a recorder leaves
  * them. `best` is the time of her best, and `unsure` a span of grey lines. Without
  * a `lift` the track is version 1's. `span` and `caption` are what `version` shows.
  */
 export function aTake({ id, timeline, size, best, ...options }) {
   const dancer = dancerVideo(timeline, size);
   const take = { seconds: dancer.seconds, samplesPerSec: 15, best, ...options };
-  const session = aSession({
+  const record = aRecord({
     id,
     videoPath: `videos/${id}.${RECORDERS[options.recorder].extension}`,
     durationSec: Math.round(take.seconds),
-    bestAtSec: best,
-    bestAngleDeg: poseAt(timeline, best).angleDeg,
+    holds: [
+      ...(options.earlierHolds ?? []),
+      { atSec: best, angleDeg: poseAt(timeline, best).angleDeg },
+    ],
   });
+  const hold = record.holds.at(-1);
   const video = videoOf(dancer, take);
   const track = trackOf(dancer, timeline, take);
   const files = {
-    [session.videoPath]: video,
+    [record.videoPath]: video,
     [`videos/${id}.track`]: track,
-    [session.thumbnailPath]: made("jpg", [
+    [hold.thumbnailPath]: made("jpg", [
       ...framesOf(dancer),
       ...["-frames:v", "1", "-vf", "scale=-2:480"],
     ]),
   };
-  const findSpan = take.version === "bestMoment" ? bestMomentSpan : dancingSpan;
-  const span = findSpan(parseTrack(track), {
-    durationSec: take.seconds,
-    bestAtSec: best,
-  });
-  const caption = [
-    `Side · Best ${session.bestAngleDeg.toFixed(1)}°`,
-    "Jan 6, 2027",
-  ];
-  return { ...take, session, dancer, video, track, files, span, caption };
+  const span =
+    take.version === "bestMoment"
+      ? liftSpan(parseTrack(track), take.seconds, best)
+      : dancingSpan(parseTrack(track), take.seconds, record.holds);
+  const caption = ["Side", `held ${hold.angleDeg.toFixed(1)}°`, "Jan 6"];
+  return { ...take, record, hold, dancer, video, track, files, span, caption };
 }

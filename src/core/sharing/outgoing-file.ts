@@ -1,10 +1,12 @@
 // Describes a file to save or share: its format, and the name that its copy gets.
 
 export interface OutgoingFile {
-  /** The session or measurement that it belongs to. */
+  /** The take or measurement that it belongs to. */
   readonly recordId: string;
   /** Relative, with the extension of its real format: mp4, mov or jpg. */
   readonly path: string;
+  /** It is as the camera's recorder wrote it. */
+  readonly isRecording?: boolean;
   /** The record's local timestamp. */
   readonly takenAt: string;
   /** What its name says after the date, such as `side` and `anglePart(92.5)`. */

@@ -8,6 +8,7 @@ import { isDiskFull, spaceShortfall } from "@/core/records/disk-space";
 import { newId } from "@/core/records/fields";
 import { removeFiles, shareFolderOf } from "@/core/records/record-files";
 import { probeVideo } from "@/core/records/probe-video";
+import { copyRecording } from "./copy-recording";
 import { formatOf, outgoingName, type OutgoingFile } from "./outgoing-file";
 
 const COPY_LIFE_MS = 24 * 3600_000;
@@ -76,7 +77,8 @@ export async function makeCopy(
     path: `${folder}/${outgoingName(file, tag)}`,
   };
   try {
-    await files.copy(file.path, copy.path);
+    if (file.isRecording) await copyRecording(file, copy.path);
+    else await files.copy(file.path, copy.path);
     return copy;
   } catch (error) {
     const full = await isDiskFull(error);

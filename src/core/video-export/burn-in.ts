@@ -1,8 +1,9 @@
 // Decodes a span of the take, draws the overlay on each frame, encodes H.264 and
 // copies the sound.
 import {
-  CanvasSource,
+  VideoSample,
   VideoSampleSink,
+  VideoSampleSource,
   type Input,
   type InputVideoTrack,
 } from "mediabunny";
@@ -26,7 +27,7 @@ import {
   type ExportStage,
   type VideoJob,
 } from "./job";
-import { mp4Output, soundCopy } from "./mp4-output";
+import { copyTracks, indexRoom, mp4Output } from "./mp4-output";
 
 const REPORT_EVERY_MS = 200;
 
@@ -58,9 +59,12 @@ async function encode(
   await io.truncate();
 
   const output = mp4Output(job, io);
-  const frames = new CanvasSource(painter.canvas, setting.config);
-  output.addVideoTrack(frames, { rotation: setting.isRotated ? 90 : 0 });
-  const sound = await soundCopy(input, output, job.span);
+  const frames = new VideoSampleSource(setting.config);
+  output.addVideoTrack(frames, {
+    ...indexRoom(job.span),
+    rotation: setting.isRotated ? 90 : 0,
+  });
+  const sound = await copyTracks(job, input, output);
   const hasSound = sound.utilizedTracks.length > 0;
   if (!hasSound && (await input.getPrimaryAudioTrack())) {
     return failure("unsupported", "The sound cannot be copied to an MP4");
@@ -73,12 +77,15 @@ async function encode(
     for await (const frame of new VideoSampleSink(video).samples(start, end)) {
       const from = Math.max(frame.timestamp - start, 0);
       const until = Math.min(frame.timestamp + frame.duration, end) - start;
-      try {
-        painter.paint(frame);
-      } finally {
-        frame.close();
-      }
-      await frames.add(from, Math.max(until - from, 0)).catch(asEncoderError);
+      const canvas = await painter.paint(frame).finally(() => frame.close());
+      const painted = new VideoSample(canvas, {
+        timestamp: from,
+        duration: Math.max(until - from, 0),
+      });
+      await frames
+        .add(painted)
+        .catch(asEncoderError)
+        .finally(() => painted.close());
       await sound.execute({ until });
       if (performance.now() - reportedMs >= REPORT_EVERY_MS) {
         painter.showIn(preview);
@@ -94,7 +101,7 @@ async function encode(
     await Promise.allSettled([sound.cancel(), output.cancel()]);
     throw error;
   }
-  return { kind: "written", hasSound };
+  return { kind: "written" };
 }
 
 /** Steps down through the encoder settings until one is supported and works. */

@@ -17,7 +17,7 @@ export async function extractFrame(
     const jpeg = await context.canvas.convertToBlob({ type: "image/jpeg" });
     await io.truncate();
     await io.write(0, new Uint8Array(await jpeg.arrayBuffer()));
-    return { kind: "written", hasSound: false };
+    return { kind: "written" };
   } finally {
     frame.close();
   }

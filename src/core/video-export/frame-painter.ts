@@ -4,10 +4,13 @@ import { withLongSide } from "@/core/geometry/fit";
 import type { Size } from "@/core/geometry/point";
 import { FONT_FILES } from "@/core/overlay/font-files";
 import { FONT_FAMILIES, paintOnCanvas } from "@/core/overlay/paint-canvas";
+import { toRadians } from "@/core/overlay/shapes";
 import type { ShapesAt } from "@/core/overlay/video-shapes";
 import type { EncoderSetting } from "./encoder-settings";
 
 const PREVIEW_LONG_SIDE = 480;
+/** Used in turn, as drawing on a canvas that the encoder still holds copies it first. */
+const CANVAS_COUNT = 4;
 
 let areFontsLoaded = false;
 
@@ -27,10 +30,40 @@ export function opaqueContext({ width, height }: Size) {
   return context;
 }
 
+type Context = OffscreenCanvasRenderingContext2D;
+
+const RGBA = { format: "RGBA" } as const;
+
+/**
+ * Draws decoded frames upright. Chromium allocates two new bitmaps to draw a frame
+ * from a software decoder, which takes three times as long as copying it to one
+ * that is reused. A hardware decoder's frames are drawn as they are.
+ */
+function frameDrawer({ width, height }: Size) {
+  let staging: { pixels: ImageData; context: Context } | undefined;
+  return async (frame: VideoSample, to: Context) => {
+    const stored = frame.visibleRect;
+    const copiesAsRgba =
+      frame.format === "I420" &&
+      frame.allocationSize(RGBA) === 4 * width * height;
+    if (!copiesAsRgba) return frame.draw(to, 0, 0, width, height);
+
+    staging ??= {
+      pixels: new ImageData(stored.width, stored.height),
+      context: opaqueContext(stored),
+    };
+    await frame.copyTo(staging.pixels.data, RGBA);
+    staging.context.putImageData(staging.pixels, 0, 0);
+    to.setTransform(frame.flip ? -1 : 1, 0, 0, 1, width / 2, height / 2);
+    to.rotate(toRadians(frame.rotation));
+    to.drawImage(staging.context.canvas, -stored.width / 2, -stored.height / 2);
+    to.resetTransform();
+  };
+}
+
 export interface FramePainter {
-  /** Holds the last painted frame, as the encoder setting wants it. */
-  readonly canvas: OffscreenCanvas;
-  paint(frame: VideoSample): void;
+  /** Gives a canvas that holds the frame as the encoder setting wants it. */
+  paint(frame: VideoSample): Promise<OffscreenCanvas>;
   /** Copies the last painted frame, small, to the canvas that she watches. */
   showIn(preview: HTMLCanvasElement): void;
 }
@@ -40,9 +73,9 @@ export function framePainter(
   size: Size,
   setting: EncoderSetting,
 ): FramePainter {
-  const upright = opaqueContext(size);
-  // A frame is turned but not scaled, so filtering would only cost time.
-  upright.imageSmoothingEnabled = false;
+  const drawFrame = frameDrawer(size);
+  const ring = Array.from({ length: CANVAS_COUNT }, () => opaqueContext(size));
+  let turn = 0;
 
   const { width, height } = setting.size;
   const isAsRecorded = width === size.width && height === size.height;
@@ -52,17 +85,21 @@ export function framePainter(
   const drawn = setting.isRotated ? [height, width] : [width, height];
 
   return {
-    canvas: (resized ?? upright).canvas,
-    paint(frame) {
-      frame.draw(upright, 0, 0, size.width, size.height);
+    async paint(frame) {
+      turn = (turn + 1) % CANVAS_COUNT;
+      const upright = ring[turn];
+      // A frame is turned but not scaled, so filtering would only cost time.
+      upright.imageSmoothingEnabled = false;
+      await drawFrame(frame, upright);
       paintOnCanvas(upright, shapesAt(frame.timestamp, size));
       resized?.drawImage(upright.canvas, 0, 0, drawn[0], drawn[1]);
+      return (resized ?? upright).canvas;
     },
     showIn(preview) {
       const small = withLongSide(size, PREVIEW_LONG_SIDE);
       Object.assign(preview, small);
       const context = preview.getContext("2d");
-      context?.drawImage(upright.canvas, 0, 0, small.width, small.height);
+      context?.drawImage(ring[turn].canvas, 0, 0, small.width, small.height);
     },
   };
 }

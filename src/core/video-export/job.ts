@@ -2,14 +2,22 @@
 import type { Caption } from "@/core/overlay/caption";
 import type { Span } from "@/core/overlay/track";
 
-/** A span of the take as an MP4, with its overlay drawn in. */
-export interface VideoJob {
-  readonly kind: "video";
+interface Mp4Fields {
   readonly videoBytes: number;
-  readonly trackBytes: number;
   readonly span: Span;
   /** Galleries file the video under this time. */
   readonly startedAt: string;
+}
+
+/** The whole take, with its picture untouched. */
+export interface RemuxJob extends Mp4Fields {
+  readonly kind: "remux";
+}
+
+/** A span of the take, with its overlay drawn in. */
+export interface VideoJob extends Mp4Fields {
+  readonly kind: "video";
+  readonly trackBytes: number;
   readonly showSkeleton: boolean;
   readonly caption: Caption;
   /** Each angle as the app writes it, indexed by its tenths of a degree. */
@@ -23,8 +31,10 @@ export interface FrameJob {
   readonly atSec: number;
 }
 
+export type Mp4Job = VideoJob | RemuxJob;
+
 /** What to export. It is plain data, so that it can cross into a WebView. */
-export type ExportJob = VideoJob | FrameJob;
+export type ExportJob = Mp4Job | FrameJob;
 
 export type ExportInput = "video" | "track";
 
@@ -79,8 +89,7 @@ export const CANCELLED = { kind: "cancelled" } as const;
 /** Why an export ended without a video. */
 export type ExportStop = typeof CANCELLED | ExportFailure;
 
-export type ExportOutcome =
-  { readonly kind: "written"; readonly hasSound: boolean } | ExportStop;
+export type ExportOutcome = { readonly kind: "written" } | ExportStop;
 
 export const failure = (fault: ExportFault, cause: unknown): ExportFailure => ({
   kind: "failed",

@@ -10,6 +10,7 @@ import {
   type ExportJob,
   type ExportOutcome,
 } from "./job";
+import { remux } from "./remux";
 
 /** A fragment's sound may start after its picture. */
 const LOOK_BACK_SEC = 2;
@@ -23,12 +24,13 @@ export async function runJob(
   let input: Input | undefined;
   try {
     io.onStatus({ stage: "opening", encoder: null, progress: 0 });
-    const startSec = job.kind === "video" ? job.span.start : job.atSec;
+    const startSec = job.kind === "frame" ? job.atSec : job.span.start;
     const source = await skipTo(startSec - LOOK_BACK_SEC, {
       bytes: job.videoBytes,
       read: (start, end) => io.read("video", start, end),
     });
-    input = openVideo(source, { readAhead: job.kind === "video" });
+    input = openVideo(source, { readAhead: job.kind !== "frame" });
+    if (job.kind === "remux") return await remux(job, input, io);
     const video = await input.getPrimaryVideoTrack();
     if (!video) return failure("noVideo", "The file has no video track");
     if (!(await video.canDecode())) {

@@ -24,7 +24,7 @@ export interface Supervised<Data> {
 /** The first disk call that fails ends the export, with its error as the cause. */
 export function supervise<Data>(
   disk: ExportDisk<Data>,
-  listener: ExportListener,
+  listener?: ExportListener,
 ): Supervised<Data> {
   const reads = new PQueue();
   const writes = new PQueue({ concurrency: 1 });
@@ -68,10 +68,10 @@ export function supervise<Data>(
     onStatus(status) {
       if (isOver) return;
       resetWatchdog();
-      listener.onStatus(status);
+      listener?.onStatus(status);
     },
     onEncoderError(cause) {
-      if (!isOver) listener.onEncoderError(cause);
+      if (!isOver) listener?.onEncoderError(cause);
     },
   };
   return { io, end, ended };

@@ -7,7 +7,7 @@ import type {
   ExportStop,
 } from "@/core/video-export/job";
 
-/** The app's relative paths. The output must be in `scratch/`. */
+/** The app's relative paths. On a phone the output must be in `scratch/`. */
 export type ExportPaths = Readonly<Record<ExportInput | "output", string>>;
 
 export interface RunningExport {
@@ -21,9 +21,12 @@ export interface RunningExport {
   readonly ended: Promise<ExportOutcome>;
 }
 
+/** True in a browser, whose recorder writes no index. */
+export declare const recordingsNeedRemux: boolean;
+
 /** Rejects when the exporter cannot be set up, and then leaves no file. */
 export declare function startExport(
   job: ExportJob,
   paths: ExportPaths,
-  listener: ExportListener,
+  listener?: ExportListener,
 ): Promise<RunningExport>;

@@ -44,6 +44,8 @@ function pageDisk(
   };
 }
 
+export const recordingsNeedRemux: boolean = false;
+
 export const startExport: typeof contract.startExport = async (
   job,
   paths,

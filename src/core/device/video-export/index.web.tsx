@@ -8,6 +8,8 @@ import type * as contract from "./contract";
 
 const FILL = { width: "100%", height: "100%" };
 
+export const recordingsNeedRemux = true;
+
 export const startExport: typeof contract.startExport = (
   job,
   paths,

@@ -8,6 +8,7 @@ import { isDiskFull, spaceShortfall } from "@/core/records/disk-space";
 import { openTrack } from "@/core/records/overlay-track";
 import { probeVideo } from "@/core/records/probe-video";
 import { trackPathOf } from "@/core/records/record-files";
+import { checkNewVideo } from "@/core/sharing/check-new-video";
 import {
   failure,
   type ExportJob,
@@ -33,7 +34,6 @@ export type RunExporter = (
 
 /** Covers the sound, and an encoder that overshoots its rate. */
 const SIZE_MARGIN = 1.25;
-const LENGTH_TOLERANCE_SEC = 0.5;
 
 /** Carries an export's end out through the cache, which then keeps no file. */
 class ExportStopped extends Error {
@@ -81,22 +81,8 @@ async function prepareJob(request: ExportRequest<DrawnVersion>) {
     caption,
     angleTexts: Array.from({ length: 1801 }, (_, at) => angleText(at / 10)),
   };
-  return { job, inputs: { video: videoPath, track: trackPath } };
-}
-
-async function checkOutput(path: string, job: VideoJob, hasSound: boolean) {
-  const found = await probeVideo(path);
-  if (found.kind !== "playable") fail("failed", "The new file does not open");
-  if (found.hasSound !== hasSound) {
-    fail("failed", "The new file's sound is not the recording's");
-  }
-  const expectedSec = job.span.end - job.span.start;
-  if (Math.abs(found.durationSec - expectedSec) > LENGTH_TOLERANCE_SEC) {
-    const [got, wanted] = [found.durationSec, expectedSec].map((seconds) =>
-      seconds.toFixed(1),
-    );
-    fail("failed", `The new file lasts ${got} s, not ${wanted} s`);
-  }
+  const wanted = { ...video, durationSec: span.end - span.start };
+  return { job, wanted, inputs: { video: videoPath, track: trackPath } };
 }
 
 const diskFailure = async (cause: unknown) =>
@@ -109,10 +95,12 @@ export async function makeExport(
 ): Promise<AttemptOutcome> {
   try {
     const path = await cachedExport(request, async (output) => {
-      const { job, inputs } = await prepareJob(request);
+      const { job, wanted, inputs } = await prepareJob(request);
       const outcome = await run(job, { ...inputs, output });
       if (outcome.kind === "written") {
-        return checkOutput(output, job, outcome.hasSound);
+        return checkNewVideo(output, wanted).catch((error: unknown) =>
+          fail("failed", error),
+        );
       }
       // Asked here, while the partial file still fills the disk.
       const isDisk = outcome.kind === "failed" && outcome.fault === "disk";

@@ -12,8 +12,6 @@ interface FrameDecoder {
   readonly view: ReactNode;
 }
 
-const NO_LISTENER = { onStatus() {}, onEncoderError() {} };
-
 export function useFrameDecoder(): FrameDecoder {
   const [running, setRunning] = useState<RunningExport | null>(null);
   const usable = useRef(false);
@@ -26,7 +24,7 @@ export function useFrameDecoder(): FrameDecoder {
   return {
     async run(job, paths) {
       if (!usable.current) return CANCELLED;
-      const exporter = await startExport(job, paths, NO_LISTENER);
+      const exporter = await startExport(job, paths);
       if (usable.current) setRunning(exporter);
       else exporter.stop(CANCELLED);
       const outcome = await exporter.ended;

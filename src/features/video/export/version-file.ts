@@ -28,6 +28,7 @@ export function versionFile(
   return {
     recordId: request.take.id,
     path,
+    isRecording: request.version === "original",
     takenAt: request.take.startedAt,
     nameParts: [...subject, ...nameEnding(request)],
     content: exportKey(request),
