@@ -15,6 +15,8 @@ export interface Box {
 // All in leg lengths.
 /** From the hips to the fingertips of a raised arm. */
 const ARM_REACH = 1.45;
+/** Wider, as a hand stays on the floor through a whole penché. */
+const FLOOR_REACH = 1.8;
 /** How far below her hips her hands appear, on the floor in front of a split. */
 const HAND_DROP = 0.6;
 /** Around a knee or an ankle: half a shin, or a pointed foot. */
@@ -53,6 +55,7 @@ export function intrusion(legs: LegPair, box: Box): number {
   );
   const legDepth = ({ knee, ankle }: Leg) =>
     Math.max(depth(knee, JOINT_RADIUS), depth(ankle, JOINT_RADIUS));
-  const armDepth = box.top < floorY ? depth(hips, ARM_REACH) : 0;
+  const reach = box.top > hips.y ? FLOOR_REACH : ARM_REACH;
+  const armDepth = box.top < floorY ? depth(hips, reach) : 0;
   return Math.max(0, armDepth, legDepth(legs[0]), legDepth(legs[1]));
 }

@@ -86,16 +86,29 @@ function interpolate(near: LegView, far: LegView, fraction: number): LegView {
   return { ...near, legs: [leg(from[0], to[0]), leg(from[1], to[1])] };
 }
 
-/** How many of the entries, which are in time order, lie at or before `ms`. */
-function countUntil(entries: readonly { atMs: number }[], ms: number): number {
-  let [low, high] = [0, entries.length];
+/** How many items pass, by binary search: those that do must come first. */
+function countWhile<Item>(
+  items: readonly Item[],
+  passes: (item: Item) => boolean,
+): number {
+  let [low, high] = [0, items.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (entries[middle].atMs <= ms) low = middle + 1;
+    if (passes(items[middle])) low = middle + 1;
     else high = middle;
   }
   return low;
 }
+
+/** Those of the frames, which are in time order, that lie in the span. */
+export const sliceByTime = <Frame extends TrackFrame>(
+  frames: readonly Frame[],
+  { start, end }: Span,
+) =>
+  frames.slice(
+    countWhile(frames, ({ atSec }) => atSec < start),
+    countWhile(frames, ({ atSec }) => atSec <= end),
+  );
 
 function thinned(entries: readonly FrameEntry[]): FrameEntry[] {
   const kept: FrameEntry[] = [];
@@ -151,7 +164,7 @@ export function parseTrack(bytes: Uint8Array): OverlayTrack | null {
 
   function at(seconds: number): LegView {
     const ms = seconds * 1000;
-    const count = countUntil(entries, ms);
+    const count = countWhile(entries, ({ atMs }) => atMs <= ms);
     const before = entries[Math.max(0, count - 1)];
     const after = entries[Math.min(count, entries.length - 1)];
     const [near, far] =

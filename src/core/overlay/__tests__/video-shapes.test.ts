@@ -1,6 +1,6 @@
 import { createCanvas } from "@napi-rs/canvas";
 import { drawScene } from "@/testing/dancer/draw-dancer";
-import { developpe, poseAt } from "@/testing/dancer/timeline";
+import { developpe, poseAt, secondsOf } from "@/testing/dancer/timeline";
 import { dancerFrames } from "@/testing/tracks";
 import { layOutLabel } from "../shapes";
 import { parseTrack } from "../track";
@@ -8,17 +8,21 @@ import { videoShapes } from "../video-shapes";
 
 const PORTRAIT = { width: 360, height: 640 };
 const LANDSCAPE = { width: 640, height: 360 };
-const caption = ["В сторону · Лучший 170,0°", "28 сент. 2027 г."];
-const style = { caption, showSkeleton: true, angleText: String };
+const DATE = "28 сент.";
+const caption = { parts: ["Назад", "170°", DATE], lifts: [] };
 
-function shapesOf(timeline, size, spoil) {
-  const frames = dancerFrames(timeline, { size, spoil });
-  const span = { start: 0, end: 99 };
-  const shapesAt = videoShapes(parseTrack(Buffer.concat(frames)), span, style);
+function shapesOf(timeline, size, spoil, style = { caption }) {
+  const track = parseTrack(
+    Buffer.concat(dancerFrames(timeline, { size, spoil })),
+  );
+  const shapesAt = videoShapes(
+    track,
+    { start: 0, end: secondsOf(timeline) },
+    { showSkeleton: true, angleText: String, ...style },
+  );
   return (seconds, target = size) => shapesAt(seconds, target);
 }
-const captionIn = (shapes) =>
-  shapes.filter(({ text }) => caption.includes(text));
+const captionIn = (shapes) => shapes.filter(({ text }) => text?.endsWith(DATE));
 const pillOf = (label) =>
   layOutLabel(label, 0.5 * label.fontSize * label.text.length).pill;
 
@@ -38,7 +42,7 @@ test.each([
   const shapesAt = shapesOf(timeline, size);
   for (const seconds of [0, 3, 4, 6]) {
     const labels = captionIn(shapesAt(seconds));
-    expect(labels).toHaveLength(2);
+    expect(labels).toHaveLength(1);
     for (const pill of labels.map(pillOf)) {
       const [her, nobody] = [poseAt(timeline, seconds), null].map((pose) =>
         pixelsOf(size, pose, pill),
@@ -48,32 +52,139 @@ test.each([
   }
 });
 
-test.each([
-  ["counted", 40],
-  ["grey", null],
-])(
-  "the caption keeps its corner, and hides while she fills the picture in %s frames",
-  (_, angleDeg) => {
-    const joint = (x, y) => ({ x, y });
-    const leg = (x) => ({
-      hip: joint(180, 320),
-      knee: joint(x, 470),
-      ankle: joint(x, 620),
-      end: "ankle",
-    });
-    const spoil = (view, atSec) =>
-      atSec > 4 && atSec < 5
-        ? { ...view, angleDeg, legs: [leg(60), leg(300)] }
-        : view;
-    const shapesAt = shapesOf(developpe(90), PORTRAIT, spoil);
-    expect(captionIn(shapesAt(4.5))).toEqual([]);
-    expect(shapesAt(4.5)).not.toEqual([]);
-    expect(captionIn(shapesAt(1))).toHaveLength(2);
-    expect(captionIn(shapesAt(8))).toEqual(captionIn(shapesAt(1)));
-  },
-);
+const leg = (hip, ankle) => {
+  const [[hipX, hipY], [x, y]] = [hip, ankle];
+  const knee = { x: (hipX + x) / 2, y: (hipY + y) / 2 };
+  return { hip: { x: hipX, y: hipY }, knee, ankle: { x, y }, end: "ankle" };
+};
+const posed = (hip, ankles, angleDeg) => (view) => ({
+  ...view,
+  angleDeg,
+  legs: ankles.map((ankle) => leg(hip, ankle)),
+});
 
-test("nothing is drawn while she is away, whatever the model glimpses", () => {
+test("the caption never moves or blinks, even as she fills the picture or leaves it", () => {
+  const filling = posed(
+    [180, 320],
+    [
+      [60, 620],
+      [300, 620],
+    ],
+    40,
+  );
+  function spoil(view, atSec) {
+    if (atSec > 4 && atSec < 5) return filling(view);
+    return atSec > 6 ? { ...view, legs: null, angleDeg: null } : view;
+  }
+  const shapesAt = shapesOf(developpe(90), PORTRAIT, spoil);
+  expect(captionIn(shapesAt(0))).toHaveLength(1);
+  for (let seconds = 0; seconds < 9; seconds += 0.1) {
+    expect(captionIn(shapesAt(seconds))).toEqual(captionIn(shapesAt(0)));
+  }
+});
+
+test("in a penché the caption leaves the floor to her hand", () => {
+  const penche = posed(
+    [250, 170],
+    [
+      [250, 345],
+      [330, 20],
+    ],
+    152,
+  );
+  const [label] = captionIn(shapesOf(developpe(90), LANDSCAPE, penche)(5));
+  const { x, y } = pillOf(label);
+  expect(y < 100 || x > 400).toBe(true);
+});
+
+test.each([
+  [
+    "an extension",
+    posed(
+      [150, 340],
+      [
+        [150, 470],
+        [280, 340],
+      ],
+      90,
+    ),
+  ],
+  [
+    "a split on the floor",
+    posed(
+      [180, 480],
+      [
+        [30, 490],
+        [330, 490],
+      ],
+      172,
+    ),
+  ],
+])("story apps cover neither the caption nor the number of %s", (_, pose) => {
+  const shapes = shapesOf(developpe(90), PORTRAIT, pose)(5);
+  const pills = shapes.filter(({ text }) => text).map(pillOf);
+  expect(pills).toHaveLength(2);
+  for (const { y, height } of pills) {
+    expect(y).toBeGreaterThanOrEqual(0.14 * 640);
+    expect(y + height).toBeLessThan(0.8 * 640 + 0.01);
+  }
+});
+
+describe("a caption that follows the lifts", () => {
+  const lift = (toDeg) => [
+    { kind: "rise", seconds: 1, toDeg },
+    { kind: "hold", seconds: 2 },
+    { kind: "lower", seconds: 1 },
+  ];
+  const stand = (seconds) => ({ kind: "stand", seconds });
+  /** Lifts at 1–5 s, 6–10 s and 18–22 s. */
+  const practice = {
+    ...developpe(90),
+    steps: [
+      stand(1),
+      lift(90),
+      stand(1),
+      lift(110),
+      stand(8),
+      lift(80),
+      stand(1),
+    ].flat(),
+  };
+  /** The first letter of its text in each second. */
+  function lettersFor(names) {
+    const lifts = Object.entries(names).map(([atSec, name]) => ({
+      atSec: Number(atSec),
+      parts: name ? [name, DATE] : [DATE],
+    }));
+    const shapesAt = shapesOf(practice, PORTRAIT, undefined, {
+      caption: { parts: [DATE], lifts },
+    });
+    return Array.from({ length: 23 }, (_, second) => {
+      const [{ text }] = captionIn(shapesAt(second + 0.1));
+      return text === DATE ? "-" : text[0];
+    }).join("");
+  }
+
+  test.each([
+    [
+      "names each, and none in a long rest",
+      { 3: "A", 8: "B", 20: "C" },
+      /^A{6}B{5}-{6,7}C{5,6}$/,
+    ],
+    [
+      "names none during one that is struck out",
+      { 3: "A", 8: null, 20: "C" },
+      /^A{6}-+C{5,6}$/,
+    ],
+    [
+      "changes between two holds of one lift",
+      { 2: "A", 4: "B" },
+      /^A{3}B{3}-+$/,
+    ],
+  ])("%s", (_, names, letters) => expect(lettersFor(names)).toMatch(letters));
+});
+
+test("no lines are drawn while she is away, whatever the model glimpses", () => {
   const lost = { size: PORTRAIT, legs: null, angleDeg: null };
   const spoil = (view, atSec) => {
     if (atSec < 2) return { ...view, angleDeg: null };
@@ -81,16 +192,10 @@ test("nothing is drawn while she is away, whatever the model glimpses", () => {
     return atSec > 6 && atSec !== 8 ? lost : view;
   };
   const shapesAt = shapesOf(developpe(90), PORTRAIT, spoil);
-  for (const seconds of [1, 3.7, 7, 8]) expect(shapesAt(seconds)).toEqual([]);
-  for (const seconds of [2.5, 5]) expect(shapesAt(seconds)).not.toEqual([]);
-});
-
-test("one missed frame does not blink the caption", () => {
-  const spoil = (view, atSec) =>
-    atSec === 3 ? { ...view, legs: null, angleDeg: null } : view;
-  const shapes = shapesOf(developpe(90), PORTRAIT, spoil)(3);
-  expect(shapes).toEqual(captionIn(shapes));
-  expect(shapes).toHaveLength(2);
+  for (const seconds of [1, 3.7, 7, 8])
+    expect(shapesAt(seconds)).toHaveLength(1);
+  for (const seconds of [2.5, 5])
+    expect(shapesAt(seconds).length).toBeGreaterThan(9);
 });
 
 test("a preview shows the export's caption, scaled into the fitted video", () => {

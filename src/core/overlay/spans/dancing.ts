@@ -1,128 +1,151 @@
-// Chooses the stretch of a take that "With angle" shows, by telling dancing from
-// the walks: her hips stay put and her apparent size is steady, or a leg is up.
+// Chooses the stretch of a take that "With angle" shows. It finds what is certainly
+// dancing, and widens that as far as the nearest walk or empty room, since a wrong
+// cut loses dancing and a missed one only adds seconds.
 import { distance } from "@/core/geometry/point";
-import { hipCenter } from "@/core/overlay/body-extent";
+import { hipCenter, legLength } from "@/core/overlay/body-extent";
 import {
   findAppearances,
+  isCounted,
   isWithin,
+  spanOf,
   splitAtGaps,
-  type Appearance,
   type CountedFrame,
 } from "@/core/overlay/presence";
 import type { OverlayTrack, Span } from "@/core/overlay/track";
 import type { LegView } from "@/core/pose/live-sample";
 import { liftSpan } from "./lift";
-import { widenSpan } from "./widen-span";
-import { movementAt } from "./movement";
-import { medianPosition } from "./median-position";
+import { medianPosition, walksIn } from "./walks";
 
-/** A brisk stride seen from the side reaches 55°. */
-const WIDE_DEG = 65;
+/** A brisk stride seen from the side reads up to 62°. */
+const WIDE_DEG = 70;
 /** Angles are not trusted this soon after she appears, or before she is lost. */
 const EDGE_SEC = 0.5;
-/**
- * She is settled when, between the two halves of this window, her hips move and
- * her size changes by less than these fractions of her leg length.
- */
-const SETTLED = { windowSec: 1.2, travel: 0.1, growth: 0.04 };
-/** At this many times her size while dancing, she is on her way to the phone. */
+/** A briefer stop is a pause in a walk, and one step does not end a stay. */
+const STAY = { shortestSec: 3, gapSec: 1 };
+/** At this many times her size while dancing, she is at the phone. */
 const NEAR_PHONE_SCALE = 1.4;
 /** Hips below this fraction of the picture's height are at the lens, or on the floor. */
 const LOW_HIPS = 0.72;
+/** Within this fraction of her leg length, she is where she danced. */
+const SAME_SPOT = 0.2;
+/** A stall or a damaged track leaves too few frames a second to justify a cut. */
+const FEWEST_FRAMES = { firstSec: 3, perFirstSec: 2, perSec: 0.5 };
 const SHORTEST_SPAN_SEC = 1;
 
-/** The first window of the frames, in their order, in which she stays on the spot. */
-function firstSettled(frames: readonly CountedFrame[], maxLegLength: number) {
-  let last = 0;
-  for (const [first, { atSec }] of frames.entries()) {
-    while (Math.abs(frames[last].atSec - atSec) < SETTLED.windowSec) {
-      if (++last === frames.length) return [];
-    }
-    const middle = (first + last + 1) >> 1;
-    const a = medianPosition(frames.slice(first, middle));
-    const b = medianPosition(frames.slice(middle, last + 1));
-    if (
-      a.legLength < maxLegLength &&
-      distance(a, b) < SETTLED.travel * a.legLength &&
-      Math.abs(a.legLength - b.legLength) < SETTLED.growth * a.legLength
-    ) {
-      return [atSec, frames[last].atSec];
-    }
-  }
-  return [];
+interface TimedHold {
+  readonly atSec: number;
+  readonly struck: boolean;
 }
 
-/**
- * At the lens her legs leave the picture, and the model squeezes a small, wide
- * pair in at the bottom. Drops such frames, unless she holds poses there too.
- */
-function withoutCloseUps(
-  appearances: readonly Appearance[],
-  held: readonly LegView[],
-): readonly Appearance[] {
-  const isLow = ({ legs, size }: LegView) =>
-    legs !== null && hipCenter(legs).y > LOW_HIPS * size.height;
-  if (held.length === 0 || held.some(isLow)) return appearances;
-  return appearances.map((appearance) => ({
-    ...appearance,
-    frames: appearance.frames.filter((frame) => !isLow(frame)),
-  }));
+/** When she held a pose that she has not struck out since. */
+function heldTimes(track: OverlayTrack, holds: readonly TimedHold[]): number[] {
+  const struck = holds.filter((hold) => hold.struck).map(({ atSec }) => atSec);
+  // Version 1 has no lifts, and took standing and walking for holds too.
+  return [...holds, ...track.holds.filter(({ lift }) => lift !== null)]
+    .map(({ atSec }) => atSec)
+    .filter((atSec) => !struck.includes(atSec));
 }
 
+/** At the lens, the model squeezes a small, wide pair of legs in at the bottom. */
+const isLow = ({ legs, size }: LegView) =>
+  legs !== null && hipCenter(legs).y > LOW_HIPS * size.height;
+
+/** Tells the frames in which she is at the phone, unless she holds poses there too. */
+function atPhoneTest(frames: readonly CountedFrame[], held: LegView[]) {
+  const holdsLow = held.length === 0 || held.some(isLow);
+  const largest = Math.max(
+    medianPosition(frames).legLength,
+    ...held.map(({ legs }) => (legs ? legLength(legs) : 0)),
+  );
+  return (frame: CountedFrame) =>
+    legLength(frame.legs) > NEAR_PHONE_SCALE * largest ||
+    (!holdsLow && isLow(frame));
+}
+
+function isUnobserved(track: OverlayTrack, cut: Span): boolean {
+  const frames = track.frames.filter(({ atSec }) => isWithin(cut, atSec));
+  const seconds = cut.end - cut.start;
+  const { firstSec, perFirstSec, perSec } = FEWEST_FRAMES;
+  return (
+    frames.length <=
+    perFirstSec * Math.min(seconds, firstSec) + perSec * seconds
+  );
+}
+
+/** The times, up to the nearest walks, at which she is seen where she danced. */
+function timesOnSpot(track: OverlayTrack, span: Span, walks: readonly Span[]) {
+  const before = walks.filter(({ start }) => start < span.start).at(-1);
+  const after = walks.find(({ end }) => end > span.end);
+  const between = { start: before?.end ?? 0, end: after?.start ?? Infinity };
+  const counted = track.frames.filter(isCounted);
+  const dancing = counted.filter(({ atSec }) => isWithin(span, atSec));
+  if (dancing.length === 0) return [];
+  const spots = [dancing.slice(0, 10), dancing.slice(-10)].map(medianPosition);
+  const isOnSpot = ({ legs }: CountedFrame) =>
+    spots.some(
+      (spot) => distance(hipCenter(legs), spot) < SAME_SPOT * spot.legLength,
+    );
+  return counted
+    .filter((frame) => isWithin(between, frame.atSec) && isOnSpot(frame))
+    .map(({ atSec }) => atSec);
+}
+
+const extentOf = (times: readonly number[]): Span => ({
+  start: times.reduce((a, b) => Math.min(a, b), Infinity),
+  end: times.reduce((a, b) => Math.max(a, b), -Infinity),
+});
+
 /**
- * From when she is settled until she leaves the picture or walks up to the
- * phone. It has every hold, every wide movement and the best moment. It is the
- * whole video when the track shows none of those, nor her standing still.
+ * From the end of her walk in to the start of her walk out. It has the lift of
+ * every counted hold, every wide movement and every stay of some seconds. It is
+ * the whole video when the track shows none of those.
  */
 export function dancingSpan(
   track: OverlayTrack,
   durationSec: number,
-  holds: readonly { readonly atSec: number; readonly struck: boolean }[],
+  holds: readonly TimedHold[],
 ): Span {
   const whole = { start: 0, end: durationSec };
   const appearances = findAppearances(track);
-  const heldSec = track.holds
-    // Version 1 has no lifts, and took standing and walking for holds too.
-    .filter(({ lift }) => lift !== null)
-    .map(({ atSec }) => atSec)
-    .concat(holds.map(({ atSec }) => atSec));
-  const trusted = withoutCloseUps(
-    appearances,
+  if (appearances.length === 0) return whole;
+  const heldSec = heldTimes(track, holds);
+  const isAtPhone = atPhoneTest(
+    appearances.flatMap(({ frames }) => frames),
     heldSec.map((atSec) => track.at(atSec)),
   );
-  const frames = trusted.flatMap((appearance) => appearance.frames);
-  if (frames.length === 0) return whole;
+  const walks = appearances.flatMap(walksIn);
+  const liftsAt = (times: readonly number[]) =>
+    times.flatMap((atSec) => liftSpan(track, durationSec, atSec) ?? []);
+  const struck = liftsAt(holds.flatMap((it) => (it.struck ? it.atSec : [])));
+  const outside = (spans: readonly Span[]) => (frame: CountedFrame) =>
+    !isAtPhone(frame) && !spans.some((span) => isWithin(span, frame.atSec));
 
-  const wide = trusted.flatMap((appearance) =>
-    appearance.frames.filter(
-      ({ angleDeg, atSec }) =>
-        angleDeg >= WIDE_DEG && isWithin(appearance, atSec, -EDGE_SEC),
-    ),
-  );
-  const peaks = splitAtGaps(wide, EDGE_SEC)
-    .map((run) => run.reduce((a, b) => (b.angleDeg > a.angleDeg ? b : a)).atSec)
-    .concat(heldSec);
-  const outerPeaks =
-    peaks.length > 0 ? [Math.min(...peaks), Math.max(...peaks)] : [];
+  const wideSec = appearances
+    .flatMap((each) =>
+      each.frames.filter(({ atSec }) => isWithin(each, atSec, -EDGE_SEC)),
+    )
+    .filter(({ angleDeg }) => angleDeg >= WIDE_DEG)
+    .filter(outside(struck))
+    .map(({ atSec }) => atSec);
+  const peaks = [...wideSec, ...heldSec]
+    .map((atSec) => Math.min(atSec, durationSec))
+    .sort((a, b) => a - b);
+  const stays = appearances
+    .flatMap(({ frames }) =>
+      splitAtGaps(frames.filter(outside(walks)), STAY.gapSec),
+    )
+    .map(spanOf)
+    .filter(({ start, end }) => end - start >= STAY.shortestSec);
+  const certainSec = [
+    ...liftsAt([...peaks.slice(0, 1), ...peaks.slice(-1)]),
+    ...stays,
+  ].flatMap(({ start, end }) => [start, end]);
+  if (certainSec.length === 0) return whole;
 
-  const dancing = wide.length > 0 ? wide : frames;
-  const maxLegLength = NEAR_PHONE_SCALE * medianPosition(dancing).legLength;
-  const keptSec = [
-    ...outerPeaks
-      .map((atSec) => movementAt(track, atSec))
-      .flatMap(({ start, end }) => [start, end]),
-    ...trusted.flatMap((appearance) => [
-      ...firstSettled(appearance.frames, maxLegLength),
-      ...firstSettled([...appearance.frames].reverse(), maxLegLength),
-    ]),
-  ];
-  if (keptSec.length === 0) return whole;
-
-  for (const { atSec } of holds) {
-    const lift = liftSpan(track, durationSec, atSec);
-    if (lift) keptSec.push(lift.start, lift.end);
-  }
-  const certain = { start: Math.min(...keptSec), end: Math.max(...keptSec) };
-  const span = widenSpan(certain, track, maxLegLength, durationSec);
-  return span.end - span.start >= SHORTEST_SPAN_SEC ? span : whole;
+  const onSpotSec = timesOnSpot(track, extentOf(certainSec), walks);
+  let { start, end } = extentOf([...certainSec, ...onSpotSec]);
+  if (isUnobserved(track, { start: 0, end: start })) start = 0;
+  if (isUnobserved(track, { start: end, end: durationSec })) end = durationSec;
+  [start, end] = [Math.max(0, start), Math.min(end, durationSec)];
+  return end - start >= SHORTEST_SPAN_SEC ? { start, end } : whole;
 }

@@ -6,7 +6,11 @@ import {
   isWithin,
   type CountedFrame,
 } from "@/core/overlay/presence";
-import type { OverlayTrack, Span } from "@/core/overlay/track";
+import {
+  sliceByTime,
+  type OverlayTrack,
+  type Span,
+} from "@/core/overlay/track";
 
 /** Shown before a leg leaves the floor, and after it is down. */
 const LEAD_SEC = 1;
@@ -45,34 +49,35 @@ function valleySec(frames: readonly CountedFrame[], peakDeg: number) {
 
 /**
  * The lift around a time, with its lead and tail. Where the frames lose her
- * before the leg is down, a hold's recorded lift stands in for them.
+ * before the leg is down, a hold's recorded lift stands in for them. It never
+ * reaches into another lift, as it would between two splits.
  */
 export function movementAt(track: OverlayTrack, atSec: number): Span {
   const moment = { start: atSec, end: atSec };
-  const lift =
-    track.holds
-      .flatMap((hold) => hold.lift ?? [])
-      .find((span) => isWithin(span, atSec)) ?? moment;
+  const lifts = track.holds.flatMap((hold) => hold.lift ?? []);
+  const lift = lifts.find((span) => isWithin(span, atSec)) ?? moment;
+  const bounds = {
+    start: lifts.filter(({ end }) => end < lift.start).at(-1)?.end ?? -Infinity,
+    end: lifts.find(({ start }) => start > lift.end)?.start ?? Infinity,
+  };
   const appearance = findAppearances(track).find((span) =>
     isWithin(span, atSec, TAIL_SEC),
-  ) ?? {
-    ...moment,
-    frames: [],
-  };
+  ) ?? { ...moment, frames: [] };
+
+  const framesIn = (span: Span) => sliceByTime(appearance.frames, span);
   const peakDeg = track.at(atSec).angleDeg ?? 0;
-  const before = appearance.frames
-    .filter((frame) => frame.atSec <= atSec)
-    .reverse();
-  const after = appearance.frames.filter((frame) => frame.atSec > atSec);
-  const [up, down] = [before, after].map((side) => valleySec(side, peakDeg));
+  const up = valleySec(framesIn({ ...bounds, end: atSec }).reverse(), peakDeg);
+  const down = valleySec(framesIn({ ...bounds, start: atSec }), peakDeg);
+  const start =
+    up === null
+      ? Math.min(appearance.start, lift.start)
+      : Math.max(appearance.start, up - LEAD_SEC);
+  const end =
+    down === null
+      ? Math.max(appearance.end, lift.end)
+      : Math.min(appearance.end, down + TAIL_SEC);
   return {
-    start:
-      up === null
-        ? Math.min(appearance.start, lift.start)
-        : Math.max(appearance.start, up - LEAD_SEC),
-    end:
-      down === null
-        ? Math.max(appearance.end, lift.end)
-        : Math.min(appearance.end, down + TAIL_SEC),
+    start: Math.max(start, bounds.start),
+    end: Math.min(end, bounds.end),
   };
 }

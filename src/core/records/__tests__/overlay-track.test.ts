@@ -54,6 +54,7 @@ test("a take's lines and holds come back on the video's clock", async () => {
       angleDeg: 20,
       confidence: 0.9,
       direction: "back",
+      isSplit: false,
       lift: { start: 0.5, end: 2.25 },
     },
   ]);
@@ -75,7 +76,7 @@ test("a kill keeps the last hold and all but the last second", async () => {
   await settle();
   const opened = await openTrack(PATH);
   expect(opened.at(3.4).angleDeg).toBe(34);
-  expect(opened.best.angleDeg).toBe(32);
+  expect(opened.holds[0].angleDeg).toBe(32);
 });
 
 test("a disk that is full for a while leaves a gap, and its cause in the log", async () => {
