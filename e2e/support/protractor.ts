@@ -5,7 +5,7 @@ import { button, expect, openTab } from "./app";
 export const reading = (page) => page.getByTestId("reading");
 
 export const degreesShown = async (page) =>
-  parseFloat(await reading(page).innerText());
+  parseFloat((await reading(page).innerText()).replace("≈", ""));
 
 export const toggle = (page, name) =>
   page.getByRole("switch", { name, exact: true });
@@ -128,8 +128,9 @@ export async function measureByCorners(page, file, truth) {
     await page.getByLabel("Side 2").fill("60");
   }
   await button(page, "Straighten").click();
-  await expect(page.getByText("Straightened by four corners")).toBeVisible();
+  await expect(button(page, "Move the corners")).toBeVisible();
   const degrees = await degreesShown(page);
+  const marked = (await reading(page).innerText()).startsWith("≈");
   for (const name of ["Vertex", "Arm A", "Arm B"]) {
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   }
@@ -137,7 +138,7 @@ export async function measureByCorners(page, file, truth) {
   await toggle(page, "Top-down fix").click();
   await expect.poll(veeOnPage).toEqual(placed);
   await discard(page);
-  return { degrees, askedForSides };
+  return { degrees, marked, askedForSides };
 }
 
 /** Makes the fake camera a back camera, and holds the phone as `gravity` says. */

@@ -102,19 +102,21 @@ function marksOnFloor({
   };
 }
 
+/** Where a ray from the lens meets the photo, from 0 to 1. Not finite if it points back. */
+export function project(camera: FloorCamera, ray: Vec): Point {
+  const { right, down, ahead } = axesOf(camera);
+  const scale = focalPx(camera) / Math.max(0, dot(ray, ahead));
+  return {
+    x: 0.5 + (scale * dot(ray, right)) / camera.size.width,
+    y: 0.5 + (scale * dot(ray, down)) / camera.size.height,
+  };
+}
+
 /** Where each mark is on the photo, from 0 to 1. */
 export function markPoints(scene: FloorScene): Record<Mark, Point> {
-  const { camera } = scene;
-  const { right, down, ahead } = axesOf(camera);
   const marks = marksOnFloor(scene);
-  const pointOf = (mark: Mark): Point => {
-    const ray = layoutOf(scene).toRoom(marks[mark]);
-    const scale = focalPx(camera) / dot(ray, ahead);
-    return {
-      x: 0.5 + (scale * dot(ray, right)) / camera.size.width,
-      y: 0.5 + (scale * dot(ray, down)) / camera.size.height,
-    };
-  };
+  const pointOf = (mark: Mark) =>
+    project(scene.camera, layoutOf(scene).toRoom(marks[mark]));
   const entries = MARKS.map((mark) => [mark, pointOf(mark)]);
   return Object.fromEntries(entries) as Record<Mark, Point>;
 }

@@ -26,7 +26,9 @@ const measurementSchema = v.object({
   corners: v.nullable(
     v.pipe(v.tuple([point, point, point, point]), v.readonly()),
   ),
-  /** The user chose Square for the four corners. */
+  /** The photo's long side on screen, in points, when each corner was placed. */
+  cornerZooms: v.optional(v.pipe(v.array(length), v.length(4), v.readonly())),
+  /** The user chose Square for the four corners, which overrides `sideLengths`. */
   square: v.optional(v.boolean(), false),
   /** A rectangle's two sides, in any unit. Without them, the lens gives the ratio. */
   sideLengths: v.optional(
@@ -35,8 +37,13 @@ const measurementSchema = v.object({
   ),
   /** The lens's 35 mm equivalent, which the app's copy of the photo no longer holds. */
   focal35Mm: v.optional(v.nullable(numberField(1)), null),
-  /** The photo is known to be the camera's whole frame. */
-  uncropped: v.optional(v.boolean(), false),
+  /** The picture that the angle was read on, and the homography from the photo to it. */
+  view: v.optional(
+    v.object({
+      size: v.object({ width: numberField(1), height: numberField(1) }),
+      toPixels: v.pipe(v.array(v.number()), v.length(9), v.readonly()),
+    }),
+  ),
   /** The top-down fix was unreliable, so the angle is shown with "≈". */
   approximate: v.optional(v.boolean(), false),
   label: v.string(),

@@ -10,8 +10,6 @@ export interface PhotoFile {
 interface UprightJpeg {
   readonly jpeg: Uint8Array;
   readonly size: Size;
-  /** The upright size that the decoder gave, before scaling to `maxLongSide`. */
-  readonly decodedSize: Size;
 }
 
 /**

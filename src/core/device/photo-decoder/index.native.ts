@@ -29,7 +29,7 @@ export const toUprightJpeg: typeof contract.toUprightJpeg = async (
         MipmapMode.Nearest,
       );
     });
-    return { jpeg, size, decodedSize };
+    return { jpeg, size };
   } finally {
     image.dispose();
   }

@@ -49,7 +49,7 @@ export const toUprightJpeg: typeof contract.toUprightJpeg = async (
     const decodedSize = { width: bitmap.width, height: bitmap.height };
     if (isTooLarge(decodedSize)) return "tooLarge";
     const size = scaledDown(decodedSize, maxLongSide);
-    return { jpeg: await encodeJpeg(bitmap, size), size, decodedSize };
+    return { jpeg: await encodeJpeg(bitmap, size), size };
   } finally {
     bitmap.close();
   }

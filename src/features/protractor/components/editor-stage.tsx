@@ -1,5 +1,7 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { isConvex } from "@/features/protractor/domain/rectification";
+import { isConvex } from "@/features/protractor/domain/corners";
+import { plainView } from "@/features/protractor/domain/photo-view";
 import { VEE_POINTS } from "@/features/protractor/domain/vee";
 import {
   outlineShapes,
@@ -21,12 +23,13 @@ export function EditorStage({ jpeg, editor }: EditorStageProps) {
   const { t } = useTranslation("protractor");
   const { state, dispatch, reading, cornerForm: form } = editor;
   const { photo, draft, view } = state;
+  const wholePhoto = useMemo(() => plainView(photo.size), [photo]);
 
   const controlPoints: ControlPoint[] = form
     ? form.corners.map((point, index) => ({
         name: t("handle.corner", { number: index + 1 }),
         point,
-        onMove: (to) => dispatch({ type: "moveCorner", index, to }),
+        onMove: (to, zoom) => dispatch({ type: "moveCorner", index, to, zoom }),
       }))
     : VEE_POINTS.map((key) => ({
         name: t(`handle.${key}`),
@@ -38,14 +41,18 @@ export function EditorStage({ jpeg, editor }: EditorStageProps) {
   function shapesFor(target: DrawTarget) {
     if (!form) return veeShapes(draft, reading, target);
     const valid = isConvex(photo, form.corners);
-    const sideNames = form.shape === "rectangle" ? ["1", "2"] : [];
-    return outlineShapes(form.corners, { valid, sideNames }, target);
+    const sides = form.shape === "rectangle" ? form.sides : [];
+    // The overlay's fonts have no full-width digits.
+    const sideLabels = sides.map((length, index) =>
+      `(${index + 1}) ${length.normalize("NFKC")}`.trim(),
+    );
+    return outlineShapes(form.corners, { valid, sideLabels }, target);
   }
 
   return (
     <Stage
       jpeg={jpeg}
-      view={view}
+      view={form ? wholePhoto : view}
       shapesFor={shapesFor}
       controlPoints={controlPoints}
     />

@@ -11,6 +11,8 @@ interface HandleProps extends DraggableHandle {
   readonly letter?: string;
   /** Zoomed out of sight, so it must not take the focus. */
   readonly offStage: boolean;
+  /** By the magnifier, which is painted on a layer below. */
+  readonly covered?: boolean;
 }
 
 const NUDGES = [
@@ -24,7 +26,8 @@ const NUDGES = [
  * A hollow ring, so that the point under it stays in sight. It takes arrow keys
  * and screen-reader actions; the stage's own gesture drags it.
  */
-export function Handle({ name, letter, at, offStage, moveTo }: HandleProps) {
+export function Handle(props: HandleProps) {
+  const { name, letter, at, offStage, covered, moveTo } = props;
   const { t } = useTranslation("protractor");
   const nudge = (step: Point) => moveTo({ x: at.x + step.x, y: at.y + step.y });
   const keysRef = useArrowKeys(nudge);
@@ -49,6 +52,7 @@ export function Handle({ name, letter, at, offStage, moveTo }: HandleProps) {
       onAccessibilityAction={onAction}
       style={[
         styles.target,
+        covered && styles.covered,
         { left: at.x - sizes.touch / 2, top: at.y - sizes.touch / 2 },
       ]}
     >
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     cursor: "pointer",
   },
+  covered: { opacity: 0 },
   edge: {
     borderRadius: radii.round,
     borderWidth: 1,

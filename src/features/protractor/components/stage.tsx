@@ -21,7 +21,11 @@ import {
 import { distance, type Point, type Size } from "@/core/geometry/point";
 import { paintWithSkia } from "@/core/overlay/paint-skia";
 import type { Shape } from "@/core/overlay/shapes";
-import { paintPhoto } from "@/features/protractor/data/paint-photo";
+import {
+  paintMagnifier,
+  paintPhoto,
+} from "@/features/protractor/data/paint-photo";
+import { magnifierAt } from "@/features/protractor/domain/magnifier";
 import {
   clampToSize,
   photoPointAt,
@@ -39,7 +43,8 @@ export interface ControlPoint {
   readonly name: string;
   readonly letter?: string;
   readonly point: Point;
-  readonly onMove: (to: Point) => void;
+  /** `zoom` is the view's long side on screen, in points. */
+  readonly onMove: (to: Point, zoom: number) => void;
 }
 
 interface StageProps {
@@ -71,11 +76,6 @@ function SizedStage(props: StageProps & { readonly size: Size }) {
     },
     [image, placement, toPixels],
   );
-  const drawShapes = useCallback(
-    (canvas: SkCanvas) =>
-      paintWithSkia(canvas, shapesFor({ size, toPixels, unit: UNIT })),
-    [shapesFor, size, toPixels],
-  );
 
   const handles = controlPoints.map(({ name, letter, point, onMove }) => {
     const at = mapPoint(toPixels, point);
@@ -86,15 +86,23 @@ function SizedStage(props: StageProps & { readonly size: Size }) {
         x: (onStage.x - x) / scale,
         y: (onStage.y - y) / scale,
       });
-      if (moved) onMove(moved);
+      if (moved) onMove(moved, Math.max(placement.width, placement.height));
     }
     return { name, letter, at, offStage, moveTo };
   });
 
+  const { config, heldAt } = useHandleDrag(handles, isDragging);
+  const target = { size, toPixels, unit: UNIT };
+  const magnifier = heldAt && magnifierAt(heldAt, target);
+  function drawOverlay(canvas: SkCanvas) {
+    paintWithSkia(canvas, shapesFor(target));
+    if (image && magnifier) paintMagnifier(canvas, image, magnifier);
+  }
+
   const gesture = useSimultaneousGestures(
     usePinchGesture(pinch),
     usePanGesture(pan),
-    usePanGesture(useHandleDrag(handles, isDragging)),
+    usePanGesture(config),
   );
 
   return (
@@ -108,10 +116,14 @@ function SizedStage(props: StageProps & { readonly size: Size }) {
             style={styles.fill}
           >
             <Drawing draw={drawPhoto} />
-            <Drawing draw={drawShapes} />
+            <Drawing draw={drawOverlay} />
           </View>
           {handles.map((handle) => (
-            <Handle key={handle.name} {...handle} />
+            <Handle
+              key={handle.name}
+              {...handle}
+              covered={magnifier?.covers(handle.at)}
+            />
           ))}
         </View>
       </GestureDetector>

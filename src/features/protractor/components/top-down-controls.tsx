@@ -10,7 +10,8 @@ import { colors } from "@/theme/tokens";
 export function TopDownControls({ editor }: { readonly editor: Editor }) {
   const { t } = useTranslation("protractor");
   const { state, dispatch } = editor;
-  const { topDownMethod, corners } = state.draft;
+  const { topDownMethod } = state.draft;
+  const usesTilt = state.photo.tilt && topDownMethod !== "fourPoint";
   const isOn = topDownMethod !== "none";
   const warning = state.fixRefused ? "veeOffFloor" : editor.warning;
 
@@ -31,7 +32,7 @@ export function TopDownControls({ editor }: { readonly editor: Editor }) {
       </View>
       {(isOn || state.fixRefused) && (
         <Button
-          label={t(corners ? "corners.move" : "corners.useInstead")}
+          label={t(usesTilt ? "corners.useInstead" : "corners.move")}
           look="outlined"
           onPress={() => dispatch({ type: "openCorners" })}
         />

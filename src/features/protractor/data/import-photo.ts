@@ -1,27 +1,17 @@
 // Turns an image file into the app's photo: checks it, reads its EXIF lens, decodes it.
 import { createReader } from "exifreader/core";
 import { avif, gif, heic, jpeg, png, tiff, webp } from "exifreader/formats";
-import {
-  DigitalZoomRatio,
-  FocalLengthIn35mmFilm,
-  PixelXDimension,
-  PixelYDimension,
-} from "exifreader/tags/exif";
+import { FocalLengthIn35mmFilm } from "exifreader/tags/exif";
 import { toUprightJpeg } from "@/core/device/photo-decoder";
 import type { Size } from "@/core/geometry/point";
 import type { Tilt } from "@/core/geometry/tilt";
 import { logError } from "@/core/log/error-log";
-import { detectCropping } from "@/features/protractor/domain/crop-detection";
 import type { Photo } from "@/features/protractor/domain/photo";
 import {
   formatOf,
   isTruncated,
   type PhotoFormat,
 } from "@/features/protractor/domain/photo-format";
-
-export type PhotoSource =
-  | { readonly kind: "gallery" }
-  | { readonly kind: "camera"; readonly tilt: Tilt | null };
 
 export type ImportResult =
   | { readonly kind: "photo"; readonly photo: Photo }
@@ -41,12 +31,7 @@ const UNIVERSAL_FORMATS: readonly PhotoFormat[] = [
 
 const reader = createReader({
   formats: [jpeg, png, webp, gif, heic, avif, tiff],
-  tags: [
-    DigitalZoomRatio,
-    FocalLengthIn35mmFilm,
-    PixelXDimension,
-    PixelYDimension,
-  ],
+  tags: [FocalLengthIn35mmFilm],
 });
 
 type Tag = { readonly value: unknown } | undefined;
@@ -62,17 +47,12 @@ async function readMetadata(bytes: Uint8Array) {
     logError("protractor.readMetadata", error);
     return null;
   });
-  const exif = tags?.exif;
   const headerSizes = [tags?.file, tags?.png, tags?.gif].map((header) =>
     sizeFromTags(header?.["Image Width"], header?.["Image Height"]),
   );
-  const focal = exif?.FocalLengthIn35mmFilm?.value;
-  const zoom: unknown = exif?.DigitalZoomRatio?.value;
+  const focal = tags?.exif?.FocalLengthIn35mmFilm?.value;
   return {
     headerSize: headerSizes.find((size) => size !== null) ?? null,
-    exifSize: sizeFromTags(exif?.PixelXDimension, exif?.PixelYDimension),
-    // An EXIF rational: numerator and denominator.
-    digitalZoom: Array.isArray(zoom) ? Number(zoom[0]) / Number(zoom[1]) : 1,
     // In EXIF, zero means unknown.
     focal35Mm: typeof focal === "number" && focal >= 1 ? focal : null,
   };
@@ -81,13 +61,12 @@ async function readMetadata(bytes: Uint8Array) {
 /** Makes the app's own copy of a picked or just taken photo, or says why not. */
 export async function importPhoto(
   bytes: Uint8Array,
-  source: PhotoSource,
+  tilt: Tilt | null = null,
 ): Promise<ImportResult> {
   const format = formatOf(bytes);
   if (!format) return { kind: "notPhoto" };
   if (isTruncated(bytes, format)) return { kind: "damaged" };
-  const { headerSize, exifSize, digitalZoom, focal35Mm } =
-    await readMetadata(bytes);
+  const { headerSize, focal35Mm } = await readMetadata(bytes);
 
   const file = { bytes, headerSize, isJpeg: format === "JPEG" };
   const decoded = await toUprightJpeg(file, LONG_SIDE_PX);
@@ -97,20 +76,5 @@ export async function importPhoto(
       ? { kind: "damaged" }
       : { kind: "unsupported", format };
   }
-
-  const cropping =
-    source.kind === "camera"
-      ? "uncropped"
-      : detectCropping(headerSize ?? decoded.decodedSize, {
-          size: exifSize,
-          digitalZoom,
-        });
-  const photo = {
-    jpeg: decoded.jpeg,
-    size: decoded.size,
-    focal35Mm: cropping === "cropped" ? null : focal35Mm,
-    uncropped: cropping === "uncropped",
-    tilt: source.kind === "camera" ? source.tilt : null,
-  };
-  return { kind: "photo", photo };
+  return { kind: "photo", photo: { ...decoded, focal35Mm, tilt } };
 }

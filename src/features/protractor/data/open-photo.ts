@@ -11,33 +11,21 @@ import type { ManualMeasurement } from "@/core/records/measurements";
 import { draftOf, initialDraft } from "@/features/protractor/domain/draft";
 import { useEditorInput } from "@/features/protractor/store/editor-input";
 import { i18n } from "@/i18n/i18n";
-import {
-  importPhoto,
-  type ImportResult,
-  type PhotoSource,
-} from "./import-photo";
+import { importPhoto, type ImportResult } from "./import-photo";
 import { deleteMeasurement, loadPhoto } from "./saved-measurements";
 
 const MAX_MEGABYTES = 100;
 
-async function openImported(
-  origin: PhotoSource["kind"],
-  importing: Promise<ImportResult | null>,
-): Promise<boolean> {
-  const result = await importing.catch((error: unknown): ImportResult => {
-    logError("protractor.importPhoto", error);
-    return { kind: "unreadable" };
-  });
-  if (!result) return false;
-  if (result.kind !== "photo") {
-    const text = i18n.t(`protractor:refused.${result.kind}`, {
-      megapixels: MAX_MEGAPIXELS,
-      megabytes: MAX_MEGABYTES,
-      format: result.kind === "unsupported" ? result.format : "",
-    });
-    notify({ tone: "problem", text });
-    return false;
-  }
+function refuse(reason: Exclude<ImportResult["kind"], "photo">, format = "") {
+  const limits = { megapixels: MAX_MEGAPIXELS, megabytes: MAX_MEGABYTES };
+  const text = i18n.t(`protractor:refused.${reason}`, { ...limits, format });
+  notify({ tone: "problem", text });
+  return false;
+}
+
+function openImported(origin: "camera" | "gallery", result: ImportResult) {
+  if (result.kind === "unsupported") return refuse(result.kind, result.format);
+  if (result.kind !== "photo") return refuse(result.kind);
   const { photo } = result;
   const initial = initialDraft(photo.size);
   useEditorInput.setState(
@@ -47,19 +35,20 @@ async function openImported(
   return true;
 }
 
-async function importFromGallery(): Promise<ImportResult | null> {
-  const picked = await pickPhoto(MAX_MEGABYTES * 1e6);
-  if (picked.kind === "cancelled") return null;
-  return picked.kind === "picked"
-    ? importPhoto(picked.bytes, { kind: "gallery" })
-    : picked;
+export async function openFromGallery(): Promise<boolean> {
+  const picked = await pickPhoto(MAX_MEGABYTES * 1e6).catch(
+    (error: unknown) => {
+      logError("protractor.importPhoto", error);
+      return { kind: "unreadable" } as const;
+    },
+  );
+  if (picked.kind === "cancelled") return false;
+  if (picked.kind !== "picked") return refuse(picked.kind);
+  return openImported("gallery", await importPhoto(picked.bytes));
 }
 
-export const openFromGallery = () =>
-  openImported("gallery", importFromGallery());
-
-export const openFromCamera = (jpeg: Uint8Array, tilt: Tilt | null) =>
-  openImported("camera", importPhoto(jpeg, { kind: "camera", tilt }));
+export const openFromCamera = async (jpeg: Uint8Array, tilt: Tilt | null) =>
+  openImported("camera", await importPhoto(jpeg, tilt));
 
 export async function openSaved(saved: ManualMeasurement): Promise<boolean> {
   const { id, createdAt } = saved;
@@ -67,7 +56,7 @@ export async function openSaved(saved: ManualMeasurement): Promise<boolean> {
   if (photo) {
     const initial = draftOf(saved);
     useEditorInput.setState(
-      { id, createdAt, photo, initial, origin: "list" },
+      { id, createdAt, photo, initial, origin: "list", saved },
       true,
     );
     return true;

@@ -1,5 +1,6 @@
 // Draws the photo with Skia, on screen and into the exported JPEG.
 import {
+  ClipOp,
   FilterMode,
   MipmapMode,
   Skia,
@@ -10,6 +11,7 @@ import { compose, scaling, type Homography } from "@/core/geometry/homography";
 import { decodeImage } from "@/core/overlay/decode-image";
 import { paintWithSkia } from "@/core/overlay/paint-skia";
 import { renderJpeg } from "@/core/overlay/render-jpeg";
+import type { Magnifier } from "@/features/protractor/domain/magnifier";
 import type { Photo } from "@/features/protractor/domain/photo";
 import type { PhotoView } from "@/features/protractor/domain/photo-view";
 import type { Vee } from "@/features/protractor/domain/vee";
@@ -32,6 +34,19 @@ export function paintPhoto(
   canvas.restore();
 }
 
+export function paintMagnifier(
+  canvas: SkCanvas,
+  image: SkImage,
+  { outline, toPixels, shapes }: Magnifier,
+): void {
+  canvas.save();
+  canvas.clipRRect(outline, ClipOp.Intersect, true);
+  canvas.drawColor(Skia.Color(colors.viewfinder));
+  paintPhoto(canvas, image, toPixels);
+  canvas.restore();
+  paintWithSkia(canvas, shapes);
+}
+
 /** The view as a JPEG, with the V and its angle burned in. */
 export function renderMeasurement(
   photo: Photo,
@@ -41,7 +56,10 @@ export function renderMeasurement(
 ): Uint8Array {
   const image = decodeImage(photo.jpeg);
   if (!image) throw new Error("The photo could not be decoded");
-  const unit = Math.min(view.size.width, view.size.height) / 100;
+  const short = Math.min(view.size.width, view.size.height);
+  const long = Math.max(view.size.width, view.size.height);
+  // A panorama is shrunk to fit by its long side, so that sets the size of its text.
+  const unit = Math.min(Math.max(short, long / 2) / 100, short / 10);
   try {
     return renderJpeg(view.size, (canvas) => {
       canvas.clear(Skia.Color(colors.viewfinder));

@@ -18,13 +18,6 @@ import type { MeasurementDraft } from "@/features/protractor/domain/draft";
 import type { Photo } from "@/features/protractor/domain/photo";
 import type { EditorInput } from "@/features/protractor/store/editor-input";
 
-export interface MeasurementResult {
-  readonly angleDeg: number;
-  readonly approximate: boolean;
-  /** A JPEG with the V and the angle drawn in. */
-  readonly render: Uint8Array;
-}
-
 /** Null when its file is missing or damaged. */
 export async function loadPhoto(
   saved: ManualMeasurement,
@@ -37,11 +30,10 @@ export async function loadPhoto(
   if (!image) return null;
   const size = { width: image.width(), height: image.height() };
   image.dispose();
-  const { focal35Mm, uncropped } = saved;
-  const { tiltPitchDeg: pitchDeg, tiltRollDeg: rollDeg } = saved;
+  const { focal35Mm, tiltPitchDeg: pitchDeg, tiltRollDeg: rollDeg } = saved;
   const tilt =
     pitchDeg !== null && rollDeg !== null ? { pitchDeg, rollDeg } : null;
-  return { jpeg, size, focal35Mm, uncropped, tilt };
+  return { jpeg, size, focal35Mm, tilt };
 }
 
 /** Lists the folder, because an interrupted save may have left an extra render. */
@@ -65,8 +57,9 @@ async function removeRenders(id: string, keep?: string): Promise<void> {
  */
 export async function saveMeasurement(
   { id, createdAt, photo }: EditorInput,
-  draft: MeasurementDraft,
-  { angleDeg, approximate, render }: MeasurementResult,
+  draft: MeasurementDraft &
+    Pick<ManualMeasurement, "angleDeg" | "approximate" | "view">,
+  render: Uint8Array,
 ): Promise<boolean> {
   const earlier = measurements.find(id);
   const sourcePath = earlier?.sourcePath ?? photoPathOf(id);
@@ -77,13 +70,10 @@ export async function saveMeasurement(
     createdAt,
     sourcePath,
     renderedPath,
-    angleDeg,
-    approximate,
     topDown: draft.topDownMethod !== "none",
     tiltPitchDeg: photo.tilt?.pitchDeg ?? null,
     tiltRollDeg: photo.tilt?.rollDeg ?? null,
     focal35Mm: photo.focal35Mm,
-    uncropped: photo.uncropped,
     label: draft.label.trim(),
   };
   try {
@@ -104,8 +94,10 @@ export async function saveMeasurement(
 export async function deleteMeasurement(id: string): Promise<boolean> {
   const saved = measurements.find(id);
   if (!saved) return true;
+  // These go first: once the record has gone, nothing would lead to them.
+  await removeFilesOf(id, [shareFolderOf(id)]);
   if (!(await measurements.remove(id))) return false;
-  await removeFilesOf(id, [saved.sourcePath, shareFolderOf(id)]);
+  await removeFilesOf(id, [saved.sourcePath]);
   await removeRenders(id);
   return true;
 }

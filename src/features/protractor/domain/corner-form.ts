@@ -1,19 +1,25 @@
 // The four-corner step's input and its validation.
 import type { Quad } from "@/core/geometry/homography";
-import { distance } from "@/core/geometry/point";
-import { INITIAL_CORNERS } from "./draft";
+import { distance, type Point } from "@/core/geometry/point";
+import { isConvex, type TopDownFix } from "./corners";
 import type { PhotoInfo } from "./photo";
-import { isConvex, type TopDownFix } from "./rectification";
-import { canUseLens } from "./reliability";
 
 export const CORNER_SHAPES = ["square", "rectangle"] as const;
 
 export interface CornerForm {
   readonly corners: Quad;
+  readonly cornerZooms: TopDownFix["cornerZooms"];
   /** Never preset: a 2:1 mat taken for a square reads 62° for 100°. */
   readonly shape: (typeof CORNER_SHAPES)[number] | null;
   /** A rectangle's first two sides, as typed. */
   readonly sides: readonly [string, string];
+}
+
+export interface CornerMove {
+  readonly index: number;
+  readonly to: Point;
+  /** The photo's long side on screen, in points. */
+  readonly zoom: number;
 }
 
 type CornerProblem =
@@ -21,14 +27,32 @@ type CornerProblem =
 
 const MAX_ASPECT = 20;
 
+const INITIAL_CORNERS: Quad = [
+  { x: 0.3, y: 0.3 },
+  { x: 0.7, y: 0.3 },
+  { x: 0.7, y: 0.7 },
+  { x: 0.3, y: 0.7 },
+];
+
 export function cornerFormOf(fix: TopDownFix): CornerForm {
-  const { corners, square, sideLengths } = fix;
+  const { corners, cornerZooms, square, sideLengths } = fix;
   return {
     corners: corners ?? INITIAL_CORNERS,
+    cornerZooms,
     shape: corners && (square ? "square" : "rectangle"),
     sides: [String(sideLengths?.[0] ?? ""), String(sideLengths?.[1] ?? "")],
   };
 }
+
+export function withCorner(form: CornerForm, move: CornerMove): CornerForm {
+  const corners: [...Quad] = [...form.corners];
+  const cornerZooms = [...form.cornerZooms];
+  corners[move.index] = move.to;
+  cornerZooms[move.index] = move.zoom;
+  return { ...form, corners, cornerZooms };
+}
+
+const longOverShort = (a: number, b: number) => Math.max(a / b, b / a);
 
 /** Takes a decimal comma and full-width digits. NaN for anything but a number. */
 function parseLength(text: string): number {
@@ -36,10 +60,17 @@ function parseLength(text: string): number {
   return /^(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
 
+/** A frame that is neither 4:3 nor 3:2 is not the sensor's, whatever lens it names. */
+function lensGivesAspect({ size, focal35Mm, tilt }: PhotoInfo): boolean {
+  const frame = longOverShort(size.width, size.height);
+  const isWhole = [4 / 3, 3 / 2].some((at) => longOverShort(at, frame) < 1.01);
+  return tilt !== null || (focal35Mm !== null && isWhole);
+}
+
 /** The fix that the form describes, or the first thing that it still lacks. */
 export function validateCorners(
   photo: PhotoInfo,
-  { corners, shape, sides }: CornerForm,
+  { corners, cornerZooms, shape, sides }: CornerForm,
 ): TopDownFix | CornerProblem {
   if (!isConvex(photo, corners)) return "notConvex";
   if (
@@ -49,18 +80,18 @@ export function validateCorners(
   }
   if (!shape) return "noShape";
 
-  const fix: TopDownFix = {
+  const square = shape === "square";
+  const [first, second] = sides.map(parseLength);
+  const hasSides = longOverShort(first, second) <= MAX_ASPECT;
+  if (!square && !hasSides) {
+    if (sides.some((text) => text.trim() !== "")) return "invalidSides";
+    if (!lensGivesAspect(photo)) return "noLens";
+  }
+  return {
     topDownMethod: "fourPoint",
     corners,
-    square: shape === "square",
-    sideLengths: null,
+    cornerZooms,
+    square,
+    sideLengths: hasSides ? [first, second] : null,
   };
-  if (fix.square) return fix;
-  if (sides.every((text) => text.trim() === "")) {
-    return canUseLens(photo, corners) ? fix : "noLens";
-  }
-  const [first, second] = sides.map(parseLength);
-  return Math.max(first / second, second / first) <= MAX_ASPECT
-    ? { ...fix, sideLengths: [first, second] }
-    : "invalidSides";
 }

@@ -1,7 +1,14 @@
 // The editor's reducer. Only `edit` changes the V; the top-down fix never does.
-import type { Point } from "@/core/geometry/point";
-import { cornerFormOf, validateCorners, type CornerForm } from "./corner-form";
-import { withCorner, type MeasurementDraft } from "./draft";
+import { fitCamera, type CameraFit } from "./camera-fit";
+import {
+  cornerFormOf,
+  validateCorners,
+  withCorner,
+  type CornerForm,
+  type CornerMove,
+} from "./corner-form";
+import type { TopDownFix } from "./corners";
+import type { MeasurementDraft } from "./draft";
 import type { PhotoInfo } from "./photo";
 import {
   isOnFloor,
@@ -9,7 +16,7 @@ import {
   plainView,
   type PhotoView,
 } from "./photo-view";
-import { rectify, type TopDownFix } from "./rectification";
+import { rectifyExactly } from "./rectification";
 import { VEE_POINTS, type Vee } from "./vee";
 
 export interface EditorState {
@@ -21,10 +28,12 @@ export interface EditorState {
    * corners step, the form was incomplete.
    */
   readonly fixRefused: boolean;
-  /** Framed when a step begins, so that it holds still while a handle is dragged. */
+  /** The V's. It is framed with the fix, and holds still while a handle is dragged. */
   readonly view: PhotoView;
-  /** Corners not yet applied. They are kept while the fix is switched off. */
-  readonly cornerForm: CornerForm | null;
+  /** Of the fix that is on, or was refused. */
+  readonly fit: CameraFit | null;
+  /** As the user left it. Only Cancel takes it back. */
+  readonly cornerForm: CornerForm;
 }
 
 export type EditorAction =
@@ -32,59 +41,61 @@ export type EditorAction =
   | { readonly type: "switchFix"; readonly on: boolean }
   | { readonly type: "openCorners" | "cancelCorners" | "straighten" }
   | { readonly type: "editCorners"; readonly change: Partial<CornerForm> }
-  | { readonly type: "moveCorner"; readonly index: number; readonly to: Point };
+  | ({ readonly type: "moveCorner" } & CornerMove);
 
 const pointsOf = (vee: Vee) => VEE_POINTS.map((key) => vee[key]);
+
+const withoutFix = ({
+  photo,
+  draft,
+  cornerForm,
+}: Pick<EditorState, "photo" | "draft" | "cornerForm">): EditorState => ({
+  photo,
+  draft: { ...draft, topDownMethod: "none" },
+  step: "vee",
+  fixRefused: false,
+  view: plainView(photo.size),
+  fit: null,
+  cornerForm,
+});
 
 export function initialEditorState(
   photo: PhotoInfo,
   draft: MeasurementDraft,
+  savedView?: PhotoView,
 ): EditorState {
-  const toFloor = rectify(photo, draft);
-  const view = toFloor && overheadView(photo.size, toFloor, pointsOf(draft));
-  return {
-    photo,
-    draft: view ? draft : { ...draft, topDownMethod: "none" },
-    step: "vee",
-    fixRefused: false,
-    view: view ?? plainView(photo.size),
-    cornerForm: null,
-  };
+  const plain = withoutFix({ photo, draft, cornerForm: cornerFormOf(draft) });
+  const toFloor = rectifyExactly(photo, draft);
+  const view =
+    toFloor &&
+    (savedView ?? overheadView(photo.size, toFloor, pointsOf(draft)));
+  return view ? { ...plain, draft, view, fit: fitCamera(photo, draft) } : plain;
 }
 
 function applyFix(state: EditorState, fix: Partial<TopDownFix>): EditorState {
   const draft = { ...state.draft, ...fix };
-  const toFloor = rectify(state.photo, draft);
-  if (toFloor && pointsOf(draft).every((point) => isOnFloor(toFloor, point))) {
-    return initialEditorState(state.photo, draft);
-  }
-  return {
-    ...initialEditorState(state.photo, { ...draft, topDownMethod: "none" }),
-    fixRefused: true,
-  };
+  const plain = withoutFix({ ...state, draft });
+  const fit = fitCamera(state.photo, draft);
+  const view =
+    pointsOf(draft).every((point) => isOnFloor(fit.toFloor, point)) &&
+    overheadView(state.photo.size, fit.toFloor, pointsOf(draft));
+  return view
+    ? { ...plain, fit, draft, view }
+    : { ...plain, fit, fixRefused: true };
 }
 
-function openCorners(state: EditorState): EditorState {
-  return {
-    ...state,
-    step: "corners",
-    fixRefused: false,
-    view: plainView(state.photo.size),
-    cornerForm: state.cornerForm ?? cornerFormOf(state.draft),
-  };
-}
+const openCorners = (state: EditorState): EditorState => ({
+  ...state,
+  step: "corners",
+  fixRefused: false,
+});
 
-function switchFix(state: EditorState, on: boolean): EditorState {
+function switchFixOn(state: EditorState): EditorState {
   const { photo, draft, cornerForm } = state;
-  if (!on) {
-    const off: MeasurementDraft = { ...draft, topDownMethod: "none" };
-    return { ...initialEditorState(photo, off), cornerForm };
-  }
-  if (cornerForm) return openCorners(state);
-  // Corners that the user placed take precedence over the tilt.
-  if (draft.corners) return applyFix(state, { topDownMethod: "fourPoint" });
   if (photo.tilt) return applyFix(state, { topDownMethod: "tilt" });
-  return openCorners(state);
+  return cornerForm.corners === draft.corners
+    ? applyFix(state, { topDownMethod: "fourPoint" })
+    : openCorners(state);
 }
 
 export function editorReducer(
@@ -96,20 +107,18 @@ export function editorReducer(
     case "edit":
       return { ...state, draft: { ...draft, ...action.change } };
     case "switchFix":
-      return switchFix(state, action.on);
+      return action.on ? switchFixOn(state) : withoutFix(state);
     case "openCorners":
       return openCorners(state);
-    case "cancelCorners":
-      return initialEditorState(photo, draft);
-    case "editCorners":
-      return { ...state, cornerForm: form && { ...form, ...action.change } };
-    case "moveCorner": {
-      if (!form) return state;
-      const corners = withCorner(form.corners, action.index, action.to);
-      return { ...state, cornerForm: { ...form, corners } };
+    case "cancelCorners": {
+      const cornerForm = cornerFormOf(draft);
+      return { ...state, step: "vee", fixRefused: false, cornerForm };
     }
+    case "editCorners":
+      return { ...state, cornerForm: { ...form, ...action.change } };
+    case "moveCorner":
+      return { ...state, cornerForm: withCorner(form, action) };
     case "straighten": {
-      if (!form) return state;
       const result = validateCorners(photo, form);
       return typeof result === "string"
         ? { ...state, fixRefused: true }

@@ -4,10 +4,8 @@ import type { Tilt } from "@/core/geometry/tilt";
 /** What is known of the camera that took a photo. */
 export interface PhotoInfo {
   readonly size: Size;
-  /** The lens's 35 mm equivalent, or null when unknown. */
+  /** The lens's 35 mm equivalent, or null when unknown. A crop keeps it. */
   readonly focal35Mm: number | null;
-  /** Known to be the camera's whole frame. False means cropped or unknown. */
-  readonly uncropped: boolean;
   /** Known only for a photo taken in the app. */
   readonly tilt: Tilt | null;
 }

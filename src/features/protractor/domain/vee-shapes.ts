@@ -14,11 +14,12 @@ import {
 import {
   alongBisector,
   angleMark,
+  PILL,
   withEdges,
   type Shape,
 } from "@/core/overlay/shapes";
 import { colors } from "@/theme/tokens";
-import { clockwise } from "./rectification";
+import { clockwise } from "./corners";
 import { VEE_POINTS, type Vee } from "./vee";
 
 /** The screen or the exported picture. */
@@ -36,6 +37,9 @@ export interface Reading {
 
 /** Below this the number would cover the arms, so it stands behind the vertex. */
 const NARROW_DEG = 50;
+
+/** A handle's ring and a gap, in units. */
+const HANDLE_CLEARANCE = 5;
 
 const stroke = (
   from: Point,
@@ -81,10 +85,10 @@ export function veeShapes(
   ];
 }
 
-/** `sideNames` label the first two sides, whose lengths the user can enter. */
+/** `sideLabels` stand outside the first two sides, whose lengths the user can enter. */
 export function outlineShapes(
   corners: Quad,
-  style: { readonly valid: boolean; readonly sideNames: readonly string[] },
+  style: { readonly valid: boolean; readonly sideLabels: readonly string[] },
   { size, toPixels, unit }: DrawTarget,
 ): Shape[] {
   const points = clockwise(corners).map((at) => mapPoint(toPixels, at));
@@ -92,13 +96,18 @@ export function outlineShapes(
   const sides = points.map((from, index) =>
     stroke(from, points[(index + 1) % 4], unit, color),
   );
-  const labels = style.sideNames.map((text, index): Shape => ({
-    kind: "label",
-    text,
-    center: midpoint(points[index], points[index + 1]),
-    within: size,
-    fontSize: 4 * unit,
-    color: colors.arc,
-  }));
+  const fontSize = 4 * unit;
+  const labels = style.sideLabels.map((text, index): Shape => {
+    const [from, to] = [points[index], points[index + 1]];
+    const outward = Math.atan2(from.x - to.x, to.y - from.y);
+    const [dx, dy] = [Math.cos(outward), Math.sin(outward)];
+    // A digit is about half as wide as its font is high.
+    const width = text.length / 2 + 2 * PILL.padding;
+    const depth = Math.abs(dx) * width + Math.abs(dy) * PILL.height;
+    const reach = HANDLE_CLEARANCE * unit + (depth * fontSize) / 2;
+    const { x, y } = midpoint(from, to);
+    const center = { x: x + reach * dx, y: y + reach * dy };
+    return { kind: "label", text, center, within: size, fontSize, color };
+  });
   return [...withEdges(sides, 0.25 * unit), ...labels];
 }

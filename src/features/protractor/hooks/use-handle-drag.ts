@@ -1,5 +1,5 @@
 // Drags the stage's handles with one pan gesture.
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import type { PanGestureConfig } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
 import { distance, type Point } from "@/core/geometry/point";
@@ -38,12 +38,14 @@ const PINCH_SLOP = 16;
 export function useHandleDrag(
   handles: readonly DraggableHandle[],
   isDragging: SharedValue<boolean>,
-): PanGestureConfig {
+): { config: PanGestureConfig; heldAt?: Point } {
   const drag = useRef<Drag>(null);
+  const [held, setHeld] = useState(-1);
 
   function release() {
     drag.current = null;
     isDragging.set(false);
+    setHeld(-1);
   }
 
   function follow({ absoluteX, absoluteY, numberOfPointers }: Finger) {
@@ -64,7 +66,7 @@ export function useHandleDrag(
     if (drag.current.movedPx > 0) handles[index]?.moveTo(to);
   }
 
-  return {
+  const config: PanGestureConfig = {
     testID: "handle-drag",
     disableReanimated: true,
     minDistance: 0,
@@ -80,9 +82,11 @@ export function useHandleDrag(
         movedPx: 0,
       };
       isDragging.set(true);
+      setHeld(index);
     },
     onActivate: follow,
     onUpdate: follow,
     onFinalize: release,
   };
+  return { config, heldAt: handles[held]?.at };
 }

@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { requestTiltPermission } from "@/core/device/tilt";
 import { useTask } from "@/core/hooks/use-task";
+import { logError } from "@/core/log/error-log";
+import { notify } from "@/core/notices/notify";
 import {
   measurements,
   type ManualMeasurement,
@@ -13,12 +16,18 @@ import {
 
 /** Drives the Protractor tab: the saved list, and the three ways into the editor. */
 export function useProtractor() {
+  const { t } = useTranslation("protractor");
   const navigation = useNavigation();
   const [busy, run] = useTask<"camera" | "gallery" | "list">();
   const all = measurements.useAll();
 
   async function edit(opened: Promise<boolean>) {
-    if (await opened) navigation.navigate("ProtractorEditor");
+    try {
+      if (await opened) navigation.navigate("ProtractorEditor");
+    } catch (error) {
+      logError("protractor.openPhoto", error);
+      notify({ tone: "problem", text: t("refused.failed") });
+    }
   }
 
   return {

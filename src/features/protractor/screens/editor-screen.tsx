@@ -42,7 +42,7 @@ function EditorView({ input, onBack }: EditorViewProps) {
       />
       <Button
         label={t("corners.straighten")}
-        onPress={() => dispatch({ type: "straighten" })}
+        onPress={() => void editor.straighten()}
         style={styles.primary}
       />
     </View>
@@ -110,9 +110,9 @@ export function EditorScreen({
 const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySide: { flexDirection: "row" },
-  // Fixed proportions, so that the photo holds still when the controls change.
-  stage: { flex: 11 },
-  panel: { flex: 9 },
+  stage: { flex: 1 },
+  // A fixed height, so that the photo holds still when the controls change.
+  panel: { height: "50%", maxHeight: 296 },
   sidePanel: { width: 320 },
   controls: { gap: space.sm, paddingVertical: space.sm },
   actions: { flexDirection: "row", gap: space.sm },

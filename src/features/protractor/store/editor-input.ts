@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import type { ManualMeasurement } from "@/core/records/measurements";
 import type { MeasurementDraft } from "@/features/protractor/domain/draft";
 import type { Photo } from "@/features/protractor/domain/photo";
 
@@ -10,6 +11,7 @@ export interface EditorInput {
   readonly initial: MeasurementDraft;
   /** A photo from the camera exists nowhere else, so leaving asks first. */
   readonly origin: "camera" | "gallery" | "list";
+  readonly saved?: ManualMeasurement;
 }
 
 /** Hands the input to the editor screen; it is too large for a route parameter. */

@@ -1,14 +1,16 @@
 import sharp from "sharp";
 import { tiltFromGravity } from "@/core/geometry/tilt";
+import { decodeImage } from "@/core/overlay/decode-image";
 import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
-import { initialDraft } from "@/features/protractor/domain/draft";
-import { initialEditorState } from "@/features/protractor/domain/editor-state";
+import { renderJpeg } from "@/core/overlay/render-jpeg";
+import { magnifierAt } from "@/features/protractor/domain/magnifier";
 import { plainView } from "@/features/protractor/domain/photo-view";
 import { initialVee, measureAngle } from "@/features/protractor/domain/vee";
-import { gravityOf } from "@/testing/floor";
+import { gravityOf, markPoints } from "@/testing/floor";
+import { applyActions, straighten, withVee } from "@/testing/floor-editing";
 import { aScene, findMarks, floorPhoto } from "@/testing/floor-photos";
 import { importPhoto } from "../import-photo";
-import { renderMeasurement } from "../paint-photo";
+import { paintMagnifier, renderMeasurement } from "../paint-photo";
 
 beforeEach(prepareSkiaPainter);
 
@@ -32,22 +34,16 @@ test.each([
     const scene = aScene({ ...setting, focal35Mm: 22 });
     const { photo } = await importPhoto(
       await floorPhoto(scene).jpeg().toBuffer(),
-      { kind: "camera", tilt: tiltFromGravity(gravityOf(scene.camera), 0) },
+      tiltFromGravity(gravityOf(scene.camera), 0),
     );
-    const { corner1, corner2, corner3, corner4, ...vee } = await findMarks(
-      photo.jpeg,
-    );
-    const corners = [corner1, corner3, corner2, corner4];
+    const marks = await findMarks(photo.jpeg);
+    const start = withVee(photo, marks);
 
-    for (const topDownMethod of ["tilt", "fourPoint"]) {
-      const draft = {
-        ...initialDraft(photo.size),
-        ...vee,
-        topDownMethod,
-        corners,
-      };
-      const { view } = initialEditorState(photo, draft);
-      const error = measureAngle(vee, view) - scene.angleDeg;
+    for (const { view } of [
+      applyActions(start, { type: "switchFix", on: true }),
+      straighten(start, marks, scene.aspect),
+    ]) {
+      const error = measureAngle(marks, view) - scene.angleDeg;
       expect(Math.abs(error)).toBeLessThan(1);
 
       // A plain protractor laid on the exported picture agrees.
@@ -62,9 +58,7 @@ test.each([
 test("the export has the V and the angle burned in", async () => {
   const size = { width: 600, height: 600 };
   const blank = sharp({ create: { ...size, channels: 3, background: "grey" } });
-  const { photo } = await importPhoto(await blank.png().toBuffer(), {
-    kind: "gallery",
-  });
+  const { photo } = await importPhoto(await blank.png().toBuffer());
   const view = plainView(size);
   const vee = initialVee(size);
   const draw = (text) =>
@@ -74,4 +68,42 @@ test("the export has the V and the angle burned in", async () => {
   const onArm = 3 * (Math.round(vee.vertex.y * 600) * 600 + 400);
   expect(pixels[onArm + 2] - pixels[onArm]).toBeGreaterThan(80);
   expect(Buffer.compare(draw("90.0°"), draw("91.0°"))).not.toBe(0);
+});
+
+test("the angle on a panorama is large enough to read when the picture fits a phone", async () => {
+  const size = { width: 2048, height: 300 };
+  const blank = sharp({ create: { ...size, channels: 3, background: "grey" } });
+  const { photo } = await importPhoto(await blank.png().toBuffer());
+  const reading = { degrees: 90, text: "90.0°" };
+  const drawn = renderMeasurement(
+    photo,
+    plainView(size),
+    initialVee(size),
+    reading,
+  );
+  const grey = await sharp(drawn).greyscale().raw().toBuffer();
+  const whiteRows = Array.from({ length: size.height }).filter((_, row) =>
+    grey
+      .subarray(row * size.width, (row + 1) * size.width)
+      .some((value) => value > 250),
+  );
+  expect((whiteRows.length * 390) / size.width).toBeGreaterThan(6.5);
+});
+
+test("the magnifier shows the held point enlarged, in its middle", async () => {
+  const scene = aScene();
+  const { photo } = await importPhoto(await floorPhoto(scene).png().toBuffer());
+  const { width, height } = photo.size;
+  const { x, y } = markPoints(scene).vertex;
+  const magnifier = magnifierAt(
+    { x: x * width, y: y * height },
+    plainView(photo.size),
+  );
+  const drawn = renderJpeg(photo.size, (canvas) =>
+    paintMagnifier(canvas, decodeImage(photo.jpeg), magnifier),
+  );
+  const { vertex, armA } = await findMarks(drawn);
+  expect((vertex.x - x) * width).toBeCloseTo(0, -0.5);
+  expect((vertex.y - y) * height).toBeCloseTo(-84, -0.5);
+  expect(armA.x).toBeNaN();
 });

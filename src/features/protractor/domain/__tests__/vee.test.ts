@@ -1,6 +1,11 @@
 import fc from "fast-check";
-import { plainView, photoPointAt } from "../photo-view";
+import { distance } from "@/core/geometry/point";
+import { layOutLabel } from "@/core/overlay/shapes";
+import { floorTrials } from "@/testing/floor-trials";
+import { magnifierAt } from "../magnifier";
+import { clampToSize, plainView, photoPointAt } from "../photo-view";
 import { initialVee, measureAngle } from "../vee";
+import { outlineShapes } from "../vee-shapes";
 import { placementOf, applyZoom, FIT_TO_STAGE } from "../zoom";
 
 const view = plainView({ width: 900, height: 1600 });
@@ -55,6 +60,45 @@ test("arms under 20 px give no reading", () => {
 
 test("a handle stops at the photo's edge", () => {
   expect(photoPointAt(view, { x: -50, y: 9000 })).toEqual({ x: 0, y: 1 });
+});
+
+test("on a small phone the magnifier is whole, and a fingertip clear of the handle", () => {
+  const size = { width: 320, height: 210 };
+  const at = fc.record({ x: fc.nat(size.width), y: fc.nat(size.height) });
+  fc.assert(
+    fc.property(at, (handle) => {
+      const { rect, rx } = magnifierAt(handle, plainView(size)).outline;
+      const { x, y } = { x: rect.x + rx, y: rect.y + rx };
+      expect(Math.min(x, y, size.width - x, size.height - y)).toBeGreaterThan(
+        rx - 0.01,
+      );
+      expect(distance(handle, { x, y }) - rx).toBeGreaterThan(35);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test("a side's length lies clear of every handle", () => {
+  // A photo of 277×369 points, with room all round.
+  const size = { width: 1000, height: 1000 };
+  const target = {
+    size,
+    toPixels: [277, 0, 300, 0, 369, 300, 0, 0, 1],
+    unit: 3.4,
+  };
+  const style = { valid: true, sideLabels: ["(1) 180.5", "(2) 60.5"] };
+  for (const { corners } of floorTrials(1, 50)) {
+    const labels = outlineShapes(corners, style, target).filter(
+      ({ text }) => text,
+    );
+    expect(labels).toHaveLength(2);
+    for (const { pill } of labels.map((label) => layOutLabel(label, 54))) {
+      for (const { x, y } of corners) {
+        const handle = { x: 300 + 277 * x - pill.x, y: 300 + 369 * y - pill.y };
+        expect(distance(handle, clampToSize(handle, pill))).toBeGreaterThan(15);
+      }
+    }
+  }
 });
 
 describe("zoom", () => {

@@ -21,7 +21,7 @@ import { useOpenQuestion } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
 import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
 import { openRecords } from "@/core/records/all-records";
-import version1 from "@/core/records/__tests__/version-1.json";
+import version1 from "@/core/records/migration/__tests__/version-1.json";
 import { measurements } from "@/core/records/measurements";
 import { aScene, floorPhoto, EMPTY_HEIC } from "@/testing/floor-photos";
 import { fakeCamera } from "@/testing/phone/fake-camera";
@@ -224,7 +224,7 @@ test("without a sensor the fix asks for corners, and leaving asks first", async 
   expect(screen.getByRole("alert")).toHaveTextContent(/Drag all four points/);
   await placeCorners();
   expect(screen.getByRole("alert")).toHaveTextContent(/Square or Rectangle/);
-  await press("Square", "radio");
+  await press("Rectangle", "radio");
   await press("Straighten");
   await find("Move the corners");
 
@@ -250,18 +250,53 @@ test("a cropped photo's rectangle needs its sides, which are saved with it", asy
   await press("Rectangle", "radio");
   await press("Straighten");
   expect(screen.getByRole("alert")).toHaveTextContent(/Enter sides 1 and 2/);
-  fireEvent.changeText(screen.getByLabelText("Side 1"), "1,8");
-  fireEvent.changeText(screen.getByLabelText("Side 2"), "0.6");
+  fireEvent.changeText(screen.getByLabelText("Side 1"), "0,6");
+  fireEvent.changeText(screen.getByLabelText("Side 2"), "1.3");
   await press("Straighten");
   const record = await saved();
-  expect(record).toMatchObject({ sideLengths: [1.8, 0.6], approximate: false });
+  expect(record).toMatchObject({ sideLengths: [0.6, 1.3] });
 
   await press(/°/);
   await editorOpens();
   await press("Move the corners");
-  expect(screen.getByLabelText("Side 1")).toHaveDisplayValue("1.8");
+  expect(screen.getByLabelText("Side 1")).toHaveDisplayValue("0.6");
   await press("Cancel");
   expect((await saved()).angleDeg).toBe(record.angleDeg);
+});
+
+test("sides that the lens contradicts are asked about, and marked if she insists", async () => {
+  await choose();
+  await editorOpens();
+  await press("Top-down fix", "switch");
+  await placeCorners();
+  await press("Rectangle", "radio");
+  fireEvent.changeText(screen.getByLabelText("Side 1"), "180");
+  fireEvent.changeText(screen.getByLabelText("Side 2"), "60");
+  await press("Straighten");
+  await screen.findByText("Are the sides the right way round?");
+  await act(async () => useOpenQuestion.getState().answer(false));
+  expect(screen.getByLabelText("Side 1")).toHaveDisplayValue("180");
+
+  await press("Straighten");
+  await press("Straighten anyway");
+  expect(screen.getByRole("alert")).toHaveTextContent(/Check the corners/);
+  expect((await saved()).approximate).toBe(true);
+});
+
+test("a measurement reopens with the picture that was saved, though its V moved after the fix", async () => {
+  await choose();
+  await editorOpens();
+  await press("Top-down fix", "switch");
+  await placeCorners();
+  await press("Rectangle", "radio");
+  await press("Straighten");
+  await drag("Arm A", [{ dx: -8 }]);
+  await drag("Arm B", [{ dy: 12 }]);
+  const picture = await files.read((await saved()).renderedPath);
+  await press(/°/);
+  await editorOpens();
+  const again = await files.read((await saved()).renderedPath);
+  expect(Buffer.compare(again, picture)).toBe(0);
 });
 
 test("a measurement of format version 1 opens, and saves again, with its angle", async () => {
@@ -322,7 +357,7 @@ test("Android opens a 200 MP photo upright and with its lens; iOS refuses it", a
   await choose({ bytes });
   await editorOpens();
   const record = await saved();
-  expect(record).toMatchObject({ focal35Mm: 24, uncropped: true });
+  expect(record).toMatchObject({ focal35Mm: 24 });
   expect(disk.appPaths()).toEqual([record.sourcePath, record.renderedPath]);
   const copy = disk.files.get(`/documents/data/${record.sourcePath}`);
   expect(await sharp(copy).metadata()).toMatchObject({
@@ -374,6 +409,41 @@ test("exports carry no location, and deleting removes every file", async () => {
   await act(async () => useOpenQuestion.getState().answer(true));
   await screen.findByText("No measurements yet", {}, LONG_WAIT);
   await until(() => expect(disk.appPaths()).toEqual([]));
+});
+
+async function share() {
+  await press("Share");
+  await until(() => expect(fakeShareSheet.offers).toHaveLength(1));
+  return fakeShareSheet.offers[0].file;
+}
+
+test("a photo that was shared and then discarded leaves no copy", async () => {
+  await shoot();
+  await editorOpens();
+  await share();
+  await press("Go back");
+  await press("Discard");
+  await until(() => expect(disk.appPaths()).toEqual([]));
+});
+
+test("a saved measurement's shared copy stays, and goes before its record does", async () => {
+  await choose();
+  await editorOpens();
+  const copy = await share();
+  await saved();
+  await press(/°/);
+  await editorOpens();
+  expect(disk.files.has(copy)).toBe(true);
+
+  const copyAtWrites = [];
+  phone.faultAt = (step) => {
+    if (/^mmkv.(set|remove)/.test(step))
+      copyAtWrites.push(disk.files.has(copy));
+  };
+  await press("Delete");
+  await act(async () => useOpenQuestion.getState().answer(true));
+  await backAtList();
+  expect(new Set(copyAtWrites)).toEqual(new Set([false]));
 });
 
 test("a measurement whose photo is gone can still be deleted", async () => {
