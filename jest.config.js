@@ -2,8 +2,10 @@
 // The native libraries under it are faked in `__mocks__/`.
 const PUBLISHED_UNCOMPILED = [
   "@?react-native[^/]*",
+  "@dr.pogodin",
   "@litertjs",
   "@react-navigation",
+  "@sayem314",
   "@shopify/react-native-skia",
   "exifreader",
   "lucide-react-native",

@@ -1,3 +1,4 @@
+require("./__mocks__/connect-phone");
 require("fast-check").configureGlobal({ seed: 20270106 });
 require("react-native-gesture-handler/jestSetup");
 require("./src/i18n/i18n");

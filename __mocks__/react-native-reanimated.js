@@ -30,12 +30,7 @@ function useAnimatedReaction(prepare, react) {
   });
 }
 
-const gravity = {
-  get: () => ({
-    ...fakeTilt.gravity,
-    interfaceOrientation: fakeTilt.screenTurnDeg,
-  }),
-};
+const gravity = { get: fakeTilt.reading };
 
 module.exports = {
   __esModule: true,

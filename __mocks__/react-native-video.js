@@ -1,8 +1,6 @@
-// It loads a file that is on the fake disk, and reports an error for any other.
+// The fake player as a component.
 const { useEffect, useEffectEvent, useImperativeHandle } = require("react");
-const { disk } = require("@/testing/phone/fake-disk");
-const { phone } = require("@/testing/phone/fake-phone");
-const { fakePlayer } = require("@/testing/phone/fake-player");
+const { fakePlayer, loadInPlayer } = require("@/testing/phone/fake-player");
 
 function Video({ ref, ...props }) {
   const { uri } = props.source;
@@ -19,14 +17,9 @@ function Video({ ref, ...props }) {
   });
 
   const load = useEffectEvent(() => {
-    try {
-      phone.step(`player.load ${uri}`);
-      if (!disk.files.has(uri.replace(/^file:\/\//, ""))) throw new Error(uri);
-    } catch (error) {
-      return props.onError({ error: { errorString: error.message } });
-    }
-    fakePlayer.atSec = 0;
-    props.onLoad({ currentTime: 0 });
+    const failure = loadInPlayer(uri);
+    if (failure) props.onError(failure);
+    else props.onLoad({ currentTime: 0 });
   });
   useEffect(() => {
     const timer = setTimeout(load, 0);

@@ -1,20 +1,7 @@
-// What a test sets on, and reads from, the VisionCamera fake.
-import type { Frame, InterruptionReason } from "react-native-vision-camera";
+// What a test sets on, and reads from, the VisionCamera and keep-awake fakes.
+import type { RgbaImage } from "@/core/pose/pose-frame";
+import type { FakeSession } from "./fake-camera-session";
 import { phone } from "./fake-phone";
-
-interface FakeSession {
-  readonly props: Record<string, unknown>;
-  /** Whether its pictures are in landscape, while the phone is held still. */
-  readonly wide: boolean;
-  /** Hands a frame to the frame worklet, as the camera's thread would. */
-  deliver(frame: Frame): void;
-  interrupt(reason: InterruptionReason): void;
-  resume(): void;
-  /** Stops its frames with no error, until the session is restarted. */
-  freeze(): void;
-  /** Stops with an error, until the session is restarted. */
-  fail(): void;
-}
 
 export interface FakeRecording {
   readonly path: string;
@@ -41,14 +28,17 @@ const initial = () => ({
   neverStarts: false,
   /** How often outputs were bound, each of which restarts the camera. */
   configurations: 0,
-  /** The length of the next video that is written. */
-  videoSeconds: 2,
+  previewRenders: 0,
+  /** What the lens sees. Without it, frames come in a format that the pipeline skips. */
+  scene: null as (() => RgbaImage) | null,
+  frameMs: 200,
+  /** The length of the next video that is written. Null is as long as it is recorded. */
+  videoSeconds: 2 as number | null,
   /** The JPEG that the next photo gives. */
   photo: new Uint8Array(0) as Uint8Array,
   screenAwake: false,
 });
 
-/** The state of the VisionCamera and keep-awake fakes. */
 export const fakeCamera = initial();
 
 phone.onReset(() => Object.assign(fakeCamera, initial()));
@@ -57,4 +47,10 @@ phone.onReset(() => Object.assign(fakeCamera, initial()));
 export const nativeResources = {
   workletRuntimes: 0,
   outputsWithCallbacks: new Set<object>(),
+};
+
+/** A plain switch, as in the library. */
+export const ReactNativeKCKeepAwake = {
+  activate: () => void (fakeCamera.screenAwake = true),
+  deactivate: () => void (fakeCamera.screenAwake = false),
 };

@@ -1,4 +1,10 @@
+import { readFileSync } from "node:fs";
 import { phone } from "./fake-phone";
+
+export const pathOf = (url: string) => url.replace(/^file:\/\//, "");
+
+export const noSuchFile = (path: string) =>
+  new Error(`ENOENT: no such file, open '${path}'`);
 
 /** The fake phone's storage: files by absolute path, and MMKV's values. */
 export const disk = {
@@ -7,7 +13,10 @@ export const disk = {
   modifiedMs: new Map<string, number>(),
   folders: new Set<string>(),
   values: new Map<string, string>(),
-  /** Android's `res/raw`: a file name, and the real file that it stands for. */
+  /**
+   * The app's own read-only files, and the real file that each stands for: by
+   * path in an iOS bundle, and by file name in Android's `res/raw`.
+   */
   resources: new Map<string, string>(),
   capacity: 0,
 
@@ -16,6 +25,13 @@ export const disk = {
     // Clones share their bytes.
     for (const bytes of new Set(disk.files.values())) used += bytes.length;
     return disk.capacity - used;
+  },
+
+  read(path: string): Buffer {
+    const resource = disk.resources.get(path);
+    const bytes = resource ? readFileSync(resource) : disk.files.get(path);
+    if (!bytes) throw noSuchFile(path);
+    return bytes;
   },
 
   /** Writes as much as fits, as a real disk does, then throws. */

@@ -1,6 +1,5 @@
-// Camera frames as VisionCamera 5 delivers them, with physical rotation on.
+// Camera frames as VisionCamera 5 delivers them.
 import { createCanvas } from "@napi-rs/canvas";
-import { Platform } from "react-native";
 import type { Frame } from "react-native-vision-camera";
 import type { RgbaImage } from "@/core/pose/pose-frame";
 import { phone } from "./fake-phone";
@@ -70,12 +69,30 @@ function paddedRows(
   return words;
 }
 
+/** As the sensor of an upright phone lies: a quarter turn anticlockwise. */
+function onItsSide({ rgba, width, height }: RgbaImage): RgbaImage {
+  const source = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);
+  const turned = source.map(
+    (_, at) =>
+      source[(at % height) * width + width - 1 - Math.floor(at / height)],
+  );
+  return { rgba: new Uint8Array(turned.buffer), width: height, height: width };
+}
+
+/** In the camera's own format, which JavaScript cannot read. */
+export const unreadableFrame = () =>
+  ({ pixelFormat: "yuv-420-8-bit-full", dispose() {} }) as Frame;
+
 /**
  * What the camera makes of a scene on the current fake phone. For the front
  * camera, iOS mirrors its BGRA pixels, and Android only flags its RGBA ones.
  */
-export function fakeFrame(scene: RgbaImage, { mirrored = false } = {}): Frame {
-  const ios = Platform.OS === "ios";
+export function fakeFrame(
+  view: RgbaImage,
+  { mirrored = false, upright = true } = {},
+): Frame {
+  const ios = phone.os === "ios";
+  const scene = upright ? view : onItsSide(view);
   const words = paddedRows(scene, ios, mirrored);
   const bytesPerRow = scene.width * 4 + ROW_PADDING;
   const whileValid =
@@ -93,6 +110,7 @@ export function fakeFrame(scene: RgbaImage, { mirrored = false } = {}): Frame {
     pixelFormat: ios ? "rgb-bgra-8-bit" : "rgb-rgba-8-bit",
     // Seconds on iOS and nanoseconds on Android, from an origin of its own.
     timestamp: (performance.now() + CAMERA_CLOCK_MS) * (ios ? 1e-3 : 1e6),
+    orientation: upright ? "up" : "left",
     isMirrored: mirrored && !ios,
     getPlanes: whileValid(() => (ios ? [] : [plane])),
     getPixelBuffer: whileValid(() => (ios ? words.buffer : new ArrayBuffer(0))),

@@ -1,30 +1,16 @@
-// The fake phone under every Jest test: its system, app state and injected faults.
-import { AppState, Platform, type AppStateStatus } from "react-native";
-
-type PhoneModel = "ios" | "android9" | "android14";
-
-export const PHONE_MODELS: readonly PhoneModel[] = [
-  "ios",
-  "android9",
-  "android14",
-];
-
-const android = (Version: number, Release: string) => ({
-  OS: "android",
-  Version,
-  constants: {
-    ...Platform.constants,
-    Release,
-    Manufacturer: "Acme",
-    Model: "One",
-  },
-});
+// The fake phone under Jest and `check:phone`: its system, app state and injected
+// faults. The fakes stand for native code, so none of them imports React Native.
+import type { AppStateStatus } from "react-native";
 
 const SYSTEMS = {
-  ios: { OS: "ios", Version: "18.0" },
-  android9: android(28, "9"),
-  android14: android(34, "14"),
-};
+  ios: { os: "ios", release: "18.0", apiLevel: 0 },
+  android9: { os: "android", release: "9", apiLevel: 28 },
+  android14: { os: "android", release: "14", apiLevel: 34 },
+} as const;
+
+export type PhoneModel = keyof typeof SYSTEMS;
+
+export const PHONE_MODELS = Object.keys(SYSTEMS) as readonly PhoneModel[];
 
 /** What a fake library does at one of its steps. */
 export type Fault = "fail" | "kill" | undefined;
@@ -33,11 +19,14 @@ const resets: (() => void)[] = [];
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 /**
- * The state that the fakes in `__mocks__/` share. It is reset before each test
- * to an iPhone in English, in front, with an empty disk.
+ * The state that the fakes share. It is reset before each test to an iPhone in
+ * English, in front, with an empty disk.
  */
 export const phone = {
+  ...(SYSTEMS.ios as (typeof SYSTEMS)[PhoneModel]),
   languages: ["en-US"],
+  appState: "active" as AppStateStatus,
+  screenIsWide: (): boolean => false,
 
   /** The fault to inject at a step of a fake library, if any. */
   faultAt: (_step: string): Fault => undefined,
@@ -57,14 +46,17 @@ export const phone = {
   },
 
   become(model: PhoneModel): void {
-    for (const [key, value] of Object.entries(SYSTEMS[model])) {
-      Object.defineProperty(Platform, key, { value, configurable: true });
-    }
+    Object.assign(phone, SYSTEMS[model]);
   },
 
   setAppState(state: AppStateStatus): void {
-    AppState.currentState = state;
+    phone.appState = state;
     [...appStateListeners].forEach((listener) => listener(state));
+  },
+
+  onAppState(listener: (state: AppStateStatus) => void) {
+    appStateListeners.add(listener);
+    return { remove: () => void appStateListeners.delete(listener) };
   },
 
   /** A fake registers how to forget its state. */
@@ -77,11 +69,20 @@ export const phone = {
     phone.become("ios");
     phone.revive();
     phone.languages = ["en-US"];
-    AppState.currentState = "active";
-    AppState.addEventListener = (event, listener) => {
-      if (event === "change") appStateListeners.add(listener);
-      return { remove: () => appStateListeners.delete(listener) };
-    };
+    phone.appState = "active";
     resets.forEach((reset) => reset());
   },
+};
+
+/** Waits as work on another thread does: until the app's current task is over. */
+export const onAnotherThread = () =>
+  new Promise<void>((resolve) => setTimeout(resolve, 0));
+
+/** react-native-localize. */
+export const RNLocalize = {
+  getLocales: () =>
+    phone.languages.map((languageTag) => ({
+      languageTag,
+      languageCode: languageTag.split("-")[0],
+    })),
 };

@@ -1,4 +1,5 @@
 import type { ReactVideoProps } from "react-native-video";
+import { disk, pathOf } from "./fake-disk";
 import { phone } from "./fake-phone";
 
 export const fakePlayer = {
@@ -14,3 +15,15 @@ phone.onReset(() => {
   fakePlayer.atSec = 0;
   fakePlayer.tookAudioSession = false;
 });
+
+/** Opens a file as the native player does. Returns its error event, if it cannot. */
+export function loadInPlayer(uri: string) {
+  try {
+    phone.step(`player.load ${uri}`);
+    disk.read(pathOf(uri));
+  } catch (error) {
+    return { error: { errorString: (error as Error).message } };
+  }
+  fakePlayer.atSec = 0;
+  return null;
+}

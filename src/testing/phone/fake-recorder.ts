@@ -1,5 +1,4 @@
 // VisionCamera's recorder, writing a small real video to the fake disk.
-import { Platform } from "react-native";
 import type {
   RecorderSettings,
   RecordingFinishedReason,
@@ -7,7 +6,7 @@ import type {
 import { fakeVideoBytes } from "@/testing/video-bytes";
 import { fakeCamera, type FakeRecording } from "./fake-camera";
 import { disk } from "./fake-disk";
-import { phone } from "./fake-phone";
+import { onAnotherThread, phone } from "./fake-phone";
 
 type Why = Parameters<FakeRecording["end"]>[0] | "stop";
 
@@ -26,7 +25,7 @@ export function fakeRecorder(
   output: { readonly codec: string; readonly withSound: boolean },
 ) {
   const path = settings.filePath ?? "/tmp/recording";
-  const ios = Platform.OS === "ios";
+  const ios = phone.os === "ios";
   disk.makeFolder(path.slice(0, path.lastIndexOf("/")));
   let end: ((why: Why) => Promise<void>) | null = null;
 
@@ -35,22 +34,27 @@ export function fakeRecorder(
       onFinished: (path: string, reason: RecordingFinishedReason) => void,
       onError: (error: Error) => void,
     ): Promise<void> {
-      const video = await fakeVideoBytes({
-        seconds: fakeCamera.videoSeconds,
-        sound: output.withSound,
-        container: ios ? "mov" : "mp4",
-      });
+      const { videoSeconds } = fakeCamera;
+      const film = (seconds: number) =>
+        fakeVideoBytes({
+          seconds: videoSeconds ?? seconds,
+          sound: output.withSound,
+          container: ios ? "mov" : "mp4",
+        });
+      const beginning = await film(1);
+      const startMs = performance.now();
       phone.step("recorder.start");
       // The file plays after a kill: an iPhone writes fragments, and CameraX
       // rewrites its index about every second.
-      disk.put(path, Buffer.from(video));
+      disk.put(path, Buffer.from(beginning));
 
       end = async (why) => {
         end = null;
         fakeCamera.recording = null;
         // The file is closed some time after `stopRecording` has answered.
-        await new Promise((resolve) => setTimeout(resolve, 0));
-        let reason = REPORTS[why][Platform.OS];
+        await onAnotherThread();
+        const video = await film((performance.now() - startMs) / 1000);
+        let reason = REPORTS[why][phone.os];
         let cause: unknown;
         try {
           phone.step("recorder.close");

@@ -6,6 +6,12 @@ export const fakeTilt = {
   gravity: { x: 0, y: 0, z: 0 },
   screenTurnDeg: 0,
 
+  /** As Reanimated reports it. */
+  reading: (): object => ({
+    ...fakeTilt.gravity,
+    interfaceOrientation: fakeTilt.screenTurnDeg,
+  }),
+
   /** Holds an upright phone at this pitch and roll. */
   hold(tilt: Tilt): void {
     const { x, y, z } = gravityDirection(tilt);

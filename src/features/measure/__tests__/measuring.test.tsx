@@ -289,10 +289,10 @@ test("a model that fails says so, and can be tried again", async () => {
 
 test("frames redraw the reading, and not the screen", async () => {
   await openMeasure();
-  const { props } = fakeCamera.session;
+  const { previewRenders } = fakeCamera;
   await dance([20, 50, 80]);
   expect(screen.getByLabelText("Leg angle 80.0°")).toBeTruthy();
-  expect(fakeCamera.session.props).toBe(props);
+  expect(fakeCamera.previewRenders).toBe(previewRenders);
 });
 
 test("the reading's line is high enough that iOS does not cut its top", async () => {

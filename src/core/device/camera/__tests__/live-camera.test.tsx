@@ -148,7 +148,7 @@ describe.each(["ios", "android14"])("on %s", (model) => {
     const { session } = fakeCamera;
     fakeCamera.frozen = true;
     for (let reports = 0; reports < 4; reports++) {
-      act(() => session.props.onError(new Error("ERROR_CAMERA_FATAL_ERROR")));
+      act(() => session.reportError());
       await wait(200);
     }
     fakeCamera.frozen = false;

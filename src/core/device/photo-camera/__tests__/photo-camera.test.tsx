@@ -37,7 +37,8 @@ test.each([
     fakeCamera.neverStarts = neverStarts;
     const onState = jest.fn();
     render(<PhotoCamera onState={onState} />);
-    await act(() => jest.advanceTimersByTimeAsync(11_000));
+    for (let second = 0; second < 11; second++)
+      await act(() => jest.advanceTimersByTimeAsync(1000));
     jest.useRealTimers();
     expect(onState.mock.lastCall[0]).toMatchObject(state);
   },
