@@ -96,3 +96,29 @@ export function missingApis(bundle: Bundle): string[] {
       );
     });
 }
+
+/** Makes a fresh V8 context lack the same, so that a run holds libraries to it too. */
+export function removeWhatHermesLacks(global: typeof globalThis): void {
+  const keepOnly = (owner: object, kept: readonly string[]) => {
+    for (const name of Object.getOwnPropertyNames(owner)) {
+      if (!kept.includes(name)) Reflect.deleteProperty(owner, name);
+    }
+  };
+  const globalNamed = (name: string) =>
+    Object(Reflect.get(global, name)) as object;
+
+  // Libraries may use these three, and the app's own code may not.
+  keepOnly(global, [...GLOBALS, "eval", "escape", "unescape"]);
+  for (const [name, kept] of ONLY_MEMBERS)
+    keepOnly(globalNamed(name), [...kept, "name"]);
+  for (const [name, member] of MISSING_MEMBERS.map((api) => api.split("."))) {
+    Reflect.deleteProperty(globalNamed(name), member);
+  }
+  for (const { prototype } of [
+    global.Array,
+    global.ArrayBuffer,
+    global.Intl.DateTimeFormat,
+  ]) {
+    for (const name of MISSING_METHODS) Reflect.deleteProperty(prototype, name);
+  }
+}

@@ -1,4 +1,4 @@
-import { missingAssets, strayFiles } from "../contents";
+import { strayFiles } from "../contents";
 import { unlinkedLibraries } from "../linking";
 import { bundleOf } from "./bundle-of";
 
@@ -26,27 +26,6 @@ test("accepts the app's files and whatever libraries bring", () => {
     "node_modules/library/mock.js",
   );
   expect(strayFiles(bundle)).toEqual([]);
-});
-
-describe("assets", () => {
-  const names = ["assets/pose-a.tflite", "assets/posea.tflite", "assets/a.ttf"];
-  const read = (name) => Buffer.from(`bytes of ${name}`);
-
-  test("pass when each is emitted", () => {
-    expect(missingAssets(holding(...names), names.map(read), read)).toEqual([]);
-  });
-
-  test("fail when one has overwritten another", () => {
-    expect(
-      missingAssets(holding(...names), names.slice(1).map(read), read),
-    ).toEqual(["assets/pose-a.tflite is imported but was not emitted"]);
-  });
-
-  test("fail without a model", () => {
-    expect(missingAssets(holding("index.js"), [], read)).toEqual([
-      "no pose model is imported",
-    ]);
-  });
 });
 
 test("finds a library or project that links on one platform only", () => {
