@@ -18,7 +18,9 @@ import {
  */
 function useSessionsInView() {
   const focused = useIsFocused();
-  const stored = takes.useAll((all) => (focused ? all : null));
+  const stored = takes.useAll((all) =>
+    focused || all.length === 0 ? all : null,
+  );
   const [seen, setSeen] = useState(takes.all);
   if (stored && stored !== seen) setSeen(stored);
   const latest = stored ?? seen;

@@ -128,6 +128,7 @@ test("a leg that rises further after a hold reads live, and is held higher", asy
   await openMeasure();
   await hold(85);
   await dance([92, 99]);
+  expect(screen.getByRole("status")).toHaveTextContent("Side");
   expect(screen.getByLabelText("Leg angle 99.0°")).toBeTruthy();
   await hold(104);
   await dance(STAND);
@@ -182,8 +183,8 @@ test("Step back comes with neither New best nor Keep holding", () => {
   };
   expect(read("held", false).isNewBest).toBe(true);
   expect(read("held", true).isNewBest).toBe(false);
-  expect(read("unheld", false).kind).toBe("keepHolding");
-  expect(read("unheld", true).kind).toBe("live");
+  expect(read("unheld", false).status).toBe("keepHolding");
+  expect(read("unheld", true).status).toBe("live");
 });
 
 test.each([

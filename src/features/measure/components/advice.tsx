@@ -70,10 +70,15 @@ function AdviceRow({ screen }: ScreenProps) {
 export function Advice({ screen }: ScreenProps) {
   const { t } = useTranslation("measure");
   const hint = useStore(screen.controller.liveView, framingHintOf);
+  // This hint brings its own advice, which takes the row's place.
+  const unread = hint === "unread";
   return (
     <View>
+      <View aria-hidden={unread} style={unread && styles.hidden}>
+        <AdviceRow screen={screen} />
+      </View>
       {hint && (
-        <View style={styles.headline}>
+        <View style={[styles.headline, { bottom: unread ? 0 : "100%" }]}>
           <AppText
             variant="heading"
             role="status"
@@ -84,14 +89,13 @@ export function Advice({ screen }: ScreenProps) {
           >
             {t(hint)}
           </AppText>
-          {hint === "unread" && (
+          {unread && (
             <AppText color={colors.onRoom} centered allowFontScaling={false}>
               {t("unreadHelp")}
             </AppText>
           )}
         </View>
       )}
-      {hint !== "unread" && <AdviceRow screen={screen} />}
     </View>
   );
 }
@@ -103,7 +107,8 @@ const band = {
 };
 
 const styles = StyleSheet.create({
-  headline: { ...band, position: "absolute", bottom: "100%", width: "100%" },
+  headline: { ...band, position: "absolute", width: "100%" },
+  hidden: { opacity: 0 },
   large: { fontSize: 24, lineHeight: 30 },
   detail: { ...band, flexDirection: "row", alignItems: "center" },
   detailText: { flex: 1 },

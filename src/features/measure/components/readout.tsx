@@ -77,7 +77,7 @@ export function Readout({ screen }: ScreenProps) {
   const { compact, landscape, inTake } = screen;
   const { best, latest } = useBests(screen);
   const [line, onLineLayout] = useSize();
-  const { kind, angleDeg, isNewBest } = useStore(
+  const { status, angleDeg, isUnsure, isNewBest } = useStore(
     screen.controller.liveView,
     useShallow((view) => readingOf(view, latest)),
   );
@@ -89,15 +89,16 @@ export function Readout({ screen }: ScreenProps) {
   const textOf = (degrees: number | null) =>
     degrees === null ? NO_ANGLE : angleText(degrees);
   const bestLabel = t(isNewBest ? "measure:newBest" : "best");
-  const showsHold = kind === "held" || kind === "lastHeld";
-  const highlighted = kind === "held" || kind === "keepHolding";
-  const status = t(`measure:status.${kind === "unsure" ? "live" : kind}`, {
+  const showsHold = status === "held" || status === "lastHeld";
+  const isQuiet = status === "waiting" || status === "live";
+  const highlighted = !isQuiet && status !== "lastHeld";
+  const statusText = t(`measure:status.${status}`, {
     kind: latest && kindName(latest),
   });
   const largest = STATUS_SIZE[compact ? "compact" : "regular"];
   const statusSize = Math.min(
-    showsHold || highlighted ? largest : STATUS_SIZE.quiet,
-    (line?.width || Infinity) / widthInEms(status),
+    isQuiet ? STATUS_SIZE.quiet : largest,
+    (line?.width || Infinity) / widthInEms(statusText),
   );
   const bestText = textOf(best?.bestAngleDeg ?? null);
 
@@ -117,14 +118,14 @@ export function Readout({ screen }: ScreenProps) {
           { fontSize: statusSize, lineHeight: largest * 1.25 },
         ]}
       >
-        {status}
+        {statusText}
       </AppText>
       <View onLayout={onLineLayout}>
         <Figure
-          label={showsHold ? status : t("measure:status.live")}
+          label={showsHold ? statusText : t("measure:status.live")}
           text={textOf(angleDeg)}
           size={size}
-          color={textColor(kind === "unsure" ? colors.greyLine : colors.onRoom)}
+          color={textColor(isUnsure ? colors.greyLine : colors.onRoom)}
         />
         <View
           accessible

@@ -37,15 +37,12 @@ export async function openRecording(
   });
   const track = startTrack(trackPathOf(takeId), recording.zeroMs);
 
-  let stopReason: RecordingEnd | undefined;
   let closeTimer: ReturnType<typeof setTimeout> | undefined;
   let onCloseTimeout = () => {};
 
   function stop(reason: RecordingEnd): void {
-    if (stopReason) return;
-    stopReason = reason;
-    closeTimer = setTimeout(onCloseTimeout, CLOSE_TIMEOUT_MS);
-    recording.stop();
+    closeTimer ??= setTimeout(onCloseTimeout, CLOSE_TIMEOUT_MS);
+    recording.stop(reason);
   }
 
   const spaceCheck = setInterval(() => {
@@ -57,11 +54,8 @@ export async function openRecording(
 
   const ended = new Promise<RecordingOutcome["reason"]>((resolve) => {
     onCloseTimeout = () => resolve("unconfirmed");
-    void recording.ended.then((end) =>
-      resolve(end === "stopped" ? (stopReason ?? end) : end),
-    );
+    void recording.ended.then(resolve);
   }).then((reason) => {
-    stopReason ??= "stopped";
     clearInterval(spaceCheck);
     clearTimeout(closeTimer);
     return {

@@ -78,8 +78,7 @@ export async function saveTake(takeId: string): Promise<void> {
   // Closing drops the holds that Undo would bring back.
   if (take.holds.some(({ struck }) => struck)) dismissNotice();
   const bests = listBests(sessionsOf(take));
-  await closeTake(takeId);
-  if (bests) {
+  if ((await closeTake(takeId)) && bests) {
     notify({ tone: "good", text: i18n.t("measure:saved", { bests }) });
   }
 }

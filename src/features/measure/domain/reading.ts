@@ -43,10 +43,13 @@ export function nextView(view: LiveView, sample: LiveSample): LiveView {
 }
 
 export interface Reading {
-  readonly kind:
-    "waiting" | "live" | "unsure" | "keepHolding" | "held" | "lastHeld";
+  /** What the line over the figures says. `holding`: it counts, and the leg is still up. */
+  readonly status:
+    "waiting" | "live" | "keepHolding" | "holding" | "held" | "lastHeld";
   readonly angleDeg: number | null;
-  readonly isNewBest: boolean;
+  /** The figures are greyed. */
+  readonly isUnsure?: boolean;
+  readonly isNewBest?: boolean;
 }
 
 /** She may not see the screen with her leg up, so a hold shows until her next lift. */
@@ -54,23 +57,25 @@ export function readingOf(
   { sample, counted, liftedSinceHold, stale }: LiveView,
   latest: { readonly angleDeg: number; readonly isBest: boolean } | undefined,
 ): Reading {
-  if (!sample) return { kind: "waiting", angleDeg: null, isNewBest: false };
+  if (!sample) return { status: "waiting", angleDeg: null };
   const ofLastLift = latest !== undefined && !liftedSinceHold;
   // "Step back" shows alone, without praise or a call to keep holding.
   const isNewBest = ofLastLift && latest.isBest && !sample.footOutside;
   if (latest && sample.lift === "none") {
     // A lift that was not held may be a kick, or only a wobble on the way down.
-    const kind = ofLastLift ? "held" : "lastHeld";
-    return { kind, angleDeg: latest.angleDeg, isNewBest };
+    const status = ofLastLift ? "held" : "lastHeld";
+    return { status, angleDeg: latest.angleDeg, isNewBest };
   }
-  const angleDeg = counted?.angleDeg ?? null;
-  if (stale || angleDeg === null)
-    return { kind: "unsure", angleDeg, isNewBest };
-  if (sample.lift === "unheld" && !sample.footOutside) {
-    return { kind: "keepHolding", angleDeg, isNewBest };
-  }
-  const kind = sample.angleDeg === null ? "unsure" : "live";
-  return { kind, angleDeg, isNewBest };
+  const live = {
+    angleDeg: counted?.angleDeg ?? null,
+    isUnsure: stale || sample.angleDeg === null,
+    isNewBest,
+  };
+  if (sample.lift === "held" && ofLastLift)
+    return { ...live, status: "holding" };
+  const canCount = counted && !stale && !sample.footOutside;
+  const status = sample.lift === "unheld" && canCount ? "keepHolding" : "live";
+  return { ...live, status };
 }
 
 export function framingHintOf({ sample, counted }: LiveView) {
