@@ -89,11 +89,11 @@ export function useTakeSharing(stored: Take, firstHoldId: string | undefined) {
     request,
     /** Null until the user has tapped a hold or a version on this screen. */
     cue,
-    chooseHold(id: string) {
+    chooseHold: (id: string) => {
       setHoldId(id);
       setCue({ kind: isWholeVideo(tappedVersion ?? "") ? "jump" : "show" });
     },
-    chooseVersion(version: Version) {
+    chooseVersion: (version: Version) => {
       setTappedVersion(version);
       setCue({ kind: version === "picture" ? "show" : "play" });
       // The picture is not remembered: the next take opens on its video.

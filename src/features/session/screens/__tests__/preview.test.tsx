@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
-import { sessions } from "@/core/records/sessions";
 import { disk } from "@/testing/phone/fake-disk";
 import { phone } from "@/testing/phone/fake-phone";
 import { fakePlayer } from "@/testing/phone/fake-player";
@@ -9,15 +8,16 @@ import {
   choose,
   currentScreen,
   navigation,
-  openScreen,
+  openDetail,
+  poster,
+  posterFiles,
   press,
   recorded,
+  storeBestFrame,
 } from "./session-fixture";
 
 const seekBar = () => screen.getByLabelText("Position in the video");
 const position = () => seekBar().props["aria-valuetext"];
-const poster = () =>
-  screen.queryByRole("img", { name: "Picture of your best angle" });
 const playerSays = (name, event) => act(() => fakePlayer.props[name](event));
 
 function playTo(currentTime) {
@@ -27,7 +27,7 @@ function playTo(currentTime) {
 
 async function open(change) {
   await recorded(change);
-  await openScreen("SessionDetail");
+  await openDetail();
 }
 
 async function playing() {
@@ -80,20 +80,28 @@ test("choosing a version of a version 1 take plays its span, with no export", as
   );
 });
 
-test("Best moment follows the session's best, and says when the video lacks it", async () => {
+test("Original rests on the hold's frame, with no lines drawn", async () => {
+  await storeBestFrame();
   await open();
-  await act(() => sessions.put({ ...sessions.find("take"), bestAtSec: 25 }));
-  screen.getByText(/the video ends before it/);
-  expect(chipNames()).not.toContainEqual(expect.stringMatching(/^Best/));
-  expect(screen.queryByRole("button", { name: /^Jump/ })).toBeNull();
+  await waitFor(() => expect(fakePlayer.atSec).toBe(8));
+  expect(posterFiles()).toEqual(["/documents/data/frames/take.jpg"]);
+  await press("Play");
+  expect(fakePlayer.atSec).toBe(0);
 });
 
-test("it jumps to the best moment, and stays there", async () => {
-  await open();
-  await press("Jump to the best moment");
-  await waitFor(() => expect(fakePlayer.atSec).toBe(8));
+test("it says when the video ends before the hold", async () => {
+  await open({ holds: [{ atSec: 25 }] });
+  await screen.findByText("The video ends before this lift.");
+  expect(chipNames()).not.toContainEqual(expect.stringMatching(/^Best/));
+});
+
+test("in a version that she chose, a hold moves the player there, and it stays", async () => {
+  await open({ holds: [{}, { atSec: 14, angleDeg: 80 }] });
+  await choose("Original");
+  await choose("Side, 80.0°");
+  await waitFor(() => expect(fakePlayer.atSec).toBe(14));
   playerSays("onProgress", { currentTime: 0 });
-  expect([position(), fakePlayer.props.paused]).toEqual(["0:08", true]);
+  expect([position(), fakePlayer.props.paused]).toEqual(["0:14", true]);
 });
 
 test("a drag or a screen reader seeks, within the video", async () => {

@@ -9,19 +9,23 @@ import {
   fireEvent,
   render,
   screen,
+  within,
 } from "@testing-library/react-native";
+import { Image } from "react-native";
 import { SheetHost } from "@/components/sheet-host";
 import { files } from "@/core/device/files";
 import { packBestFrame } from "@/core/overlay/best-picture";
 import { prepareSkiaPainter } from "@/core/overlay/paint-skia";
 import { renderJpeg } from "@/core/overlay/render-jpeg";
-import { encodeFrame } from "@/core/overlay/track-format";
+import { encodeFrame, encodeHold } from "@/core/overlay/track-format";
 import { openRecords } from "@/core/records/all-records";
-import { bestFramePathOf, trackPathOf } from "@/core/records/record-files";
-import { holdsAngle, sessions } from "@/core/records/sessions";
+import { trackPathOf } from "@/core/records/record-files";
+import { takes } from "@/core/records/takes";
+import { kindName } from "@/core/takes/kind-name";
+import { sessionsOfAll } from "@/core/takes/sessions";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { fakeWebView } from "@/testing/phone/fake-web-view";
-import { aSession } from "@/testing/records";
+import { aTake } from "@/testing/records";
 import { version1Best } from "@/testing/tracks";
 import { fakeVideoBytes } from "@/testing/video-bytes";
 import { DetailScreen } from "../detail-screen";
@@ -35,9 +39,9 @@ beforeEach(async () => {
   fakeWebView.page = extractingPage;
 });
 
-/** The export page, as it answers a job for the frame at 8 s. */
+/** The export page, as it answers a job for one frame. */
 async function extractingPage(host) {
-  expect(await host.job()).toMatchObject({ kind: "frame", atSec: 8 });
+  expect(await host.job()).toMatchObject({ kind: "frame" });
   const jpeg = renderJpeg(viewAt(8).size, () => {});
   await host.truncate();
   await host.write(0, Buffer.from(jpeg).toString("base64"));
@@ -61,41 +65,64 @@ function viewAt(seconds) {
   return { size, legs: [leg(0), leg(angleDeg)], angleDeg };
 }
 
-/** As format version 1 wrote it, with no hold records. */
-function trackBytes() {
+/** Each of the holds is in a lift of its own. Release 0.1.0 marked rising bests instead. */
+function trackBytes(holds) {
   return Buffer.concat([
     ...Array.from({ length: 201 }, (_, at) =>
       encodeFrame(at * 100, viewAt(at / 10)),
     ),
-    version1Best(8000, viewAt(8)),
+    ...(holds?.map(({ atSec, angleDeg, mode }, id) =>
+      encodeHold({
+        id,
+        atMs: atSec * 1000,
+        angleDeg,
+        confidence: 0.8,
+        direction: mode,
+        liftStartMs: (atSec - 1) * 1000,
+        liftEndMs: (atSec + 1) * 1000,
+      }),
+    ) ?? [version1Best(6500, viewAt(6.5)), version1Best(8000, viewAt(8))]),
   ]);
 }
 
-/** Stores the best's full-size frame, which version 1 did not. */
+const FRAME_PATH = "frames/take.jpg";
+
+/** Stores the full-size frame that the first hold names. */
 export async function storeBestFrame() {
   const view = viewAt(8);
   const jpeg = renderJpeg(view.size, () => {});
-  await files.write(bestFramePathOf("take"), packBestFrame(jpeg, view));
+  await files.write(FRAME_PATH, packBestFrame(jpeg, view));
 }
 
-/** Stores a 20 s session with its files, as the end of a recording does. */
-export async function recorded(change = {}) {
-  const session = aSession({
+/** Stores a 20 s take with its files, as the end of a recording does. */
+export async function recorded({ trackHolds, ...change } = {}) {
+  const take = aTake({
     id: "take",
     videoPath: "videos/take.mp4",
+    holds: [{ framePath: FRAME_PATH }],
     ...change,
   });
-  const video = await fakeVideoBytes();
-  if (session.videoPath) {
-    await files.write(session.videoPath, video);
-    await files.write(trackPathOf("take"), trackBytes());
+  const video = await fakeVideoBytes({ seconds: take.durationSec });
+  if (take.videoPath) {
+    await files.write(take.videoPath, video);
+    await files.write(trackPathOf("take"), trackBytes(trackHolds));
   }
-  if (holdsAngle(session)) {
-    await files.write(session.thumbnailPath, Buffer.from("a picture"));
-    await sessions.put(session);
+  for (const { thumbnailPath } of take.holds) {
+    if (thumbnailPath)
+      await files.write(thumbnailPath, Buffer.from("a picture"));
   }
-  return { session, video };
+  await takes.put(take);
+  return { take, video };
 }
+
+export const inReview = (change) => recorded({ stage: "review", ...change });
+
+/** What History lists, such as "Back 109 with video". */
+export const history = () =>
+  sessionsOfAll(takes.all()).map(
+    (session) =>
+      `${kindName(session)} ${session.bestAngleDeg}${session.videoPath ? " with video" : ""}`,
+  );
 
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
@@ -110,8 +137,11 @@ export async function settle() {
 }
 
 /** Shows one of the two screens over the tabs, once it has looked at its files. */
-export async function openScreen(name) {
-  const routes = [{ name: "Tabs" }, { name, params: { sessionId: "take" } }];
+async function openScreen(name, holdId) {
+  const routes = [
+    { name: "Tabs" },
+    { name, params: { takeId: "take", holdId } },
+  ];
   render(
     <NavigationContainer ref={navigation} initialState={{ routes }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -126,16 +156,35 @@ export async function openScreen(name) {
   await settle();
 }
 
+export const openSummary = () => openScreen("SessionSummary");
+export const openDetail = (holdId) => openScreen("SessionDetail", holdId);
+
 /** Presses the topmost control of that name. */
 export async function press(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await settle();
 }
 
-/** Taps a version's chip, whose name goes on to give its length. */
+/** Taps a version or a hold, by the start of its name. */
 export const choose = (name) => press(new RegExp(`^${name}`), "radio");
 
-export const chipNames = () =>
-  screen.queryAllByRole("radio").map(({ props }) => props.accessibilityLabel);
+function radioNames(label) {
+  const group = screen.queryByLabelText(label);
+  const radios = group ? within(group).getAllByRole("radio") : [];
+  return radios.map(({ props }) => props.accessibilityLabel);
+}
+export const chipNames = () => radioNames("What to save or share");
+export const holdNames = () => radioNames("Your lifts");
+
+export const isChosen = (name) =>
+  screen.getByRole("radio", { name: new RegExp(`^${name}`), checked: true });
+
+export const poster = () =>
+  screen.queryByRole("img", { name: "Picture of this lift" });
+
+export const posterFiles = () =>
+  within(poster())
+    .UNSAFE_queryAllByType(Image)
+    .map(({ props }) => props.source.uri.replace("file://", ""));
 
 export const currentScreen = () => navigation.getCurrentRoute().name;
