@@ -47,18 +47,18 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
     await expect
       .poll(() => storedRecords(page, "settings"))
       .toMatchObject({ facing: "back" });
-    await choose("Front", "Back");
-    await tap("Switch to Side");
-    await choose("Back");
-    await tap("Keep in Back");
-    await choose("Side");
+    // Her side extension moves the chip back, so it may not stay checked.
+    for (const name of ["Front", "Back", "Side"]) await tap(name, "radio");
+    await bestAngle(page);
     await tap("Reset best");
+    await tap("Undo");
 
     await tap("Record");
     await waitForTimer(page, 2);
     await bestAngle(page);
     await tap("Stop");
     await isOn("Session summary");
+    await tap(/Your first in this mode$/);
     await tap("Discard");
     await isOn("Discard this take?");
     await tap("Cancel");
@@ -109,10 +109,10 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
   await test.step("History and Detail", async () => {
     // The seed replaces the records, and the first take would be recovered.
     await removeFolder(page, "videos");
-    const { session, files } = storedSession();
-    const other = storedSession({ id: "other", bestAngleDeg: 70 });
+    const { take, files } = storedSession();
+    const other = storedSession({ id: "other", angleDeg: 70 });
     await open({
-      records: { sessions: [session, other.session] },
+      records: { takes: [take, other.take] },
       files: { ...files, ...other.files },
     });
     downloads.length = 0;
@@ -126,13 +126,23 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
 
     await tap("Play");
     await tap("Pause");
-    await tap("Jump to the best moment");
+    await tap(/^Side, 92\.5°/, "radio");
+    await tap(/Personal best/);
+    await tap("How this is measured");
+    await tap("Close");
     await tap("Enlarge");
     await tap("Shrink");
-    await tap(/^Mode: Side/);
+    await tap(/^Side.*Correct$/);
     await tap("Front", "radio");
-    await tap(/^Mode: Front/);
-    await tap("Side", "radio");
+    await tap(/^Front.*Correct$/);
+    await tap("Straddle", "radio");
+    await tap(/^Straddle.*Correct$/);
+    await tap("Front split", "radio");
+    await tap(/^Front split.*Correct$/);
+    await tap("Don’t count this");
+    await tap(/not counted$/, "radio");
+    await tap(/Correct$/);
+    await tap("Count this again");
     await choose(/^With angle/);
     await tap("Save video to gallery");
     await isOn("Adding the angle to your video");
@@ -156,13 +166,13 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
     await isOn("Delete this video?");
     expect(await videos()).toHaveLength(2);
     await tap("Delete");
-    await expect.poll(videos).toEqual([other.session.videoPath]);
+    await expect.poll(videos).toEqual([other.take.videoPath]);
     await tap("Delete");
     await isOn("Delete this session?");
-    await hasStored("sessions", 2);
+    await hasStored("takes", 2);
     await tap("Delete");
     await isOn("History");
-    await hasStored("sessions", 1);
+    await hasStored("takes", 1);
   });
 
   await test.step("Settings", async () => {
@@ -189,18 +199,18 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
     await tap("Delete all data");
     await tap("Delete");
     await isOn("Are you sure?");
-    await hasStored("sessions", 1);
+    await hasStored("takes", 1);
     await tap("Delete everything");
-    await hasStored("sessions", 0);
+    await hasStored("takes", 0);
     await tap("Measure", "tab");
   });
 
   await test.step("no camera, and an export that fails", async () => {
-    const { session, files } = storedSession();
+    const { take, files } = storedSession();
     await open({
       camera: "none",
       initScript: "delete VideoEncoder",
-      records: { sessions: [session] },
+      records: { takes: [take] },
       files,
     });
     await tap("Try again");
@@ -214,7 +224,7 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
     await tap("Use the original video");
     await expect.poll(() => downloads).toHaveLength(5);
     await tap("Share");
-    await tap("Use the best-frame picture");
+    await tap("Use the picture");
     await expect.poll(() => downloads).toHaveLength(6);
   });
 

@@ -7,7 +7,7 @@ import { ja } from "@/i18n/locales/ja";
 import { ko } from "@/i18n/locales/ko";
 import { ru } from "@/i18n/locales/ru";
 import { drawScene } from "@/testing/dancer/draw-dancer";
-import { aSession } from "@/testing/records";
+import { aTake } from "@/testing/records";
 import { button, expect, test } from "./support/app";
 import { holding, waitForTimer } from "./support/measuring";
 
@@ -19,18 +19,18 @@ function photoOf(angleDeg, width, height) {
 }
 
 function earlierDays() {
-  const sessions = [88, 91.5, 90.2, 97.4, 103].map((bestAngleDeg, index) => {
+  const takes = [88, 91.5, 90.2, 97.4, 103].map((angleDeg, index) => {
     const day = new Date(Date.now() - [6, 5, 3, 2, 1][index] * 86_400_000);
     const startedAt = `${day.toISOString().slice(0, 10)}T18:30:00+00:00`;
-    return aSession({ bestAngleDeg, startedAt });
+    return aTake({ holds: [{ angleDeg }], startedAt });
   });
   const files = Object.fromEntries(
-    sessions.map((kept) => [
+    takes.map(({ holds: [kept] }) => [
       kept.thumbnailPath,
-      photoOf(kept.bestAngleDeg, 270, 480),
+      photoOf(kept.angleDeg, 270, 480),
     ]),
   );
-  return { records: { sessions }, files };
+  return { records: { takes }, files };
 }
 
 const textsOf = (tree) =>
@@ -146,6 +146,12 @@ for (const [locale, words] of Object.entries({
     await look("recording", /^\d:\d\d$/);
     await tap(measure.stop);
     await look("summary", video.version.bestMoment);
+    await page.getByTestId("session-angle").tap();
+    await look("correction", session.correct.title);
+    await tap(common.cancel);
+    await tap(session.method.title);
+    await look("method", session.method.vertex);
+    await tap(common.close);
     await tap(common.done);
     await look("history", words.history.chart.title);
 

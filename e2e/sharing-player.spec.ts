@@ -3,11 +3,13 @@ import { fitInside } from "@/core/geometry/fit";
 import { fr } from "@/i18n/locales/fr";
 import { ru } from "@/i18n/locales/ru";
 import { button, expect, test } from "./support/app";
+import { LANDSCAPE, PORTRAIT } from "./support/dancer-video";
 import { storedRecords } from "./support/storage";
 import {
   angleAt,
   dancer,
   openDetail,
+  storedPractice,
   storedSession,
 } from "./support/stored-session";
 
@@ -39,51 +41,51 @@ const chip = (page, name) => page.getByRole("radio", { name });
 test("the preview draws each version in step with the video, by touch and keys", async ({
   openApp,
 }) => {
-  const { session, files } = storedSession();
-  const page = await openApp({ records: { sessions: [session] }, files });
+  const { take, files } = storedSession();
+  const [{ atSec: holdSec }] = take.holds;
+  const page = await openApp({ records: { takes: [take] }, files });
   const seekBar = page.getByRole("slider");
-  const poster = page.getByRole("img", { name: "Picture of your best angle" });
-  const jumpToBest = () => button(page, "Jump to the best moment").click();
+  const poster = page.getByRole("img", { name: "Picture of this lift" });
+  const jumpToHold = () => chip(page, "Side, 92.5°").click();
   await openDetail(page);
   await expect(poster).toBeVisible();
 
   await test.step("Original has no lines", async () => {
-    await jumpToBest();
-    await expect(poster).toBeHidden();
-    expect(await shownSec(page)).toBeCloseTo(session.bestAtSec);
-    expect(await marksAnkle(page, session.bestAtSec)).toBe(false);
+    await expect.poll(() => shownSec(page)).toBeCloseTo(holdSec);
+    expect(await marksAnkle(page, holdSec)).toBe(false);
   });
 
   await test.step("With angle plays at once, and its lines follow a seek", async () => {
     await chip(page, "With angle").click();
     await expect(button(page, "Pause")).toBeVisible();
-    await jumpToBest();
+    await jumpToHold();
     await expect(seekBar).toHaveAttribute("aria-valuetext", /92\.5°$/);
-    await expect.poll(() => marksAnkle(page, session.bestAtSec)).toBe(true);
+    await expect.poll(() => marksAnkle(page, holdSec)).toBe(true);
 
     await seekBar.focus();
     await page.keyboard.press("ArrowLeft");
     await page.keyboard.press("ArrowLeft");
-    const risingSec = session.bestAtSec - 2;
+    const risingSec = holdSec - 2;
     await expect.poll(() => shownSec(page)).toBeCloseTo(risingSec);
     const [, reading] = (await seekBar.getAttribute("aria-valuetext")).split(
       ",",
     );
     expect(Math.abs(parseFloat(reading) - angleAt(risingSec))).toBeLessThan(2);
     await expect.poll(() => marksAnkle(page, risingSec)).toBe(true);
-    expect(await marksAnkle(page, session.bestAtSec)).toBe(false);
+    expect(await marksAnkle(page, holdSec)).toBe(false);
   });
 
   await test.step("Best moment survives a turn of the phone, and ends on the poster", async () => {
     await chip(page, "Best moment").click();
-    await jumpToBest();
+    await jumpToHold();
     await page.setViewportSize({ width: 844, height: 390 });
     // Until the new layout, her ankle is off screen and the screenshot throws,
     // which `poll` would not retry.
     await expect(async () =>
-      expect(await marksAnkle(page, session.bestAtSec)).toBe(true),
+      expect(await marksAnkle(page, holdSec)).toBe(true),
     ).toPass({ timeout: 30_000 });
     await button(page, "Play").click();
+    await expect(poster).toBeHidden();
     await expect(poster).toBeVisible();
     await expect(button(page, "Play")).toBeVisible();
   });
@@ -93,7 +95,7 @@ test("the preview draws each version in step with the video, by touch and keys",
       .getByRole("textbox", { name: "Note" })
       .pressSequentially("<b>Up");
     await expect
-      .poll(() => storedRecords(page, "sessions"))
+      .poll(() => storedRecords(page, "takes"))
       .toMatchObject([{ note: "<b>Up" }]);
   });
 
@@ -107,49 +109,42 @@ test("the preview draws each version in step with the video, by touch and keys",
   });
 });
 
-for (const [locale, { common, measure, video }] of Object.entries({ fr, ru })) {
-  test(`in ${locale}, Summary shows result, video and actions without scrolling`, async ({
+for (const [locale, { common, session, video }, size] of [
+  ["fr", fr, LANDSCAPE],
+  ["ru", ru, PORTRAIT],
+]) {
+  test(`in ${locale}, Summary shows the warning, video and choices without scrolling`, async ({
     openApp,
   }) => {
-    const { session, take, files } = storedSession({ suggestedMode: "back" });
+    const lifts = [[171.5, "side", "straddle"]];
+    const { take, files } = storedPractice({ lifts, size, stage: "review" });
     const page = await openApp({
-      records: { sessions: [session], takes: [take] },
+      records: { takes: [take], settings: { keepVideos: false } },
       files,
       context: { locale },
     });
+    const { thisLift, ...versions } = video.version;
     const essentials = [
+      page.getByText(session.videoGoes),
       page.getByTestId("session-angle"),
       page.locator("video"),
+      ...Object.values(versions).map((name) => chip(page, name)),
       ...[video.player.play, video.saveVideo, common.share, common.done].map(
         (name) => button(page, name),
       ),
     ];
-    async function expectInSight(parts, videoHeight) {
-      for (const [width, height] of [
-        [390, 844],
-        [844, 390],
-        [375, 667],
-        [320, 568],
-      ]) {
-        await page.setViewportSize({ width, height });
-        for (const part of [...essentials, ...parts]) {
-          await expect(part).toBeInViewport({ ratio: 0.99 });
-        }
-        await expect
-          .poll(async () => (await page.locator("video").boundingBox()).height)
-          .toBeGreaterThan(videoHeight);
+    for (const [width, height] of [
+      [390, 844],
+      [844, 390],
+      [320, 568],
+    ]) {
+      await page.setViewportSize({ width, height });
+      for (const part of essentials) {
+        await expect(part).toBeInViewport({ ratio: 0.99 });
       }
+      const shown = fitInside(size, await page.locator("video").boundingBox());
+      if (size === PORTRAIT)
+        expect(Math.round(shown.height)).toBeGreaterThanOrEqual(height / 2);
     }
-
-    const accept = button(
-      page,
-      measure.offer.accept.replace("{{mode}}", common.mode.back),
-    );
-    await expectInSight([accept], 130);
-    await accept.click();
-    await expectInSight(
-      Object.values(video.version).map((name) => chip(page, name)),
-      200,
-    );
   });
 }

@@ -33,9 +33,9 @@ const holds = async (download, path) =>
   readFileSync(await download.path()).equals(readFileSync(path));
 
 test("Save and Share each send one whole, named file", async ({ openApp }) => {
-  const { session, files, video } = storedSession();
+  const { take, files, video } = storedSession();
   const page = await openApp({
-    records: { sessions: [session] },
+    records: { takes: [take] },
     files,
     initScript: fakeShareSheet,
   });
@@ -52,7 +52,7 @@ test("Save and Share each send one whole, named file", async ({ openApp }) => {
     await expect(button(page, "Saved")).toBeEnabled();
 
     await expect
-      .poll(() => storedRecords(page, "sessions"))
+      .poll(() => storedRecords(page, "takes"))
       .toMatchObject([{ savedVersions: ["original"] }]);
     await page.reload();
     await openDetail(page);
@@ -99,10 +99,9 @@ test("Save and Share each send one whole, named file", async ({ openApp }) => {
 test("with videos not kept, a reload keeps the take, Done asks, and a download is spared", async ({
   openApp,
 }) => {
-  const { session, take, files, video } = storedSession();
+  const { take, files, video } = storedSession({ stage: "review" });
   const page = await openApp({
     records: {
-      sessions: [session],
       takes: [take],
       settings: { keepVideos: false },
     },
@@ -125,12 +124,14 @@ test("with videos not kept, a reload keeps the take, Done asks, and a download i
   await expect(page.getByRole("heading", { name: "History" })).toBeVisible();
   await expect
     .poll(() => storedPaths(page))
-    .toEqual([expect.stringMatching(/^share\//), "thumbs/take.jpg"]);
+    .toEqual([expect.stringMatching(/^share\//), take.holds[0].thumbnailPath]);
   expect(await holds(download, video)).toBe(true);
 
   await page.clock.setFixedTime(Date.now() + 25 * 3600_000);
   await page.reload();
-  await expect.poll(() => storedPaths(page)).toEqual(["thumbs/take.jpg"]);
+  await expect
+    .poll(() => storedPaths(page))
+    .toEqual([take.holds[0].thumbnailPath]);
 });
 
 test("check 10: a deleted session leaves the list, the chart and the disk", async ({
@@ -138,9 +139,9 @@ test("check 10: a deleted session leaves the list, the chart and the disk", asyn
 }) => {
   const startedAt = formatISO(new Date());
   const gone = storedSession({ startedAt });
-  const kept = storedSession({ id: "kept", startedAt, bestAngleDeg: 70 });
+  const kept = storedSession({ id: "kept", startedAt, angleDeg: 70 });
   const page = await openApp({
-    records: { sessions: [gone.session, kept.session] },
+    records: { takes: [gone.take, kept.take] },
     files: {
       ...gone.files,
       ...kept.files,
@@ -159,5 +160,5 @@ test("check 10: a deleted session leaves the list, the chart and the disk", asyn
   await expect
     .poll(() => storedPaths(page))
     .toEqual(Object.keys(kept.files).sort());
-  expect(await storedRecords(page, "sessions")).toEqual([kept.session]);
+  expect(await storedRecords(page, "takes")).toEqual([kept.take]);
 });

@@ -11,7 +11,8 @@ function repeatNextClick([gapMs, controls]) {
   const nameOf = (element) =>
     (element.ariaLabel || element.innerText)
       .split("\n")[0]
-      .replace(/[\d.:]+/g, "#");
+      .replace(/[\d.:]+/g, "#")
+      .replace(/^[\w ]+, #°/, "Hold");
   const repeat = ({ target, clientX, clientY }, resolve) => {
     const first = nameOf(target.closest(controls));
     setTimeout(() => {

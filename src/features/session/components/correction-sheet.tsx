@@ -5,7 +5,7 @@ import { Sheet } from "@/components/sheet";
 import type { Hold, Take } from "@/core/records/takes";
 import { changeHolds } from "@/core/takes/edits";
 import { kindName } from "@/core/takes/kind-name";
-import { HOLD_KINDS, isSameKind } from "@/core/takes/sessions";
+import { HOLD_KINDS } from "@/core/takes/sessions";
 
 interface CorrectionSheetProps {
   readonly take: Take;
@@ -22,13 +22,18 @@ export function CorrectionSheet({ take, hold, onClose }: CorrectionSheetProps) {
   }
   return (
     <Sheet title={t("correct.title")} onDismiss={onClose}>
-      <Chips
-        label={t("common:modeLabel")}
-        options={[...HOLD_KINDS.keys()]}
-        labelOf={(index) => kindName(HOLD_KINDS[index])}
-        value={HOLD_KINDS.findIndex((kind) => isSameKind(kind, hold))}
-        onChange={(index) => correct(HOLD_KINDS[index])}
-      />
+      {[false, true].map((split) => (
+        <Chips
+          key={String(split)}
+          label={t("common:modeLabel")}
+          options={HOLD_KINDS.filter((kind) => kind.split === split).map(
+            ({ mode }) => mode,
+          )}
+          labelOf={(mode) => kindName({ mode, split })}
+          value={hold.split === split ? hold.mode : null}
+          onChange={(mode) => correct({ mode, split })}
+        />
+      ))}
       <Button
         label={t(hold.struck ? "correct.count" : "correct.strike")}
         look="outlined"

@@ -45,7 +45,7 @@ export function HoldHeading({ take, hold, disabled }: HoldHeadingProps) {
         >
           {mode}
         </AppText>
-        {correctable && <Pencil color={color} size={14} />}
+        {correctable && <Pencil color={color} size={14} style={styles.icon} />}
       </View>
     </>
   );
@@ -75,10 +75,12 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    padding: space.xs,
+    alignContent: "center",
+    paddingHorizontal: space.xs,
   },
-  figure: { minWidth: 96, fontSize: 34, lineHeight: 38 },
+  figure: { minWidth: 96, fontSize: 34, lineHeight: 36 },
   struck: { textDecorationLine: "line-through", color: colors.onRoomQuiet },
   mode: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 6 },
+  icon: { flexShrink: 0 },
   modeName: { flexShrink: 1 },
 });

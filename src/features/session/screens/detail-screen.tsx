@@ -1,8 +1,6 @@
 // Session Detail: a session from History within its take, with the ways to delete it.
 import VideoOff from "lucide-react-native/icons/video-off";
-import { useReducer } from "react";
 import { useTranslation } from "react-i18next";
-import type { Take } from "@/core/records/takes";
 import type { StackScreenProps } from "@/core/routes";
 import { deleteSession, deleteVideo } from "@/core/takes/deletion";
 import { kindName } from "@/core/takes/kind-name";
@@ -10,21 +8,23 @@ import { withoutSessions } from "@/core/takes/pruning";
 import { hasSessions } from "@/core/takes/sessions";
 import { DeleteButton } from "@/features/session/components/delete-button";
 import { TakeView } from "@/features/session/components/take-view";
-import { useRouteTake } from "@/features/session/hooks/use-route-take";
+import {
+  useRouteTake,
+  type RouteTake,
+} from "@/features/session/hooks/use-route-take";
 import { useTakeSharing } from "@/features/video/hooks/use-take-sharing";
 
 type ScreenProps = StackScreenProps<"SessionDetail">;
 
 function Detail({
   take,
+  runDeletion,
   route,
   navigation,
-}: ScreenProps & { readonly take: Take }) {
+}: ScreenProps & RouteTake) {
   const { t } = useTranslation(["session", "common"]);
   const sharing = useTakeSharing(take, route.params.holdId);
   const busy = sharing.busy !== null;
-  // The rendered picture is deleted with the video, so the page then starts afresh.
-  const [viewKey, remountView] = useReducer((count: number) => count + 1, 0);
 
   // Delete acts on the session on show. A hold that only the track has is in none.
   const kind =
@@ -40,12 +40,7 @@ function Detail({
   }
 
   return (
-    <TakeView
-      key={viewKey}
-      title={t("detailTitle")}
-      take={take}
-      sharing={sharing}
-    >
+    <TakeView title={t("detailTitle")} take={take} sharing={sharing}>
       {take.videoPath !== null && (
         <DeleteButton
           label={t("deleteVideo.label")}
@@ -57,7 +52,7 @@ function Detail({
             body: t("deleteVideo.body"),
             confirmLabel: t("common:delete"),
           }}
-          onConfirm={() => deleteVideo(take.id).then(() => remountView())}
+          onConfirm={() => runDeletion(() => deleteVideo(take.id))}
         />
       )}
       <DeleteButton
@@ -68,13 +63,13 @@ function Detail({
           body: t(`delete.${othersStay ? whatStays : "body"}`),
           confirmLabel: t("common:delete"),
         }}
-        onConfirm={deleteAndLeave}
+        onConfirm={() => runDeletion(deleteAndLeave)}
       />
     </TakeView>
   );
 }
 
 export function DetailScreen(props: ScreenProps) {
-  const take = useRouteTake(props.route.params.takeId);
-  return take && <Detail key={take.id} take={take} {...props} />;
+  const shown = useRouteTake(props.route.params.takeId);
+  return shown && <Detail key={shown.take.id} {...shown} {...props} />;
 }

@@ -2,24 +2,22 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
-import type { Take } from "@/core/records/takes";
 import type { StackScreenProps } from "@/core/routes";
 import { deleteTake } from "@/core/takes/deletion";
 import { hasSessions } from "@/core/takes/sessions";
 import { DeleteButton } from "@/features/session/components/delete-button";
 import { TakeView } from "@/features/session/components/take-view";
 import { openingHold } from "@/features/session/domain/opening-hold";
-import { useRouteTake } from "@/features/session/hooks/use-route-take";
+import {
+  useRouteTake,
+  type RouteTake,
+} from "@/features/session/hooks/use-route-take";
 import { useTakeSharing } from "@/features/video/hooks/use-take-sharing";
 import { sizes, space } from "@/theme/tokens";
 
 type ScreenProps = StackScreenProps<"SessionSummary">;
 
-interface SummaryProps extends Pick<ScreenProps, "navigation"> {
-  readonly take: Take;
-}
-
-function Summary({ take, navigation }: SummaryProps) {
+function Summary({ take, runDeletion, navigation }: ScreenProps & RouteTake) {
   const { t } = useTranslation(["session", "common"]);
   const sharing = useTakeSharing(take, openingHold(take)?.id);
   const busy = sharing.busy !== null;
@@ -52,15 +50,15 @@ function Summary({ take, navigation }: SummaryProps) {
           body: t("delete.body"),
           confirmLabel: t("discard.label"),
         }}
-        onConfirm={() => deleteTake(take.id)}
+        onConfirm={() => runDeletion(() => deleteTake(take.id))}
       />
     </TakeView>
   );
 }
 
-export function SummaryScreen({ route, navigation }: ScreenProps) {
-  const take = useRouteTake(route.params.takeId);
-  return take && <Summary key={take.id} take={take} navigation={navigation} />;
+export function SummaryScreen(props: ScreenProps) {
+  const shown = useRouteTake(props.route.params.takeId);
+  return shown && <Summary key={shown.take.id} {...shown} {...props} />;
 }
 
 const styles = StyleSheet.create({

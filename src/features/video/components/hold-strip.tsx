@@ -11,12 +11,15 @@ import { useSize } from "@/components/use-size";
 import { angleText } from "@/core/records/angle-text";
 import type { Hold } from "@/core/records/takes";
 import { kindName } from "@/core/takes/kind-name";
+import { tileCrop } from "@/features/video/domain/tile-crop";
 import type { TakeSharing } from "@/features/video/hooks/use-take-sharing";
 import { formatClock } from "@/i18n/format";
 import { colors, opacity, radii, space } from "@/theme/tokens";
 import { HoldPicture } from "./hold-picture";
 
-const TILE_WIDTH = 80;
+const PICTURE_SIDE = 72;
+const RING = 2;
+const TILE_WIDTH = PICTURE_SIDE + 4 * RING;
 
 interface HoldStripProps {
   readonly sharing: TakeSharing;
@@ -27,6 +30,7 @@ function HoldTile({ sharing, hold }: HoldStripProps & { readonly hold: Hold }) {
   const checked = hold === sharing.request.hold;
   const best = sharing.bests.includes(hold);
   const [kind, angle] = [kindName(hold), angleText(hold.angleDeg)];
+  const view = sharing.video.track?.at(hold.atSec);
   const state = best ? t("holds.best") : hold.struck && t("holds.struck");
   return (
     <Touchable
@@ -41,11 +45,13 @@ function HoldTile({ sharing, hold }: HoldStripProps & { readonly hold: Hold }) {
     >
       <View style={[styles.ring, checked && styles.checked]}>
         <View style={[styles.picture, hold.struck && styles.faded]}>
-          {hold.thumbnailPath ? (
-            <StoredImage path={hold.thumbnailPath} style={styles.picture} />
-          ) : (
-            <HoldPicture sharing={sharing} hold={hold} />
-          )}
+          <View style={view ? tileCrop(view, PICTURE_SIDE) : styles.fill}>
+            {hold.thumbnailPath ? (
+              <StoredImage path={hold.thumbnailPath} style={styles.fill} />
+            ) : (
+              <HoldPicture sharing={sharing} hold={hold} />
+            )}
+          </View>
         </View>
       </View>
       <View style={styles.angle}>
@@ -112,18 +118,19 @@ export function HoldStrip({ sharing }: HoldStripProps) {
 const styles = StyleSheet.create({
   tile: { width: TILE_WIDTH },
   ring: {
-    padding: 2,
-    borderWidth: 2,
+    padding: RING,
+    borderWidth: RING,
     borderRadius: radii.card,
     borderColor: colors.clear,
   },
   checked: { borderColor: colors.action },
   picture: {
-    height: 72,
+    height: PICTURE_SIDE,
     overflow: "hidden",
     borderRadius: radii.field,
     backgroundColor: colors.field,
   },
+  fill: { flex: 1, borderRadius: 0 },
   faded: { opacity: opacity.disabled },
   angle: {
     flexDirection: "row",

@@ -95,9 +95,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.roomControl,
   },
-  stackedChip: { maxHeight: 60 },
+  stackedChip: { maxHeight: 64, paddingHorizontal: 2 },
   // The longest name wraps inside its chip, so that the row itself does not.
-  longChip: { flexBasis: 64, flexGrow: 20, maxWidth: 132 },
+  longChip: { flexBasis: 64, flexGrow: 20, maxWidth: 116 },
   icon: { marginVertical: 1 },
   checked: { backgroundColor: colors.bright },
 });

@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   },
   heading: { paddingHorizontal: space.sm },
   // One width for every hold and language, so that the picture does not move.
-  panel: { flexGrow: 0, flexShrink: 0, width: 124 },
+  panel: { flexGrow: 0, flexShrink: 0, width: 128 },
   panelContent: {
     flexGrow: 1,
     gap: space.xs,

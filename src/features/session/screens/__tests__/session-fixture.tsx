@@ -129,10 +129,13 @@ const Blank = () => null;
 
 export const navigation = createNavigationContainerRef();
 
-/** Opening a file, loading the player and its answer each need a render of their own. */
+/**
+ * Opening a file, loading the player and its answer each need a render of their
+ * own, and a list draws its next items after 50 ms.
+ */
 export async function settle() {
   for (let turn = 0; turn < 4; turn++) {
-    await act(() => new Promise((resolve) => setTimeout(resolve, 5)));
+    await act(() => new Promise((resolve) => setTimeout(resolve, 15)));
   }
 }
 
