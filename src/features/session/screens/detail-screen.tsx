@@ -71,5 +71,7 @@ function Detail({
 
 export function DetailScreen(props: ScreenProps) {
   const shown = useRouteTake(props.route.params.takeId);
-  return shown && <Detail key={shown.take.id} {...shown} {...props} />;
+  // Rendered pictures are deleted with the video, so the page then starts afresh.
+  const key = shown?.take.videoPath ?? shown?.take.id;
+  return shown && <Detail key={key} {...shown} {...props} />;
 }

@@ -15,7 +15,6 @@ import type { Mark } from "./seek-bar";
 
 interface PlayerProps {
   readonly sharing: TakeSharing;
-  /** Null for a version that has nothing drawn over it. */
   readonly shapesAt: ShapesAt | null;
   readonly marks: readonly Mark[];
   readonly suspended: boolean;
@@ -36,13 +35,17 @@ export function Player({
   enlargeButton,
 }: PlayerProps) {
   const { video, frameUri, cue } = sharing;
-  const { hold } = sharing.request;
+  const { hold, version } = sharing.request;
   const span = sharing.chosen?.span ?? null;
   const holdSec = hold?.atSec ?? span?.start ?? 0;
   const playback = usePlayback(span ?? NO_SPAN, holdSec, cue, suspended);
   const atSec = playback.showsVideo ? playback.atSec : holdSec;
   const hasFrame = playback.surface === "ready" || frameUri !== null;
-  const angleDeg = shapesAt && video.track?.at(playback.atSec).angleDeg;
+  const drawn = span !== null && version !== "original";
+  // Over any poster the lines are painted, if only unseen. That compiles their
+  // shaders, which would otherwise delay the first hold chosen.
+  const painted = hasFrame && (drawn || !playback.showsVideo);
+  const angleDeg = drawn && video.track?.at(playback.atSec).angleDeg;
 
   // The video rests on the same frame, but a stored one needs no seek.
   const cleanFrame = frameUri && (
@@ -73,7 +76,8 @@ export function Player({
           overlay={
             video.track && (
               <PlayerOverlay
-                shapesAt={hasFrame ? shapesAt : null}
+                shapesAt={painted ? shapesAt : null}
+                visible={drawn}
                 atSec={atSec}
               />
             )

@@ -31,9 +31,16 @@ interface VersionPreviewProps {
   readonly onEnlarge: (enlarged: boolean) => void;
 }
 
-/** Placing the caption reads the whole span, so it is done once for each file. */
-function useShapes({ video: { track }, chosen, request }: TakeSharing) {
-  const span = request.version === "original" ? null : chosen?.span;
+/**
+ * With angle's shapes if it is chosen, and otherwise the lift's. Placing the
+ * caption reads the whole span, so it is done once for each file.
+ */
+function useShapes(sharing: TakeSharing) {
+  const { track } = sharing.video;
+  const version =
+    sharing.request.version === "withAngle" ? "withAngle" : "bestMoment";
+  const request = { ...sharing.request, version } as const;
+  const span = sharing.options.find((each) => each.version === version)?.span;
   const key = exportKey(request);
   return useMemo(
     () =>
