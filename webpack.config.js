@@ -61,7 +61,11 @@ module.exports = (env, { mode }) => ({
         },
       },
       // Types come from a device's contract, so `tsc` misses an export that is absent.
-      { include: here("src"), parser: { importExportsPresence: "error" } },
+      {
+        test: /\.tsx?$/,
+        include: here("src"),
+        parser: { importExportsPresence: "error" },
+      },
       { test: /\.(png|ttf|tflite)$/, type: "asset/resource" },
     ],
   },
