@@ -29,8 +29,18 @@ const CORE_VIEW =
 
 const PRIORITY = { default: 0, discrete: 1 };
 
-export const nodesUnder = (nodes: readonly ViewNode[]): ViewNode[] =>
-  nodes.flatMap((node) => [node, ...nodesUnder(node.children)]);
+/** These nodes and all below them, in the order of drawing. */
+export function nodesUnder(
+  nodes: readonly ViewNode[],
+  childrenOf = (node: ViewNode) => node.children,
+): ViewNode[] {
+  const found: ViewNode[] = [];
+  nodes.forEach(function visit(node) {
+    found.push(node);
+    childrenOf(node).forEach(visit);
+  });
+  return found;
+}
 
 export class Fabric {
   roots: ViewNode[] = [];

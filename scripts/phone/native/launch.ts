@@ -23,7 +23,7 @@ export type RunningApp = ReturnType<typeof launch>;
 export function launch(bundle: vm.Script, broken?: RegExp) {
   const app = new AppProcess(phone.os, broken);
   const nitro = Nitro.of(app);
-  const runtimes = new WorkletRuntimes(app.main);
+  const runtimes = new WorkletRuntimes(app);
   const reanimated = new Reanimated(app, runtimes);
   const fabric: Fabric = new Fabric(app, nitro, (node) =>
     createView(app, node, (type, event) => fabric.emit(node, type, event)),

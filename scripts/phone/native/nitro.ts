@@ -87,6 +87,10 @@ export class Nitro {
     callback: ({ parts: [result, ...parameters] }) =>
       v.pipe(
         v.function(),
+        v.check(
+          () => result.name === "void" || this.realm !== this.app.main,
+          "Expected a function of the thread that will call it",
+        ),
         v.transform((listener): Callable => {
           // One that returns a value is called at once, on its own thread.
           const call =

@@ -28,6 +28,15 @@ export class Realm {
         encode = (text: string) => adopt(new TextEncoder().encode(text));
       },
     });
+    // React Native would report a slip in the stand-in itself as "Unspecified error".
+    Object.defineProperty(this.global.Error, Symbol.hasInstance, {
+      value(this: ErrorConstructor, value: object) {
+        const isOurs = this.name === "Error" && value instanceof Error;
+        return (
+          isOurs || Object.prototype.isPrototypeOf.call(this.prototype, value)
+        );
+      },
+    });
     const now = () => Math.round(START_MS + clock.now());
     this.global.Date = new Proxy(Object.assign(this.global.Date, { now }), {
       construct: (target, args, subclass) =>

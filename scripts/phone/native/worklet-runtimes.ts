@@ -1,6 +1,7 @@
 // react-native-worklets' runtimes, each a context of its own. Follows
 // JSIWorkletsModuleProxy.cpp and WorkletRuntimeDecorator.cpp.
 import { memoized } from "../rules/source";
+import type { AppProcess } from "./app-process";
 import { clock } from "./clock";
 import { Realm, type Callable, type Members } from "./realm";
 import {
@@ -30,13 +31,13 @@ export class WorkletRuntimes {
   private readonly synchronized = new WeakMap<Serializable, Serializable>();
   private unpackers: string[] = [];
 
-  constructor(private readonly main: Realm) {}
+  constructor(private readonly app: AppProcess) {}
 
   installTurboModule(): boolean {
-    this.main.define({
+    this.app.main.define({
       __RUNTIME_KIND: KIND.app,
       _WORKLET: false,
-      __workletsModuleProxy: this.proxyFor(this.main),
+      __workletsModuleProxy: this.proxyFor(this.app.main),
     });
     return true;
   }
@@ -122,14 +123,15 @@ export class WorkletRuntimes {
   }
 
   private runtimeFor(call: string, id: number | undefined): Realm {
-    const realm = this.runtimes.get(id!);
-    if (!realm)
-      throw new Error(`[Worklets] ${call} is not given a worklet runtime`);
-    return realm;
+    return (
+      this.runtimes.get(id!) ??
+      this.app.refuse(`${call} is not given a worklet runtime`)
+    );
   }
 
   private scheduling(home: Realm) {
-    const { main } = this;
+    const { app } = this;
+    const { main } = app;
     const schedule = (id: number | undefined, worklet: unknown) => {
       const realm = this.runtimeFor("scheduleOnRuntime", id);
       later(() => runWorklet(realm, worklet));
@@ -154,8 +156,8 @@ export class WorkletRuntimes {
         }),
       scheduleOnRN(remote: Members, args: unknown) {
         if (!remote.__remoteFunction) {
-          throw new Error(
-            "[Worklets] Locally defined function passed to scheduleOnRN.",
+          app.refuse(
+            "scheduleOnRN is given a function that was made in a worklet",
           );
         }
         later(() =>

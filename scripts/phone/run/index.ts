@@ -4,7 +4,7 @@ import { attempt } from "../report";
 import { BROKEN_PARTS, carryOnWithout } from "./broken-parts";
 import { InstalledApp } from "./installed-app";
 import { plantFaults } from "./planted-faults";
-import { practise, review, shareFromSettings } from "./practice";
+import { leaveAndErase, practise, review, shareFromSettings } from "./practice";
 import { measurePhotos } from "./protractor";
 
 /** `only` chooses among the launches that follow the first, by their titles. */
@@ -33,6 +33,10 @@ export async function runBundle(
   await relaunch("reopens, plays and exports the session", review);
   await relaunch("measures a taken and a chosen photo", measurePhotos);
   await relaunch("shares from Settings", shareFromSettings);
+  await relaunch(
+    "keeps an interrupted take, and deletes all data",
+    leaveAndErase,
+  );
   for (const part of BROKEN_PARTS) {
     await relaunch(
       `carries on without ${part.name}`,

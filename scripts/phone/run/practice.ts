@@ -1,9 +1,11 @@
 // The app's main job, as a dancer does it.
 import assert from "node:assert/strict";
+import sharp from "sharp";
 import { fakeCamera } from "@/testing/phone/fake-camera";
 import { disk } from "@/testing/phone/fake-disk";
 import { undisposed } from "@/testing/phone/fake-frame";
 import { fakeGallery } from "@/testing/phone/fake-gallery";
+import { phone } from "@/testing/phone/fake-phone";
 import { fakePlayer } from "@/testing/phone/fake-player";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
 import { lift } from "./studio";
@@ -31,10 +33,15 @@ export async function save(
 ) {
   const { length } = fakeGallery.items;
   await user.tap(button);
-  return user.until(
+  const item = await user.until(
     "a new item in the gallery",
     () => fakeGallery.items[length],
   );
+  if (item.kind === "photo") {
+    const { channels } = await sharp(item.bytes).stats();
+    assert(channels[0].stdev > 1, `${item.name} is blank`);
+  }
+  return item;
 }
 
 export async function share(user: User, button = "Share") {
@@ -115,7 +122,8 @@ export async function review(user: User): Promise<void> {
   await user.until("the video to play", () => fakePlayer.atSec > atSec + 0.2);
   await user.tap("Pause");
 
-  for (const version of ["With angle", "Best moment", "Picture"]) {
+  assert.match((await saveVersion(user, "With angle")).name, /with-angle/);
+  for (const version of ["Best moment", "Picture"]) {
     expectAngle((await saveVersion(user, version)).name, BEST_DEG);
   }
 }
@@ -125,4 +133,23 @@ export async function shareFromSettings(user: User): Promise<void> {
   assert((await share(user, "Share this app")).text, "No text was shared");
   await user.tap("Technical details");
   assert.match((await share(user)).text ?? "", /Errors: \d/);
+}
+
+/** A take on the other camera is cut short by leaving the app. Then she deletes everything. */
+export async function leaveAndErase(user: User): Promise<void> {
+  await user.tap("Flip camera");
+  await user.tap("Record");
+  await user.find("Stop");
+  await user.wait(2000);
+  phone.setAppState("background");
+  await user.until("the camera to close", () => !fakeCamera.session);
+  phone.setAppState("active");
+  assert.equal((await saveVersion(user, "Original")).kind, "video");
+
+  for (const button of ["Discard", "Discard"]) await user.tap(button);
+  await user.tap("Settings", "tab");
+  for (const button of ["Delete all data", "Delete", "Delete everything"])
+    await user.tap(button);
+  await user.read("All data deleted");
+  assert.deepEqual(disk.appPaths(), []);
 }

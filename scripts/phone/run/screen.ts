@@ -5,7 +5,7 @@ export interface Control {
   readonly node: ViewNode;
   readonly role: string;
   readonly name: string;
-  readonly state: { disabled?: boolean; checked?: boolean; busy?: boolean };
+  readonly state: { disabled?: boolean };
 }
 
 const isInvisible = ({ props }: ViewNode) =>
@@ -16,20 +16,13 @@ const isOutOfReach = ({ props }: ViewNode) =>
   props.accessibilityElementsHidden === true ||
   props.importantForAccessibility === "no-hide-descendants";
 
-function shown(
-  nodes: readonly ViewNode[],
-  skip: (node: ViewNode) => boolean,
-): ViewNode[] {
-  return nodes
-    .filter((node) => !skip(node))
-    .flatMap((node) => {
-      // A stack's last screen covers the others.
-      const children = node.children.slice(
-        node.name === "RNSScreenStack" ? -1 : 0,
-      );
-      return [node, ...shown(children, skip)];
-    });
-}
+/** A stack's last screen covers the others. */
+const shown = (nodes: readonly ViewNode[], skip: (node: ViewNode) => boolean) =>
+  nodesUnder(nodes, ({ name, children }) =>
+    children
+      .slice(name === "RNSScreenStack" ? -1 : 0)
+      .filter((child) => !skip(child)),
+  );
 
 export const textsIn = (nodes: readonly ViewNode[]): string[] =>
   shown(nodes, isInvisible)

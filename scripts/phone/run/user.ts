@@ -37,9 +37,9 @@ export class User {
     const { faults, complaints } = this.running.app;
     for (let left = ms; left > 0; left -= GLANCE_MS) {
       await this.running.run(Math.min(left, GLANCE_MS));
-      const logged = [...errorLogValues.values()].map(
-        (log) => `The error log holds ${log}`,
-      );
+      const logged = [...errorLogValues.values()]
+        .filter((log) => log !== "[]")
+        .map((log) => `The error log holds ${log}`);
       const found = [
         ...faults,
         ...(this.expectsComplaints ? [] : [...complaints, ...logged]),
