@@ -55,9 +55,14 @@ function poseFrameOf(pose: ScriptedPose, frame: FrameInfo): PoseFrame {
     },
     person,
     status: confirmed ? "verified" : "unverified",
-    isExtension: pose.isExtension ?? angleDeg >= 20,
-    isSplit: pose.isSplit ?? false,
-    direction: direction ?? null,
+    poseClass:
+      (pose.isExtension ?? angleDeg >= 20)
+        ? {
+            isSplit: pose.isSplit ?? false,
+            direction: direction ?? null,
+            isOversplit: angleDeg > 180,
+          }
+        : null,
   };
 }
 

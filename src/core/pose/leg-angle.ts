@@ -6,6 +6,9 @@ import type { Keypoint, PoseFrame } from "./pose-frame";
 
 export const MIN_SCORE = 0.5;
 
+/** A 30° dégagé, less the models' error. Below it she is standing. */
+export const MIN_LIFT_DEG = 24;
+
 export interface LegReading {
   readonly legs: readonly [Leg, Leg];
   /** Null when a joint that the angle needs is unsure. */
@@ -24,8 +27,14 @@ function legOf(hip: Keypoint, knee: Keypoint, ankle: Keypoint): Leg {
   };
 }
 
-/** The angle at the hips' midpoint between the ankles, or an unsure ankle's knee. */
-export function readLegs(k: PoseFrame["keypoints"]): LegReading {
+/**
+ * The angle at the hips' midpoint between the ankles, or an unsure ankle's knee.
+ * That folds back past the straight line, so an oversplit stays at 180°.
+ */
+export function readLegs(
+  k: PoseFrame["keypoints"],
+  isOversplit = false,
+): LegReading {
   "worklet";
   const left = legOf(k.leftHip, k.leftKnee, k.leftAnkle);
   const right = legOf(k.rightHip, k.rightKnee, k.rightAnkle);
@@ -42,9 +51,10 @@ export function readLegs(k: PoseFrame["keypoints"]): LegReading {
     confidence >= MIN_SCORE &&
     distance(vertex, a) > 0 &&
     distance(vertex, b) > 0;
+  const angleDeg = isOversplit ? 180 : Math.abs(turnDeg(vertex, a, b));
   return {
     legs: [left, right],
-    angleDeg: counts ? roundToTenth(Math.abs(turnDeg(vertex, a, b))) : null,
+    angleDeg: counts ? roundToTenth(angleDeg) : null,
     confidence,
   };
 }

@@ -34,7 +34,7 @@ export interface LiveSample extends TimedLegView {
   readonly lift: "none" | "unheld" | "held";
   /** Someone is wholly in view, whether or not her legs are read. */
   readonly isInView: boolean;
-  /** Someone is in view, with a foot outside the picture. */
+  /** Someone has a foot outside the picture. Both flags are debounced, and never both true. */
   readonly footOutside: boolean;
 }
 

@@ -1,7 +1,8 @@
 // The whole pose pipeline as one state machine, which the phone's worklet, the
 // browser's worker and Node all drive. Its inputs are camera frames and BlazePose's
 // results, so a hold is still judged after the camera has stopped.
-import type { Body } from "./body";
+import { type Body, spreadDeg } from "./body";
+import { classifyPose } from "./classify/classify-pose";
 import { type Crop, sampleCrop } from "./crop";
 import {
   commitHold,
@@ -26,6 +27,7 @@ import {
   estimatePose,
   type Estimator,
 } from "./tracking/estimator";
+import { sampleGrid } from "./tracking/frame-difference";
 import {
   type HoldCheck,
   judgeHold,
@@ -33,6 +35,7 @@ import {
 } from "./verification/hold-check";
 import {
   createRequest,
+  isSure,
   type Verification,
   type VerifyRequest,
 } from "./verification/verification";
@@ -55,8 +58,6 @@ export interface Pipeline<Picture> {
   verifying: {
     readonly person: number;
     readonly timestampMs: number;
-    /** MoveNet's own angle in the frame that was cropped. */
-    readonly moveNetDeg: number;
     readonly hold: UnverifiedHold<Snapshot<Picture>> | null;
   } | null;
   /** Those that have not been handed back as `unusedPictures`. */
@@ -110,7 +111,6 @@ function requestHoldCheck<Picture>(
   state.verifying = {
     person: hold.snapshot.person,
     timestampMs: hold.pose.timestampMs,
-    moveNetDeg: hold.pose.angleDeg,
     hold,
   };
   return nextRequest(hold.snapshot.check);
@@ -126,10 +126,14 @@ function requestLiveCheck<Picture>(
   state.verifying = {
     person: subject.id,
     timestampMs: frame.timestampMs,
-    moveNetDeg: subject.verifications.moveNetDeg,
     hold: null,
   };
-  return createRequest(frame, nextCrop(subject.verifications, subject.body));
+  subject.verifications.requestedAtMs = frame.timestampMs;
+  subject.verifications.unchanged = sampleGrid(frame, subject.crop);
+  return createRequest(
+    frame,
+    nextCrop(subject.verifications, subject.body, frame),
+  );
 }
 
 function outputOf<Picture>(
@@ -168,7 +172,7 @@ function takeSnapshot<Picture>(
       ? {
           request: createRequest(
             frame,
-            nextCrop(subject.verifications, subject.body),
+            nextCrop(subject.verifications, subject.body, frame),
           ),
           legs: subject.legs,
           isShownMirrored: frame.isShownMirrored,
@@ -188,7 +192,8 @@ export function applyResetToken<Picture>(
   "worklet";
   if (resetToken === state.resetToken) return;
   state.resetToken = resetToken;
-  state.holds = createHoldTracker(state.holds.nextId);
+  const { nextId, visibility } = state.holds;
+  state.holds = { ...createHoldTracker(nextId), visibility };
   state.verifying &&= { ...state.verifying, hold: null };
 }
 
@@ -247,6 +252,23 @@ function resolveHold<Picture>(
     : commitHold(tracker, hold.lift, verdict, hold.snapshot);
 }
 
+/** A result for a rising leg is too late for the live pose, but shows the lift's direction. */
+function noteWayUp<Picture>(
+  { lift, lastFrame }: HoldTracker<Snapshot<Picture>>,
+  { body, facing, timestampMs }: Verification,
+) {
+  "worklet";
+  if (!lift || !lastFrame || timestampMs < lift.startMs || !isSure(body))
+    return;
+  const angleDeg = spreadDeg(body.legs);
+  const poseClass = classifyPose(body, lastFrame, [facing]);
+  if (
+    poseClass?.isSplit === false &&
+    lift.wayUp.every((seen) => seen.angleDeg < angleDeg)
+  )
+    lift.wayUp.push({ angleDeg, direction: poseClass.direction });
+}
+
 /** Takes the result of the last request. A hold's result also serves the live pose. */
 export function acceptVerification<Picture>(
   state: Pipeline<Picture>,
@@ -257,9 +279,11 @@ export function acceptVerification<Picture>(
   if (state.verifying?.timestampMs !== verification.timestampMs)
     return outputOf(state, null, [], null);
   const { subject } = state.estimator;
-  const { person, moveNetDeg, hold } = state.verifying;
-  if (subject?.id === person)
-    addVerification(subject.verifications, verification, moveNetDeg);
+  const { person, hold } = state.verifying;
+  if (subject?.id === person) {
+    addVerification(subject.verifications, verification);
+    noteWayUp(state.holds, verification);
+  }
   const check = hold?.snapshot.check;
   state.verifying = null;
   check?.results.push(verification);

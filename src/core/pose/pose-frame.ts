@@ -1,7 +1,7 @@
 // The estimator's input and output: a camera frame, and the pose found in it.
 import type { Point, Size } from "@/core/geometry/point";
 import type { Pixels } from "./crop";
-import type { Mode } from "./live-sample";
+import type { DetectedHold } from "./live-sample";
 
 export interface Keypoint extends Point {
   /** From 0 to 1. In a `PoseFrame`, 0.5 and up means that it can be trusted. */
@@ -23,6 +23,11 @@ export const SAME_POSE_DEG = 8;
  */
 export type PoseStatus = "unknownBody" | "suspect" | "unverified" | "verified";
 
+export interface PoseClass extends Pick<DetectedHold, "direction" | "isSplit"> {
+  /** The legs have passed the straight line. */
+  readonly isOversplit: boolean;
+}
+
 export interface PoseFrame {
   readonly timestampMs: number;
   /** In the frame's pixels. Which leg is called left is arbitrary, but steady. */
@@ -30,11 +35,8 @@ export interface PoseFrame {
   /** Changes when the estimator starts on another body. */
   readonly person: number;
   readonly status: PoseStatus;
-  /** The dancer in an extension or a split. Nothing else sets a best. */
-  readonly isExtension: boolean;
-  readonly isSplit: boolean;
-  /** Null unless the pose is clearly an extension in one direction. */
-  readonly direction: Mode | null;
+  /** Null unless this is the dancer in an extension or a split. Nothing else sets a best. */
+  readonly poseClass: PoseClass | null;
 }
 
 export interface FrameInfo extends Size {

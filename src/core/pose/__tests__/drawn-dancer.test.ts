@@ -74,7 +74,7 @@ test("a foot outside the frame falls back to the knee", () => {
     facing: "right",
     across: 0.68,
   };
-  const { sample } = watch(dancerPicture(PORTRAIT, pose));
+  const { sample } = watch(dancerPicture(PORTRAIT, pose), 15);
   expect(sample.footOutside).toBe(true);
   expect(sample.legs.map((leg) => leg.end).sort()).toEqual(["ankle", "knee"]);
   expect(Math.abs(sample.angleDeg - 90)).toBeLessThanOrEqual(8);

@@ -20,7 +20,7 @@ const checkOf = (liveDeg, ...results) => ({
   isShownMirrored: false,
   results: results.map((legs) => ({
     body: { legs, neck: { x: 360, y: 380, score: 1 } },
-    direction: "side",
+    facing: { yawDeg: 0, shoulderWidth: 0.4, noseOffset: 0 },
   })),
 });
 

@@ -141,8 +141,55 @@ test("a leg carried to another direction makes another hold, even a lower one", 
     { angleDeg: 110, direction: "front" },
     { angleDeg: 85, direction: "back" },
   ]);
-  expect(play([...times(5, 90), ...at(88, "back")]).holds).toMatchObject([
-    { angleDeg: 90, direction: "back" },
+  expect(play([...times(5, 90), ...at(88, "side")]).holds).toMatchObject([
+    { angleDeg: 90, direction: "side" },
+  ]);
+});
+
+test.each([
+  [
+    "her knee gives for a second",
+    times(15, { angleDeg: 85, isExtension: false }),
+  ],
+  ["she is unread for a second", times(15, null)],
+  ["her leg sinks", times(15, { angleDeg: 70, direction: "side" })],
+  ["her hips turn", times(6, { angleDeg: 97, direction: "front" })],
+  ["she is taken for a split", times(6, { angleDeg: 97, isSplit: true })],
+])("one lift gives one hold when %s", (_name, waver) => {
+  const side = (angleDeg) => times(8, { angleDeg, direction: "side" });
+  expect(
+    play([...side(100), ...waver, ...side(104), ...STAND]).holds,
+  ).toMatchObject([{ angleDeg: 104, direction: "side", isSplit: false }]);
+});
+
+test("a hold takes the direction that most of its frames show, not its highest one's", () => {
+  const script = [
+    ...times(5, { angleDeg: 102, direction: "front" }),
+    ...times(12, { angleDeg: 100, direction: "side" }),
+  ];
+  expect(play(script).holds).toMatchObject([
+    { angleDeg: 102, direction: "side" },
+  ]);
+});
+
+test("an extension is not lost to the split that she slides into", () => {
+  const script = [
+    ...times(6, { angleDeg: 100, direction: "front" }),
+    ...times(6, { angleDeg: 170, direction: "front", isSplit: true }),
+  ];
+  expect(play(script).holds).toMatchObject([
+    { angleDeg: 100, isSplit: false },
+    { angleDeg: 170, isSplit: true },
+  ]);
+});
+
+test("she is told to keep holding only while the pose can count", () => {
+  const script = [90, { angleDeg: 90, isExtension: false }, null, 90];
+  expect(play(script).samples.map(({ lift }) => lift)).toEqual([
+    "unheld",
+    "none",
+    "none",
+    "unheld",
   ]);
 });
 

@@ -1,6 +1,5 @@
 // Turns each frame's pose into its sample and into holds. A hold that BlazePose
 // has not seen waits, with a snapshot of its frame, until that is checked.
-import { isInside } from "@/core/pose/crop";
 import { readLegs } from "@/core/pose/leg-angle";
 import type { DetectedHold, LiveSample } from "@/core/pose/live-sample";
 import {
@@ -10,6 +9,11 @@ import {
   type PoseFrame,
   SAME_POSE_DEG,
 } from "@/core/pose/pose-frame";
+import {
+  createVisibility,
+  updateVisibility,
+  type Visibility,
+} from "@/core/pose/visibility";
 import { heldFrame, HOLD_FRAMES, HOLD_STEP_MS } from "./hold-rule";
 import {
   advanceLift,
@@ -19,8 +23,8 @@ import {
   type Lift,
   liftStatus,
   mayBecomeHold,
-  assignDirection,
   raiseHold,
+  renameHold,
   startLift,
 } from "./lift";
 
@@ -55,9 +59,11 @@ export interface HoldTracker<Snapshot> {
   lift: Lift | null;
   stoodAtMs: number;
   nextId: number;
+  readonly visibility: Visibility;
 }
 
-const STANDING_DEG = 20;
+/** A lift starts from here. Even a low retiré reads more. */
+const FEET_TOGETHER_DEG = 20;
 /** Each keeps a whole frame in memory. */
 const MAX_UNVERIFIED = 6;
 
@@ -73,6 +79,7 @@ export function createHoldTracker<Snapshot>(
     lift: null,
     stoodAtMs: -Infinity,
     nextId: firstId,
+    visibility: createVisibility(),
   };
 }
 
@@ -102,9 +109,9 @@ export function commitHold<Snapshot>(
       (other.pose.timestampMs > pose.timestampMs &&
         other.pose.angleDeg <= pose.angleDeg - SAME_POSE_DEG),
   );
-  if (snapshot !== null && isHigher(lift, pose.angleDeg, pose.direction))
+  if (snapshot !== null && isHigher(lift, pose))
     return [{ hold: raiseHold(lift, pose, tracker.nextId++), snapshot }];
-  const hold = lift.endMs === null ? assignDirection(lift, pose) : null;
+  const hold = lift.endMs === null ? renameHold(lift, pose) : null;
   return hold ? [{ hold, snapshot: null }] : [];
 }
 
@@ -180,19 +187,19 @@ function trackLift<Snapshot>(
   "worklet";
   const nowMs = frame.timestampMs;
   const { lift } = tracker;
-  const leg = isRaised ? "raised" : angleDeg === null ? "unseen" : "lowered";
   let ended: DetectedHold[] = [];
   if (lift) {
     const endMs = isContinuous(tracker.lastFrame, frame)
-      ? advanceLift(lift, nowMs, leg)
+      ? advanceLift(lift, nowMs, angleDeg, isRaised)
       : lift.raisedAtMs;
     if (endMs !== null) {
       ended = endLift(lift, endMs);
       tracker.lift = null;
     }
   }
-  if (isRaised) tracker.lift ??= startLift(nowMs, tracker.stoodAtMs);
-  else if (angleDeg !== null && angleDeg < STANDING_DEG)
+  if (angleDeg !== null && isRaised)
+    tracker.lift ??= startLift(nowMs, tracker.stoodAtMs, angleDeg);
+  else if (angleDeg !== null && angleDeg < FEET_TOGETHER_DEG)
     tracker.stoodAtMs = nowMs;
   return ended.map((hold) => ({ hold, snapshot: null }));
 }
@@ -207,11 +214,12 @@ export function trackHolds<Snapshot>(
   "worklet";
   const { timestampMs } = frame;
   const size = { width: frame.width, height: frame.height };
+  const poseClass = pose?.poseClass ?? null;
   const { legs, angleDeg, confidence } = pose
-    ? readLegs(pose.keypoints)
+    ? readLegs(pose.keypoints, poseClass?.isOversplit)
     : { legs: null, angleDeg: null, confidence: 0 };
   const isRaised =
-    pose !== null && legs !== null && angleDeg !== null && pose.isExtension;
+    pose !== null && legs !== null && angleDeg !== null && poseClass !== null;
   const isBelieved =
     pose?.status === "unverified" || pose?.status === "verified";
 
@@ -228,40 +236,40 @@ export function trackHolds<Snapshot>(
   if (lift && isRaised && isBelieved) lift.isShown = true;
   const countedAtMs = recent[recent.length - 1]?.timestampMs ?? -Infinity;
   if (isRaised && lift && timestampMs - countedAtMs >= HOLD_STEP_MS) {
-    const { direction } = pose;
+    const { direction, isSplit } = poseClass;
+    const held = {
+      timestampMs,
+      size,
+      legs,
+      angleDeg,
+      confidence,
+      direction,
+      isSplit,
+    };
     const isVerified = pose.status === "verified";
     updates = updates.concat(
       countFrame(tracker, lift, {
-        timestampMs,
-        size,
-        legs,
-        angleDeg,
-        confidence,
-        direction,
-        isSplit: pose.isSplit,
+        ...held,
         correctedDeg: angleDeg,
         isVerified,
-        snapshot: mayBecomeHold(lift, { angleDeg, direction }, isVerified)
+        snapshot: mayBecomeHold(lift, held, isVerified)
           ? takeSnapshot(pose)
           : null,
       }),
     );
   }
-  const isShown = pose !== null && pose.status !== "unknownBody";
-  // Beyond a knee that is cut off, the models fold the shin back into the picture.
-  const footOutside =
-    isShown &&
-    !!legs?.some(
-      ({ knee, ankle }) => !isInside(size, knee) || !isInside(size, ankle),
-    );
-  const sample: LiveSample = {
+  const view = {
     timestampMs,
     size,
-    legs: isShown ? legs : null,
+    legs: pose?.status === "unknownBody" ? null : legs,
     angleDeg: isBelieved ? angleDeg : null,
+  };
+  updateVisibility(tracker.visibility, view);
+  const sample: LiveSample = {
+    ...view,
     lift: liftStatus(lift),
-    isInView: isShown && !footOutside,
-    footOutside,
+    isInView: tracker.visibility.shown === "whole",
+    footOutside: tracker.visibility.shown === "cutOff",
   };
   return { sample, updates };
 }

@@ -1,39 +1,71 @@
 // A lift lasts from when a leg leaves the floor until it is down again. It has
 // one hold for each direction that the leg is held in: the highest.
-import type { DetectedHold, LiveSample, Mode } from "@/core/pose/live-sample";
+import { distance } from "@/core/geometry/point";
+import { agreedDirection } from "@/core/pose/classify/direction";
+import {
+  type DetectedHold,
+  type Leg,
+  type LiveSample,
+  type Mode,
+  MODES,
+} from "@/core/pose/live-sample";
 import { SAME_POSE_DEG } from "@/core/pose/pose-frame";
 
 export interface Lift {
   readonly startMs: number;
   endMs: number | null;
+  topDeg: number;
   /** The last frame that showed an extension. */
   raisedAtMs: number;
-  /** The first frame since then that showed another pose. */
+  /** Whether that was the latest frame. */
+  isRaised: boolean;
+  /** The first frame since then in which the leg had come down. */
   loweredAtMs: number | null;
   /** False while it has been seen only in poses that are doubted. */
   isShown: boolean;
   /** The hold rule has been met, though the check may still be under way. */
   isHeld: boolean;
+  /** What BlazePose saw as the leg rose, lowest first. */
+  readonly wayUp: Pick<HeldPose, "angleDeg" | "direction">[];
   holds: DetectedHold[];
+  /** For each hold's id, how many of its frames named each direction. */
+  readonly votes: Record<number, Record<Mode, number>>;
 }
 
-export type HeldPose = Omit<DetectedHold, "id" | "liftStartMs" | "liftEndMs">;
+export interface HeldPose extends Omit<
+  DetectedHold,
+  "id" | "liftStartMs" | "liftEndMs"
+> {
+  readonly legs: readonly [Leg, Leg];
+}
 
 /** A développé passes through retiré, so its lift starts before it is an extension. */
 const MAX_LEAD_IN_MS = 4000;
 const LOWERED_MS = 350;
 const UNSEEN_MS = 1500;
+/** A leg that keeps this share of its height has only wavered. */
+const WAVER_SHARE = 2 / 3;
+/** In leg lengths. Feet that stay this near have not been carried to another direction. */
+const WAVER_DISTANCE = 0.3;
 
-export function startLift(nowMs: number, stoodAtMs: number): Lift {
+export function startLift(
+  nowMs: number,
+  stoodAtMs: number,
+  angleDeg: number,
+): Lift {
   "worklet";
   return {
     startMs: nowMs - stoodAtMs <= MAX_LEAD_IN_MS ? stoodAtMs : nowMs,
     endMs: null,
     raisedAtMs: nowMs,
+    topDeg: angleDeg,
+    isRaised: true,
     loweredAtMs: null,
     isShown: false,
     isHeld: false,
+    wayUp: [],
     holds: [],
+    votes: {},
   };
 }
 
@@ -41,13 +73,16 @@ export function startLift(nowMs: number, stoodAtMs: number): Lift {
 export function advanceLift(
   lift: Lift,
   nowMs: number,
-  leg: "raised" | "lowered" | "unseen",
+  angleDeg: number | null,
+  isRaised: boolean,
 ): number | null {
   "worklet";
-  if (leg === "raised") {
+  lift.isRaised = isRaised;
+  if (angleDeg !== null && isRaised) {
+    lift.topDeg = Math.max(lift.topDeg, angleDeg);
     lift.raisedAtMs = nowMs;
     lift.loweredAtMs = null;
-  } else if (leg === "lowered") {
+  } else if (angleDeg !== null && angleDeg < WAVER_SHARE * lift.topDeg) {
     lift.loweredAtMs ??= nowMs;
     if (nowMs - lift.loweredAtMs >= LOWERED_MS) return lift.loweredAtMs;
   }
@@ -56,43 +91,54 @@ export function advanceLift(
     : null;
 }
 
-/** Once the leg is down it is too late to keep holding, though the lift has yet to end. */
+/** Only a pose that can count is worth holding, though the lift has yet to end. */
 export function liftStatus(lift: Lift | null): LiveSample["lift"] {
   "worklet";
   if (!lift?.isShown) return "none";
   if (lift.isHeld) return "held";
-  return lift.loweredAtMs === null ? "unheld" : "none";
+  return lift.isRaised ? "unheld" : "none";
 }
 
-/** The hold that a pose in this direction competes with. */
-function holdFor(lift: Lift, direction: Mode | null): DetectedHold | null {
+function isSamePlace(hold: DetectedHold, pose: HeldPose): boolean {
   "worklet";
-  const latest = lift.holds[lift.holds.length - 1] ?? null;
-  if (direction === null || latest?.direction === null) return latest;
-  return lift.holds.find((hold) => hold.direction === direction) ?? null;
+  return pose.legs.every(({ hip, ankle }) =>
+    hold.legs?.some(
+      (held) =>
+        distance(held.ankle, ankle) < WAVER_DISTANCE * distance(hip, ankle),
+    ),
+  );
 }
 
-export function isHigher(
-  lift: Lift,
-  angleDeg: number,
-  direction: Mode | null,
-): boolean {
+/** The hold that a pose competes with. */
+function holdFor(lift: Lift, pose: HeldPose): DetectedHold | null {
   "worklet";
-  return angleDeg > (holdFor(lift, direction)?.angleDeg ?? 0);
+  const latest = lift.holds[lift.holds.length - 1];
+  if (latest && isSamePlace(latest, pose)) return latest;
+  const alike = lift.holds.filter(
+    ({ isSplit, direction }) =>
+      isSplit === pose.isSplit &&
+      (!direction || !pose.direction || direction === pose.direction),
+  );
+  return alike.pop() ?? null;
+}
+
+export function isHigher(lift: Lift, pose: HeldPose): boolean {
+  "worklet";
+  return pose.angleDeg > (holdFor(lift, pose)?.angleDeg ?? 0);
 }
 
 /** An unverified pose has no direction yet, so a lower one may be another's best. */
 export function mayBecomeHold(
   lift: Lift,
-  { angleDeg, direction }: Pick<HeldPose, "angleDeg" | "direction">,
+  pose: HeldPose,
   isVerified: boolean,
 ): boolean {
   "worklet";
   return (
-    isHigher(lift, angleDeg, direction) ||
+    isHigher(lift, pose) ||
     (!isVerified &&
       lift.holds.every(
-        (hold) => Math.abs(hold.angleDeg - angleDeg) >= SAME_POSE_DEG,
+        (hold) => Math.abs(hold.angleDeg - pose.angleDeg) >= SAME_POSE_DEG,
       ))
   );
 }
@@ -103,6 +149,21 @@ function store(lift: Lift, hold: DetectedHold): DetectedHold {
   return hold;
 }
 
+/** Counts the pose's vote. The name that most of a hold's frames give stands, else the way up's. */
+function voteOnDirection(lift: Lift, id: number, pose: HeldPose): Mode | null {
+  "worklet";
+  const votes = (lift.votes[id] ??= { side: 0, front: 0, back: 0 });
+  if (pose.direction) votes[pose.direction]++;
+  const total = votes.side + votes.front + votes.back;
+  if (total > 0 || pose.isSplit)
+    return MODES.find((mode) => 2 * votes[mode] > total) ?? null;
+  return agreedDirection(
+    lift.wayUp
+      .filter(({ angleDeg }) => angleDeg <= pose.angleDeg - SAME_POSE_DEG)
+      .map(({ direction }) => direction),
+  );
+}
+
 /** Records a pose that `isHigher`. `newId` is used if it starts another hold. */
 export function raiseHold(
   lift: Lift,
@@ -110,33 +171,35 @@ export function raiseHold(
   newId: number,
 ): DetectedHold {
   "worklet";
-  const earlier = holdFor(lift, pose.direction);
+  const id = holdFor(lift, pose)?.id ?? newId;
   return store(lift, {
-    id: earlier?.id ?? newId,
+    id,
     timestampMs: pose.timestampMs,
     size: pose.size,
     legs: pose.legs,
     angleDeg: pose.angleDeg,
     confidence: pose.confidence,
-    direction: pose.direction ?? earlier?.direction ?? null,
+    direction: voteOnDirection(lift, id, pose),
     isSplit: pose.isSplit,
     liftStartMs: lift.startMs,
     liftEndMs: lift.endMs,
   });
 }
 
-/** Gives a hold with no direction that of a later frame of the same pose. */
-export function assignDirection(
-  lift: Lift,
-  pose: HeldPose,
-): DetectedHold | null {
+/** Takes a pose that is no higher than its hold. Returns the hold if that renames it. */
+export function renameHold(lift: Lift, pose: HeldPose): DetectedHold | null {
   "worklet";
-  const hold = holdFor(lift, pose.direction);
-  return hold?.direction === null &&
-    pose.direction !== null &&
-    hold.angleDeg - pose.angleDeg < SAME_POSE_DEG
-    ? store(lift, { ...hold, direction: pose.direction })
-    : null;
+  const hold = holdFor(lift, pose);
+  if (
+    !pose.direction ||
+    hold?.isSplit !== pose.isSplit ||
+    !isSamePlace(hold, pose)
+  )
+    return null;
+  const direction = voteOnDirection(lift, hold.id, pose);
+  return direction === hold.direction
+    ? null
+    : store(lift, { ...hold, direction });
 }
 
 /** Returns the lift's holds, now with its end. */

@@ -25,8 +25,6 @@ export const LANDMARK = {
   hip: 23,
   knee: 25,
   ankle: 27,
-  heel: 29,
-  toe: 31,
 };
 const BODY_CENTRE = 33;
 const BODY_TOP = 34;

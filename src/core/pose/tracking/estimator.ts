@@ -3,12 +3,8 @@
 // synchronously or not. Both change the estimator's state.
 import type { Point } from "@/core/geometry/point";
 import { type Body, hipsOf, keypointsOf } from "@/core/pose/body";
-import {
-  isExtensionOrSplit,
-  isFloorSplit,
-} from "@/core/pose/classify/extension";
+import { classifyPose } from "@/core/pose/classify/classify-pose";
 import type { Crop } from "@/core/pose/crop";
-import { readLegs } from "@/core/pose/leg-angle";
 import {
   type CameraFrame,
   isContinuous,
@@ -17,7 +13,10 @@ import {
   mirrorKeypoints,
   type PoseFrame,
 } from "@/core/pose/pose-frame";
-import { trackVerifications } from "@/core/pose/verification/verification-buffer";
+import {
+  dropLostResults,
+  trackVerifications,
+} from "@/core/pose/verification/verification-buffer";
 import { isBystander, isResting } from "./bystander";
 import { isElsewhere, searchCrop } from "./framing";
 import {
@@ -29,7 +28,7 @@ import {
   wakeSearch,
 } from "./idle-search";
 import {
-  canSkipFrame,
+  canSkipDetection,
   createSubject,
   isLost,
   type Subject,
@@ -59,7 +58,7 @@ export function createEstimator(): Estimator {
   };
 }
 
-/** Where to run MoveNet: nearly always in one place, and in an empty room seldom. */
+/** Where to run MoveNet: mostly in one place, and seldom for a held pose or an empty room. */
 export function cropsFor(state: Estimator, frame: CameraFrame): Crop[] {
   "worklet";
   if (!isContinuous(state.lastFrame, frame)) {
@@ -73,7 +72,8 @@ export function cropsFor(state: Estimator, frame: CameraFrame): Crop[] {
     const attempt = nextSearch(state.search, frame);
     return attempt === null ? [] : [searchCrop(frame, attempt)];
   }
-  if (canSkipFrame(subject, frame.timestampMs)) return [];
+  trackVerifications(subject.verifications, frame);
+  if (canSkipDetection(subject, frame.timestampMs)) return [];
   return isSearchDue(subject.switching, subject.body, frame)
     ? [subject.crop, searchCrop(frame, 0)]
     : [subject.crop];
@@ -90,7 +90,7 @@ function switchTo(state: Estimator, body: Body | null, frame: FrameInfo) {
 function classify(
   state: Estimator,
   subject: Subject,
-  { legs, status, direction }: SubjectPose,
+  { legs, status, facings }: SubjectPose,
   frame: CameraFrame,
 ): PoseFrame {
   "worklet";
@@ -98,14 +98,15 @@ function classify(
   const { body, positions } = subject;
   const keypoints = keypointsOf(legs);
   const isDancer = !isBystander(positions, body, state.dancerAt, frame);
-  const isExtension =
-    isDancer && isExtensionOrSplit(readLegs(keypoints).legs, body.neck, frame);
+  const poseClass = isDancer
+    ? classifyPose({ legs, neck: body.neck }, frame, facings)
+    : null;
   if (subject.hasReading && subject.sureAtMs === timestampMs) {
     wakeSearch(state.search);
     if (isDancer && isResting(positions, timestampMs))
       state.dancerAt = hipsOf(legs);
   }
-  if (isExtension && status === "verified")
+  if (poseClass && status === "verified")
     subject.switching.dancedAtMs = timestampMs;
   return {
     timestampMs,
@@ -114,9 +115,7 @@ function classify(
       : keypoints,
     person: subject.id,
     status,
-    isExtension,
-    isSplit: isFloorSplit(readLegs(keypoints).legs, body.neck, frame),
-    direction,
+    poseClass,
   };
 }
 
@@ -128,23 +127,26 @@ export function estimatePose(
 ): PoseFrame | null {
   "worklet";
   const { subject } = state;
-  if (found.length === 0) return null;
   // A search only places the tracking crop: its own joints are too coarse to read.
   if (
     !subject ||
     (found.length > 1 &&
       shouldSwitch(subject.switching, subject.body, found[1], frame))
   ) {
-    switchTo(state, found[found.length - 1], frame);
+    switchTo(state, found[found.length - 1] ?? null, frame);
     return null;
   }
-  const seen =
-    found[0] && !isElsewhere(subject.crop, found[0]) ? found[0] : null;
-  trackVerifications(subject.verifications, frame, seen);
+  if (found.length > 0) {
+    subject.detection =
+      found[0] && !isElsewhere(subject.crop, found[0]) ? found[0] : null;
+    subject.detectedAtMs = frame.timestampMs;
+  }
+  const seen = subject.detection;
+  dropLostResults(subject.verifications, seen);
   if (isLost(subject, seen, frame.timestampMs)) {
     if (wasFalsePositive(subject))
       rememberFalsePositive(state.search, subject.body, frame.timestampMs);
-    switchTo(state, seen ? null : found[0], frame);
+    switchTo(state, seen ? null : (found[0] ?? null), frame);
     return null;
   }
   const pose = updateSubject(subject, seen, frame);

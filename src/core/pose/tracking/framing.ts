@@ -14,18 +14,22 @@ const CROP_PER_REACH = 2.5;
 
 export const SEARCH_CROPS = 4;
 
-/** The middle, the whole frame, then each end. */
-export function searchCrop({ width, height }: Size, attempt: number): Crop {
+export function wholeFrame({ width, height }: Size): Crop {
   "worklet";
-  const short = Math.min(width, height);
-  const end = [0, 0, 1, -1][attempt % SEARCH_CROPS];
-  return {
-    x: width / 2 + (end * (width - short)) / 2,
-    y: height / 2 + (end * (height - short)) / 2,
-    side: attempt % SEARCH_CROPS === 1 ? Math.max(width, height) : short,
-    turn: 0,
-    mirrored: false,
-  };
+  const side = Math.max(width, height);
+  return { x: width / 2, y: height / 2, side, turn: 0, mirrored: false };
+}
+
+/** The middle, the whole frame, then each end. */
+export function searchCrop(size: Size, attempt: number): Crop {
+  "worklet";
+  const whole = wholeFrame(size);
+  const end = [0, null, 1, -1][attempt % SEARCH_CROPS];
+  if (end === null) return whole;
+  const side = Math.min(size.width, size.height);
+  const x = whole.x + (end * (size.width - side)) / 2;
+  const y = whole.y + (end * (size.height - side)) / 2;
+  return { ...whole, x, y, side };
 }
 
 /** Grows at once and shrinks slowly. It stays put while it fits, as any move adds jitter. */
@@ -56,14 +60,15 @@ export function isClearlyPerson(body: Body, { width, height }: Size): boolean {
   );
 }
 
-/** As she walks up to the phone, the models squeeze legs into the picture's bottom edge. */
-export function isCutOffAtHips(body: Body, { height }: Size): boolean {
+/** Cut off above the knees, she gets short legs that the models squeeze into the picture. */
+export function areLegsCutOff(body: Body, { height }: Size): boolean {
   "worklet";
   const hips = hipsOf(body.legs);
   const torso = torsoOf(body);
+  const lowest = Math.max(hips.y, body.legs[0].knee.y, body.legs[1].knee.y);
   return (
-    height - hips.y < 0.5 * torso &&
-    body.legs.every(({ ankle }) => distance(hips, ankle) < 0.8 * torso)
+    height - lowest < 0.3 * torso &&
+    body.legs.every(({ ankle }) => distance(hips, ankle) < torso)
   );
 }
 

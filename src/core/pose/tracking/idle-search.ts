@@ -1,5 +1,5 @@
-// Paces the search while nobody is tracked. Frame differencing on a coarse grid
-// wakes it, so that a still, empty room costs little and an entrance is not missed.
+// Paces the search while nobody is tracked. A change in the picture wakes it,
+// so that a still, empty room costs little and an entrance is not missed.
 import { distance, type Point } from "@/core/geometry/point";
 import {
   type Body,
@@ -9,23 +9,24 @@ import {
   reachOf,
 } from "@/core/pose/body";
 import type { CameraFrame } from "@/core/pose/pose-frame";
-import { SEARCH_CROPS } from "./framing";
+import {
+  type BrightnessGrid,
+  hasChanged,
+  sampleGrid,
+} from "./frame-difference";
+import { SEARCH_CROPS, wholeFrame } from "./framing";
 
 export interface IdleSearch {
   /** Searches since someone was last read. Each takes another crop. */
   count: number;
   lastAtMs: number;
-  /** The grid's brightness when a change was last noticed. */
-  reference: number[];
+  /** The picture when a change was last noticed. */
+  reference: BrightnessGrid | null;
   /** Searches since that change. */
   sinceChange: number;
   /** Where MoveNet saw a body that never gave a reading. */
   falsePositives: { readonly at: Point; readonly untilMs: number }[];
 }
-
-const GRID = 32;
-const MIN_BRIGHTNESS_CHANGE = 28;
-const MIN_CHANGED_CELLS = 6;
 
 const CHANGING_INTERVAL_MS = 160;
 const STILL_INTERVAL_MS = 1500;
@@ -39,32 +40,10 @@ export function createIdleSearch(): IdleSearch {
   return {
     count: 0,
     lastAtMs: -Infinity,
-    reference: [],
+    reference: null,
     sinceChange: 0,
     falsePositives: [],
   };
-}
-
-/** Each cell is the mean green of two pixels, which evens out sensor noise. */
-function sampleGrid({ words, stride, width, height }: CameraFrame): number[] {
-  "worklet";
-  const cells = [];
-  for (let row = 0; row < GRID; row++) {
-    const y = Math.floor(((row + 0.5) * (height - 1)) / GRID);
-    for (let column = 0; column < GRID; column++) {
-      const at = y * stride + Math.floor(((column + 0.5) * (width - 1)) / GRID);
-      cells.push(((words[at] & 0xfe00) + (words[at + 1] & 0xfe00)) >> 9);
-    }
-  }
-  return cells;
-}
-
-function hasChanged(reference: number[], cells: number[]): boolean {
-  "worklet";
-  const changed = cells.filter(
-    (cell, i) => Math.abs(cell - reference[i]) > MIN_BRIGHTNESS_CHANGE,
-  );
-  return reference.length === 0 || changed.length >= MIN_CHANGED_CELLS;
 }
 
 /** Someone is about: the next search starts afresh. */
@@ -80,10 +59,9 @@ export function nextSearch(
   frame: CameraFrame,
 ): number | null {
   "worklet";
-  const cells = sampleGrid(frame);
-  if (hasChanged(state.reference, cells)) {
+  if (!state.reference || hasChanged(state.reference, frame)) {
     if (state.sinceChange >= SEARCH_CROPS) wakeSearch(state);
-    state.reference = cells;
+    state.reference = sampleGrid(frame, wholeFrame(frame));
     state.sinceChange = 0;
   }
   const intervalMs =

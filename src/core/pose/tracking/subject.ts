@@ -12,27 +12,22 @@ import {
   reachOf,
   keypointsOf,
 } from "@/core/pose/body";
+import type { Facing } from "@/core/pose/classify/facing";
 import type { Crop } from "@/core/pose/crop";
 import { MIN_SCORE, readLegs } from "@/core/pose/leg-angle";
-import type { Mode } from "@/core/pose/live-sample";
 import type { FrameInfo, PoseStatus } from "@/core/pose/pose-frame";
 import {
   createSchedule,
   needsVerification,
   type Schedule,
 } from "@/core/pose/verification/schedule";
-import {
-  agreedDirection,
-  isPerson,
-  isSure,
-} from "@/core/pose/verification/verification";
+import { isPerson, isSure } from "@/core/pose/verification/verification";
 import {
   agreeingWith,
   bodiesToFuse,
   createVerificationBuffer,
   latestSureBody,
   hasUsedAllAttempts,
-  hasNewResult,
   type VerificationBuffer,
 } from "@/core/pose/verification/verification-buffer";
 import {
@@ -40,7 +35,7 @@ import {
   updatePositionHistory,
   type PositionHistory,
 } from "./bystander";
-import { cropAround, isClearlyPerson, isCutOffAtHips } from "./framing";
+import { areLegsCutOff, cropAround, isClearlyPerson } from "./framing";
 import {
   fusePoses,
   scoreByContinuity,
@@ -64,6 +59,9 @@ export interface Subject {
   crop: Crop;
   /** The last clear detection. */
   body: Body;
+  /** What MoveNet last found in the tracking crop, and when it ran. */
+  detection: Body | null;
+  detectedAtMs: number;
   /** The last pose. Null until the tracking crop has been analysed. */
   legs: Legs | null;
   isVerified: boolean;
@@ -79,12 +77,14 @@ export interface Subject {
 export interface SubjectPose {
   readonly legs: Legs;
   readonly status: PoseStatus;
-  readonly direction: Mode | null;
+  /** From the verifications that show this pose. */
+  readonly facings: readonly Facing[];
 }
 
 const UNSEEN_LIMIT_MS = 300;
 const UNSURE_LIMIT_MS = 2000;
-const DOUBTFUL_INTERVAL_MS = 190;
+const MAX_DETECTION_AGE_MS = 190;
+const CLEAR_TORSO_SCORE = 0.6;
 
 export function createSubject(
   id: number,
@@ -102,6 +102,8 @@ export function createSubject(
     jumps: createJumpFilter(),
     crop: cropAround(body, frame, null),
     body,
+    detection: null,
+    detectedAtMs: -Infinity,
     legs: null,
     isVerified: false,
     isPerson: false,
@@ -112,16 +114,20 @@ export function createSubject(
   };
 }
 
-/** A body that may be furniture, and gives no reading, can wait for BlazePose. */
-export function canSkipFrame(subject: Subject, nowMs: number): boolean {
+/** While a verification's patches follow her legs, MoveNet need not see every frame. */
+export function canSkipDetection(subject: Subject, nowMs: number): boolean {
   "worklet";
-  const { hasReading, legs, verifications, seenAtMs } = subject;
   return (
-    !hasReading &&
-    !hasNewResult(verifications) &&
-    legs !== null &&
-    meanJointScore(subject.body) < MIN_CLEAR_SCORE &&
-    nowMs - seenAtMs < DOUBTFUL_INTERVAL_MS
+    subject.isVerified &&
+    latestSureBody(subject.verifications) !== null &&
+    nowMs - subject.detectedAtMs < MAX_DETECTION_AGE_MS
+  );
+}
+
+function hasClearTorso(seen: Body | null): boolean {
+  "worklet";
+  return !!seen?.legs.every(
+    ({ hip }) => Math.min(hip.score, seen.neck.score) >= CLEAR_TORSO_SCORE,
   );
 }
 
@@ -135,6 +141,7 @@ export function isLost(
   const { verifications } = subject;
   if (!seen && !latestSureBody(verifications))
     return !subject.legs || nowMs - subject.seenAtMs > UNSEEN_LIMIT_MS;
+  if (subject.isPerson && hasClearTorso(seen)) return false;
   // However slow the phone, BlazePose gets two tries first.
   const staysUnsure =
     nowMs - subject.sureAtMs > UNSURE_LIMIT_MS && verifications.total >= 2;
@@ -173,7 +180,7 @@ function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
   }
   const legs = fusePoses(poses, frame);
   return hasShortRay(legs) ||
-    isCutOffAtHips({ legs, neck: subject.body.neck }, frame)
+    areLegsCutOff({ legs, neck: subject.body.neck }, frame)
     ? buildLegs((side, joint) => keypoint(legs[side][joint], 0))
     : legs;
 }
@@ -187,6 +194,7 @@ function showsPerson(
 ): boolean {
   "worklet";
   if (seen && isClearlyPerson(seen, frame)) return true;
+  if (verifications.hasSeenPerson && hasClearTorso(seen)) return true;
   const isClear = seen !== null && meanJointScore(seen) >= MIN_CLEAR_SCORE;
   return (
     isReadable &&
@@ -260,13 +268,10 @@ export function updateSubject(
       status,
       angleDeg: isReadable ? angleDeg : null,
       legs,
-      seen,
       agreeing: agreeing.length,
     },
     timestampMs,
   );
-  const direction = agreedDirection(
-    agreeing.map(({ verification }) => verification),
-  );
-  return { legs, status, direction };
+  const facings = agreeing.map(({ verification }) => verification.facing);
+  return { legs, status, facings };
 }

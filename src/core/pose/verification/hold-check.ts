@@ -1,9 +1,6 @@
 // Judges a hold from BlazePose's results on the hold's own frame.
 import { keypointsOf, type Legs, poseGapDeg } from "@/core/pose/body";
-import {
-  isExtensionOrSplit,
-  isFloorSplit,
-} from "@/core/pose/classify/extension";
+import { classifyPose } from "@/core/pose/classify/classify-pose";
 import type { HeldPose } from "@/core/pose/holds/lift";
 import { readLegs } from "@/core/pose/leg-angle";
 import { mirrorKeypoints } from "@/core/pose/pose-frame";
@@ -13,7 +10,6 @@ import {
   BLAZEPOSE_WEIGHTS,
 } from "@/core/pose/tracking/fuse-poses";
 import {
-  agreedDirection,
   isSure,
   mirrorRequest,
   type Verification,
@@ -59,18 +55,19 @@ export function judgeHold(check: HoldCheck): HeldPose | "retry" | "refused" {
   const poses = trusted
     .map(({ body }) => ({ legs: body.legs, ...BLAZEPOSE_WEIGHTS }))
     .concat({ legs: check.legs, ...LIVE_HIPS_ONLY });
-  const keypoints = keypointsOf(fusePoses(poses, size));
-  if (!isExtensionOrSplit(readLegs(keypoints).legs, trusted[0].body.neck, size))
-    return "refused";
+  const fused = fusePoses(poses, size);
+  const poseClass = classifyPose(
+    { legs: fused, neck: trusted[0].body.neck },
+    size,
+    trusted.map(({ facing }) => facing),
+  );
+  if (!poseClass) return "refused";
+  const { direction, isSplit, isOversplit } = poseClass;
+  const keypoints = keypointsOf(fused);
   const { legs, angleDeg, confidence } = readLegs(
     check.isShownMirrored ? mirrorKeypoints(keypoints, size.width) : keypoints,
+    isOversplit,
   );
   if (angleDeg === null) return "refused";
-  const direction = agreedDirection(trusted);
-  const isSplit = isFloorSplit(
-    readLegs(keypoints).legs,
-    trusted[0].body.neck,
-    size,
-  );
   return { timestampMs, size, legs, angleDeg, confidence, direction, isSplit };
 }

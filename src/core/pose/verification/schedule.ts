@@ -1,13 +1,13 @@
 // Decides when the live pose is worth a run of BlazePose, which costs as much as
 // seven frames of MoveNet.
-import {
-  type Body,
-  legGapDeg,
-  type Legs,
-  minJointScore,
-} from "@/core/pose/body";
+import { legGapDeg, type Legs } from "@/core/pose/body";
+import { MIN_LIFT_DEG } from "@/core/pose/leg-angle";
 import type { PoseStatus } from "@/core/pose/pose-frame";
-import { MAX_RESULTS, type VerificationBuffer } from "./verification-buffer";
+import {
+  MAX_AGE_MS,
+  MAX_RESULTS,
+  type VerificationBuffer,
+} from "./verification-buffer";
 
 export interface Schedule {
   /** The pose that the legs have stayed near, and since when. */
@@ -20,15 +20,10 @@ export interface LivePose {
   /** Null when a joint is unsure. */
   readonly angleDeg: number | null;
   readonly legs: Legs;
-  /** What MoveNet found by itself. */
-  readonly seen: Body | null;
   /** How many of the buffer's results show this pose. */
   readonly agreeing: number;
 }
 
-const STANDING_DEG = 24;
-/** A raised leg that MoveNet has lost also looks like standing, but its ankle scores lower. */
-const CLEARLY_STANDING_SCORE = 0.45;
 /** MoveNet confuses a leg this high with the torso or an arm. */
 const HIGH_LIFT_DEG = 130;
 const ENOUGH_AGREEING = 2;
@@ -53,8 +48,8 @@ function updateStillness(schedule: Schedule, legs: Legs, nowMs: number) {
 /** Takes in one frame's pose. A moving leg would have left it before the result came. */
 export function needsVerification(
   schedule: Schedule,
-  { results }: VerificationBuffer,
-  { status, angleDeg, legs, seen, agreeing }: LivePose,
+  { results, requestedAtMs, unchanged }: VerificationBuffer,
+  { status, angleDeg, legs, agreeing }: LivePose,
   nowMs: number,
 ): boolean {
   "worklet";
@@ -73,10 +68,11 @@ export function needsVerification(
       (agreeing >= ENOUGH_AGREEING && agreeing === results.length));
   if (angleDeg === null || status === "unknownBody" || status === "suspect")
     return !hasEnough;
-  if (angleDeg < STANDING_DEG) {
-    const isClear =
-      seen !== null && minJointScore(seen.legs) >= CLEARLY_STANDING_SCORE;
-    return !isClear && !isMoving && agreeing === 0 && !hasEnough;
+  // With a leg by her head, MoveNet can be sure that both ankles are on the floor.
+  if (angleDeg < MIN_LIFT_DEG) {
+    const intervalMs = unchanged || isMoving ? MAX_AGE_MS : REFRESH_MS;
+    const isDisputed = agreeing < results.length && !hasEnough;
+    return isDisputed || nowMs - requestedAtMs >= intervalMs;
   }
   return !hasEnough && (!isMoving || angleDeg >= HIGH_LIFT_DEG);
 }

@@ -1,4 +1,5 @@
 // The latest verifications of the current subject, kept while they still show her pose.
+import type { Size } from "@/core/geometry/point";
 import {
   type Body,
   type Legs,
@@ -7,9 +8,15 @@ import {
   spreadDeg,
 } from "@/core/pose/body";
 import type { Crop } from "@/core/pose/crop";
+import { MIN_LIFT_DEG } from "@/core/pose/leg-angle";
 import { uprightCrop } from "@/core/pose/models/blazepose";
 import { type CameraFrame, SAME_POSE_DEG } from "@/core/pose/pose-frame";
 import {
+  type BrightnessGrid,
+  hasChanged,
+} from "@/core/pose/tracking/frame-difference";
+import {
+  hasSureAnkles,
   isPerson,
   isSure,
   startTracking,
@@ -18,77 +25,82 @@ import {
   type Verification,
 } from "./verification";
 
-interface BufferedResult extends TrackedVerification {
-  /** MoveNet's own angle in the result's frame. */
-  readonly moveNetDeg: number;
-}
-
 export interface VerificationBuffer {
   /** Oldest first. */
-  results: BufferedResult[];
-  /** MoveNet's own angle in the latest frame in which it saw her. */
-  moveNetDeg: number;
-  /** How many there have been for this subject. */
+  results: TrackedVerification[];
+  /** When the live pose was last sent to BlazePose. */
+  requestedAtMs: number;
+  /** The picture around her at that time. Null once it has changed. */
+  unchanged: BrightnessGrid | null;
+  /** How many results there have been for this subject. */
   total: number;
   /** Whether any of those found a person. */
   hasSeenPerson: boolean;
 }
 
 export const MAX_RESULTS = 3;
-const MAX_AGE_MS = 4000;
-const TOGETHER_DEG = 20;
+export const MAX_AGE_MS = 4000;
 const VERY_SURE_SCORE = 0.7;
+/** Of the frame's short side. */
+const WIDE_CROP = 0.8;
 
 export function createVerificationBuffer(): VerificationBuffer {
   "worklet";
-  return { results: [], moveNetDeg: 0, total: 0, hasSeenPerson: false };
+  return {
+    results: [],
+    requestedAtMs: -Infinity,
+    unchanged: null,
+    total: 0,
+    hasSeenPerson: false,
+  };
 }
 
 export function addVerification(
   buffer: VerificationBuffer,
   verification: Verification,
-  moveNetDeg: number,
 ): void {
   "worklet";
   buffer.results = buffer.results
-    .concat({ ...startTracking(verification), moveNetDeg })
+    .concat(startTracking(verification))
     .slice(-MAX_RESULTS);
   buffer.total++;
   buffer.hasSeenPerson ||= isPerson(verification.body);
 }
 
-/** Legs that were together leave both patches on the one that stays, so MoveNet must tell. */
-function haveLegsParted(result: BufferedResult, moveNetDeg: number): boolean {
-  "worklet";
-  return (
-    spreadDeg(result.verification.body.legs) < TOGETHER_DEG &&
-    moveNetDeg > result.moveNetDeg + TOGETHER_DEG
-  );
-}
-
 /**
- * Moves each result on to this frame. One whose patches are lost, as they can be
- * in poor light, stays for as long as MoveNet sees its pose.
+ * Moves each result on to this frame. Legs that are together leave both patches
+ * on the one that stays, so their result lapses when the picture changes.
  */
 export function trackVerifications(
   buffer: VerificationBuffer,
   frame: CameraFrame,
-  seen: Body | null,
 ): void {
   "worklet";
-  if (seen) buffer.moveNetDeg = spreadDeg(seen.legs);
+  if (buffer.unchanged && hasChanged(buffer.unchanged, frame))
+    buffer.unchanged = null;
   buffer.results = buffer.results
-    .filter((result) => !haveLegsParted(result, buffer.moveNetDeg))
     .filter(
       ({ verification }) =>
         frame.timestampMs - verification.timestampMs < MAX_AGE_MS,
     )
-    .map((result) => ({ ...result, ...trackVerification(result, frame) }))
-    .filter(
-      ({ shifts, body }) =>
-        shifts !== null ||
-        (seen !== null && poseGapDeg(seen.legs, body.legs) < SAME_POSE_DEG),
+    .map((result) =>
+      buffer.unchanged || spreadDeg(result.body.legs) >= MIN_LIFT_DEG
+        ? trackVerification(result, frame)
+        : { ...result, shifts: null },
     );
+}
+
+/** A result whose patches are lost, as in poor light, stays while MoveNet sees its pose. */
+export function dropLostResults(
+  buffer: VerificationBuffer,
+  seen: Body | null,
+): void {
+  "worklet";
+  buffer.results = buffer.results.filter(
+    ({ shifts, body }) =>
+      shifts !== null ||
+      (seen !== null && poseGapDeg(seen.legs, body.legs) < SAME_POSE_DEG),
+  );
 }
 
 /** The results whose patches were found in this frame. */
@@ -109,6 +121,7 @@ export function bodiesToFuse(
 ): Body[] {
   "worklet";
   const bodies = trackedBodies(buffer);
+  if (bodies.some(hasSureAnkles)) return bodies.filter(hasSureAnkles);
   const isOverruled =
     bodies.some(isSure) ||
     (bodies.every(isPerson) &&
@@ -124,12 +137,6 @@ export function hasUsedAllAttempts({
 }: VerificationBuffer): boolean {
   "worklet";
   return total >= (hasSeenPerson ? MAX_RESULTS : 2);
-}
-
-/** A result has arrived since the last frame that was analysed. */
-export function hasNewResult({ results }: VerificationBuffer): boolean {
-  "worklet";
-  return results.some(({ shifts }) => shifts?.length === 0);
 }
 
 /** The latest result that is sure of both legs in this frame. */
@@ -150,17 +157,25 @@ export function agreeingWith(
 }
 
 /** BlazePose frames her better than MoveNet can, once it has seen her. */
-export function nextCrop(buffer: VerificationBuffer, body: Body): Crop {
+export function nextCrop(
+  buffer: VerificationBuffer,
+  body: Body,
+  { width, height }: Size,
+): Crop {
   "worklet";
   const last = buffer.results
     .filter((result) => result.shifts !== null && isPerson(result.body))
     .pop();
   const crop = last ? last.verification.nextCrop : uprightCrop(body);
   const shift = last?.shifts?.[0] ?? { x: 0, y: 0 };
+  // Both models fold the legs that they miss, so a crop that fits those cuts off the real ones.
+  const wide = Math.min(2 * crop.side, WIDE_CROP * Math.min(width, height));
   return {
     x: crop.x + shift.x,
     y: crop.y + shift.y,
-    side: crop.side,
+    side: hasSureAnkles(last?.body ?? body)
+      ? crop.side
+      : Math.max(crop.side, wide),
     turn: crop.turn,
     // Every other crop is a mirror image, on which the model errs in other ways.
     mirrored: buffer.total % 2 === 1,

@@ -17,9 +17,7 @@ import {
   minJointScore,
 } from "@/core/pose/body";
 import { type Crop, type Pixels, sampleCrop } from "@/core/pose/crop";
-import { classifyDirection } from "@/core/pose/classify/direction";
-import { readLandmarks } from "@/core/pose/classify/landmarks";
-import type { Mode } from "@/core/pose/live-sample";
+import { type Facing, readFacing } from "@/core/pose/classify/facing";
 import type { CameraFrame } from "@/core/pose/pose-frame";
 import {
   cutPatch,
@@ -38,7 +36,7 @@ export interface VerifyRequest extends ModelInput {
 export interface Verification {
   readonly timestampMs: number;
   readonly body: Body;
-  readonly direction: Mode | null;
+  readonly facing: Facing;
   readonly nextCrop: Crop;
   /** The hips, then each shin. */
   readonly patches: readonly Patch[];
@@ -67,16 +65,9 @@ export function isSure(body: Body): boolean {
   return minJointScore(body.legs) > MIN_SURE_SCORE;
 }
 
-/** The direction that some verifications name and none contradicts. */
-export function agreedDirection(
-  verifications: readonly Verification[],
-): Mode | null {
+export function hasSureAnkles({ legs }: Body): boolean {
   "worklet";
-  const named = verifications.flatMap(({ direction }) => direction ?? []);
-  const isClear =
-    2 * named.length >= verifications.length &&
-    named.every((direction) => direction === named[0]);
-  return isClear ? (named[0] ?? null) : null;
+  return legs.every(({ ankle }) => ankle.score > MIN_SURE_SCORE);
 }
 
 export function createRequest(frame: CameraFrame, crop: Crop): VerifyRequest {
@@ -119,7 +110,7 @@ export function decodeVerification(
   return {
     timestampMs: request.timestampMs,
     body,
-    direction: classifyDirection(readLandmarks(outputs, request.crop)),
+    facing: readFacing(outputs, request.crop),
     nextCrop: suggestedCrop(outputs, request.crop),
     patches: [
       cutPatch(request, midpoint(hips, body.neck), pelvis, 0.36 * reach),

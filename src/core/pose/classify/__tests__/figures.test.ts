@@ -32,18 +32,29 @@ test.each([
   ["an attitude", "attitude", "back", 100, "back"],
   ["a fondu développé", "fondu", "front", 90, "front"],
   ["a penché", "extension", "back", 165, "back"],
-  ["a leg raised lying down", "lying", "front", 70, null],
-  ["a seated straddle", "straddle", "side", 150, null],
-  ["a split that is not yet flat", "split", "front", 110, null],
+  ["a leg raised lying down", "lying", "front", 70, "front"],
+  ["a seated straddle", "straddle", "side", 150, "side"],
+  ["a split that is not yet flat", "split", "front", 110, "front"],
 ])("%s sets a best", (_name, figure, direction, angleDeg, named) => {
   const { best } = hold(figure, direction, angleDeg);
   expect(Math.abs(best.angleDeg - angleDeg)).toBeLessThanOrEqual(5);
   expect(best.direction).toBe(named);
+  expect(best.isSplit).toBe(["straddle", "split"].includes(figure));
+});
+
+test.each([
+  ["an oversplit", "split", "front", 197],
+  ["a penché past the vertical", "extension", "back", 195],
+])("%s reads and stores 180°", (_name, figure, direction, angleDeg) => {
+  expect(hold(figure, direction, angleDeg)).toMatchObject({
+    sample: { angleDeg: 180 },
+    best: { angleDeg: 180, direction },
+  });
 });
 
 test.each([
   ["a grand plié", "plie", "side", 85],
-  ["a lunge", "lunge", "front", 100],
+  ["a deep lunge", "lunge", "front", 125],
   ["a retiré", "retire", "side", 30],
 ])("%s is read, but sets no best", (_name, figure, direction, angleDeg) => {
   const { sample, best } = hold(figure, direction, angleDeg);
