@@ -14,8 +14,8 @@ export const chooseVersion = (page, version) =>
   page.getByRole("radio", { name: new RegExp(`^${CHIPS[version]}`) }).click();
 
 /** From History. Takes are told apart by their best angle. */
-export async function openDetail(page, { session, version }) {
-  const name = `${session.bestAngleDeg.toFixed(1)}°`;
+export async function openDetail(page, { hold, version }) {
+  const name = `${hold.angleDeg.toFixed(1)}°`;
   await page.getByRole("button", { name }).click();
   await chooseVersion(page, version);
 }
@@ -23,7 +23,7 @@ export async function openDetail(page, { session, version }) {
 /** Opens the app on the take's Detail, with its version chosen. */
 export async function openTake(openApp, take, options = {}) {
   const page = await openApp({
-    records: { sessions: [take.session] },
+    records: { takes: [take.record] },
     files: take.files,
     ...options,
   });
@@ -66,13 +66,11 @@ export async function recordAndExport(openApp) {
   await chooseVersion(page, "withAngle");
   const path = await downloadOf(page);
 
-  const [session] = await storedRecords(page, "sessions");
+  const [record] = await storedRecords(page, "takes");
   const original = test.info().outputPath("original.mp4");
-  writeFileSync(original, await storedFile(page, session.videoPath));
-  const track = parseTrack(
-    await storedFile(page, `videos/${session.id}.track`),
-  );
+  writeFileSync(original, await storedFile(page, record.videoPath));
+  const track = parseTrack(await storedFile(page, `videos/${record.id}.track`));
   const dancer = dancerVideo(timeline, PORTRAIT);
   const lags = trackLagsMs(original, track, dancer).sort((a, b) => a - b);
-  return { session, path, dancer, lags };
+  return { page, record, original, path, dancer, lags };
 }

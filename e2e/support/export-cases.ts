@@ -4,6 +4,7 @@ import { midpoint } from "@/core/geometry/point";
 import { withWalks } from "@/testing/dancer/timeline";
 import {
   beepsIn,
+  boxesOf,
   captionShownIn,
   framesIn,
   isGreyLine,
@@ -23,8 +24,8 @@ const dance = (facing, ...steps) => ({ direction: "side", facing, steps });
 
 /**
  * The export must open and close within `opens` and `closes`, in seconds of the
- * take. All but the first have a version 1 track. The phone's page is also given
- * each `translated` caption.
+ * take. The browser build exports the first. The phone's page exports the others,
+ * which have version 1 tracks, each under its `translated` caption.
  */
 export const CASES = [
   {
@@ -50,7 +51,6 @@ export const CASES = [
     lift: [5.7, 8.8],
     opens: [1, 3.5],
     closes: [9, 10.5],
-    translated: ["Derrière · Record 112,5°", "6 févr. 2027"],
   },
   {
     name: "a silent landscape take that she leaves for a while",
@@ -71,7 +71,7 @@ export const CASES = [
     best: 0.4,
     opens: [0, 0],
     closes: [5.8, 6],
-    translated: ["В сторону · Лучший 131,4°", "6 янв. 2027 г."],
+    translated: ["В сторону", "удержано 131,4°", "6 янв."],
   },
   {
     name: "a rotated .mov with its best in the last second",
@@ -90,7 +90,7 @@ export const CASES = [
     best: 8.3,
     opens: [4, 5.5],
     closes: [8.3, 8.5],
-    translated: ["뒤 · 최고 104.2°", "2027년 1월 6일"],
+    translated: ["프론트 스플릿", "104.2° 유지", "1월 6일"],
   },
   {
     name: "a front-camera take that is stored turned and mirrored",
@@ -109,7 +109,7 @@ export const CASES = [
     best: 4.37,
     opens: [1, 2],
     closes: [7, 8],
-    translated: ["後ろ · ベスト 126.8°", "2027年1月6日"],
+    translated: ["後ろ", "126.8°キープ", "1月6日"],
   },
 ];
 
@@ -123,9 +123,10 @@ function lagsIn(frames, dancer) {
 
 /** The frame shows this caption, and not one that is a digit off. */
 export function expectCaption(frame, caption) {
-  const [title, date] = caption;
+  const [kind, held, date] = caption;
   const others = [/\d(?=°)/, /\d/].map((place) => [
-    title.replace(place, (digit) => (Number(digit) + 3) % 10),
+    kind,
+    held.replace(place, (digit) => (Number(digit) + 3) % 10),
     date,
   ]);
   expect(captionShownIn(frame, [caption, ...others])).toBe(caption);
@@ -138,9 +139,10 @@ function expectFile(path, take) {
     ...(take.encodedSize ?? take.dancer.size),
   });
   if (!take.encodedSize) expect(video.side_data_list).toBeUndefined();
+  expect(boxesOf(path)).toEqual(["ftyp", "moov", "mdat"]);
   expect(format.tags.major_brand).toBe("isom");
   expect(Date.parse(format.tags.creation_time)).toBe(
-    Date.parse(take.session.startedAt),
+    Date.parse(take.record.startedAt),
   );
   expect(format.tags.location).toBeUndefined();
   expect(audio?.codec_name).toBe(probe(take.video).audio?.codec_name);
@@ -155,8 +157,8 @@ function expectFile(path, take) {
   expect(Math.abs(video.duration - (end - start))).toBeLessThan(0.1);
 }
 
-/** Her lines are blue, or grey where the model was unsure; an empty room is left bare. */
-function expectDrawing(frames, { dancer, unsure = [], caption, best }) {
+/** Her lines are blue, or grey where the model was unsure; an empty room has none. */
+function expectDrawing(frames, { dancer, unsure = [], best }) {
   for (const frame of frames) {
     const { stampSec, pixel } = frame;
     const [before, joints, after] = [-0.35, 0, 0.35].map((step) =>
@@ -169,7 +171,6 @@ function expectDrawing(frames, { dancer, unsure = [], caption, best }) {
     const grey = stampSec > unsure[0] && stampSec < unsure[1];
     if (grey) expect(isGreyLine(pixel(midpoint(hip, knee)))).toBe(true);
     else expect(isLegLine(pixel(knee))).toBe(joints !== null);
-    if (!joints) expect(captionShownIn(frame, [caption])).toBeNull();
   }
 }
 

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import { bearingDeg, turnDeg } from "@/core/geometry/angles";
 import { distance } from "@/core/geometry/point";
-import { captionShapes } from "@/core/overlay/caption";
+import { withCaption } from "@/core/overlay/caption";
 import { FONT_FAMILIES, paintOnCanvas } from "@/core/overlay/paint-canvas";
 import { FPS, STAMP } from "./export-takes";
 
@@ -29,6 +29,19 @@ export function probe(path) {
   const stream = (type) => streams.find((s) => s.codec_type === type);
   return { format, streams, video: stream("video"), audio: stream("audio") };
 }
+
+/** The names of the file's top-level boxes, in order. */
+export function boxesOf(path) {
+  const { stderr } = spawnSync("ffprobe", ["-v", "trace", path], {
+    maxBuffer: 2 ** 30,
+  });
+  const boxes = `${stderr}`.matchAll(/type:'(\w+)' parent:'root'/g);
+  return [...boxes].map(([, name]) => name).filter((name) => name !== "free");
+}
+
+/** A hash of the encoded picture, whatever file holds it. */
+export const pictureHash = (path) =>
+  `${ffmpeg(path, "-map", "v", "-c", "copy", "-f", "md5").stdout}`.slice(4);
 
 export const isLegLine = ([r, g, b]) => r < 110 && g > 165 && b > 190;
 export const isGreyLine = ([r, g, b]) =>
@@ -138,7 +151,10 @@ export function lineLagMs(frame, dancer) {
 /** From 0 to 1: the overlap of the frame's white pixels with this caption's letters. */
 function captionMatch({ size, pixel }, caption, corner) {
   const context = createCanvas(size.width, size.height).getContext("2d");
-  paintOnCanvas(context, captionShapes(caption, corner, size, size));
+  paintOnCanvas(
+    context,
+    withCaption([], caption, corner, { size, target: size }),
+  );
   const { data } = context.getImageData(0, 0, size.width, size.height);
   let [both, either] = [0, 0];
   for (let at = 0; at < size.width * size.height; at++) {
@@ -156,7 +172,9 @@ function captionMatch({ size, pixel }, caption, corner) {
 /** Which of the captions the frame shows in any corner, or null when it is none of them. */
 export function captionShownIn(frame, captions) {
   const corners = ["bottom", "top"].flatMap((edge) =>
-    ["left", "right"].map((side) => ({ edge, side })),
+    ["left", "right"].flatMap((side) =>
+      [true, false].map((isStorySafe) => ({ edge, side, isStorySafe })),
+    ),
   );
   const corner = corners.find(
     (each) => captionMatch(frame, captions[0], each) > 0.5,

@@ -43,7 +43,7 @@ function heldTimes(track: OverlayTrack, holds: readonly TimedHold[]): number[] {
   // Version 1 has no lifts, and took standing and walking for holds too.
   return [...holds, ...track.holds.filter(({ lift }) => lift !== null)]
     .map(({ atSec }) => atSec)
-    .filter((atSec) => !struck.includes(atSec));
+    .filter((atSec) => struck.every((other) => Math.abs(other - atSec) > 0.01));
 }
 
 /** At the lens, the model squeezes a small, wide pair of legs in at the bottom. */
