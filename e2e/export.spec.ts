@@ -37,6 +37,7 @@ test("With angle's caption follows the lifts, and each has its own clip and pict
   expectCaption(framesIn(whole, "select='eq(n,150)'")[0], take.caption);
 
   await page.getByRole("radio", { name: "Side, 90.0°" }).click();
+  await page.getByRole("radio", { name: /^This lift/ }).click();
   const clip = framesIn(await downloadOf(page));
   expect(clip[0].stampSec).toBeLessThan(3.5);
   expect(clip.at(-1).stampSec).toBeGreaterThan(5.4);

@@ -20,7 +20,7 @@ export function cachedExport(
 ): Promise<string> {
   const { take, hold, version } = request;
   const [slot, extension] =
-    version === "picture" ? [hold?.id, "jpg"] : [version, "mp4"];
+    version === "picture" ? [`${hold?.id}-picture`, "jpg"] : [version, "mp4"];
   const folder = exportFolderOf(take.id);
   const name = `${slot}.${exportKey(request)}.${extension}`;
   const path = `${folder}/${name}`;
@@ -28,7 +28,7 @@ export function cachedExport(
   return usingFilesOf(take.id, async () => {
     const earlier = await files.list(folder);
     if (earlier.includes(name)) return path;
-    for (const stale of earlier.filter((old) => old.startsWith(`${slot}.`))) {
+    for (const stale of earlier.filter((old) => old.startsWith(slot))) {
       await files.remove(`${folder}/${stale}`);
     }
     const scratch = `scratch/${newId()}.${extension}`;

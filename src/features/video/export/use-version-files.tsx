@@ -1,7 +1,9 @@
 // Makes or finds the file of any version of a take, for one screen.
 import type { ReactNode } from "react";
+import { notify } from "@/core/notices/notify";
 import type { Hold, Take } from "@/core/records/takes";
 import type { PreparedFile } from "@/core/sharing/use-save-and-share";
+import { i18n } from "@/i18n/i18n";
 import type { ExportRequest } from "./export-plan";
 import { renderPicture } from "./render-picture";
 import { useFrameDecoder } from "./use-frame-decoder";
@@ -9,7 +11,7 @@ import { useVideoExport } from "./use-video-export";
 import { versionFile } from "./version-file";
 
 interface VersionFiles {
-  /** Null when the user cancelled, or the take has no such file. */
+  /** Null when the user cancelled, or has been told that there is no such file. */
   readonly prepare: (request: ExportRequest) => Promise<PreparedFile | null>;
   /** The path of the picture that `prepare` would give. */
   readonly picture: (take: Take, hold: Hold) => Promise<string | null>;
@@ -25,8 +27,11 @@ export function useVersionFiles(): VersionFiles {
 
   async function prepare(request: ExportRequest): Promise<PreparedFile | null> {
     const { take, hold, version } = request;
-    const fileAt = (path: string | null) =>
-      path ? versionFile(request, path) : null;
+    function fileAt(path: string | null) {
+      if (path) return versionFile(request, path);
+      notify({ tone: "problem", text: i18n.t("sharing:missing") });
+      return null;
+    }
     if (version === "original") return fileAt(take.videoPath);
     if (version === "picture") return hold && fileAt(await picture(take, hold));
     const made = await exporter.prepare({ take, hold, version });

@@ -1,14 +1,8 @@
 // Runs one export at a time for a screen, and gives it the sheet to render.
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useAppInFront } from "@/core/device/app-state";
 import { useKeepAwake } from "@/core/device/keep-awake";
-import { failure } from "@/core/video-export/job";
+import { CANCELLED, failure } from "@/core/video-export/job";
 import {
   startExportFlow,
   type ExportFlow,
@@ -47,16 +41,16 @@ export function useVideoExport(): VideoExport {
     };
   }, []);
 
-  const prepare = useCallback<VideoExport["prepare"]>(async (request) => {
-    if (flow.current || !mounted.current) return { kind: "cancelled" };
+  async function prepare(request: ExportRequest<DrawnVersion>) {
+    if (flow.current || !mounted.current) return CANCELLED;
     flow.current = startExportFlow(request, setStep);
     const prepared = await flow.current.result;
     flow.current = null;
     setStep(null);
     return prepared;
-  }, []);
+  }
 
-  const cancel = useCallback(() => flow.current?.cancel(), []);
+  const cancel = () => flow.current?.cancel();
   return {
     prepare,
     sheet: step && <ExportSheet step={step} onCancel={cancel} />,
