@@ -59,22 +59,25 @@ function announceOutcome(
   notify({ tone: "problem", text: text + cause });
 }
 
-/** Anchors the track on the video's end. Gives the seconds by which it moved. */
+/** Anchors the track on the video's end. Gives the milliseconds by which it moved. */
 async function alignTrack(id: string, probe: VideoProbe, clockedMs?: number) {
   if (probe.kind !== "playable" || clockedMs === undefined) return 0;
   const shiftMs = Math.round(probe.durationSec * 1000 - clockedMs);
   if (Math.abs(shiftMs) > MAX_SHIFT_MS) return 0;
-  return (await shiftTrack(trackPathOf(id), shiftMs)) / 1000;
+  return shiftTrack(trackPathOf(id), shiftMs);
 }
 
 /** A recovered video can end before a hold, which then moves to its end. */
-function withDuration(take: Take, seconds: number, shiftSec: number): Take {
+function withDuration(take: Take, seconds: number, shiftMs: number): Take {
+  // In whole milliseconds, so that it equals the time in the track.
+  const shifted = (atSec: number) =>
+    Math.max(0, Math.round(atSec * 1000) + shiftMs) / 1000;
   return {
     ...take,
     durationSec: Math.round(seconds),
     holds: take.holds.map((hold) => ({
       ...hold,
-      atSec: Math.max(0, Math.min(hold.atSec + shiftSec, seconds)),
+      atSec: Math.min(shifted(hold.atSec), seconds),
     })),
   };
 }
@@ -93,13 +96,13 @@ export async function finishRecording(
   const lost = probe.kind === "broken" && outcome.reason !== "unconfirmed";
   // Freeing the space first gives the record room on a full disk.
   if (lost && path) await removeFiles([path, trackPathOf(id)]);
-  const shiftSec = await alignTrack(id, probe, outcome.clockedMs);
+  const shiftMs = await alignTrack(id, probe, outcome.clockedMs);
 
   const recorded = takes.find(id);
   if (!recorded) return;
   const take: Take = {
     ...(probe.kind === "playable"
-      ? withDuration(recorded, probe.durationSec, shiftSec)
+      ? withDuration(recorded, probe.durationSec, shiftMs)
       : recorded),
     videoPath: lost ? null : recorded.videoPath,
     stage: "review",

@@ -12,12 +12,12 @@ jest.mock("@/core/overlay/best-picture", () => ({
   drawThumbnail: (picture) => picture,
 }));
 
-// She holds 4 s after Record has answered, and Stop comes 6 s after that.
+// She holds 4.1 s after Record has answered, and Stop comes at 10 s.
 test.each([
-  ["began 0.3 s late", "android14", 9.7, 3.7],
-  ["began 0.2 s early", "android14", 10.2, 4.2],
-  ["lost its end", "android14", 7, 4],
-  ["is an iPhone's, which may end before Stop", "ios", 9.7, 4],
+  ["began 0.3 s late", "android14", 9.7, 3.8],
+  ["began 0.2 s early", "android14", 10.2, 4.3],
+  ["lost its end", "android14", 7, 4.1],
+  ["is an iPhone's, which may end before Stop", "ios", 9.7, 4.1],
 ])(
   "when the video %s, hold and lines are at her moment",
   async (_, model, videoSeconds, atSec) => {
@@ -30,19 +30,18 @@ test.each([
     await openRecords();
     const app = startController();
     await app.record();
-    nowMs += 4000;
+    nowMs += 4100;
     await app.hold(100);
-    nowMs += 6000;
+    nowMs += 5900;
     await app.stop();
     clock.mockRestore();
 
     const [{ id, holds }] = takes.all();
     const track = await openTrack(trackPathOf(id));
-    const moment = expect.closeTo(atSec);
-    expect(holds).toMatchObject([{ atSec: moment }]);
+    expect(holds).toMatchObject([{ atSec }]);
     expect(track.holds).toMatchObject([
-      { atSec: moment, lift: { start: moment, end: moment } },
+      { atSec, lift: { start: atSec, end: atSec } },
     ]);
-    expect(track.frames).toMatchObject([{ atSec: moment, angleDeg: 100 }]);
+    expect(track.frames).toMatchObject([{ atSec, angleDeg: 100 }]);
   },
 );
