@@ -95,6 +95,10 @@ const styles = StyleSheet.create({
   card: {
     width: "92%",
     maxWidth: sizes.column,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
     gap: space.sm,
     marginBottom: space.sm,
     padding: space.md,
@@ -102,6 +106,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: colors.card,
   },
-  line: { flexDirection: "row", alignItems: "center", gap: space.md },
+  line: {
+    flexGrow: 1,
+    flexBasis: 160,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+  },
   text: { flex: 1 },
 });
