@@ -39,8 +39,13 @@ async function check(folder: string): Promise<void> {
   checkLinking();
 }
 
-if (options.bundles) void check(path.resolve(options.bundles));
-else {
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), "check-phone-"));
-  void check(folder).finally(() => fs.rmSync(folder, { recursive: true }));
-}
+// Node exits with success once nothing is left to run, even if a check is still waiting.
+const reportHang = () => report("the checks end", ["One waits for ever"]);
+process.once("beforeExit", reportHang);
+
+const folder =
+  options.bundles ?? fs.mkdtempSync(path.join(os.tmpdir(), "check-phone-"));
+void check(path.resolve(folder)).finally(() => {
+  process.off("beforeExit", reportHang);
+  if (!options.bundles) fs.rmSync(folder, { recursive: true });
+});

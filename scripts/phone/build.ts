@@ -71,9 +71,9 @@ export function makeBundle({ platform, script, assets }: Build): void {
 /** These reach the branches that no run takes. */
 export function checkBundle({ platform, script }: Build): void {
   const bytecode = `${script}.hbc`;
-  run(HERMESC, "-O", "-w", "-emit-binary", "-out", bytecode, script);
-  const megabytes = (fs.statSync(bytecode).size / 1e6).toFixed(1);
-  report(`${platform}: compiles to ${megabytes} MB of Hermes bytecode`, []);
+  // A release adds the optimiser, which takes eight times as long.
+  run(HERMESC, "-O0", "-w", "-emit-binary", "-out", bytecode, script);
+  report(`${platform}: compiles to Hermes bytecode`, []);
 
   const { sources } = JSON.parse(fs.readFileSync(`${script}.map`, "utf8")) as {
     sources: string[];
