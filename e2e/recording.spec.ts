@@ -55,7 +55,7 @@ test("checks 5 and 6: a 20 s take, made offline, is one session and an upright H
   const angle = `${session.bestAngleDeg.toFixed(1)}°`;
   await expect(page.getByTestId("session-angle")).toHaveText(angle);
   await expect(
-    page.getByRole("img", { name: "Picture of your best angle" }),
+    page.getByRole("radio", { name: /, best$/ }).locator("img"),
   ).toBeVisible();
 
   const { picture, sound, seconds } = await savedVideo(page);

@@ -95,7 +95,10 @@ export function Readout({ screen }: ScreenProps) {
   const statusText = t(`measure:status.${status}`, {
     kind: latest && kindName(latest),
   });
-  const largest = STATUS_SIZE[compact ? "compact" : "regular"];
+  // The line grows into the room that the set-up advice leaves.
+  const largest = screen.settingUp
+    ? STATUS_SIZE.quiet
+    : STATUS_SIZE[compact ? "compact" : "regular"];
   const statusSize = Math.min(
     isQuiet ? STATUS_SIZE.quiet : largest,
     (line?.width || Infinity) / widthInEms(statusText),
