@@ -35,6 +35,12 @@ export function splitAtGaps<Item extends { readonly atSec: number }>(
   return runs;
 }
 
+/** At most 300 of the items, evenly spread, which is enough for a mean or a median. */
+export function sampleOf<Item>(items: readonly Item[]): Item[] {
+  const step = Math.ceil(items.length / 300);
+  return items.filter((_, index) => index % step === 0);
+}
+
 export const spanOf = (run: readonly { readonly atSec: number }[]): Span => ({
   start: run[0].atSec,
   end: run[run.length - 1].atSec,

@@ -2,10 +2,10 @@
 import type { Size } from "@/core/geometry/point";
 import { placeCaption, withCaption, type Caption } from "./caption";
 import { legShapes, type LegStyle } from "./leg-shapes";
-import { findAppearances, isWithin } from "./presence";
+import { findAppearances, isWithin, sampleOf } from "./presence";
 import type { Shape } from "./shapes";
 import { movementAt } from "./spans/movement";
-import type { OverlayTrack, Span } from "./track";
+import { sliceByTime, type OverlayTrack, type Span } from "./track";
 
 export interface OverlayStyle extends Omit<LegStyle, "target" | "flipped"> {
   readonly caption: Caption;
@@ -60,8 +60,8 @@ export function videoShapes(
     latestFirst.map(({ parts }) => parts),
     track.size,
     // Frames that did not count too: a foot past the edge puts her in a corner.
-    track.frames.filter(
-      ({ atSec }) => isWithin(span, atSec, FRAME_SLACK_SEC) && isPresent(atSec),
+    sampleOf(sliceByTime(track.frames, span)).filter(({ atSec }) =>
+      isPresent(atSec),
     ),
   );
 

@@ -7,11 +7,16 @@ import {
   findAppearances,
   isCounted,
   isWithin,
+  sampleOf,
   spanOf,
   splitAtGaps,
   type CountedFrame,
 } from "@/core/overlay/presence";
-import type { OverlayTrack, Span } from "@/core/overlay/track";
+import {
+  sliceByTime,
+  type OverlayTrack,
+  type Span,
+} from "@/core/overlay/track";
 import type { LegView } from "@/core/pose/live-sample";
 import { liftSpan } from "./lift";
 import { medianPosition, walksIn } from "./walks";
@@ -54,7 +59,7 @@ const isLow = ({ legs, size }: LegView) =>
 function atPhoneTest(frames: readonly CountedFrame[], held: LegView[]) {
   const holdsLow = held.length === 0 || held.some(isLow);
   const largest = Math.max(
-    medianPosition(frames).legLength,
+    medianPosition(sampleOf(frames)).legLength,
     ...held.map(({ legs }) => (legs ? legLength(legs) : 0)),
   );
   return (frame: CountedFrame) =>
@@ -63,7 +68,7 @@ function atPhoneTest(frames: readonly CountedFrame[], held: LegView[]) {
 }
 
 function isUnobserved(track: OverlayTrack, cut: Span): boolean {
-  const frames = track.frames.filter(({ atSec }) => isWithin(cut, atSec));
+  const frames = sliceByTime(track.frames, cut);
   const seconds = cut.end - cut.start;
   const { firstSec, perFirstSec, perSec } = FEWEST_FRAMES;
   return (
@@ -76,23 +81,25 @@ function isUnobserved(track: OverlayTrack, cut: Span): boolean {
 function timesOnSpot(track: OverlayTrack, span: Span, walks: readonly Span[]) {
   const before = walks.filter(({ start }) => start < span.start).at(-1);
   const after = walks.find(({ end }) => end > span.end);
-  const between = { start: before?.end ?? 0, end: after?.start ?? Infinity };
   const counted = track.frames.filter(isCounted);
-  const dancing = counted.filter(({ atSec }) => isWithin(span, atSec));
+  const dancing = sliceByTime(counted, span);
   if (dancing.length === 0) return [];
   const spots = [dancing.slice(0, 10), dancing.slice(-10)].map(medianPosition);
   const isOnSpot = ({ legs }: CountedFrame) =>
     spots.some(
       (spot) => distance(hipCenter(legs), spot) < SAME_SPOT * spot.legLength,
     );
-  return counted
-    .filter((frame) => isWithin(between, frame.atSec) && isOnSpot(frame))
+  return [
+    ...sliceByTime(counted, { start: before?.end ?? 0, end: span.start }),
+    ...sliceByTime(counted, { start: span.end, end: after?.start ?? Infinity }),
+  ]
+    .filter(isOnSpot)
     .map(({ atSec }) => atSec);
 }
 
-const extentOf = (times: readonly number[]): Span => ({
-  start: times.reduce((a, b) => Math.min(a, b), Infinity),
-  end: times.reduce((a, b) => Math.max(a, b), -Infinity),
+const extentOf = (times: number[]): Span => ({
+  start: Math.min(...times),
+  end: Math.max(...times),
 });
 
 /**
@@ -117,29 +124,34 @@ export function dancingSpan(
   const liftsAt = (times: readonly number[]) =>
     times.flatMap((atSec) => liftSpan(track, durationSec, atSec) ?? []);
   const struck = liftsAt(holds.flatMap((it) => (it.struck ? it.atSec : [])));
-  const outside = (spans: readonly Span[]) => (frame: CountedFrame) =>
-    !isAtPhone(frame) && !spans.some((span) => isWithin(span, frame.atSec));
+  function outside(spans: readonly Span[]) {
+    const inside = new Set(
+      spans.flatMap((it) => sliceByTime(track.frames, it)),
+    );
+    return (frame: CountedFrame) => !inside.has(frame) && !isAtPhone(frame);
+  }
 
-  const wideSec = appearances
+  const peakSec = appearances
     .flatMap((each) =>
-      each.frames.filter(({ atSec }) => isWithin(each, atSec, -EDGE_SEC)),
+      each.frames.filter(
+        ({ angleDeg, atSec }) =>
+          angleDeg >= WIDE_DEG && isWithin(each, atSec, -EDGE_SEC),
+      ),
     )
-    .filter(({ angleDeg }) => angleDeg >= WIDE_DEG)
     .filter(outside(struck))
-    .map(({ atSec }) => atSec);
-  const peaks = [...wideSec, ...heldSec]
-    .map((atSec) => Math.min(atSec, durationSec))
-    .sort((a, b) => a - b);
+    .map(({ atSec }) => atSec)
+    .concat(heldSec)
+    .map((atSec) => Math.min(atSec, durationSec));
+  const outerPeaks =
+    peakSec.length > 0 ? [Math.min(...peakSec), Math.max(...peakSec)] : [];
+  const isStaying = outside(walks);
   const stays = appearances
-    .flatMap(({ frames }) =>
-      splitAtGaps(frames.filter(outside(walks)), STAY.gapSec),
-    )
+    .flatMap(({ frames }) => splitAtGaps(frames.filter(isStaying), STAY.gapSec))
     .map(spanOf)
     .filter(({ start, end }) => end - start >= STAY.shortestSec);
-  const certainSec = [
-    ...liftsAt([...peaks.slice(0, 1), ...peaks.slice(-1)]),
-    ...stays,
-  ].flatMap(({ start, end }) => [start, end]);
+  const certainSec = [...liftsAt(outerPeaks), ...stays].flatMap(
+    ({ start, end }) => [start, end],
+  );
   if (certainSec.length === 0) return whole;
 
   const onSpotSec = timesOnSpot(track, extentOf(certainSec), walks);
