@@ -15,12 +15,14 @@ const scene = aScene({ focal35Mm: 24 });
 
 /** Opens and saves a file, and checks the app's copy of it. */
 async function expectUprightCopy(page, file, size) {
+  const stored = () => storedRecords(page, "measurements");
+  const earlier = (await stored()).map(({ id }) => id);
   await choosePhoto(page, file);
   await expect(reading(page)).toHaveText("90.0°");
   await button(page, "Save").click();
   await expect(reading(page)).toBeHidden();
 
-  const saved = (await storedRecords(page, "measurements")).at(-1);
+  const saved = (await stored()).find(({ id }) => !earlier.includes(id));
   expect(saved.focal35Mm).toBe(24);
   const copy = await storedFile(page, saved.sourcePath);
   const { width, height, exif } = await sharp(copy).metadata();

@@ -51,6 +51,7 @@ export function useEditor(input: EditorInput) {
   const { draft, view, cornerForm } = state;
   const degrees = measureAngle(draft, view);
   const warning = degrees === null ? null : fixWarning(state);
+  // An older measurement may get a warning now, but its picture stays as it was saved.
   const isAsSaved = saved && pictureKey(state) === pictureKey(opened);
   const approximate = isAsSaved ? saved.approximate : warning !== null;
   const reading =
