@@ -1,8 +1,14 @@
 // Every control on every screen is double-tapped, 60 to 400 ms apart. Each must
 // act once, and the test fails if it meets a control that it leaves out.
 import { button, expect, test } from "./support/app";
+import { dancerVideo } from "./support/dancer-video";
 import { doubleTapper } from "./support/double-tap";
-import { bestAngle, holding, waitForTimer } from "./support/measuring";
+import {
+  bestAngle,
+  holding,
+  timeline,
+  waitForTimer,
+} from "./support/measuring";
 import {
   dragHandle,
   editorOpens,
@@ -41,8 +47,15 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
   }
 
   await test.step("Measure and Summary", async () => {
-    await open({ camera: holding(100).path });
+    // The first hint shows only until she holds an angle.
+    await open({
+      camera: dancerVideo(timeline([{ kind: "away", seconds: 1 }])).path,
+    });
     await tap("Got it");
+    await open({
+      camera: holding(100).path,
+      records: { settings: { firstRunDone: true } },
+    });
     await tap("Flip camera");
     await expect
       .poll(() => storedRecords(page, "settings"))
@@ -87,6 +100,7 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
       await dragHandle(page, `Corner ${number}`, { x: x + 9, y: y + 9 });
     }
     await tap("Straighten");
+    await tap("Straighten anyway");
     await shows("Straightened by four corners");
     await tap("Move the corners");
     await tap("Cancel");
@@ -141,6 +155,7 @@ test("a double tap acts once and loses nothing", async ({ openApp }) => {
     await tap(/^Front split.*Correct$/);
     await tap("Don’t count this");
     await tap(/not counted$/, "radio");
+    await choose(/^This lift/);
     await tap(/Correct$/);
     await tap("Count this again");
     await choose(/^With angle/);

@@ -128,6 +128,9 @@ for (const [locale, words] of Object.entries({
     await look("history-empty", words.history.empty.title);
     await tab(common.tabs.Protractor);
     await look("protractor-empty", protractor.empty.title);
+    await page.context().grantPermissions(["camera"]);
+    await page.reload();
+    await look("first-hint", measure.firstHint);
 
     page = await openApp({
       context,
@@ -138,8 +141,7 @@ for (const [locale, words] of Object.entries({
       name: new RegExp(`^${common.bestAngle} \\d`),
     });
     await best.waitFor();
-    await look("measure", measure.firstHint);
-    await tap(measure.gotIt);
+    await look("measure", measure.resetBest);
     await tap(measure.record);
     await waitForTimer(page, 2);
     await best.waitFor();

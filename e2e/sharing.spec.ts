@@ -1,4 +1,5 @@
-import { readFileSync } from "node:fs";
+import { execFileSync } from "node:child_process";
+import { statSync } from "node:fs";
 import { formatISO } from "date-fns/formatISO";
 import { button, expect, test } from "./support/app";
 import { storedPaths, storedRecords } from "./support/storage";
@@ -29,8 +30,16 @@ async function downloadAfter(page, tap) {
   return download;
 }
 
-const holds = async (download, path) =>
-  readFileSync(await download.path()).equals(readFileSync(path));
+/** Of the coded frames alone, as a browser's Original gets a new container. */
+const videoHash = (path) =>
+  execFileSync("ffmpeg", [
+    "-i",
+    path,
+    ..."-v error -map 0:v -c copy -f md5 -".split(" "),
+  ]).toString();
+
+const isCopyOf = async (download, path) =>
+  videoHash(await download.path()) === videoHash(path);
 
 test("Save and Share each send one whole, named file", async ({ openApp }) => {
   const { take, files, video } = storedSession();
@@ -43,24 +52,26 @@ test("Save and Share each send one whole, named file", async ({ openApp }) => {
   page.on("download", (download) => downloads.push(download));
   await openDetail(page);
 
-  await test.step("Save makes one download, and asks before another", async () => {
-    const first = await downloadAfter(page, () =>
-      button(page, SAVE).evaluate((save) => [save.click(), save.click()]),
-    );
-    expect(first.suggestedFilename()).toMatch(NAME);
-    expect(await holds(first, video)).toBe(true);
-    await expect(button(page, "Saved")).toBeEnabled();
+  const savedBytes =
+    await test.step("Save makes one download, and asks before another", async () => {
+      const first = await downloadAfter(page, () =>
+        button(page, SAVE).evaluate((save) => [save.click(), save.click()]),
+      );
+      expect(first.suggestedFilename()).toMatch(NAME);
+      expect(await isCopyOf(first, video)).toBe(true);
+      await expect(button(page, "Saved")).toBeEnabled();
 
-    await expect
-      .poll(() => storedRecords(page, "takes"))
-      .toMatchObject([{ savedVersions: ["original"] }]);
-    await page.reload();
-    await openDetail(page);
-    await button(page, "Saved").click();
-    await expect(page.getByText("Save another copy?")).toBeVisible();
-    expect(downloads).toHaveLength(1);
-    await downloadAfter(page, () => button(page, "Save again").click());
-  });
+      await expect
+        .poll(() => storedRecords(page, "takes"))
+        .toMatchObject([{ savedVersions: ["original"] }]);
+      await page.reload();
+      await openDetail(page);
+      await button(page, "Saved").click();
+      await expect(page.getByText("Save another copy?")).toBeVisible();
+      expect(downloads).toHaveLength(1);
+      await downloadAfter(page, () => button(page, "Save again").click());
+      return statSync(await first.path()).size;
+    });
 
   await test.step("Share copes with a cancel, a stale tap and a refusal", async () => {
     const sheetsOpened = () => page.evaluate(() => window.shared.length);
@@ -79,10 +90,7 @@ test("Save and Share each send one whole, named file", async ({ openApp }) => {
           ...files.map(({ name, type, size }) => [name, type, size]),
         ];
       }),
-    ).toEqual([
-      {},
-      [expect.stringMatching(NAME), "video/mp4", readFileSync(video).length],
-    ]);
+    ).toEqual([{}, [expect.stringMatching(NAME), "video/mp4", savedBytes]]);
 
     await page.evaluate(() => (window.staleTaps = 1));
     await share.click();
@@ -91,7 +99,7 @@ test("Save and Share each send one whole, named file", async ({ openApp }) => {
 
     await page.evaluate(() => (window.refusal = "NotAllowedError"));
     const download = await downloadAfter(page, () => share.click());
-    expect(await holds(download, video)).toBe(true);
+    expect(await isCopyOf(download, video)).toBe(true);
     await expect(toast).toContainText("went to your downloads");
   });
 });
@@ -125,7 +133,7 @@ test("with videos not kept, a reload keeps the take, Done asks, and a download i
   await expect
     .poll(() => storedPaths(page))
     .toEqual([expect.stringMatching(/^share\//), take.holds[0].thumbnailPath]);
-  expect(await holds(download, video)).toBe(true);
+  expect(await isCopyOf(download, video)).toBe(true);
 
   await page.clock.setFixedTime(Date.now() + 25 * 3600_000);
   await page.reload();
