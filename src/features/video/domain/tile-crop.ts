@@ -1,36 +1,42 @@
+import { distance } from "@/core/geometry/point";
 import type { LegView } from "@/core/pose/live-sample";
 
-/** Leaves room for the feet beyond the ankles. */
+/** Leaves room for the feet beyond the ankles, and for the head. */
 const MARGIN = 1.3;
+/** How far her neck is above her hips, in thigh lengths. */
+const TORSO = 1.2;
+
+/** Along one side of the picture: where she is, and how much of it she needs. */
+function extent(places: number[], length: number) {
+  const [low, high] = [Math.min(...places), Math.max(...places)];
+  const needed = Math.min(MARGIN * (high - low), length);
+  return { middle: (low + high) / 2, needed, length };
+}
 
 /**
  * Where a hold's picture lies in a square tile, so that it fills as much of it
- * as shows both legs whole. Without legs, all of the picture shows.
+ * as shows her whole. Without legs, all of the picture shows.
  */
 export function tileCrop({ size, legs }: LegView, tileSide: number) {
-  const joints = legs?.flatMap(({ hip, knee, ankle }) => [hip, knee, ankle]);
-  const xs = joints?.map(({ x }) => x) ?? [0, size.width];
-  const ys = joints?.map(({ y }) => y) ?? [0, size.height];
-  const spread = (values: number[]) =>
-    Math.max(...values) - Math.min(...values);
-  const side = Math.max(
-    Math.min(size.width, size.height),
-    Math.min(MARGIN * spread(xs), size.width),
-    Math.min(MARGIN * spread(ys), size.height),
-  );
+  const { width, height } = size;
+  const body = legs?.flatMap(({ hip, knee, ankle }) => [
+    hip,
+    knee,
+    ankle,
+    { x: hip.x, y: hip.y - TORSO * distance(hip, knee) },
+  ]);
+  const across = extent(body?.map(({ x }) => x) ?? [0, width], width);
+  const down = extent(body?.map(({ y }) => y) ?? [0, height], height);
+  const side = Math.max(Math.min(width, height), across.needed, down.needed);
   const scale = tileSide / side;
-  /** A picture that is shorter than the square is centred in it. */
-  const offset = (start: number, length: number) =>
-    -scale *
-    (length < side
+  const startOf = ({ middle, length }: typeof across) =>
+    length < side
       ? (length - side) / 2
-      : Math.max(0, Math.min(start, length - side)));
-  // The spare height goes above her legs, where the rest of her is.
-  const below = (side - side / MARGIN) / 2;
+      : Math.max(0, Math.min(middle - side / 2, length - side));
   return {
-    left: offset(Math.min(...xs) - (side - spread(xs)) / 2, size.width),
-    top: offset(Math.max(...ys) + below - side, size.height),
-    width: size.width * scale,
-    height: size.height * scale,
+    left: -startOf(across) * scale,
+    top: -startOf(down) * scale,
+    width: width * scale,
+    height: height * scale,
   };
 }
