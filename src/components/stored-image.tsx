@@ -1,6 +1,5 @@
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Image,
   StyleSheet,
@@ -14,25 +13,17 @@ import { useFileUri } from "./use-file-uri";
 interface StoredImageProps {
   /** Phones cache pictures by URI, so a changed picture needs a new path. */
   readonly path: string | null;
-  /** Leave out where the picture only accompanies a row's text. */
-  readonly label?: string;
   /** Gives the box its size. */
   readonly style: StyleProp<ViewStyle>;
 }
 
 /** The whole picture, as a crop would cut the feet off a split. */
-export function StoredImage({ path, label, style }: StoredImageProps) {
-  const { t } = useTranslation();
+export function StoredImage({ path, style }: StoredImageProps) {
   const file = useFileUri(path);
   const [damagedPath, setDamagedPath] = useState<string | null>();
   const missing = file.kind === "missing" || damagedPath === path;
   return (
-    <View
-      accessible={label !== undefined}
-      role={label ? "img" : undefined}
-      aria-label={label && (missing ? t("pictureMissing") : label)}
-      style={[styles.box, style]}
-    >
+    <View style={[styles.box, style]}>
       {missing && <ImageOff color={colors.quietText} size={sizes.icon} />}
       {!missing && file.kind === "open" && (
         <Image
