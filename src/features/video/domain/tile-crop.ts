@@ -2,9 +2,9 @@ import { distance } from "@/core/geometry/point";
 import type { LegView } from "@/core/pose/live-sample";
 
 /** Leaves room for the feet beyond the ankles, and for the head. */
-const MARGIN = 1.3;
-/** How far her neck is above her hips, in thigh lengths. */
-const TORSO = 1.2;
+const MARGIN = 1.2;
+/** How far her face is above her hips, in thigh lengths. */
+const TORSO = 1.6;
 
 /** Along one side of the picture: where she is, and how much of it she needs. */
 function extent(places: number[], length: number) {
