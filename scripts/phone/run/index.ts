@@ -4,7 +4,14 @@ import { attempt } from "../report";
 import { BROKEN_PARTS, carryOnWithout } from "./broken-parts";
 import { InstalledApp } from "./installed-app";
 import { plantFaults } from "./planted-faults";
-import { leaveAndErase, practise, review, shareFromSettings } from "./practice";
+import {
+  beginTake,
+  leaveAndErase,
+  practise,
+  recoverTake,
+  review,
+  shareFromSettings,
+} from "./practice";
 import { measurePhotos } from "./protractor";
 
 /** `only` chooses among the launches that follow the first, by their titles. */
@@ -22,14 +29,15 @@ export async function runBundle(
   if (!after) return;
   if (plants) return plantFaults(build, after, only);
 
-  async function relaunch(
-    title: string,
-    journey: typeof review,
-    broken?: RegExp,
-  ) {
-    if (only.test(title))
-      await attempt(titled(title), () => app.open(journey, { after, broken }));
+  async function run(title: string, launches: () => Promise<unknown>) {
+    if (only.test(title)) await attempt(titled(title), launches);
   }
+  const relaunch = (title: string, journey: typeof review, broken?: RegExp) =>
+    run(title, () => app.open(journey, { after, broken }));
+
+  await run("recovers a take after a kill", async () =>
+    app.open(recoverTake, { after: await app.open(beginTake) }),
+  );
   await relaunch("reopens, plays and exports the session", review);
   await relaunch("measures a taken and a chosen photo", measurePhotos);
   await relaunch("shares from Settings", shareFromSettings);

@@ -5,6 +5,7 @@ import { fakeCamera } from "@/testing/phone/fake-camera";
 import { disk } from "@/testing/phone/fake-disk";
 import { undisposed } from "@/testing/phone/fake-frame";
 import { fakeGallery } from "@/testing/phone/fake-gallery";
+import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { phone } from "@/testing/phone/fake-phone";
 import { fakePlayer } from "@/testing/phone/fake-player";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
@@ -15,6 +16,11 @@ const WARM_UP_DEG = 60;
 const BEST_DEG = 110;
 const LOWER_DEG = 85;
 const TOLERANCE_DEG = 8;
+
+const PROMPTS = {
+  android: ["CAMERA", "RECORD_AUDIO"],
+  ios: ["CAMERA", "MICROPHONE", "PHOTO_LIBRARY_ADD_ONLY"],
+};
 
 /** Whether a text or a file's name gives an angle close to the drawn one. */
 const givesAngle = (text: string, drawnDeg: number) =>
@@ -79,7 +85,9 @@ export async function practise(user: User): Promise<void> {
     original.bytes.equals(disk.read(path)),
     "The saved Original is not the recording",
   );
-  const { file = "" } = await share(user);
+  const { file = "", type } = await share(user);
+  assert.equal(type, phone.os === "ios" ? "video/quicktime" : "video/mp4");
+  assert.deepEqual(fakePermissions.prompts, PROMPTS[phone.os]);
   assert(
     original.bytes.equals(disk.read(file)),
     "The shared Original is not the recording",
@@ -95,9 +103,11 @@ export async function practise(user: User): Promise<void> {
     .find(({ name }) => givesAngle(name, LOWER_DEG));
   assert(lower, `No hold is within ${TOLERANCE_DEG}° of ${LOWER_DEG}°`);
   await user.tap(lower.name, "radio");
-  for (const version of ["This lift", "Picture"]) {
-    expectAngle((await saveVersion(user, version)).name, LOWER_DEG);
-  }
+  expectAngle((await saveVersion(user, "This lift")).name, LOWER_DEG);
+  const picture = await saveVersion(user, "Picture");
+  expectAngle(picture.name, LOWER_DEG);
+  const { width, height } = await sharp(picture.bytes).metadata();
+  assert(height > width, "The picture lies on its side");
   await user.tap("Done");
   await user.find("History", "tab");
 }
@@ -152,4 +162,16 @@ export async function leaveAndErase(user: User): Promise<void> {
     await user.tap(button);
   await user.read("All data deleted");
   assert.deepEqual(disk.appPaths(), []);
+}
+
+/** Ends while recording, so that the app is killed in the take. */
+export async function beginTake(user: User): Promise<void> {
+  for (const button of ["Allow", "Record"]) await user.tap(button);
+  await user.find("Stop");
+  await lift(user, BEST_DEG);
+}
+
+export async function recoverTake(user: User): Promise<void> {
+  await user.read(/has been recovered/);
+  expectAngle((await saveVersion(user, "Original")).name, BEST_DEG);
 }

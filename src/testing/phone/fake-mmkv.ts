@@ -28,8 +28,11 @@ const records = {
 };
 
 export const MMKVFactory = {
-  createMMKV: ({ id }: { id: string }) =>
-    id === "error-log" ? errorLog : records,
+  createMMKV({ id }: { id: string }) {
+    if (!id)
+      throw new Error("Failed to create MMKV instance! `id` cannot be empty!");
+    return id === "error-log" ? errorLog : records;
+  },
 };
 
 export const MMKVPlatformContext = {

@@ -65,5 +65,11 @@ export const AssetLoader = {
 };
 
 export const TfliteModule = {
-  createModel: (data: ArrayBuffer) => compiled.get(data),
+  createModel(data: ArrayBuffer, delegates: string[]) {
+    // As in TfliteHelpers.cpp. The Podfile does not enable Core ML.
+    const built = phone.os === "android" ? ["nnapi", "android-gpu"] : [];
+    const absent = delegates.find((delegate) => !built.includes(delegate));
+    if (absent) throw new Error(`The ${absent} delegate is not supported`);
+    return compiled.get(data);
+  },
 };
