@@ -10,6 +10,7 @@ import {
   checkLinking,
   makeBundle,
 } from "./phone/build";
+import { report } from "./phone/report";
 import { runBundle } from "./phone/run";
 import { switchPhoneOn } from "./phone/run/installed-app";
 
