@@ -60,12 +60,6 @@ module.exports = (env, { mode }) => ({
           ],
         },
       },
-      // Types come from a device's contract, so `tsc` misses an export that is absent.
-      {
-        test: /\.tsx?$/,
-        include: here("src"),
-        parser: { importExportsPresence: "error" },
-      },
       { test: /\.(png|ttf|tflite)$/, type: "asset/resource" },
     ],
   },

@@ -67,7 +67,7 @@ async function alignTrack(id: string, probe: VideoProbe, clockedMs?: number) {
   return shiftTrack(trackPathOf(id), shiftMs);
 }
 
-/** A recovered video can end before a hold, which then moves to its end. */
+/** A recovered video can end before a hold, which then has no clip. */
 function withDuration(take: Take, seconds: number, shiftMs: number): Take {
   // In whole milliseconds, so that it equals the time in the track.
   const shifted = (atSec: number) =>
@@ -77,7 +77,7 @@ function withDuration(take: Take, seconds: number, shiftMs: number): Take {
     durationSec: Math.round(seconds),
     holds: take.holds.map((hold) => ({
       ...hold,
-      atSec: Math.min(shifted(hold.atSec), seconds),
+      atSec: shifted(hold.atSec),
     })),
   };
 }
