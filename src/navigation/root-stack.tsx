@@ -6,8 +6,8 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect, useState } from "react";
-import { takes } from "@/core/records/takes";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { takes } from "@/core/records/takes";
 import type { StackRoutes, StackScreenProps } from "@/core/routes";
 import { TechnicalDetailsScreen } from "@/features/diagnostics/screens/technical-details-screen";
 import { DetailScreen } from "@/features/session/screens/detail-screen";

@@ -30,10 +30,10 @@ const CONSTRAINTS: Constraint[] = [
 export const previewIsFlipped = () => false;
 
 export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
-  const [session] = useState(() => new CameraLifecycle());
-  const { restarts, withVideo, withSound } = useStore(session.config);
+  const [lifecycle] = useState(() => new CameraLifecycle());
+  const { restarts, withVideo, withSound } = useStore(lifecycle.config);
   const orientationSource = useInterfaceOrientationSource();
-  const frameOutput = usePoseOutput(feed, session.onFrame, facing);
+  const frameOutput = usePoseOutput(feed, lifecycle.onFrame, facing);
   const videoOutput = useVideoOutput({
     targetResolution: VIDEO_SIZE,
     targetBitRate: VIDEO_BITS_PER_SECOND,
@@ -54,13 +54,13 @@ export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
       : [frameOutput];
 
   useEffect(
-    () => (active ? session.open() : undefined),
-    [session, active, facing],
+    () => (active ? lifecycle.open() : undefined),
+    [lifecycle, active, facing],
   );
   useReportCameraState(
-    session.monitor,
-    withVideo ? session.recorder : null,
-    session.retry,
+    lifecycle.monitor,
+    withVideo ? lifecycle.recorder : null,
+    lifecycle.retry,
     onState,
   );
 
@@ -80,10 +80,10 @@ export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
       orientationSource={running ? orientationSource : "custom"}
       mirrorMode={facing === "front" ? "on" : "off"}
       allowBackgroundAudioPlayback
-      onConfigured={() => running && session.onConfigured(videoOutput)}
-      onError={session.onError}
-      onInterruptionStarted={session.onInterruptionStarted}
-      onInterruptionEnded={session.onInterruptionEnded}
+      onConfigured={() => running && lifecycle.onConfigured(videoOutput)}
+      onError={lifecycle.onError}
+      onInterruptionStarted={lifecycle.onInterruptionStarted}
+      onInterruptionEnded={lifecycle.onInterruptionEnded}
     />
   );
 }
