@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
@@ -46,12 +46,15 @@ interface ResultCardProps {
   readonly onChoose: (holdId: string) => void;
 }
 
-/** The whole practice: each of a take's sessions, with its date and duration. */
-export function ResultCard({ take, disabled, onChoose }: ResultCardProps) {
+/**
+ * The whole practice: each of a take's sessions, with its date and duration. It
+ * reads all of History, which a tap on a hold must not wait for.
+ */
+export const ResultCard = memo(function ResultCard(props: ResultCardProps) {
+  const { take, disabled, onChoose } = props;
   const { t } = useTranslation("session");
   const [before] = useState(() => takesBefore(take, takes.all()));
-  // It reads all of History, which a tap on a hold must not wait for.
-  const results = useMemo(() => comparedSessions(take, before), [take, before]);
+  const results = comparedSessions(take, before);
   const emptyCause = take.holds.length > 0 ? "allStruck" : "noAngle";
   return (
     <Card style={styles.card}>
@@ -82,7 +85,7 @@ export function ResultCard({ take, disabled, onChoose }: ResultCardProps) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

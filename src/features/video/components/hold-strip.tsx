@@ -1,14 +1,15 @@
 // Every hold of a take in time order, as a row of radio buttons. It is a
 // virtualised list, so only the pictures near the screen are loaded.
 import Star from "lucide-react-native/icons/star";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { StoredImage } from "@/components/stored-image";
 import { Touchable } from "@/components/touchable";
 import { useSize } from "@/components/use-size";
-import { angleText } from "@/core/records/angle-text";
+import type { OverlayTrack } from "@/core/overlay/track";
+import { useAngleText } from "@/core/records/angle-text";
 import type { Hold } from "@/core/records/takes";
 import { kindName } from "@/core/takes/kind-name";
 import { tileCrop } from "@/features/video/domain/tile-crop";
@@ -21,16 +22,23 @@ const PICTURE_SIDE = 72;
 const RING = 2;
 const TILE_WIDTH = PICTURE_SIDE + 4 * RING;
 
-interface HoldStripProps {
-  readonly sharing: TakeSharing;
+interface HoldTileProps {
+  readonly hold: Hold;
+  readonly track: OverlayTrack | undefined;
+  readonly checked: boolean;
+  readonly best: boolean;
+  readonly disabled: boolean;
+  readonly onChoose: (id: string) => void;
+  /** The picture of a hold that has no thumbnail. */
+  readonly fallback: ReactNode;
 }
 
-function HoldTile({ sharing, hold }: HoldStripProps & { readonly hold: Hold }) {
+const HoldTile = memo(function HoldTile(props: HoldTileProps) {
+  const { hold, checked, best } = props;
   const { t } = useTranslation("video");
-  const checked = hold === sharing.request.hold;
-  const best = sharing.bests.includes(hold);
+  const angleText = useAngleText();
   const [kind, angle] = [kindName(hold), angleText(hold.angleDeg)];
-  const view = sharing.video.track?.at(hold.atSec);
+  const view = props.track?.at(hold.atSec);
   const state = best ? t("holds.best") : hold.struck && t("holds.struck");
   return (
     <Touchable
@@ -39,8 +47,8 @@ function HoldTile({ sharing, hold }: HoldStripProps & { readonly hold: Hold }) {
         .filter(Boolean)
         .join(", ")}
       aria-checked={checked}
-      disabled={sharing.busy !== null}
-      onPress={() => sharing.chooseHold(hold.id)}
+      disabled={props.disabled}
+      onPress={() => props.onChoose(hold.id)}
       style={styles.tile}
     >
       <View style={[styles.ring, checked && styles.checked]}>
@@ -49,7 +57,7 @@ function HoldTile({ sharing, hold }: HoldStripProps & { readonly hold: Hold }) {
             {hold.thumbnailPath ? (
               <StoredImage path={hold.thumbnailPath} style={styles.fill} />
             ) : (
-              <HoldPicture sharing={sharing} hold={hold} />
+              props.fallback
             )}
           </View>
         </View>
@@ -75,9 +83,9 @@ function HoldTile({ sharing, hold }: HoldStripProps & { readonly hold: Hold }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
-export function HoldStrip({ sharing }: HoldStripProps) {
+export function HoldStrip({ sharing }: { readonly sharing: TakeSharing }) {
   const { t } = useTranslation("video");
   const { take, hold } = sharing.request;
   const index = take.holds.findIndex((each) => each === hold);
@@ -99,7 +107,21 @@ export function HoldStrip({ sharing }: HoldStripProps) {
         ref={list}
         horizontal
         data={take.holds}
-        renderItem={({ item }) => <HoldTile sharing={sharing} hold={item} />}
+        renderItem={({ item }) => (
+          <HoldTile
+            hold={item}
+            track={sharing.video.track}
+            checked={item === hold}
+            best={sharing.bests.includes(item)}
+            disabled={sharing.busy !== null}
+            onChoose={sharing.chooseHold}
+            fallback={
+              !item.thumbnailPath && (
+                <HoldPicture sharing={sharing} hold={item} />
+              )
+            }
+          />
+        )}
         getItemLayout={(_, at) => ({
           index: at,
           length: TILE_WIDTH,

@@ -1,6 +1,6 @@
 // The chosen hold and version of a take, with Save and Share for them and the
 // record of what has been saved.
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFileUri } from "@/components/use-file-uri";
 import { settings, useSettings } from "@/core/records/settings";
@@ -75,6 +75,14 @@ export function useTakeSharing(stored: Take, firstHoldId: string | undefined) {
     },
   });
 
+  const chooseHold = useCallback(
+    (id: string) => {
+      setHoldId(id);
+      setCue({ kind: isWholeVideo(tappedVersion ?? "") ? "jump" : "show" });
+    },
+    [tappedVersion],
+  );
+
   return {
     ...saveAndShare,
     video,
@@ -89,10 +97,7 @@ export function useTakeSharing(stored: Take, firstHoldId: string | undefined) {
     request,
     /** Null until the user has tapped a hold or a version on this screen. */
     cue,
-    chooseHold: (id: string) => {
-      setHoldId(id);
-      setCue({ kind: isWholeVideo(tappedVersion ?? "") ? "jump" : "show" });
-    },
+    chooseHold,
     chooseVersion: (version: Version) => {
       setTappedVersion(version);
       setCue({ kind: version === "picture" ? "show" : "play" });
