@@ -127,6 +127,7 @@ test("every hold shows until the next lift, and only a new best lights up", asyn
 test("a leg that rises further after a hold reads live, and is held higher", async () => {
   await openMeasure();
   await hold(85);
+  expect(screen.getByRole("status")).toHaveTextContent("Side · held");
   await dance([92, 99]);
   expect(screen.getByRole("status")).toHaveTextContent("Side");
   expect(screen.getByLabelText("Leg angle 99.0°")).toBeTruthy();

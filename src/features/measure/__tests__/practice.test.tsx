@@ -142,6 +142,9 @@ test("one piece of advice shows at a time, and none once she dances", async () =
   expect(advice()).toEqual(["Prop"]);
   await tap("Got it");
   expect(advice()).toEqual(["Phone"]);
+  await dance(Array(20).fill({ angleDeg: 10, scores: { leftHip: 0.49 } }));
+  expect(screen.getByText("Can’t make out your legs")).toBeOnTheScreen();
+  expect(advice()).toEqual([]);
   await liftTo(90);
   expect(advice()).toEqual([]);
 });

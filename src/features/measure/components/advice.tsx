@@ -70,15 +70,17 @@ function AdviceRow({ screen }: ScreenProps) {
 export function Advice({ screen }: ScreenProps) {
   const { t } = useTranslation("measure");
   const hint = useStore(screen.controller.liveView, framingHintOf);
-  // This hint brings its own advice, which takes the row's place.
-  const unread = hint === "unread";
+  // The row tells her how to step in. Any other hint takes its place.
+  const alone = hint === "stepBack" || hint === "unread";
   return (
     <View>
-      <View aria-hidden={unread} style={unread && styles.hidden}>
+      <View aria-hidden={alone} style={alone && styles.hidden}>
         <AdviceRow screen={screen} />
       </View>
       {hint && (
-        <View style={[styles.headline, { bottom: unread ? 0 : "100%" }]}>
+        <View
+          style={[styles.headline, alone ? styles.overRow : styles.aboveRow]}
+        >
           <AppText
             variant="heading"
             role="status"
@@ -89,7 +91,7 @@ export function Advice({ screen }: ScreenProps) {
           >
             {t(hint)}
           </AppText>
-          {unread && (
+          {hint === "unread" && (
             <AppText color={colors.onRoom} centered allowFontScaling={false}>
               {t("unreadHelp")}
             </AppText>
@@ -108,6 +110,8 @@ const band = {
 
 const styles = StyleSheet.create({
   headline: { ...band, position: "absolute", width: "100%" },
+  aboveRow: { bottom: "100%" },
+  overRow: { bottom: 0, minHeight: "100%", justifyContent: "center" },
   hidden: { opacity: 0 },
   large: { fontSize: 24, lineHeight: 30 },
   detail: { ...band, flexDirection: "row", alignItems: "center" },

@@ -77,7 +77,7 @@ export function Readout({ screen }: ScreenProps) {
   const { compact, landscape, inTake } = screen;
   const { best, latest } = useBests(screen);
   const [line, onLineLayout] = useSize();
-  const { status, angleDeg, isUnsure, isNewBest } = useStore(
+  const { status, angleDeg, showsHold, isUnsure, isNewBest } = useStore(
     screen.controller.liveView,
     useShallow((view) => readingOf(view, latest)),
   );
@@ -89,7 +89,6 @@ export function Readout({ screen }: ScreenProps) {
   const textOf = (degrees: number | null) =>
     degrees === null ? NO_ANGLE : angleText(degrees);
   const bestLabel = t(isNewBest ? "measure:newBest" : "best");
-  const showsHold = status === "held" || status === "lastHeld";
   const isQuiet = status === "waiting" || status === "live";
   const highlighted = !isQuiet && status !== "lastHeld";
   const statusText = t(`measure:status.${status}`, {

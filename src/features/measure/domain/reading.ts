@@ -1,5 +1,6 @@
 // Decides, frame by frame, what the large figures and the framing hint say.
 import type { LiveSample } from "@/core/pose/live-sample";
+import { PRECISION_DEG } from "@/core/takes/sessions";
 
 /** One unsure frame greys the number; only a longer loss takes it away. */
 const LOST_AFTER_MS = 700;
@@ -43,10 +44,12 @@ export function nextView(view: LiveView, sample: LiveSample): LiveView {
 }
 
 export interface Reading {
-  /** What the line over the figures says. `holding`: it counts, and the leg is still up. */
+  /** What the line over the figures says. `moving`: the leg has left its held angle. */
   readonly status:
-    "waiting" | "live" | "keepHolding" | "holding" | "held" | "lastHeld";
+    "waiting" | "live" | "keepHolding" | "moving" | "held" | "lastHeld";
   readonly angleDeg: number | null;
+  /** The angle is a hold's, and not the live one. */
+  readonly showsHold?: boolean;
   /** The figures are greyed. */
   readonly isUnsure?: boolean;
   readonly isNewBest?: boolean;
@@ -64,15 +67,17 @@ export function readingOf(
   if (latest && sample.lift === "none") {
     // A lift that was not held may be a kick, or only a wobble on the way down.
     const status = ofLastLift ? "held" : "lastHeld";
-    return { status, angleDeg: latest.angleDeg, isNewBest };
+    return { status, angleDeg: latest.angleDeg, showsHold: true, isNewBest };
   }
   const live = {
     angleDeg: counted?.angleDeg ?? null,
     isUnsure: stale || sample.angleDeg === null,
     isNewBest,
   };
-  if (sample.lift === "held" && ofLastLift)
-    return { ...live, status: "holding" };
+  if (sample.lift === "held" && ofLastLift && live.angleDeg !== null) {
+    const isStill = Math.abs(live.angleDeg - latest.angleDeg) <= PRECISION_DEG;
+    return { ...live, status: isStill ? "held" : "moving" };
+  }
   const canCount = counted && !stale && !sample.footOutside;
   const status = sample.lift === "unheld" && canCount ? "keepHolding" : "live";
   return { ...live, status };
