@@ -14,6 +14,8 @@ import type { Recorder, RecordingRequest } from "./contract";
 import { recordFrom } from "./recorder.native";
 
 interface SessionConfig {
+  /** Each new number mounts the camera again, which alone creates a session. */
+  readonly mounts: number;
   /** Each new number stops the session and starts it again. */
   readonly restarts: number;
   readonly withVideo: boolean;
@@ -38,6 +40,7 @@ export class CameraLifecycle {
   private readonly soundWhenIdle = Platform.OS === "android";
 
   readonly config = createStore<SessionConfig>(() => ({
+    mounts: 0,
     restarts: 0,
     withVideo: true,
     withSound: this.soundWhenIdle,
@@ -77,7 +80,10 @@ export class CameraLifecycle {
   readonly retry = (): void => {
     this.failedAttempts = 0;
     this.monitor.start();
-    this.restart({ withVideo: true });
+    // A session that has never been configured may not have been created at all.
+    const { mounts } = this.config.getState();
+    const exists = this.progress.getState().videoOutput !== null;
+    this.restart({ withVideo: true, mounts: exists ? mounts : mounts + 1 });
   };
 
   readonly onConfigured = (videoOutput: CameraVideoOutput): void => {

@@ -31,7 +31,7 @@ export const previewIsFlipped = () => false;
 
 export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
   const [lifecycle] = useState(() => new CameraLifecycle());
-  const { restarts, withVideo, withSound } = useStore(lifecycle.config);
+  const { mounts, restarts, withVideo, withSound } = useStore(lifecycle.config);
   const orientationSource = useInterfaceOrientationSource();
   const frameOutput = usePoseOutput(feed, lifecycle.onFrame, facing);
   const videoOutput = useVideoOutput({
@@ -66,6 +66,7 @@ export function LiveCamera({ active, facing, feed, onState }: LiveCameraProps) {
 
   return (
     <Camera
+      key={mounts}
       style={StyleSheet.absoluteFill}
       // Android's preview may be 4:3 beside 16:9 frames. Cropped to the frames'
       // shape, it shows the same scene.

@@ -5,6 +5,7 @@ import { loggedErrors } from "@/core/log/error-log";
 import { fakeCamera } from "@/testing/phone/fake-camera";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { phone } from "@/testing/phone/fake-phone";
+import { CameraFactory } from "@/testing/phone/fake-vision-camera";
 import { fakeVideoBytes } from "@/testing/video-bytes";
 import { LiveCamera } from "..";
 import { OPEN_TIMEOUT_MS, STALL_MS } from "../camera-monitor";
@@ -186,6 +187,26 @@ describe.each(["ios", "android14"])("on %s", (model) => {
     act(() => state.retry());
     await wait();
     expect(state).toMatchObject({ kind: "live", recorder: expect.anything() });
+  });
+
+  test("a retry creates the session that could not be created, and keeps one that works", async () => {
+    const create = jest.spyOn(CameraFactory, "createCameraSession");
+    create.mockRejectedValueOnce(new Error("The camera service is down"));
+    await open();
+    await wait(2 * OPEN_TIMEOUT_MS);
+    expect(state.fault).toBe("neverOpened");
+    expect(logged()[0]).toMatch(/^camera.failed .*service is down/);
+
+    act(() => state.retry());
+    await wait();
+    expect(state).toMatchObject({ kind: "live", recorder: expect.anything() });
+
+    const { session } = fakeCamera;
+    act(() => session.interrupt("video-device-in-use-by-another-client"));
+    act(() => state.retry());
+    await wait();
+    expect(create).toHaveBeenCalledTimes(2);
+    create.mockRestore();
   });
 
   test("an interruption is busy for as long as it lasts", async () => {
