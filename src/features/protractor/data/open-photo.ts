@@ -8,7 +8,6 @@ import { confirm } from "@/core/notices/confirm";
 import { notify } from "@/core/notices/notify";
 import { localTimestamp, newId } from "@/core/records/fields";
 import type { ManualMeasurement } from "@/core/records/measurements";
-import { draftOf, initialDraft } from "@/features/protractor/domain/draft";
 import { useEditorInput } from "@/features/protractor/store/editor-input";
 import { i18n } from "@/i18n/i18n";
 import { importPhoto, type ImportResult } from "./import-photo";
@@ -23,13 +22,16 @@ function refuse(reason: Exclude<ImportResult["kind"], "photo">, format = "") {
   return false;
 }
 
-function openImported(origin: "camera" | "gallery", result: ImportResult) {
+function openImported(result: ImportResult, { fromCamera = false } = {}) {
   if (result.kind === "unsupported") return refuse(result.kind, result.format);
   if (result.kind !== "photo") return refuse(result.kind);
-  const { photo } = result;
-  const initial = initialDraft(photo.size);
   useEditorInput.setState(
-    { id: newId(), createdAt: localTimestamp(), photo, initial, origin },
+    {
+      id: newId(),
+      createdAt: localTimestamp(),
+      photo: result.photo,
+      fromCamera,
+    },
     true,
   );
   return true;
@@ -44,21 +46,17 @@ export async function openFromGallery(): Promise<boolean> {
   );
   if (picked.kind === "cancelled") return false;
   if (picked.kind !== "picked") return refuse(picked.kind);
-  return openImported("gallery", await importPhoto(picked.bytes));
+  return openImported(await importPhoto(picked.bytes));
 }
 
 export const openFromCamera = async (jpeg: Uint8Array, tilt: Tilt | null) =>
-  openImported("camera", await importPhoto(jpeg, tilt));
+  openImported(await importPhoto(jpeg, tilt), { fromCamera: true });
 
 export async function openSaved(saved: ManualMeasurement): Promise<boolean> {
   const { id, createdAt } = saved;
   const photo = await loadPhoto(saved);
   if (photo) {
-    const initial = draftOf(saved);
-    useEditorInput.setState(
-      { id, createdAt, photo, initial, origin: "list", saved },
-      true,
-    );
+    useEditorInput.setState({ id, createdAt, photo, saved }, true);
     return true;
   }
   // Delete is otherwise only in the editor, which cannot open without the photo.

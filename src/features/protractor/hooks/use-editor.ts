@@ -18,6 +18,7 @@ import {
   saveMeasurement,
 } from "@/features/protractor/data/saved-measurements";
 import { fixWarning } from "@/features/protractor/domain/angle-error";
+import { draftOf, initialDraft } from "@/features/protractor/domain/draft";
 import {
   editorReducer,
   initialEditorState,
@@ -38,10 +39,11 @@ const pictureKey = ({ draft, view }: EditorState) =>
   JSON.stringify({ ...draft, view, label: "" });
 
 export function useEditor(input: EditorInput) {
-  const { id, createdAt, photo, initial, origin, saved } = input;
+  const { id, createdAt, photo, fromCamera, saved } = input;
   const { t } = useTranslation(["protractor", "common"]);
   const navigation = useNavigation();
   const readingText = useReadingText();
+  const initial = saved ? draftOf(saved) : initialDraft(photo.size);
   const [opened] = useState(() =>
     initialEditorState(photo, initial, saved?.view),
   );
@@ -63,14 +65,14 @@ export function useEditor(input: EditorInput) {
   const [finished, setFinished] = useState(false);
 
   const unsaved =
-    origin === "camera" ||
+    fromCamera ||
     JSON.stringify([draft, cornerForm]) !==
       JSON.stringify([initial, opened.cornerForm]);
   usePreventRemove(unsaved && !finished, ({ data }) => {
     if (busy) return;
     void confirm({
       title: t("discard.title"),
-      body: t(origin === "camera" ? "discard.photo" : "discard.changes"),
+      body: t(fromCamera ? "discard.photo" : "discard.changes"),
       confirmLabel: t("discard.confirm"),
       destructive: true,
     }).then((agreed) => agreed && navigation.dispatch(data.action));

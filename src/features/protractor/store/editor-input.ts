@@ -1,6 +1,5 @@
 import { create } from "zustand";
 import type { ManualMeasurement } from "@/core/records/measurements";
-import type { MeasurementDraft } from "@/features/protractor/domain/draft";
 import type { Photo } from "@/features/protractor/domain/photo";
 
 /** What the editor opens with. A new photo stays in memory until it is saved. */
@@ -8,9 +7,8 @@ export interface EditorInput {
   readonly id: string;
   readonly createdAt: string;
   readonly photo: Photo;
-  readonly initial: MeasurementDraft;
   /** A photo from the camera exists nowhere else, so leaving asks first. */
-  readonly origin: "camera" | "gallery" | "list";
+  readonly fromCamera?: boolean;
   readonly saved?: ManualMeasurement;
 }
 
