@@ -1,11 +1,11 @@
 // A week of practice, by touch, through every screen in each language.
 // It leaves a picture of each screen in test-results/.
 import { createCanvas } from "@napi-rs/canvas";
-import { en } from "@/i18n/locales/en";
-import { fr } from "@/i18n/locales/fr";
-import { ja } from "@/i18n/locales/ja";
-import { ko } from "@/i18n/locales/ko";
-import { ru } from "@/i18n/locales/ru";
+import en from "@/i18n/locales/en.json";
+import fr from "@/i18n/locales/fr.json";
+import ja from "@/i18n/locales/ja.json";
+import ko from "@/i18n/locales/ko.json";
+import ru from "@/i18n/locales/ru.json";
 import { drawScene } from "@/testing/dancer/draw-dancer";
 import { aTake } from "@/testing/records";
 import { button, expect, test } from "./support/app";

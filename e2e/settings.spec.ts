@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { aTake } from "@/testing/records";
 import { button, expect, openTab, test } from "./support/app";
 import { storedPaths, storedRecords } from "./support/storage";
@@ -7,12 +7,10 @@ const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 const toggle = (page, name) => page.getByRole("switch", { name });
 
 function textsIn(language) {
-  const folder = `src/i18n/locales/${language}`;
+  const file = `src/i18n/locales/${language}.json`;
   const leaves = (tree) =>
     typeof tree === "string" ? [tree] : Object.values(tree).flatMap(leaves);
-  return readdirSync(folder)
-    .filter((name) => name.endsWith(".json"))
-    .flatMap((name) => leaves(JSON.parse(readFileSync(`${folder}/${name}`))));
+  return leaves(JSON.parse(readFileSync(file)));
 }
 
 function fakeShareSheet() {

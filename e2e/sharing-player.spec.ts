@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { fitInside } from "@/core/geometry/fit";
-import { fr } from "@/i18n/locales/fr";
-import { ru } from "@/i18n/locales/ru";
+import fr from "@/i18n/locales/fr.json";
+import ru from "@/i18n/locales/ru.json";
 import { button, expect, test } from "./support/app";
 import { LANDSCAPE, PORTRAIT } from "./support/dancer-video";
 import { storedRecords } from "./support/storage";

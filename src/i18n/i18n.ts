@@ -2,11 +2,11 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { getLocales } from "react-native-localize";
-import { en } from "./locales/en";
-import { fr } from "./locales/fr";
-import { ja } from "./locales/ja";
-import { ko } from "./locales/ko";
-import { ru } from "./locales/ru";
+import en from "./locales/en.json";
+import fr from "./locales/fr.json";
+import ja from "./locales/ja.json";
+import ko from "./locales/ko.json";
+import ru from "./locales/ru.json";
 
 // No string has plural forms: Hermes lacks Intl.PluralRules, so i18next would
 // get Russian wrong on phones only.
