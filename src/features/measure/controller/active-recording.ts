@@ -66,13 +66,5 @@ export async function openRecording(
     };
   });
 
-  return {
-    takeId,
-    zeroMs: recording.zeroMs,
-    addSample: (sample) => track.add(sample),
-    addHold: (hold) => track.addHold(hold),
-    stop,
-    ended,
-    closeTrack: () => track.close(),
-  };
+  return { takeId, zeroMs: recording.zeroMs, track, stop, ended };
 }

@@ -117,13 +117,13 @@ export function createMeasureController() {
       onSample(sample) {
         const { phase } = getState();
         liveView.show(sample);
-        if (phase.kind === "recording") phase.recording.addSample(sample);
+        if (phase.kind === "recording") phase.recording.track.add(sample);
       },
       onHold(hold, picture) {
         const { phase, resetToken: current } = getState();
         if (resetToken !== current || !acceptsHolds(phase)) return;
         liveView.noteHold();
-        if (isRecording(phase)) phase.recording.addHold(hold);
+        if (isRecording(phase)) phase.recording.track.addHold(hold);
         logFailure("storeHold", reportHold(store, hold, picture));
       },
       onModelFailure() {

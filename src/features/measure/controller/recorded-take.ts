@@ -98,7 +98,7 @@ export async function finishTake(
   await holdsVerified();
   store.setState({ phase: { kind: "finishing" } });
   await Promise.all([
-    recording.closeTrack(),
+    recording.track.close(),
     changeTake(takeId, { durationSec }),
   ]);
   await finishRecording(takeId, outcome);

@@ -1,6 +1,7 @@
 // The Measure screen's state. The holds are not in it: they are in the stored take.
 import type { CameraState, Recorder } from "@/core/device/camera";
-import type { DetectedHold, Mode, TimedLegView } from "@/core/pose/live-sample";
+import type { Mode } from "@/core/pose/live-sample";
+import type { startTrack } from "@/core/records/overlay-track";
 import type { RecordingOutcome } from "@/core/takes/finish-recording";
 
 export type StopReason = "stopped" | "interrupted";
@@ -10,13 +11,10 @@ export interface ActiveRecording {
   readonly takeId: string;
   /** The `performance.now()` of the video's first frame. */
   readonly zeroMs: number;
-  addSample(sample: TimedLegView): void;
-  addHold(hold: DetectedHold): void;
+  readonly track: ReturnType<typeof startTrack>;
   stop(reason: StopReason): void;
   /** Settles when the video is closed, and never rejects. */
   readonly ended: Promise<RecordingOutcome>;
-  /** Writes the rest of the overlay track. */
-  closeTrack(): Promise<void>;
 }
 
 interface RecordingPhase {
