@@ -22,11 +22,7 @@ interface RecordRowProps {
 export function RecordRow(props: RecordRowProps) {
   return (
     <Card onPress={props.onPress} style={styles.row}>
-      <StoredImage
-        path={props.imagePath}
-
-        style={styles.picture}
-      />
+      <StoredImage path={props.imagePath} style={styles.picture} />
       <View style={styles.texts}>
         <View style={styles.headline}>
           <AppText variant="figure" style={styles.angle}>

@@ -133,12 +133,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  peakDot: {
-    width: 11,
-    height: 11,
-    borderRadius: radii.round,
-    backgroundColor: colors.text,
-  },
+  peakDot: { width: 11, height: 11, borderRadius: radii.round },
   keyText: {
     flex: 1,
     flexDirection: "row",
