@@ -19,11 +19,14 @@ export function HoldPicture({ sharing, hold }: HoldPictureProps) {
   const [rendered, setRendered] = useState<Record<string, string | null>>({});
   const render = useEffectEvent(() => sharing.renderPicture(take, hold));
   useEffect(() => {
+    // The latest choice is drawn first, so an earlier one can end after it.
+    let isChosen = true;
     // On a failure the thumbnail stays. Save and Share try again, and report it.
     render().then(
-      (path) => setRendered({ [key]: path }),
+      (path) => isChosen && setRendered({ [key]: path }),
       (error: unknown) => logError("preview.picture", error),
     );
+    return () => void (isChosen = false);
   }, [key]);
   return [...new Set([hold.thumbnailPath, rendered[key]])].map(
     (path) =>
