@@ -1,7 +1,5 @@
 // A screen's frame: header, body and action bar, clear of the insets and keyboard.
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,13 +9,13 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, space } from "@/theme/tokens";
 import { AppText } from "./app-text";
-import { IconButton } from "./icon-button";
+import { BackButton } from "./back-button";
 import { useKeyboardShown } from "./use-keyboard-shown";
 
 interface PageProps {
   readonly title: string;
-  /** Given on a pushed screen. Without it, the page is a tab with a large title. */
-  readonly onBack?: () => void;
+  /** A pushed screen has a back button. Otherwise the page is a tab with a large title. */
+  readonly pushed?: boolean;
   /** At the right end of a pushed screen's header. */
   readonly headerAction?: ReactNode;
   /** Off for a child that scrolls or fills by itself; give a list `pageContent`. */
@@ -29,18 +27,17 @@ interface PageProps {
 
 export function Page({
   title,
-  onBack,
+  pushed = false,
   headerAction,
   scrolls = true,
   actions,
   children,
 }: PageProps) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardShown = useKeyboardShown();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   // Under a tab, the tab bar keeps clear of the home bar.
-  const bottom = { paddingBottom: onBack ? insets.bottom : 0 };
+  const bottom = { paddingBottom: pushed ? insets.bottom : 0 };
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -49,14 +46,10 @@ export function Page({
       style={styles.page}
     >
       <View style={[styles.header, sides, { paddingTop: insets.top }]}>
-        {onBack ? (
+        {pushed ? (
           <View style={styles.pushedHeader}>
             <View style={styles.headerStart}>
-              <IconButton
-                label={t("goBack")}
-                icon={ChevronLeft}
-                onPress={onBack}
-              />
+              <BackButton />
             </View>
             <AppText variant="heading" centered style={styles.pushedTitle}>
               {title}

@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { takes } from "@/core/records/takes";
-import type { StackRoutes, StackScreenProps } from "@/core/routes";
+import type { StackRoutes } from "@/core/routes";
 import { TechnicalDetailsScreen } from "@/features/diagnostics/screens/technical-details-screen";
 import { DetailScreen } from "@/features/session/screens/detail-screen";
 import { SummaryScreen } from "@/features/session/screens/summary-screen";
@@ -32,10 +32,10 @@ const SCREEN_OPTIONS = {
 };
 
 /** Only the editor has gestures, so only it loads their library, and Reanimated. */
-function EditorWithGestures(props: StackScreenProps<"ProtractorEditor">) {
+function EditorWithGestures() {
   return (
     <GestureHandlerRootView>
-      <EditorScreen {...props} />
+      <EditorScreen />
     </GestureHandlerRootView>
   );
 }

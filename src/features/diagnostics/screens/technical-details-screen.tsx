@@ -1,5 +1,4 @@
 // Shows versions, the camera's latest figures and the error log, with Share.
-import { useNavigation } from "@react-navigation/native";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,13 +18,12 @@ import { colors, space } from "@/theme/tokens";
 
 export function TechnicalDetailsScreen() {
   const { t } = useTranslation(["diagnostics", "common"]);
-  const navigation = useNavigation();
   // Taken once, so that what is shared is exactly what was shown.
   const [{ facts, errors }] = useState(currentReport);
   return (
     <Page
       title={t("title")}
-      onBack={() => navigation.goBack()}
+      pushed
       actions={
         <Button
           label={t("common:share")}

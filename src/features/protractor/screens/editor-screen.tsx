@@ -9,7 +9,6 @@ import {
 } from "react-native";
 import { Button } from "@/components/button";
 import { Page, pageContent } from "@/components/page";
-import type { StackScreenProps } from "@/core/routes";
 import { CornerPanel } from "@/features/protractor/components/corner-panel";
 import { EditorPanel } from "@/features/protractor/components/editor-panel";
 import { EditorStage } from "@/features/protractor/components/editor-stage";
@@ -20,12 +19,7 @@ import {
 } from "@/features/protractor/store/editor-input";
 import { space } from "@/theme/tokens";
 
-interface EditorViewProps {
-  readonly input: EditorInput;
-  readonly onBack: () => void;
-}
-
-function EditorView({ input, onBack }: EditorViewProps) {
+function EditorView({ input }: { readonly input: EditorInput }) {
   const { t } = useTranslation(["protractor", "common"]);
   const editor = useEditor(input);
   const { width, height } = useWindowDimensions();
@@ -68,7 +62,7 @@ function EditorView({ input, onBack }: EditorViewProps) {
   return (
     <Page
       title={t("common:tabs.Protractor")}
-      onBack={onBack}
+      pushed
       scrolls={false}
       actions={!wide && mainAction}
     >
@@ -96,15 +90,11 @@ function EditorView({ input, onBack }: EditorViewProps) {
   );
 }
 
-export function EditorScreen({
-  navigation,
-}: StackScreenProps<"ProtractorEditor">) {
+export function EditorScreen() {
   // Move the input out of the store, so that the photo is freed with the screen.
   const [input] = useState(useEditorInput.getState);
   useEffect(() => useEditorInput.setState(null, true), []);
-  return (
-    input && <EditorView input={input} onBack={() => navigation.goBack()} />
-  );
+  return input && <EditorView input={input} />;
 }
 
 const styles = StyleSheet.create({

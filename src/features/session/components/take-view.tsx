@@ -1,6 +1,5 @@
 // The page that Summary and Detail share: preview, holds, results, note, Save
 // and Share.
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -41,7 +40,6 @@ export function TakeView({
   children,
 }: TakeViewProps) {
   const { t } = useTranslation(["common", "session", "video"]);
-  const navigation = useNavigation();
   const twoColumns = useTwoColumns();
   // With the keyboard up, a small phone has room for little but the note.
   const typing = useKeyboardShown();
@@ -82,7 +80,7 @@ export function TakeView({
   return (
     <Page
       title={title}
-      onBack={() => navigation.goBack()}
+      pushed
       headerAction={only === null && headerAction}
       scrolls={false}
       actions={!twoColumns && actions}
