@@ -9,7 +9,7 @@ import { colors, radii, sizes, space } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
 
-const LOOKS = {
+export const BUTTON_LOOKS = {
   filled: { fill: colors.action, border: colors.action, text: colors.onAction },
   outlined: { fill: colors.card, border: colors.outline, text: colors.action },
   danger: { fill: colors.card, border: colors.danger, text: colors.danger },
@@ -20,7 +20,7 @@ const LOOKS = {
 interface ButtonProps {
   readonly label: string;
   readonly onPress: () => void;
-  readonly look?: keyof typeof LOOKS;
+  readonly look?: keyof typeof BUTTON_LOOKS;
   readonly icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   readonly busy?: boolean;
@@ -37,7 +37,7 @@ export function Button({
   disabled = false,
   style,
 }: ButtonProps) {
-  const { fill, border, text } = LOOKS[look];
+  const { fill, border, text } = BUTTON_LOOKS[look];
   return (
     <Touchable
       aria-label={label}

@@ -1,28 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii, space } from "@/theme/tokens";
 import { AppText } from "./app-text";
+import { BUTTON_LOOKS } from "./button";
 import { Touchable } from "./touchable";
 
 const LOOKS = {
   page: {
-    chosen: {
-      fill: colors.action,
-      border: colors.action,
-      text: colors.onAction,
-    },
-    other: {
-      fill: colors.card,
-      border: colors.outline,
-      text: colors.secondText,
-    },
+    chosen: BUTTON_LOOKS.filled,
+    other: { ...BUTTON_LOOKS.outlined, text: colors.secondText },
   },
   room: {
     chosen: { fill: colors.bright, border: colors.bright, text: colors.room },
-    other: {
-      fill: colors.roomControl,
-      border: colors.clear,
-      text: colors.onRoom,
-    },
+    other: BUTTON_LOOKS.room,
   },
 };
 

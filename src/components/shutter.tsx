@@ -15,7 +15,7 @@ export function Shutter({ label, job, disabled, onPress }: ShutterProps) {
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.ring}
     >
       <View
