@@ -48,6 +48,15 @@ export function keypointsOf([left, right]: Legs): PoseFrame["keypoints"] {
   };
 }
 
+/** The legs as a mirror shows them. */
+export function mirrorLegs(legs: Legs, width: number): Legs {
+  "worklet";
+  return buildLegs((side, joint) => {
+    const { x, y, score } = legs[side][joint];
+    return { x: width - x, y, score };
+  });
+}
+
 export function hipsOf(legs: Legs): Point {
   "worklet";
   return midpoint(legs[0].hip, legs[1].hip);

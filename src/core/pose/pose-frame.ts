@@ -99,17 +99,3 @@ export function frameFromRgba(
     source,
   };
 }
-
-/** The keypoints as a mirror shows them. */
-export function mirrorKeypoints(
-  keypoints: PoseFrame["keypoints"],
-  width: number,
-): PoseFrame["keypoints"] {
-  "worklet";
-  const mirrored = { ...keypoints };
-  for (const name of Object.keys(keypoints) as JointName[]) {
-    const { x, y, score } = keypoints[name];
-    mirrored[name] = { x: width - x, y, score };
-  }
-  return mirrored;
-}

@@ -1,20 +1,19 @@
 // How much of her the picture shows, debounced so that the hints do not flicker.
 import type { Point } from "@/core/geometry/point";
-import type { LegView, TimedLegView } from "./live-sample";
+import type { LegView } from "./live-sample";
 
 type Framing = "nobody" | "cutOff" | "whole";
 
 export interface Visibility {
   shown: Framing;
-  /** Since when the frames have said otherwise. */
-  differsSinceMs: number | null;
+  /** How much of the wait for a change has passed, from 0 to 1. */
+  progress: number;
 }
 
 /** Of the frame's long side: about the height of a foot. */
-const EDGE_MARGIN = { toEnter: 0.02, toLeave: 0.035 };
-const DEBOUNCE_MS = 450;
+const EDGE_MARGIN = { usual: 0.02, inDoubt: 0.035 };
 /** Cut off, she is easily lost or misread, which is no sign that she has stepped back. */
-const UNREAD_DEBOUNCE_MS = 2500;
+const WAIT_MS = { usual: 500, readAgain: 800, stillUnread: 3500 };
 
 function framingOf({ legs, size }: LegView, margin: number): Framing {
   "worklet";
@@ -27,18 +26,18 @@ function framingOf({ legs, size }: LegView, margin: number): Framing {
   return joints.some(isAtEdge) ? "cutOff" : "whole";
 }
 
-export function createVisibility(): Visibility {
-  "worklet";
-  return { shown: "nobody", differsSinceMs: null };
-}
-
-export function updateVisibility(state: Visibility, view: TimedLegView): void {
+export function updateVisibility(
+  state: Visibility,
+  view: LegView,
+  elapsedMs: number,
+): void {
   "worklet";
   const wasCutOff = state.shown === "cutOff";
-  const seen = framingOf(view, EDGE_MARGIN[wasCutOff ? "toLeave" : "toEnter"]);
-  const waitMs =
-    wasCutOff && view.angleDeg === null ? UNREAD_DEBOUNCE_MS : DEBOUNCE_MS;
-  state.differsSinceMs ??= view.timestampMs;
-  if (view.timestampMs - state.differsSinceMs >= waitMs) state.shown = seen;
-  if (seen === state.shown) state.differsSinceMs = null;
+  const isUnread = view.angleDeg === null;
+  const margin = EDGE_MARGIN[wasCutOff || isUnread ? "inDoubt" : "usual"];
+  const seen = framingOf(view, margin);
+  const wait = !wasCutOff ? "usual" : isUnread ? "stillUnread" : "readAgain";
+  state.progress += Math.max(0, elapsedMs) / WAIT_MS[wait];
+  if (state.progress >= 1) state.shown = seen;
+  if (seen === state.shown) state.progress = 0;
 }

@@ -1,4 +1,4 @@
-import { createVisibility, updateVisibility } from "../visibility";
+import { updateVisibility } from "../visibility";
 
 const size = { width: 720, height: 1280 };
 
@@ -18,12 +18,11 @@ const FRAMES = {
 
 /** Each step is a kind of frame and its seconds. Gives what is shown, as it changes. */
 function shownFor(...steps) {
-  const state = createVisibility();
+  const state = { shown: "nobody", progress: 0 };
   const shown = [];
-  let timestampMs = 0;
   for (const [name, seconds] of steps) {
-    for (let i = 0; i < seconds * 10; i++, timestampMs += 100) {
-      updateVisibility(state, { ...FRAMES[name], size, timestampMs });
+    for (let i = 0; i < seconds * 10; i++) {
+      updateVisibility(state, { ...FRAMES[name], size }, 100);
       if (state.shown !== shown.at(-1)) shown.push(state.shown);
     }
   }
@@ -52,7 +51,13 @@ test.each([
   expect(shownFor(["outside", 1], step, ["outside", 1])).toEqual(["cutOff"]);
 });
 
+test("one stray reading among unread frames does not end the hint", () => {
+  expect(
+    shownFor(["outside", 1], ["unread", 1], ["whole", 0.1], ["unread", 1]),
+  ).toEqual(["cutOff"]);
+});
+
 test("the hint ends soon after she has stepped back, and in the end when she leaves", () => {
-  expect(shownFor(["outside", 1], ["whole", 0.7])).toEqual(["cutOff", "whole"]);
-  expect(shownFor(["outside", 1], ["empty", 3])).toEqual(["cutOff", "nobody"]);
+  expect(shownFor(["outside", 1], ["whole", 1])).toEqual(["cutOff", "whole"]);
+  expect(shownFor(["outside", 1], ["empty", 4])).toEqual(["cutOff", "nobody"]);
 });

@@ -33,7 +33,7 @@ const MAX_STRAIGHT_BEND_DEG = 25;
 const MIN_STRAIGHT_REACH = 0.85;
 
 /** From the vertical. */
-const MIN_LYING_DEG = 55;
+const MIN_LYING_DEG = { torso: 55, leg: 35 };
 
 /**
  * A leg that runs out of the picture is taken to be straight. For an ankle that
@@ -88,14 +88,15 @@ export function isStraight({ bendDeg, reach }: LegShape): boolean {
   );
 }
 
-/** Her torso and one leg lie along the floor. Folded over a split, she has no foot above her. */
+/** Or is on all fours. Folded over a split, she is as level but has no foot above her. */
 export function liesWithLegRaised(pose: PoseShape): boolean {
   "worklet";
   const { hips, neck, lower, upper } = pose;
   const torsoDeg = swingDeg(neck, hips);
   const legDeg = Math.sign(torsoDeg) * swingDeg(hips, lower.ankle);
   return (
-    Math.min(Math.abs(torsoDeg), legDeg) >= MIN_LYING_DEG &&
+    Math.abs(torsoDeg) >= MIN_LYING_DEG.torso &&
+    legDeg >= MIN_LYING_DEG.leg &&
     upper.ankle.y < Math.min(neck.y, hips.y, lower.knee.y)
   );
 }

@@ -5,19 +5,14 @@ const HOLD_TOLERANCE_DEG = 3;
 /** At most 15 frames a second count, or a glitch would pass for a hold at 60. */
 export const HOLD_STEP_MS = 66;
 
-/** The median of the frames if they make a hold. */
-export function heldFrame<Frame extends { readonly correctedDeg: number }>(
-  frames: readonly Frame[],
-): Frame | null {
+/** The index of the median angle if they make a hold, else -1. */
+export function heldIndex(angles: readonly number[]): number {
   "worklet";
-  if (frames.length < HOLD_FRAMES) return null;
-  const sorted = frames.slice().sort((a, b) => a.correctedDeg - b.correctedDeg);
-  const median = sorted[sorted.length >> 1];
+  if (angles.length < HOLD_FRAMES) return -1;
+  const order = angles.map((_, i) => i).sort((a, b) => angles[a] - angles[b]);
+  const median = order[order.length >> 1];
   // Angles have one decimal, and 93.4 - 90.4 is a little over 3 in binary.
-  const limit = HOLD_TOLERANCE_DEG + 1e-9;
-  return sorted.every(
-    (f) => Math.abs(f.correctedDeg - median.correctedDeg) <= limit,
-  )
-    ? median
-    : null;
+  const isNear = (deg: number) =>
+    Math.abs(deg - angles[median]) <= HOLD_TOLERANCE_DEG + 1e-9;
+  return angles.every(isNear) ? median : -1;
 }

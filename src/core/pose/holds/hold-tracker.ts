@@ -9,12 +9,8 @@ import {
   type PoseFrame,
   SAME_POSE_DEG,
 } from "@/core/pose/pose-frame";
-import {
-  createVisibility,
-  updateVisibility,
-  type Visibility,
-} from "@/core/pose/visibility";
-import { heldFrame, HOLD_FRAMES, HOLD_STEP_MS } from "./hold-rule";
+import { updateVisibility, type Visibility } from "@/core/pose/visibility";
+import { heldIndex, HOLD_FRAMES, HOLD_STEP_MS } from "./hold-rule";
 import {
   advanceLift,
   endLift,
@@ -34,10 +30,9 @@ export interface HoldUpdate<Snapshot> {
   readonly snapshot: Snapshot | null;
 }
 
-interface CountedFrame<Snapshot> extends HeldPose {
+interface CountedFrame<Snapshot> {
+  readonly pose: HeldPose;
   readonly isVerified: boolean;
-  /** Its angle for the hold rule: see `correctEarlierFrames`. */
-  correctedDeg: number;
   /** Null for a frame too low to matter, or that has been used. */
   snapshot: Snapshot | null;
 }
@@ -79,7 +74,7 @@ export function createHoldTracker<Snapshot>(
     lift: null,
     stoodAtMs: -Infinity,
     nextId: firstId,
-    visibility: createVisibility(),
+    visibility: { shown: "nobody", progress: 0 },
   };
 }
 
@@ -145,35 +140,27 @@ function enqueue<Snapshot>(
     .slice(0, MAX_UNVERIFIED);
 }
 
-/** A verification moves the reading by MoveNet's error, so earlier frames move with it. */
-function correctEarlierFrames<Snapshot>(
-  recent: readonly CountedFrame<Snapshot>[],
-  next: CountedFrame<Snapshot>,
-) {
-  "worklet";
-  const last = recent[recent.length - 1];
-  if (!last || last.isVerified || !next.isVerified) return;
-  const errorDeg = next.angleDeg - last.angleDeg;
-  if (Math.abs(errorDeg) < SAME_POSE_DEG)
-    for (const frame of recent) frame.correctedDeg += errorDeg;
-}
-
 function countFrame<Snapshot>(
   tracker: HoldTracker<Snapshot>,
   lift: Lift,
   frame: CountedFrame<Snapshot>,
 ): HoldUpdate<Snapshot>[] {
   "worklet";
-  correctEarlierFrames(tracker.recent, frame);
   tracker.recent = tracker.recent.concat(frame).slice(-HOLD_FRAMES);
-  const median = heldFrame(tracker.recent);
+  const angles = tracker.recent.map(({ pose }) => pose.angleDeg);
+  // A verification moves the reading by MoveNet's error, so earlier frames move with it.
+  const at = tracker.recent.findIndex(({ isVerified }) => isVerified);
+  const errorDeg = at > 0 ? angles[at] - angles[at - 1] : 0;
+  if (Math.abs(errorDeg) < SAME_POSE_DEG)
+    for (let i = 0; i < at; i++) angles[i] += errorDeg;
+  const median = tracker.recent[heldIndex(angles)];
   if (!median) return [];
   lift.isHeld = true;
-  const { snapshot } = median;
+  const { pose, isVerified, snapshot } = median;
   median.snapshot = null;
-  if (median.isVerified) return commitHold(tracker, lift, median, snapshot);
-  if (snapshot !== null && mayBecomeHold(lift, median, false))
-    enqueue(tracker, { lift, pose: median, snapshot });
+  if (isVerified) return commitHold(tracker, lift, pose, snapshot);
+  if (snapshot !== null && mayBecomeHold(lift, pose, false))
+    enqueue(tracker, { lift, pose, snapshot });
   return [];
 }
 
@@ -230,11 +217,12 @@ export function trackHolds<Snapshot>(
   if (legsKey !== tracker.legsKey || !isContinuous(tracker.lastFrame, frame))
     tracker.recent = [];
   tracker.legsKey = legsKey;
+  const elapsedMs = timestampMs - (tracker.lastFrame ?? frame).timestampMs;
   tracker.lastFrame = infoOf(frame);
 
   const { lift, recent } = tracker;
   if (lift && isRaised && isBelieved) lift.isShown = true;
-  const countedAtMs = recent[recent.length - 1]?.timestampMs ?? -Infinity;
+  const countedAtMs = recent[recent.length - 1]?.pose.timestampMs ?? -Infinity;
   if (isRaised && lift && timestampMs - countedAtMs >= HOLD_STEP_MS) {
     const { direction, isSplit } = poseClass;
     const held = {
@@ -249,8 +237,7 @@ export function trackHolds<Snapshot>(
     const isVerified = pose.status === "verified";
     updates = updates.concat(
       countFrame(tracker, lift, {
-        ...held,
-        correctedDeg: angleDeg,
+        pose: held,
         isVerified,
         snapshot: mayBecomeHold(lift, held, isVerified)
           ? takeSnapshot(pose)
@@ -264,7 +251,7 @@ export function trackHolds<Snapshot>(
     legs: pose?.status === "unknownBody" ? null : legs,
     angleDeg: isBelieved ? angleDeg : null,
   };
-  updateVisibility(tracker.visibility, view);
+  updateVisibility(tracker.visibility, view, elapsedMs);
   const sample: LiveSample = {
     ...view,
     lift: liftStatus(lift),

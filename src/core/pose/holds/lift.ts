@@ -172,18 +172,9 @@ export function raiseHold(
 ): DetectedHold {
   "worklet";
   const id = holdFor(lift, pose)?.id ?? newId;
-  return store(lift, {
-    id,
-    timestampMs: pose.timestampMs,
-    size: pose.size,
-    legs: pose.legs,
-    angleDeg: pose.angleDeg,
-    confidence: pose.confidence,
-    direction: voteOnDirection(lift, id, pose),
-    isSplit: pose.isSplit,
-    liftStartMs: lift.startMs,
-    liftEndMs: lift.endMs,
-  });
+  const direction = voteOnDirection(lift, id, pose);
+  const span = { liftStartMs: lift.startMs, liftEndMs: lift.endMs };
+  return store(lift, { ...pose, ...span, id, direction });
 }
 
 /** Takes a pose that is no higher than its hold. Returns the hold if that renames it. */

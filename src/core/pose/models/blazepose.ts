@@ -102,35 +102,24 @@ export function decodeBlazePose(outputs: BlazePoseOutputs, crop: Crop): Body {
   };
 }
 
+function cropTowards(centre: Point, top: Point, side: number): Crop {
+  "worklet";
+  const turn = ((bearingDeg(centre, top) + 90) * Math.PI) / 180;
+  return { x: centre.x, y: centre.y, side, turn, mirrored: false };
+}
+
 /** The model wants the hips in the middle and the torso upright. */
 export function uprightCrop(body: Body): Crop {
   "worklet";
-  const hips = hipsOf(body.legs);
-  const turn = ((bearingDeg(hips, body.neck) + 90) * Math.PI) / 180;
-  return {
-    x: hips.x,
-    y: hips.y,
-    side: 2.6 * reachOf(body),
-    turn,
-    mirrored: false,
-  };
+  return cropTowards(hipsOf(body.legs), body.neck, 2.6 * reachOf(body));
 }
 
 /** The crop that the model itself asks for next. */
 export function suggestedCrop(outputs: BlazePoseOutputs, crop: Crop): Crop {
   "worklet";
-  const pointAt = (index: number) => {
+  const [centre, top] = [BODY_CENTRE, BODY_TOP].map((index) => {
     const { x, y } = rawLandmark(outputs, index);
     return toFrame(crop, x, y);
-  };
-  const centre = pointAt(BODY_CENTRE);
-  const top = pointAt(BODY_TOP);
-  const turn = ((bearingDeg(centre, top) + 90) * Math.PI) / 180;
-  return {
-    x: centre.x,
-    y: centre.y,
-    side: 2.5 * distance(centre, top),
-    turn,
-    mirrored: false,
-  };
+  });
+  return cropTowards(centre, top, 2.5 * distance(centre, top));
 }

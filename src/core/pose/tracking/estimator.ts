@@ -2,7 +2,7 @@
 // `cropsFor` and `estimatePose`, so that MoveNet may run between them
 // synchronously or not. Both change the estimator's state.
 import type { Point } from "@/core/geometry/point";
-import { type Body, hipsOf, keypointsOf } from "@/core/pose/body";
+import { type Body, hipsOf, keypointsOf, mirrorLegs } from "@/core/pose/body";
 import { classifyPose } from "@/core/pose/classify/classify-pose";
 import type { Crop } from "@/core/pose/crop";
 import {
@@ -10,31 +10,29 @@ import {
   isContinuous,
   type FrameInfo,
   infoOf,
-  mirrorKeypoints,
   type PoseFrame,
 } from "@/core/pose/pose-frame";
 import {
   dropLostResults,
   trackVerifications,
 } from "@/core/pose/verification/verification-buffer";
-import { isBystander, isResting } from "./bystander";
-import { isElsewhere, searchCrop } from "./framing";
+import { isBystander } from "./bystander";
+import { searchCrop } from "./framing";
 import {
   createIdleSearch,
   type IdleSearch,
   isWorthTracking,
   nextSearch,
-  rememberFalsePositive,
   wakeSearch,
 } from "./idle-search";
 import {
   canSkipDetection,
   createSubject,
   isLost,
+  isSameBody,
   type Subject,
   type SubjectPose,
   updateSubject,
-  wasFalsePositive,
 } from "./subject";
 import { isSearchDue, shouldSwitch } from "./subject-selection";
 
@@ -79,14 +77,6 @@ export function cropsFor(state: Estimator, frame: CameraFrame): Crop[] {
     : [subject.crop];
 }
 
-function switchTo(state: Estimator, body: Body | null, frame: FrameInfo) {
-  "worklet";
-  state.subject =
-    body && isWorthTracking(state.search, body, frame.timestampMs)
-      ? createSubject(++state.subjectCount, body, frame)
-      : null;
-}
-
 function classify(
   state: Estimator,
   subject: Subject,
@@ -95,24 +85,22 @@ function classify(
 ): PoseFrame {
   "worklet";
   const { timestampMs } = frame;
-  const { body, positions } = subject;
-  const keypoints = keypointsOf(legs);
-  const isDancer = !isBystander(positions, body, state.dancerAt, frame);
+  const { body, hasWalked } = subject;
+  const shown = frame.isShownMirrored ? mirrorLegs(legs, frame.width) : legs;
+  const isDancer = !isBystander(body, hasWalked, state.dancerAt, frame);
   const poseClass = isDancer
     ? classifyPose({ legs, neck: body.neck }, frame, facings)
     : null;
-  if (subject.hasReading && subject.sureAtMs === timestampMs) {
+  if (subject.hasReading && subject.sureAtMs === timestampMs)
     wakeSearch(state.search);
-    if (isDancer && isResting(positions, timestampMs))
-      state.dancerAt = hipsOf(legs);
+  // A verification lasts only while she keeps still.
+  if (isDancer && status === "verified") {
+    state.dancerAt = hipsOf(legs);
+    if (poseClass) subject.switching.dancedAtMs = timestampMs;
   }
-  if (poseClass && status === "verified")
-    subject.switching.dancedAtMs = timestampMs;
   return {
     timestampMs,
-    keypoints: frame.isShownMirrored
-      ? mirrorKeypoints(keypoints, frame.width)
-      : keypoints,
+    keypoints: keypointsOf(shown),
     person: subject.id,
     status,
     poseClass,
@@ -133,20 +121,21 @@ export function estimatePose(
     (found.length > 1 &&
       shouldSwitch(subject.switching, subject.body, found[1], frame))
   ) {
-    switchTo(state, found[found.length - 1] ?? null, frame);
+    const body = found[found.length - 1];
+    if (body && isWorthTracking(state.search, body, frame.timestampMs))
+      state.subject = createSubject(++state.subjectCount, body, frame);
     return null;
   }
   if (found.length > 0) {
-    subject.detection =
-      found[0] && !isElsewhere(subject.crop, found[0]) ? found[0] : null;
+    subject.detection = isSameBody(subject, found[0]) ? found[0] : null;
     subject.detectedAtMs = frame.timestampMs;
   }
   const seen = subject.detection;
   dropLostResults(subject.verifications, seen);
   if (isLost(subject, seen, frame.timestampMs)) {
-    if (wasFalsePositive(subject))
-      rememberFalsePositive(state.search, subject.body, frame.timestampMs);
-    switchTo(state, seen ? null : (found[0] ?? null), frame);
+    if (!subject.hasReading && subject.verifications.total > 0)
+      state.search.falsePositiveAtMs = frame.timestampMs;
+    state.subject = null;
     return null;
   }
   const pose = updateSubject(subject, seen, frame);

@@ -71,9 +71,3 @@ export function areLegsCutOff(body: Body, { height }: Size): boolean {
     body.legs.every(({ ankle }) => distance(hips, ankle) < torso)
   );
 }
-
-/** Nobody's hips travel this far from one frame to the next. */
-export function isElsewhere(crop: Crop, body: Body): boolean {
-  "worklet";
-  return distance(crop, hipsOf(body.legs)) > 0.25 * crop.side;
-}

@@ -1,17 +1,12 @@
 // Fuses the models' estimates by weighted consensus. Those that agree on where the
 // legs point are averaged, and the others lower the joints' scores.
-import { turnDeg } from "@/core/geometry/angles";
 import type { Size } from "@/core/geometry/point";
 import {
   buildLegs,
   poseGapDeg,
-  hipsOf,
-  keypoint,
   type Legs,
   pairedWith,
-  spreadDeg,
   minJointScore,
-  legEnd,
 } from "@/core/pose/body";
 import { isInside } from "@/core/pose/crop";
 import { MIN_SCORE } from "@/core/pose/leg-angle";
@@ -29,10 +24,6 @@ export const MOVENET_WEIGHTS = { weight: 1, hipWeight: 2 };
 
 export const AGREE_DEG = 12;
 const DISAGREEMENT_PENALTY = 0.5;
-const CONTINUITY_BONUS = 0.2;
-const STEP_DEG = 15;
-const COLLAPSED_DEG = 5;
-const ANKLES_APART_DEG = 40;
 
 /** The support at which a joint scores 0.5. A knee misleads when the leg is bent. */
 const TRUSTED = { hip: 0.3, knee: 0.7, ankle: 0.33 };
@@ -44,45 +35,15 @@ function calibrateScore(support: number, trusted: number): number {
     : MIN_SCORE + ((1 - MIN_SCORE) * (support - trusted)) / (1 - trusted);
 }
 
-/**
- * While MoveNet is alone, the last frame is its check. A faint ankle is believed
- * if it carries on from a sure pose. Legs that snap shut are not: that is how a
- * lost leg looks.
- */
-export function scoreByContinuity(last: Legs, legs: Legs): Legs {
-  "worklet";
-  const follows =
-    minJointScore(last) >= MIN_SCORE && poseGapDeg(last, legs) < STEP_DEG;
-  const isCollapse = !follows && spreadDeg(legs) < COLLAPSED_DEG;
-  return buildLegs((side, joint) => {
-    const point = legs[side][joint];
-    if (isCollapse) return keypoint(point, point.score / 4);
-    const isHelped =
-      follows && joint === "ankle" && legEnd(legs[side]) === point;
-    return isHelped
-      ? keypoint(point, Math.min(1, point.score + CONTINUITY_BONUS))
-      : point;
-  });
-}
-
+/** A leg that ends at its knee may be the other leg found twice, so it carries little. */
 function strengthOf(poses: readonly WeightedPose[]): number {
   "worklet";
   return poses.reduce(
-    (sum, { legs, weight }) => sum + weight * minJointScore(legs),
+    (sum, { legs, weight }) =>
+      sum +
+      weight *
+        Math.min(legs[0].ankle.score, legs[1].ankle.score, minJointScore(legs)),
     0,
-  );
-}
-
-/** With the ankles apart and the knees together, one knee is on the wrong leg. */
-function distrustSharedKnee(legs: Legs): Legs {
-  "worklet";
-  const hips = hipsOf(legs);
-  const apartDeg = (joint: "knee" | "ankle") =>
-    Math.abs(turnDeg(hips, legs[0][joint], legs[1][joint]));
-  if (apartDeg("knee") > AGREE_DEG || apartDeg("ankle") < ANKLES_APART_DEG)
-    return legs;
-  return buildLegs((side, joint) =>
-    joint === "knee" ? keypoint(legs[side].knee, 0) : legs[side][joint],
   );
 }
 
@@ -101,7 +62,7 @@ export function fusePoses(poses: readonly WeightedPose[], size: Size): Legs {
   const paired = strongest.map(({ legs }) =>
     pairedWith(strongest[0].legs, legs),
   );
-  const legs = buildLegs((side, joint) => {
+  return buildLegs((side, joint) => {
     let support = 0;
     let sum = 0;
     let x = 0;
@@ -123,5 +84,4 @@ export function fusePoses(poses: readonly WeightedPose[], size: Size): Legs {
     );
     return { x, y, score: isInside(size, { x, y }) ? score : 0 };
   });
-  return distrustSharedKnee(legs);
 }

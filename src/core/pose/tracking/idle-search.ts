@@ -1,13 +1,6 @@
 // Paces the search while nobody is tracked. A change in the picture wakes it,
 // so that a still, empty room costs little and an entrance is not missed.
-import { distance, type Point } from "@/core/geometry/point";
-import {
-  type Body,
-  hipsOf,
-  meanJointScore,
-  MIN_CLEAR_SCORE,
-  reachOf,
-} from "@/core/pose/body";
+import { type Body, meanJointScore, MIN_CLEAR_SCORE } from "@/core/pose/body";
 import type { CameraFrame } from "@/core/pose/pose-frame";
 import {
   type BrightnessGrid,
@@ -24,16 +17,14 @@ export interface IdleSearch {
   reference: BrightnessGrid | null;
   /** Searches since that change. */
   sinceChange: number;
-  /** Where MoveNet saw a body that never gave a reading. */
-  falsePositives: { readonly at: Point; readonly untilMs: number }[];
+  /** When a body was last tracked in vain. */
+  falsePositiveAtMs: number;
 }
 
 const CHANGING_INTERVAL_MS = 160;
 const STILL_INTERVAL_MS = 1500;
 
 const FALSE_POSITIVE_MS = 10_000;
-/** A body this clear is tracked even where a false positive stands. */
-const OVERRIDE_SCORE = 0.6;
 
 export function createIdleSearch(): IdleSearch {
   "worklet";
@@ -42,7 +33,7 @@ export function createIdleSearch(): IdleSearch {
     lastAtMs: -Infinity,
     reference: null,
     sinceChange: 0,
-    falsePositives: [],
+    falsePositiveAtMs: -Infinity,
   };
 }
 
@@ -76,33 +67,15 @@ export function nextSearch(
   return state.count++;
 }
 
-export function rememberFalsePositive(
-  state: IdleSearch,
-  body: Body,
-  nowMs: number,
-): void {
-  "worklet";
-  state.falsePositives = state.falsePositives
-    .filter(({ untilMs }) => untilMs > nowMs)
-    .concat({ at: hipsOf(body.legs), untilMs: nowMs + FALSE_POSITIVE_MS });
-}
-
-/** Once the room is known to hold a false positive, a low-scoring body is probably one too. */
+/** Soon after a false positive, a faint body is probably the same furniture again. */
 export function isWorthTracking(
   state: IdleSearch,
   body: Body,
   nowMs: number,
 ): boolean {
   "worklet";
-  const score = meanJointScore(body);
-  const falsePositives = state.falsePositives.filter(
-    ({ untilMs }) => untilMs > nowMs,
+  return (
+    meanJointScore(body) >= MIN_CLEAR_SCORE ||
+    nowMs - state.falsePositiveAtMs >= FALSE_POSITIVE_MS
   );
-  const isAtFalsePositive = falsePositives.some(
-    ({ at }) => distance(at, hipsOf(body.legs)) < reachOf(body),
-  );
-  if (isAtFalsePositive || falsePositives.length > 1)
-    return score >= OVERRIDE_SCORE;
-  const isStill = state.sinceChange > SEARCH_CROPS;
-  return score >= MIN_CLEAR_SCORE || (falsePositives.length === 0 && !isStill);
 }

@@ -1,47 +1,37 @@
 // One person, tracked from frame to frame. Her pose is MoveNet's estimate fused
 // with BlazePose's recent results, then smoothed.
+import { distance } from "@/core/geometry/point";
 import {
   type Body,
   buildLegs,
   hasShortRay,
+  hipsOf,
   keypoint,
   type Legs,
-  meanJointScore,
-  MIN_CLEAR_SCORE,
-  minJointScore,
   reachOf,
   keypointsOf,
 } from "@/core/pose/body";
 import type { Facing } from "@/core/pose/classify/facing";
 import type { Crop } from "@/core/pose/crop";
-import { MIN_SCORE, readLegs } from "@/core/pose/leg-angle";
+import { readLegs } from "@/core/pose/leg-angle";
 import type { FrameInfo, PoseStatus } from "@/core/pose/pose-frame";
 import {
   createSchedule,
   needsVerification,
   type Schedule,
 } from "@/core/pose/verification/schedule";
-import { isPerson, isSure } from "@/core/pose/verification/verification";
+import { isSure } from "@/core/pose/verification/verification";
 import {
   agreeingWith,
   bodiesToFuse,
   createVerificationBuffer,
   latestSureBody,
-  hasUsedAllAttempts,
+  MAX_RESULTS,
   type VerificationBuffer,
 } from "@/core/pose/verification/verification-buffer";
-import {
-  createPositionHistory,
-  updatePositionHistory,
-  type PositionHistory,
-} from "./bystander";
+import { hasWalked } from "./bystander";
 import { areLegsCutOff, cropAround, isClearlyPerson } from "./framing";
-import {
-  fusePoses,
-  scoreByContinuity,
-  BLAZEPOSE_WEIGHTS,
-  MOVENET_WEIGHTS,
-} from "./fuse-poses";
+import { fusePoses, BLAZEPOSE_WEIGHTS, MOVENET_WEIGHTS } from "./fuse-poses";
 import { createJumpFilter, isJump, type JumpFilter } from "./jump-filter";
 import { smoothLegs } from "./smoothing";
 import {
@@ -54,10 +44,12 @@ export interface Subject {
   readonly verifications: VerificationBuffer;
   readonly schedule: Schedule;
   readonly switching: SubjectSwitchState;
-  readonly positions: PositionHistory;
   readonly jumps: JumpFilter;
+  readonly firstBody: Body;
+  /** Someone who has walked into place is more likely the dancer. */
+  hasWalked: boolean;
   crop: Crop;
-  /** The last clear detection. */
+  /** The last that either model found. */
   body: Body;
   /** What MoveNet last found in the tracking crop, and when it ran. */
   detection: Body | null;
@@ -84,7 +76,8 @@ export interface SubjectPose {
 const UNSEEN_LIMIT_MS = 300;
 const UNSURE_LIMIT_MS = 2000;
 const MAX_DETECTION_AGE_MS = 190;
-const CLEAR_TORSO_SCORE = 0.6;
+/** A dog's shoulders score this only for a moment. */
+const CLEAR_TORSO_SCORE = 0.8;
 
 export function createSubject(
   id: number,
@@ -98,8 +91,9 @@ export function createSubject(
     verifications: createVerificationBuffer(),
     schedule: createSchedule(),
     switching: createSwitchState(timestampMs),
-    positions: createPositionHistory(body, timestampMs),
     jumps: createJumpFilter(),
+    firstBody: body,
+    hasWalked: false,
     crop: cropAround(body, frame, null),
     body,
     detection: null,
@@ -124,11 +118,19 @@ export function canSkipDetection(subject: Subject, nowMs: number): boolean {
   );
 }
 
+/** Nobody leaps across the crop or halves in size between frames. */
+export function isSameBody(subject: Subject, found: Body | null): boolean {
+  "worklet";
+  return (
+    found !== null &&
+    distance(subject.crop, hipsOf(found.legs)) <= 0.25 * subject.crop.side &&
+    (!subject.hasReading || reachOf(found) > reachOf(subject.body) / 2)
+  );
+}
+
 function hasClearTorso(seen: Body | null): boolean {
   "worklet";
-  return !!seen?.legs.every(
-    ({ hip }) => Math.min(hip.score, seen.neck.score) >= CLEAR_TORSO_SCORE,
-  );
+  return seen !== null && seen.neck.score >= CLEAR_TORSO_SCORE;
 }
 
 /** She has gone, or there never was anyone. */
@@ -141,43 +143,24 @@ export function isLost(
   const { verifications } = subject;
   if (!seen && !latestSureBody(verifications))
     return !subject.legs || nowMs - subject.seenAtMs > UNSEEN_LIMIT_MS;
+  // Someone whose legs are unread is kept, so that her hint is steady.
   if (subject.isPerson && hasClearTorso(seen)) return false;
-  // However slow the phone, BlazePose gets two tries first.
-  const staysUnsure =
-    nowMs - subject.sureAtMs > UNSURE_LIMIT_MS && verifications.total >= 2;
-  const isFalsePositive =
-    !subject.hasReading &&
-    hasUsedAllAttempts(verifications) &&
-    !latestSureBody(verifications);
-  return staysUnsure || isFalsePositive;
-}
-
-/** Of a lost subject: BlazePose has tried, and there was nothing to read. */
-export function wasFalsePositive({
-  hasReading,
-  verifications,
-}: Subject): boolean {
-  "worklet";
+  // However slow the phone, BlazePose gets two tries first, and three if it sees someone.
   const { total, hasSeenPerson } = verifications;
+  if (total < (hasSeenPerson ? MAX_RESULTS : 2)) return false;
   return (
-    !hasReading &&
-    (hasSeenPerson ? hasUsedAllAttempts(verifications) : total > 0)
+    nowMs - subject.sureAtMs > UNSURE_LIMIT_MS ||
+    (!subject.hasReading && !latestSureBody(verifications))
   );
 }
 
 function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
   "worklet";
-  const poses = bodiesToFuse(subject.verifications, seen).map(({ legs }) => ({
+  const poses = bodiesToFuse(subject.verifications).map(({ legs }) => ({
     legs,
     ...BLAZEPOSE_WEIGHTS,
   }));
-  if (seen) {
-    const legs =
-      poses.length === 0 && subject.legs
-        ? scoreByContinuity(subject.legs, seen.legs)
-        : seen.legs;
-    poses.push({ legs, ...MOVENET_WEIGHTS });
-  }
+  if (seen) poses.push({ legs: seen.legs, ...MOVENET_WEIGHTS });
   const legs = fusePoses(poses, frame);
   return hasShortRay(legs) ||
     areLegsCutOff({ legs, neck: subject.body.neck }, frame)
@@ -185,22 +168,18 @@ function fuse(subject: Subject, seen: Body | null, frame: FrameInfo): Legs {
     : legs;
 }
 
-/** MoveNet by itself must be very clear. BlazePose must be sure, or MoveNet fairly clear. */
+/** MoveNet by itself must be very clear. BlazePose must be sure, or MoveNet see a torso too. */
 function showsPerson(
-  { verifications }: Subject,
+  { verifications, firstBody }: Subject,
   seen: Body | null,
   isReadable: boolean,
   frame: FrameInfo,
 ): boolean {
   "worklet";
-  if (seen && isClearlyPerson(seen, frame)) return true;
-  if (verifications.hasSeenPerson && hasClearTorso(seen)) return true;
-  const isClear = seen !== null && meanJointScore(seen) >= MIN_CLEAR_SCORE;
   return (
-    isReadable &&
-    verifications.results.some(
-      ({ body }) => isSure(body) || (isClear && isPerson(body)),
-    )
+    (seen !== null && isClearlyPerson(seen, frame)) ||
+    (verifications.hasSeenPerson && [firstBody, seen].every(hasClearTorso)) ||
+    (isReadable && verifications.results.some(({ body }) => isSure(body)))
   );
 }
 
@@ -220,13 +199,9 @@ export function updateSubject(
     subject.needsVerification = true;
     return null;
   }
-  // A vague detection would drag the crop off her.
-  const clearScore = Math.min(MIN_CLEAR_SCORE, meanJointScore(subject.body));
-  if (meanJointScore(body) >= clearScore) {
-    subject.body = body;
-    subject.crop = cropAround(body, frame, subject.crop);
-    updatePositionHistory(subject.positions, body, timestampMs);
-  }
+  subject.body = body;
+  subject.crop = cropAround(body, frame, subject.crop);
+  subject.hasWalked ||= hasWalked(subject.firstBody, body);
 
   const elapsedMs = timestampMs - subject.seenAtMs;
   const fused = fuse(subject, seen, frame);
@@ -237,9 +212,8 @@ export function updateSubject(
   const legs = last
     ? smoothLegs(last, fused, reachOf(subject.body), easeMs)
     : fused;
-  const isReadable = minJointScore(legs) >= MIN_SCORE;
   const { angleDeg } = readLegs(keypointsOf(legs));
-  subject.isPerson ||= showsPerson(subject, seen, isReadable, frame);
+  subject.isPerson ||= showsPerson(subject, seen, angleDeg !== null, frame);
   const isSuspect = isJump(subject.jumps, {
     angleDeg,
     timestampMs,
@@ -264,12 +238,7 @@ export function updateSubject(
   subject.needsVerification = needsVerification(
     subject.schedule,
     verifications,
-    {
-      status,
-      angleDeg: isReadable ? angleDeg : null,
-      legs,
-      agreeing: agreeing.length,
-    },
+    { status, angleDeg, legs, agreeing: agreeing.length },
     timestampMs,
   );
   const facings = agreeing.map(({ verification }) => verification.facing);

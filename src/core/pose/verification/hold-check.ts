@@ -1,9 +1,13 @@
 // Judges a hold from BlazePose's results on the hold's own frame.
-import { keypointsOf, type Legs, poseGapDeg } from "@/core/pose/body";
+import {
+  keypointsOf,
+  type Legs,
+  mirrorLegs,
+  poseGapDeg,
+} from "@/core/pose/body";
 import { classifyPose } from "@/core/pose/classify/classify-pose";
 import type { HeldPose } from "@/core/pose/holds/lift";
 import { readLegs } from "@/core/pose/leg-angle";
-import { mirrorKeypoints } from "@/core/pose/pose-frame";
 import {
   AGREE_DEG,
   fusePoses,
@@ -63,9 +67,8 @@ export function judgeHold(check: HoldCheck): HeldPose | "retry" | "refused" {
   );
   if (!poseClass) return "refused";
   const { direction, isSplit, isOversplit } = poseClass;
-  const keypoints = keypointsOf(fused);
   const { legs, angleDeg, confidence } = readLegs(
-    check.isShownMirrored ? mirrorKeypoints(keypoints, size.width) : keypoints,
+    keypointsOf(check.isShownMirrored ? mirrorLegs(fused, size.width) : fused),
     isOversplit,
   );
   if (angleDeg === null) return "refused";

@@ -1,12 +1,6 @@
 // The latest verifications of the current subject, kept while they still show her pose.
 import type { Size } from "@/core/geometry/point";
-import {
-  type Body,
-  type Legs,
-  minJointScore,
-  poseGapDeg,
-  spreadDeg,
-} from "@/core/pose/body";
+import { type Body, type Legs, poseGapDeg, spreadDeg } from "@/core/pose/body";
 import type { Crop } from "@/core/pose/crop";
 import { MIN_LIFT_DEG } from "@/core/pose/leg-angle";
 import { uprightCrop } from "@/core/pose/models/blazepose";
@@ -40,7 +34,6 @@ export interface VerificationBuffer {
 
 export const MAX_RESULTS = 3;
 export const MAX_AGE_MS = 4000;
-const VERY_SURE_SCORE = 0.7;
 /** Of the frame's short side. */
 const WIDE_CROP = 0.8;
 
@@ -111,32 +104,11 @@ function trackedBodies(buffer: VerificationBuffer): Body[] {
     .map(({ body }) => body);
 }
 
-/**
- * An unsure result counts against the pose, unless its crop was evidently bad:
- * another result is sure, or it saw a person of whose legs MoveNet is very sure.
- */
-export function bodiesToFuse(
-  buffer: VerificationBuffer,
-  seen: Body | null,
-): Body[] {
+/** A result that misses an ankle counts against the pose, unless another has found both. */
+export function bodiesToFuse(buffer: VerificationBuffer): Body[] {
   "worklet";
   const bodies = trackedBodies(buffer);
-  if (bodies.some(hasSureAnkles)) return bodies.filter(hasSureAnkles);
-  const isOverruled =
-    bodies.some(isSure) ||
-    (bodies.every(isPerson) &&
-      seen !== null &&
-      minJointScore(seen.legs) >= VERY_SURE_SCORE);
-  return isOverruled ? bodies.filter(isSure) : bodies;
-}
-
-/** Enough tries to give up on a body that has given no reading. */
-export function hasUsedAllAttempts({
-  total,
-  hasSeenPerson,
-}: VerificationBuffer): boolean {
-  "worklet";
-  return total >= (hasSeenPerson ? MAX_RESULTS : 2);
+  return bodies.some(hasSureAnkles) ? bodies.filter(hasSureAnkles) : bodies;
 }
 
 /** The latest result that is sure of both legs in this frame. */

@@ -11,6 +11,7 @@ import {
   type Body,
   buildLegs,
   hipsOf,
+  keypoint,
   reachOf,
   legEnd,
   legGapDeg,
@@ -142,11 +143,8 @@ export function trackVerification(
     if (!shift) return { verification, shifts: null, body: tracked.body };
     shifts.push(shift);
   }
-  const moved = ({ x, y, score }: Body["neck"], by: Point) => ({
-    x: x + by.x,
-    y: y + by.y,
-    score,
-  });
+  const moved = ({ x, y, score }: Body["neck"], by: Point) =>
+    keypoint({ x: x + by.x, y: y + by.y }, score);
   const legs = buildLegs((side, joint) => {
     const leg = verification.body.legs[side];
     const shin = shifts[side + 1];

@@ -83,6 +83,11 @@ test.each([
     sketched([-9, 23, -18, 46], [25, 0, 49, 0]),
     5,
   ],
+  [
+    "a leg raised on all fours",
+    sketched([0, 25, -24, 25], [-22, -12, -43, -24], [30, -2]),
+    5,
+  ],
   ["a foot held up behind", sketched([0, 25, 0, 49], [-24, 3, -12, -16]), 10],
   [
     "a leg raised while lying with the other knee up",
