@@ -22,6 +22,8 @@ export const sessionSchema = v.object({
   confidence: numberField(0, 1),
   savedVersions: v.optional(v.array(v.string()), () => []),
   shared: v.optional(v.boolean()),
+  /** The direction that was recognised, if it was not the chip's. */
+  suggestedMode: v.optional(v.picklist(MODES)),
 });
 
 /** A take or a hold on its way to History. A take without a best has the angle 0. */
@@ -32,8 +34,6 @@ export const draftSchema = v.object({
   groupId: v.optional(idField),
   /** For a take: the group that was being measured when Record was tapped. */
   earlierId: v.nullable(idField),
-  /** For a hold: the direction that was recognised, if it was not the chip's. */
-  suggestedMode: v.optional(v.picklist(MODES)),
 });
 
 export const deletionSchema = v.object({
@@ -76,16 +76,21 @@ const takeOf = (session: Session): Take => ({
   migrated: true,
 });
 
-/** A take's best is also a draft of its own if a kill came just after it was chosen. */
-function withUnfiledHold(take: Take, draft: Draft): Take {
-  if (take.holds.some(({ atSec }) => atSec === draft.bestAtSec)) return take;
-  const hold = holdOf({ ...draft, mode: draft.suggestedMode ?? draft.mode });
-  return {
-    ...take,
-    durationSec: Math.max(take.durationSec, Math.floor(hold.atSec)),
-    holds: [...take.holds, hold].sort((a, b) => a.atSec - b.atSec),
-  };
-}
+const directionOf = (draft: Draft) => draft.suggestedMode ?? draft.mode;
+const highestFirst = (a: Draft, b: Draft) => b.bestAngleDeg - a.bestAngleDeg;
+
+/** Version 1's rule for which holds made no session. */
+const beats = (other: Draft, draft: Draft) =>
+  (other.groupId ?? other.id) === draft.groupId &&
+  directionOf(other) === directionOf(draft) &&
+  other.suggestedMode === draft.suggestedMode &&
+  other.bestAngleDeg >= draft.bestAngleDeg;
+
+const withHold = (take: Take, hold: Hold): Take => ({
+  ...take,
+  durationSec: Math.max(take.durationSec, Math.floor(hold.atSec)),
+  holds: [...take.holds, hold].sort((a, b) => a.atSec - b.atSec),
+});
 
 export function takesOfVersion1(
   sessions: ReadonlyMap<string, Session>,
@@ -114,15 +119,24 @@ export function takesOfVersion1(
     );
   }
 
-  for (const [id, draft] of drafts) {
-    const { groupId } = draft;
+  const kept = [...drafts.values()]
+    .filter(({ id }) => takes.get(id)?.holds.length)
+    .map((draft) => ({ ...draft, ...sessions.get(draft.id) }));
+  for (const draft of [...drafts.values()].sort(highestFirst)) {
+    const { id, groupId } = draft;
     if (groupId === undefined || takes.has(id)) continue;
+    if (kept.some((other) => beats(other, draft))) continue;
+    kept.push(draft);
     const found = takes.get(groupId);
     const take =
       found && (found.videoPath || found.holds.length > 0)
         ? found
         : { ...takeOf(draft), id: groupId, holds: [] };
-    takes.set(groupId, withUnfiledHold(take, draft));
+    const hold = holdOf({ ...draft, mode: directionOf(draft) });
+    // Two sessions of one mode cannot share a take.
+    if (take.holds.some(({ mode }) => mode === hold.mode)) {
+      takes.set(id, takeOf(draft));
+    } else takes.set(groupId, withHold(take, hold));
   }
   return [...takes.values()];
 }

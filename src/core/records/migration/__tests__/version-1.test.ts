@@ -48,6 +48,54 @@ test("a hold that was both a draft and a session is listed once", async () => {
   expect(historyRows()).toEqual(["Side 92.5", "Side 70"]);
 });
 
+test("two unfiled holds that came equally far into their lifts both arrive", async () => {
+  storeVersion1("takes", [
+    aDraft({ groupId: "group", bestAtSec: 0.5 }),
+    aDraft({
+      groupId: "group",
+      bestAtSec: 0.5,
+      bestAngleDeg: 70,
+      suggestedMode: "back",
+    }),
+  ]);
+  await launch();
+  expect(historyRows()).toEqual(["Side 92.5", "Back 70"]);
+});
+
+test("a beaten hold that a kill left beside its winner makes no session", async () => {
+  const winner = aDraft({ groupId: "group" });
+  const beaten = aDraft({ groupId: "group", bestAngleDeg: 70, bestAtSec: 2 });
+  storeVersion1("takes", [beaten, winner]);
+  storeVersion1("sessions", [winner]);
+  await launch();
+  expect(historyRows()).toEqual(["Side 92.5"]);
+});
+
+test("of unfiled holds in one mode, one makes a session, also of equals", async () => {
+  const holds = [70, 95, 95].map((bestAngleDeg) =>
+    aDraft({ groupId: "group", bestAngleDeg }),
+  );
+  storeVersion1("takes", holds);
+  await launch();
+  expect(historyRows()).toEqual(["Side 95"]);
+});
+
+test("an unanswered offer does not take the place of a session in History", async () => {
+  const session = await filmed("a", { mode: "back" });
+  storeVersion1("sessions", [session]);
+  storeVersion1("takes", [
+    aDraft({ ...session, stage: "review" }),
+    aDraft({
+      groupId: "a",
+      bestAngleDeg: 120,
+      bestAtSec: 2,
+      suggestedMode: "back",
+    }),
+  ]);
+  await launch();
+  expect(historyRows()).toEqual(["Back 92.5 with video", "Side 120"]);
+});
+
 test("deletions that a kill cut short are finished, whenever the migration is killed too", async () => {
   for (let faulty = 0, reached = true; reached; faulty++) {
     phone.reset();
