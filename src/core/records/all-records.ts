@@ -46,7 +46,8 @@ export async function eraseEverything(): Promise<void> {
     await files.remove("videos");
     const keys = (await releaseAllKeys()).filter((key) => key !== ERASING_KEY);
     loadStores();
-    await writeValues(keys.map((key) => [key, undefined]));
+    // If this is refused, the last write below tries it again, with room made.
+    await writeValues(keys.map((key) => [key, undefined])).catch(logEraseError);
     for (const folder of [...LASTING_FOLDERS, ...CACHE_FOLDERS]) {
       await files.remove(folder);
     }

@@ -17,6 +17,9 @@ export const shareFolderOf = (id: string) => `share/${id}`;
 
 export const ownerOf = (fileName: string) => fileName.split(".")[0];
 
+export const idsWithVideo = async () =>
+  new Set((await files.list("videos")).map(ownerOf));
+
 const inUse = new Map<string, Promise<unknown>>();
 
 /** Runs a save, share or export; the record's files are not removed meanwhile. */

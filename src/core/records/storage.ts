@@ -36,12 +36,14 @@ export async function readStorage(): Promise<void> {
 /** If the read failed outright, anything at all may be stored. */
 export const unreadStorage = () => ({ entries: [...unread], readFailed });
 
-/** Whether a record with this id may be among what could not be read. */
-export const mayBeUnread = (id: string): boolean =>
-  readFailed ||
-  [...unread].some(
-    ([key, text]) => key.split(".").includes(id) || text.includes(id),
-  );
+/** Gives a test of whether a record's id may be in what could not be read. */
+export function unreadIds(): (id: string) => boolean {
+  const words = new Set([...unread].join().split(/[^\w-]+/));
+  return (id) => readFailed || words.has(id);
+}
+
+export const isOfLaterVersion = (key: string): boolean =>
+  Number(/^{"version":(\d+)/.exec(unread.get(key) ?? "")?.[1]) > FORMAT_VERSION;
 
 /** The schema of a stored text that holds `data`. */
 export const storedText = <T>(

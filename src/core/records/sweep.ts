@@ -3,8 +3,13 @@
 // sweep takes what this one left.
 import { files } from "@/core/device/files";
 import { measurements } from "./measurements";
-import { ownerOf, removeFiles, removeFilesOf } from "./record-files";
-import { mayBeUnread } from "./storage";
+import {
+  idsWithVideo,
+  ownerOf,
+  removeFiles,
+  removeFilesOf,
+} from "./record-files";
+import { unreadIds } from "./storage";
 import { picturesOf, takes } from "./takes";
 
 /** An export can be made again, so it is kept only for sending it on. */
@@ -20,8 +25,12 @@ async function entriesIn(...folders: string[]) {
   return entries;
 }
 
-const removeStrays = (strays: readonly { id: string; path: string }[]) =>
-  removeFiles(strays.flatMap(({ id, path }) => (mayBeUnread(id) ? [] : path)));
+function removeStrays(strays: readonly { id: string; path: string }[]) {
+  const mayBeUnread = unreadIds();
+  return removeFiles(
+    strays.flatMap(({ id, path }) => (mayBeUnread(id) ? [] : path)),
+  );
+}
 
 /** These files are written before their records, so no screen may be open yet. */
 export async function sweepUnsavedWork(): Promise<void> {
@@ -35,7 +44,7 @@ export async function sweepTakeFiles(): Promise<void> {
   const exported = await entriesIn("exports");
   await removeStrays(exported.filter(({ id }) => !takes.find(id)));
 
-  const withVideo = new Set((await files.list("videos")).map(ownerOf));
+  const withVideo = await idsWithVideo();
   /** A take still getting its pictures, or a video that is yet to be recovered. */
   function isUnsettled(id: string) {
     const take = takes.find(id);

@@ -7,6 +7,7 @@ import { notify } from "@/core/notices/notify";
 import { reportWriteFailure } from "@/core/records/disk-space";
 import {
   exportFolderOf,
+  idsWithVideo,
   ownerOf,
   removeFiles,
   removeFilesOf,
@@ -23,7 +24,6 @@ import { i18n } from "@/i18n/i18n";
 import { withoutSessions, withoutVideo } from "./pruning";
 import type { HoldKind } from "./sessions";
 
-/** True when nothing of it is left. */
 const removeVideo = ({ id, videoPath }: Take) =>
   removeFilesOf(id, [exportFolderOf(id), videoPath, trackPathOf(id)]);
 
@@ -31,18 +31,21 @@ const losesVideo = (take: Take, rest: Take) =>
   take.videoPath !== rest.videoPath;
 
 async function removePrunedFiles(take: Take, rest: Take): Promise<void> {
-  const videoSettled = !losesVideo(take, rest) || (await removeVideo(take));
+  if (losesVideo(take, rest)) await removeVideo(take);
   const kept = new Set(picturesOf(rest.holds));
   await removeFilesOf(
     take.id,
     picturesOf(take.holds).filter((path) => !kept.has(path)),
   );
-  // Without its tombstone, a video that is still there would be recovered.
-  if (rest.holds.length === 0 && videoSettled) {
-    await takes
-      .apply({ remove: [take.id] })
-      .catch((error: unknown) => logError("takes.dropTombstone", error));
-  }
+}
+
+/** Without its tombstone, a video that is still there would be recovered. */
+async function dropTombstones(ids: readonly string[]): Promise<void> {
+  const isTombstone = (id: string) => takes.find(id)?.holds.length === 0;
+  if (!ids.some(isTombstone)) return;
+  const withVideo = await idsWithVideo();
+  const remove = ids.filter((id) => isTombstone(id) && !withVideo.has(id));
+  await takes.apply({ remove });
 }
 
 /**
@@ -68,8 +71,10 @@ export async function pruneTakes(
       await takes.apply({});
     });
   } catch (error) {
+    // One that has been edited or deleted meanwhile stays as it now is.
+    const put = restorable.filter(({ id }, at) => takes.find(id) === rests[at]);
     await takes
-      .apply({ put: restorable })
+      .apply({ put })
       .catch((again: unknown) => logError("takes.restore", again));
     if (restorable.some((take, index) => take !== whole[index])) {
       logError("takes.prune", error);
@@ -80,6 +85,9 @@ export async function pruneTakes(
   for (const [index, take] of whole.entries()) {
     await removePrunedFiles(take, rests[index]);
   }
+  await dropTombstones(whole.map(({ id }) => id)).catch((error: unknown) =>
+    logError("takes.dropTombstones", error),
+  );
   return true;
 }
 

@@ -15,7 +15,7 @@ import {
   trackPathOf,
 } from "@/core/records/record-files";
 import { settings } from "@/core/records/settings";
-import { unreadStorage } from "@/core/records/storage";
+import { isOfLaterVersion, unreadStorage } from "@/core/records/storage";
 import { newTake, takes, takeSchema, type Take } from "@/core/records/takes";
 import { formatDate } from "@/i18n/format";
 import { i18n } from "@/i18n/i18n";
@@ -68,7 +68,7 @@ async function keepRemoveOrRecover(
 ): Promise<Take | null> {
   // A record without a `videoPath` says that its video was deleted.
   const record = takes.find(id);
-  if (record?.videoPath) return null;
+  if (record?.videoPath || isOfLaterVersion(`take.${id}`)) return null;
 
   const video = stored.find(({ path }) => path !== trackPathOf(id));
   const probe = video && !record ? await probeVideo(video.path) : null;

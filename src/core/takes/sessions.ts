@@ -73,6 +73,8 @@ export const sessionsOfAll = (takes: readonly Take[]): Session[] =>
 
 /** The sessions from before Record that the recording matches or beats. */
 export function supersededSessions(earlier: Take, recorded: Take): Session[] {
+  // Her note would go with them.
+  if (earlier.note) return [];
   const bests = sessionsOf(recorded);
   return sessionsOf(earlier).filter((session) =>
     bests.some(

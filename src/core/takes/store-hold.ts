@@ -9,10 +9,12 @@ import { angleText } from "@/core/records/angle-text";
 import { reportWriteFailure } from "@/core/records/disk-space";
 import { picturePathOf, removeFilesOf } from "@/core/records/record-files";
 import { settings } from "@/core/records/settings";
-import { picturesOf, takes, type Hold } from "@/core/records/takes";
+import { picturesOf, takes, type Hold, type Take } from "@/core/records/takes";
 import { changeHolds } from "./edits";
 import { fileHold, holdIdOf, type HoldReport } from "./filing";
 import { leadingHolds } from "./sessions";
+
+const FOLDERS = { thumbnailPath: "thumbs", framePath: "frames" } as const;
 
 const pictureQueue = new PQueue({ concurrency: 1 });
 
@@ -36,28 +38,26 @@ async function writePictures(
   view: LegView,
   jpeg: Uint8Array,
 ): Promise<void> {
-  /** The take, unless the hold has since risen, got its pictures or been removed. */
-  function takeInNeed() {
+  /** The hold among these, unless it has since risen or been removed. */
+  function findIn(holdsOf = (take: Take) => take.holds) {
     const take = takes.find(takeId);
-    const hold = take?.holds.find((each) => each.id === id);
-    return hold?.atSec === atSec && !hold.thumbnailPath ? take : undefined;
+    const holds = take ? holdsOf(take) : [];
+    return holds.find((hold) => hold.id === id && hold.atSec === atSec);
   }
-  async function write(folder: "thumbs" | "frames", bytes: Uint8Array) {
-    const path = picturePathOf(folder, takeId, atSec);
+  async function attach(field: keyof typeof FOLDERS, bytes: Uint8Array) {
+    const path = picturePathOf(FOLDERS[field], takeId, atSec);
     await files.write(path, bytes);
-    return path;
+    if (findIn()) await changeHolds(takeId, [id], { [field]: path });
+    else await removeFilesOf(takeId, [path]);
   }
 
-  const take = takeInNeed();
-  if (!take) return;
-  const thumbnail = await thumbnailOf(jpeg, view);
-  const thumbnailPath = thumbnail && (await write("thumbs", thumbnail));
-  const framePath = leadingHolds(take).some((hold) => hold.id === id)
-    ? await write("frames", packBestFrame(jpeg, view))
-    : null;
-  if (takeInNeed())
-    await changeHolds(takeId, [id], { thumbnailPath, framePath });
-  else await removeFilesOf(takeId, [thumbnailPath, framePath]);
+  if (findIn()?.thumbnailPath === null) {
+    const thumbnail = await thumbnailOf(jpeg, view);
+    if (thumbnail) await attach("thumbnailPath", thumbnail);
+  }
+  if (findIn(leadingHolds)?.framePath === null) {
+    await attach("framePath", packBestFrame(jpeg, view));
+  }
 }
 
 /** Takes every report of a hold, with its frame as a JPEG. The take shows it at once. */

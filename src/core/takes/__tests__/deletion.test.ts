@@ -10,7 +10,12 @@ import { aTake } from "@/testing/records";
 import { historyRows, storeTakes, watchToasts } from "@/testing/storage";
 import { fakeVideoBytes } from "@/testing/video-bytes";
 import { closeTake, takeInReview } from "../close-take";
-import { deleteAllVideos, deleteSession, deleteTake } from "../deletion";
+import {
+  deleteAllVideos,
+  deleteSession,
+  deleteTake,
+  deleteVideo,
+} from "../deletion";
 import { changeHolds, changeTake } from "../edits";
 
 const toasts = watchToasts();
@@ -126,16 +131,52 @@ test("when no record can be written, the message says what is gone, and no more 
   expect(historyRows()).toEqual([ROWS[0], ROWS[1], "Front 120"]);
 });
 
-test("a deleted take does not return, however long its video cannot be removed", async () => {
-  failSteps(/unlink.*videos/);
-  expect(await deleteTake("a")).toBe(true);
-  for (const mended of [false, false, true]) {
-    if (mended) phone.revive();
-    await launch();
-    expect([historyRows(), toasts()]).toEqual([[ROWS[2]], []]);
-  }
-  expectFiles(filesOf(b));
-  expect([...disk.values.keys()]).toEqual(["take.b"]);
+test.each([
+  ["at once", () => {}],
+  ["twice", deleteTake],
+  ["after its video", deleteVideo],
+])(
+  "a take deleted %s does not return, however long its video cannot be removed",
+  async (_, first) => {
+    failSteps(/unlink.*videos/);
+    await first("a");
+    expect(await deleteTake("a")).toBe(true);
+    for (const mended of [false, false, true]) {
+      if (mended) phone.revive();
+      await launch();
+      expect([historyRows(), toasts()]).toEqual([[ROWS[2]], []]);
+    }
+    expectFiles(filesOf(b));
+    expect([...disk.values.keys()]).toEqual(["take.b"]);
+  },
+);
+
+test("a deletion that fails undoes nothing that she did meanwhile", async () => {
+  let endSave;
+  void usingFilesOf("a", () => new Promise((end) => (endSave = end)));
+  failSteps(/mmkv.set/);
+  const deleting = deleteAllVideos();
+  await new Promise((resolve) => setTimeout(resolve, 20));
+  await changeTake("b", { note: "Left leg" });
+  endSave();
+  expect(await deleting).toBe(false);
+  expect(takes.find("b").note).toBe("Left leg");
+});
+
+test("a take without a hold, discarded on a full disk, leaves no Summary to open", async () => {
+  await changeTake("a", { stage: "review", holds: [] });
+  failSteps(/mmkv.set/);
+  await deleteTake("a");
+  phone.revive();
+  await changeTake("b", {});
+  await launch();
+  expect(takes.all()).toEqual([b]);
+});
+
+test("Delete all data works on a disk that pictures have filled", async () => {
+  failSteps(/mmkv.(set|remove)/, () => disk.appPaths().length > 0);
+  await eraseEverything();
+  expect([...disk.appPaths(), ...disk.values]).toEqual([]);
 });
 
 describe.each(["kill", "fail"])("with a %s at each step", (fault) => {

@@ -138,6 +138,17 @@ test("one whose record is damaged is recovered, and that record is set aside", a
   expect([allSessions(), disk.appPaths()]).toEqual([[], []]);
 });
 
+test("one whose record is of a later version is left for that version", async () => {
+  const later = JSON.stringify({ version: 3, data: aTake({ id: "lost" }) });
+  disk.values.set("take.lost", later);
+  await storeOrphan();
+  await launch();
+  expect([disk.values.get("take.lost"), disk.appPaths()]).toEqual([
+    later,
+    FILES,
+  ]);
+});
+
 test("one whose record failed to be read is left for that record", async () => {
   const record = aTake({ id: "lost", videoPath: "videos/lost.mov" });
   storeTakes(record);
