@@ -30,11 +30,12 @@ const counted = () =>
     .flatMap((take) =>
       take.holds
         .filter((hold) => !hold.struck)
-        .map((hold) => ({ ...hold, takeId: take.id, kind: kindName(hold) })),
+        .map((hold) => ({ ...hold, takeId: take.id })),
     );
 
 const pick = (list, index) => list[index % list.length];
-const together = (a, b) => a.takeId === b.takeId && kindName(a) === kindName(b);
+const alike = (a, b) => a.mode === b.mode && a.split === b.split;
+const together = (a, b) => a.takeId === b.takeId && alike(a, b);
 
 /** Each may give a test for the holds that she has just asked to remove. */
 function practice() {
@@ -69,7 +70,7 @@ function practice() {
       );
       if (split) {
         const isStraddle = (direction ?? chip) === "side";
-        expect(hold.kind).toBe(isStraddle ? "Straddle" : "Front split");
+        expect(kindName(hold)).toBe(isStraddle ? "Straddle" : "Front split");
       } else expect(hold).toMatchObject({ mode: direction ?? chip, split });
     },
 
@@ -158,7 +159,7 @@ function expectNoHoldLost(before, wasRemoved, filmed) {
       before.some(
         (hold) =>
           filmed.get(hold.takeId) === gone.takeId &&
-          hold.kind === gone.kind &&
+          alike(hold, gone) &&
           hold.angleDeg > gone.angleDeg - 3.01,
       );
     expect({ gone, excused: savesSpace || matchedOnVideo }).toMatchObject({
@@ -168,16 +169,20 @@ function expectNoHoldLost(before, wasRemoved, filmed) {
 }
 
 function expectHistoryShowsEachBest() {
-  const [holds, rows] = [counted(), allSessions()];
-  for (const hold of holds) {
+  const [holds, rows, paths] = [counted(), allSessions(), disk.appPaths()];
+  function hasRow(hold) {
     const own = rows.filter((row) => together(row, hold));
-    expect(own).toHaveLength(1);
-    expect(own[0].bestAngleDeg).toBeGreaterThanOrEqual(hold.angleDeg);
-    expect(disk.appPaths()).toContain(hold.thumbnailPath);
+    return own.length === 1 && own[0].bestAngleDeg >= hold.angleDeg;
   }
-  for (const row of rows) {
-    expect(holds.map((hold) => hold.angleDeg)).toContain(row.bestAngleDeg);
-  }
+  const wasDanced = (row) =>
+    holds.some(
+      (hold) => together(row, hold) && hold.angleDeg === row.bestAngleDeg,
+    );
+  expect({
+    unlisted: holds.filter((hold) => !hasRow(hold)),
+    unpictured: holds.filter((hold) => !paths.includes(hold.thumbnailPath)),
+    invented: rows.filter((row) => !wasDanced(row)),
+  }).toEqual({ unlisted: [], unpictured: [], invented: [] });
 }
 
 function expectVideosLiveWithTheirSessions(stopped, keepVideos) {
@@ -224,6 +229,8 @@ test("no practice loses a hold, a correction can be undone, and a video lives as
       const filmed = new Map();
       /** The takes that reached Summary with a video. */
       const stopped = new Set();
+      /** The holds that have gone, and must not return. */
+      const gone = new Set();
 
       for (const { action, ...how } of [
         ...plan,
@@ -240,6 +247,11 @@ test("no practice loses a hold, a correction can be undone, and a video lives as
         if (takeInReview()?.videoPath) stopped.add(takeInReview().id);
 
         expectNoHoldLost(before, wasRemoved, filmed);
+        expect(
+          counted().filter((hold) => wasRemoved?.(hold) || gone.has(hold.id)),
+        ).toEqual([]);
+        const left = new Set(counted().map(({ id }) => id));
+        for (const { id } of before) if (!left.has(id)) gone.add(id);
         expectHistoryShowsEachBest();
         expectVideosLiveWithTheirSessions(stopped, keepVideos);
       }
