@@ -54,7 +54,7 @@ export const storedText = <T>(
     v.string(),
     v.parseJson(),
     v.object({ version: v.literal(version), data }),
-    v.transform((envelope) => envelope.data as T),
+    v.transform((envelope) => envelope.data),
   );
 
 /** The valid values of the keys `NAME` and `NAME.…`, which are then no longer unread. */

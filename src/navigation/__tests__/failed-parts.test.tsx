@@ -1,16 +1,20 @@
 // A part that fails costs only itself. Failures on import depend on Metro's lazy
 // loading, so `check:phone` injects those into the real bundles.
 import { Skia } from "@shopify/react-native-skia";
-import { act, configure, screen } from "@testing-library/react-native";
+import { act, configure, render, screen } from "@testing-library/react-native";
 import { files } from "@/core/device/files";
 import { loggedErrors } from "@/core/log/error-log";
+import { takes } from "@/core/records/takes";
 import { i18n } from "@/i18n/i18n";
 import { fakeCamera } from "@/testing/phone/fake-camera";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
+import { phone } from "@/testing/phone/fake-phone";
 import { fakeShareSheet } from "@/testing/phone/fake-share-sheet";
 import { mountApp, settle, tap } from "@/testing/phone/mount-app";
 import { perform } from "@/testing/phone/scripted-output";
+import { aTake } from "@/testing/records";
 import { lift } from "@/testing/scripted-poses";
+import { App } from "../../../App";
 
 jest.mock("@/core/device/pose-feed/frame-output.native", () =>
   require("@/testing/phone/scripted-output"),
@@ -120,6 +124,7 @@ test("a Summary that fails can be left, and its take is in History", async () =>
 test("a launch that cannot open the records gives and shares its cause", async () => {
   const broken = breakCall(files, "prepare");
   const mounting = mountApp();
+  await settle();
   await screen.findByText(/prepare is broken/);
   await tap("Share details");
   expect(fakeShareSheet.offers[0].text).toMatch(/^App: [^]*prepare is broken/);
@@ -153,4 +158,16 @@ test.each([
   await tap("Flip camera");
   await cameraIsLive();
   expect(fakeCamera.session.props.device).toBe(device);
+});
+
+// As after Try again, or when Android has closed the activity and kept the process.
+test("a note that a full disk refused outlives a restart of the screens", async () => {
+  await mountApp();
+  phone.faultAt = (step) => (/mmkv.set/.test(step) ? "fail" : undefined);
+  await takes.put(aTake({ note: "Left leg" }));
+  screen.unmount();
+  phone.revive();
+  render(<App />);
+  await screen.findAllByRole("tab");
+  expect(takes.all()).toMatchObject([{ note: "Left leg" }]);
 });

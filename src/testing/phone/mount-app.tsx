@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { readStorage } from "@/core/records/storage";
 import { App } from "../../../App";
 
 /** A render, its effects and a fake's answer each take a turn, however slow. */
@@ -18,6 +19,8 @@ export async function settle(ms = 20): Promise<void> {
 export async function mountApp(): Promise<void> {
   // The app renders when its own timers say, so React must not ask for `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  // A new process has none of the changes that the last one left unwritten.
+  await readStorage();
   render(<App />);
   // A recovered take's Summary may cover the tabs at once.
   await screen.findAllByRole(
