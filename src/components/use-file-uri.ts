@@ -14,10 +14,14 @@ export function useFileUri(path: string | null): FileUri {
     if (path === null) return undefined;
     let wanted = true;
     const show = (file: FileUri) => wanted && setKnown({ path, file });
-    const opening = files.openUri(path).catch((error: unknown) => {
-      logError("files.open", error);
-      return null;
-    });
+    // A missing file is no error: a migrated hold may never have had its frame.
+    const opening = files
+      .size(path)
+      .then((bytes) => (bytes === null ? null : files.openUri(path)))
+      .catch((error: unknown) => {
+        logError("files.open", error);
+        return null;
+      });
     void opening.then((opened) =>
       show(opened ? { kind: "open", uri: opened.uri } : { kind: "missing" }),
     );

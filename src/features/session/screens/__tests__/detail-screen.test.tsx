@@ -41,6 +41,14 @@ test("a note is stored as it is typed, with room to type it", async () => {
   expect(takes.find("take").note).toBe("<b>Left</b> leg 🩰");
 });
 
+test("a session from 0.1.0, which kept no frame, opens without an error", async () => {
+  await recorded({ holds: [{ framePath: "frames/take.jpg" }] });
+  await files.remove("frames");
+  await openDetail();
+  await settle();
+  expect(loggedErrors()).toEqual([]);
+});
+
 test("a version saved on an earlier visit asks before it is saved again", async () => {
   await recorded({ savedVersions: ["original"] });
   await openDetail();
