@@ -9,6 +9,8 @@ jest.mock(
 );
 
 beforeEach(() => require("./src/testing/phone/fake-phone").phone.reset());
+// A refused write is tried until it succeeds, which would keep Jest running.
+afterAll(() => require("./src/testing/phone/fake-phone").phone.revive());
 
 // A test taps faster than a person can. The kit's own test uses the real hook.
 jest.mock("./src/components/use-has-been-seen", () => ({

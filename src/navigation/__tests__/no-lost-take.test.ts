@@ -11,6 +11,7 @@ import { disk } from "@/testing/phone/fake-disk";
 import { fakeGallery } from "@/testing/phone/fake-gallery";
 import { fakePermissions } from "@/testing/phone/fake-permissions";
 import { phone, PHONE_MODELS } from "@/testing/phone/fake-phone";
+import { hurryZeroTimers } from "@/testing/phone/skip-time";
 import { allSessions } from "@/testing/storage";
 import { launch } from "../launch";
 
@@ -22,6 +23,8 @@ jest.mock("@/core/overlay/best-picture", () => ({
   drawThumbnail: (picture) => picture,
   packBestFrame: (picture) => picture,
 }));
+
+beforeAll(hurryZeroTimers);
 
 /** Measures, records, saves, shares, closes Summary and deletes, noting what she is owed. */
 async function practise({ model, keepVideos, deletes }, owed) {

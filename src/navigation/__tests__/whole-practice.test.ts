@@ -14,7 +14,7 @@ import {
 } from "@/features/measure/__tests__/controller-driver";
 import { disk } from "@/testing/phone/fake-disk";
 import { phone } from "@/testing/phone/fake-phone";
-import { skipTime } from "@/testing/phone/skip-time";
+import { hurryZeroTimers, skipTime } from "@/testing/phone/skip-time";
 import { allSessions } from "@/testing/storage";
 import { launch } from "../launch";
 
@@ -23,6 +23,8 @@ jest.mock("@/core/overlay/best-picture", () => ({
   drawThumbnail: (picture) => picture,
   packBestFrame: (picture) => picture,
 }));
+
+beforeAll(hurryZeroTimers);
 
 const counted = () =>
   takes
