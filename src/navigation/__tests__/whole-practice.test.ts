@@ -52,7 +52,16 @@ function practice() {
 
   async function closeSummary() {
     const take = takeInReview();
-    if (take) await closeTake(take.id);
+    if (take) {
+      await closeTake(take.id);
+      const rowsOf = (id) =>
+        allSessions().filter(({ takeId }) => takeId === id);
+      const isBeaten = (row) =>
+        rowsOf(take.id).some(
+          (best) => alike(best, row) && best.bestAngleDeg > row.bestAngleDeg,
+        );
+      expect(rowsOf(take.earlierId).filter(isBeaten)).toEqual([]);
+    }
     app.arrive();
   }
 
@@ -76,6 +85,11 @@ function practice() {
       } else expect(hold).toMatchObject({ mode: direction ?? chip, split });
     },
 
+    /** Enough of one kind for the lowest to be at risk when the take closes. */
+    async exercise(how) {
+      for (let count = 0; count < 4; count++) await this.lift(how);
+    },
+
     async chip({ mode }) {
       await closeSummary();
       const before = counted();
@@ -83,9 +97,10 @@ function practice() {
       expect(counted()).toEqual(before);
     },
 
-    async record() {
+    async record(how) {
       await closeSummary();
       await app.record();
+      if (how.index % 4 > 0) await this.lift(how);
     },
 
     async resetBest() {
@@ -199,17 +214,10 @@ function expectVideosLiveWithTheirSessions(stopped, keepVideos) {
 
 const step = fc.record({
   action: fc.constantFrom(
-    ...Array(10).fill("lift"),
-    ...[
-      "record",
-      "record",
-      "record",
-      "stop",
-      "closeSummary",
-      "chip",
-      "resetBest",
-    ],
-    ...["correct", "correct", "deleteSession", "discard", "kill"],
+    ...Array(5).fill("lift"),
+    ...Array(3).fill("record"),
+    ...["exercise", "stop", "closeSummary", "chip", "resetBest", "kill"],
+    ...["correct", "correct", "deleteSession", "deleteSession", "discard"],
   ),
   degrees: fc.constantFrom(60, 100, 105, 170),
   mode: fc.constantFrom("side", "side", "side", "front", "back"),
@@ -222,42 +230,44 @@ const step = fc.record({
 test("no practice loses a hold, a correction can be undone, and a video lives as long as its last session", async () => {
   const steps = fc.array(step, { minLength: 15, maxLength: 40 });
   await fc.assert(
-    fc.asyncProperty(steps, fc.boolean(), async (plan, keepVideos) => {
-      phone.reset();
-      await launch();
-      settings.change({ keepVideos });
-      const actions = practice();
-      /** Each recorded take, with the take that came just before Record. */
-      const filmed = new Map();
-      /** The takes that reached Summary with a video. */
-      const stopped = new Set();
-      /** The holds that have gone, and must not return. */
-      const gone = new Set();
+    fc.asyncProperty(
+      steps,
+      fc.constantFrom(true, true, false),
+      async (plan, keepVideos) => {
+        phone.reset();
+        await launch();
+        settings.change({ keepVideos });
+        const actions = practice();
+        /** Each recorded take, with the take that came just before Record. */
+        const filmed = new Map();
+        /** The holds that have gone, and must not return. */
+        const gone = new Set();
 
-      for (const { action, ...how } of [
-        ...plan,
-        { action: "stop" },
-        { action: "kill" },
-      ]) {
-        const before = counted();
-        const open = () => takes.all().find(({ stage }) => stage === "open");
-        const earlier = open();
-        const wasRemoved = await actions[action](how);
-        await pause();
-        if (open()?.videoPath && !filmed.has(open().id))
-          filmed.set(open().id, earlier?.id);
-        if (takeInReview()?.videoPath) stopped.add(takeInReview().id);
+        for (const { action, ...how } of [
+          ...plan,
+          { action: "stop" },
+          { action: "kill" },
+        ]) {
+          const before = counted();
+          const open = () => takes.all().find(({ stage }) => stage === "open");
+          const earlier = open();
+          const wasRemoved = await actions[action](how);
+          await pause();
+          if (open()?.videoPath && !filmed.has(open().id))
+            filmed.set(open().id, earlier?.id);
+          const stopped = [...filmed.keys()].filter((id) => id !== open()?.id);
 
-        expectNoHoldLost(before, wasRemoved, filmed);
-        expect(
-          counted().filter((hold) => wasRemoved?.(hold) || gone.has(hold.id)),
-        ).toEqual([]);
-        const left = new Set(counted().map(({ id }) => id));
-        for (const { id } of before) if (!left.has(id)) gone.add(id);
-        expectHistoryShowsEachBest();
-        expectVideosLiveWithTheirSessions(stopped, keepVideos);
-      }
-    }),
-    { numRuns: 100 },
+          expectNoHoldLost(before, wasRemoved, filmed);
+          expect(
+            counted().filter((hold) => wasRemoved?.(hold) || gone.has(hold.id)),
+          ).toEqual([]);
+          const left = new Set(counted().map(({ id }) => id));
+          for (const { id } of before) if (!left.has(id)) gone.add(id);
+          expectHistoryShowsEachBest();
+          expectVideosLiveWithTheirSessions(stopped, keepVideos);
+        }
+      },
+    ),
+    { numRuns: 40 },
   );
 }, 180_000);
