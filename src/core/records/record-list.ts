@@ -26,9 +26,9 @@ interface RecordList<T> {
   put(record: T): Promise<boolean>;
   /** On failure it tells the user and gives false, and the record is back. */
   remove(id: string): Promise<boolean>;
-  /** On failure it undoes the changes and rejects, and tells nobody. */
-  commit(changes: RecordChanges<T>): Promise<void>;
-  /** Like `commit`, but on failure the changes stay, to be stored later. */
+  /** Like `put`, but on failure it undoes the change and rejects, and tells nobody. */
+  commit(record: T): Promise<void>;
+  /** On failure it rejects, and the changes stay, to be stored later. */
   apply(changes: RecordChanges<T>): Promise<void>;
   /** Takes its records from what `readStorage` found. */
   load(): void;
@@ -39,44 +39,37 @@ export function recordList<T extends { readonly id: string }>(
   schema: v.GenericSchema<unknown, T>,
   timestampOf: (record: T) => string,
 ): RecordList<T> {
-  type Edit = readonly [id: string, record: T | undefined];
-
   const useAll = create<readonly T[]>(() => []);
   let records = new Map<string, T>();
 
   const publish = () => useAll.setState([...records.values()], true);
 
-  const editsOf = ({ put = [], remove = [] }: RecordChanges<T>): Edit[] => [
-    ...put.map((record): Edit => [record.id, record]),
-    ...remove.map((id): Edit => [id, undefined]),
-  ];
-
-  function edit(edits: readonly Edit[]): Promise<void> {
-    for (const [id, record] of edits) {
-      if (record) records.set(id, record);
-      else records.delete(id);
-    }
+  function apply({ put = [], remove = [] }: RecordChanges<T>): Promise<void> {
+    for (const record of put) records.set(record.id, record);
+    for (const id of remove) records.delete(id);
+    const ids = [...put.map(({ id }) => id), ...remove];
     const writing = writeValues(
-      edits.map(([id, record]) => [`${name}.${id}`, record]),
+      ids.map((id) => [`${name}.${id}`, records.get(id)]),
     );
     publish();
     return writing;
   }
 
-  async function commit(changes: RecordChanges<T>): Promise<void> {
-    const edits = editsOf(changes);
-    const undo = edits.map(([id]): Edit => [id, records.get(id)]);
+  /** Without a record, it removes. */
+  async function commit(id: string, record?: T): Promise<void> {
+    const set = (to?: T) => apply(to ? { put: [to] } : { remove: [id] });
+    const before = records.get(id);
     try {
-      await edit(edits);
+      await set(record);
     } catch (error) {
-      await edit(
-        undo.filter(([id], index) => records.get(id) === edits[index][1]),
-      ).catch((again: unknown) => logError(`${name}.undo`, again));
+      if (records.get(id) === record) {
+        await set(before).catch((again: unknown) =>
+          logError(`${name}.undo`, again),
+        );
+      }
       throw error;
     }
   }
-
-  const apply = (changes: RecordChanges<T>) => edit(editsOf(changes));
 
   const succeeds = (writing: Promise<void>, action: "save" | "delete") =>
     writing.then(
@@ -91,10 +84,10 @@ export function recordList<T extends { readonly id: string }>(
     useAll,
     all: useAll.getState,
     find: (id) => records.get(id),
-    commit,
+    commit: (record) => commit(record.id, record),
     apply,
     put: (record) => succeeds(apply({ put: [record] }), "save"),
-    remove: (id) => succeeds(commit({ remove: [id] }), "delete"),
+    remove: (id) => succeeds(commit(id), "delete"),
 
     load() {
       records = new Map(

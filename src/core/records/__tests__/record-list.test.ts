@@ -101,7 +101,7 @@ describe("writing", () => {
           );
         }
         phone.revive();
-        await takes.commit({});
+        await takes.apply({});
         await openRecords();
         for (const id of ids) expect(takes.find(id)).toEqual(expected.get(id));
       }),

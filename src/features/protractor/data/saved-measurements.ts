@@ -79,7 +79,7 @@ export async function saveMeasurement(
   try {
     if (!earlier) await files.write(sourcePath, photo.jpeg);
     await files.write(renderedPath, render);
-    await measurements.commit({ put: [record] });
+    await measurements.commit(record);
   } catch (error) {
     // Report first: a full disk is recognised only while the files fill it.
     await reportWriteFailure("protractor.save", error);

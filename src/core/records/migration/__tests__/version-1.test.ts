@@ -181,7 +181,7 @@ test("of a list that is cut off or has a hole, every whole session comes back", 
       await openRecords();
       expect(allSessions()).toMatchObject(intact);
 
-      await takes.commit({ remove: intact.map(({ id }) => id) });
+      await takes.apply({ remove: intact.map(({ id }) => id) });
       await openRecords();
       expect(allSessions()).toEqual([]);
       expect([...disk.values.values()].join()).toMatch(/\0|\\u0000/);
