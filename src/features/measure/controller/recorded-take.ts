@@ -97,10 +97,8 @@ export async function finishTake(
   store.setState({ phase: { kind: "stopping", recording } });
   await holdsVerified();
   store.setState({ phase: { kind: "finishing" } });
-  await Promise.all([
-    recording.track.close(),
-    changeTake(takeId, { durationSec }),
-  ]);
+  void changeTake(takeId, { durationSec });
+  await recording.track.close();
   await finishRecording(takeId, outcome);
   // A leg that is still up must not begin another take before Summary opens.
   if (takeInReview()) {

@@ -58,8 +58,9 @@ export function useMeasureScreen(controller: MeasureController) {
     landscape,
     compact: Math.max(width, height) < COMPACT_BELOW,
     inTake,
-    // A take that is ending needs its camera until the file is closed.
-    cameraActive: present || isRecording(phase),
+    // A take that is ending needs its camera until the file is closed. After
+    // that, its frames would only delay Summary.
+    cameraActive: inTake ? isRecording(phase) : present,
     /** The set-up advice is hidden after the first hold, to enlarge the picture. */
     settingUp,
     showsFirstHint: settingUp && !firstRunDone,
