@@ -99,7 +99,11 @@ export async function skipTo(
   if (first === null) return whole;
   let [found, low, high] = [whole, first, whole.bytes];
   while (seconds > 0 && high - low > 4 * SEARCH_BYTES) {
-    const middle = Math.floor((low + high) / 2);
+    // Stop waits for the search for the end, so that one starts near it.
+    const middle =
+      seconds === Infinity && high === whole.bytes
+        ? high - 2 * SEARCH_BYTES
+        : Math.floor((low + high) / 2);
     const next = await findFragment(whole, middle, SEARCH_BYTES);
     const rest = next === null ? null : withFreeBox(whole, first, next);
     const startSec = rest ? await firstKeyFrameSec(rest) : 0;
