@@ -9,6 +9,7 @@ import { useEffect, useMemo, useState } from "react";
 import { ErrorBoundary, useErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useAppInFront } from "@/core/device/app-state";
 import type { Size } from "@/core/geometry/point";
 import { logError } from "@/core/log/error-log";
 import {
@@ -97,6 +98,8 @@ export function Drawing({ draw }: DrawingProps) {
     <ErrorBoundary
       FallbackComponent={DrawingFailed}
       onError={(error) => logError("drawing", error)}
+      // A tab stays mounted, so a passing failure would otherwise last until a restart.
+      resetKeys={[useAppInFront()]}
     >
       <Canvas draw={draw} />
     </ErrorBoundary>
