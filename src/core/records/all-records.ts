@@ -11,6 +11,7 @@ import {
   claimValues,
   readStorage,
   releaseAllKeys,
+  unreadStorage,
   writeValues,
 } from "./storage";
 import { takes } from "./takes";
@@ -31,6 +32,9 @@ export async function openRecords(): Promise<void> {
   await readStorage();
   if (claimValues(ERASING_KEY, v.literal(true)).length > 0) {
     await eraseEverything().catch(logEraseError);
+  } else if (unreadStorage().readFailed) {
+    // An erase that may be waiting unseen must not take what is added from now on.
+    await writeValues([[ERASING_KEY, undefined]]).catch(logEraseError);
   }
   await migrateVersion1();
   loadStores();

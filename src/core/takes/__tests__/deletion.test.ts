@@ -179,6 +179,18 @@ test("Delete all data works on a disk that pictures have filled", async () => {
   expect([...disk.appPaths(), ...disk.values]).toEqual([]);
 });
 
+test("an unfinished Delete all data never takes what she danced afterwards", async () => {
+  phone.faultAt = (step) => (/unlink/.test(step) ? "kill" : undefined);
+  await eraseEverything().catch(() => {});
+  phone.revive();
+  failSteps(/mmkv.getString/);
+  await launch();
+  phone.revive();
+  await takes.put(aTake({ holds: [{ angleDeg: 77 }] }));
+  await launch();
+  expect(historyRows()).toContain("Side 77");
+});
+
 describe.each(["kill", "fail"])("with a %s at each step", (fault) => {
   /** Checks, after the next launch, with whether the deletion was reported done. */
   async function atEachStep(remove, check) {
