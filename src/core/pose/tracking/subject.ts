@@ -8,6 +8,7 @@ import {
   hipsOf,
   keypoint,
   type Legs,
+  MIN_CLEAR_SCORE,
   reachOf,
   keypointsOf,
 } from "@/core/pose/body";
@@ -178,7 +179,9 @@ function showsPerson(
   "worklet";
   return (
     (seen !== null && isClearlyPerson(seen, frame)) ||
-    (verifications.hasSeenPerson && [firstBody, seen].every(hasClearTorso)) ||
+    (verifications.hasSeenPerson &&
+      firstBody.neck.score >= MIN_CLEAR_SCORE &&
+      hasClearTorso(seen)) ||
     (isReadable && verifications.results.some(({ body }) => isSure(body)))
   );
 }
