@@ -66,7 +66,9 @@ export async function recordAndExport(openApp) {
   await chooseVersion(page, "withAngle");
   const path = await downloadOf(page);
 
-  const [record] = await storedRecords(page, "takes");
+  // A hold from before Record is a take too.
+  const takes = await storedRecords(page, "takes");
+  const record = takes.find((take) => take.videoPath);
   const original = test.info().outputPath("original.mp4");
   writeFileSync(original, await storedFile(page, record.videoPath));
   const track = parseTrack(await storedFile(page, `videos/${record.id}.track`));
