@@ -107,7 +107,9 @@ export function createMeasureController() {
     },
 
     onCameraState: (camera: CameraState) => {
-      if (camera.kind !== "live") liveView.clear();
+      // Clearing resizes the overlay's canvas, which would hold Summary up.
+      const isFinishing = getState().phase.kind === "finishing";
+      if (camera.kind !== "live" && !isFinishing) liveView.clear();
       setState({ camera });
       followPresence();
     },
