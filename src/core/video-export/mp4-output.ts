@@ -13,7 +13,7 @@ import type { Span } from "@/core/overlay/track";
 import type { ExportIo, Mp4Job } from "./job";
 
 /** An export's pieces cross a phone's bridge as text; a remux runs only in a browser. */
-const WRITE_PIECE_BYTES = { video: 1 << 19, remux: 1 << 20 };
+const WRITE_PIECE_BYTES = { video: 1 << 19, remux: 8 << 20 };
 /** More than any recording's picture or sound has. */
 const MAX_PACKETS_PER_SEC = 125;
 
